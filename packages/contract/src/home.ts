@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { User } from './accounts';
+import { Community } from './communities';
+import { Standing } from './members';
+import { operations } from './operation';
+
+export const home = operations('home', {
+  me: {
+    method: 'GET',
+    path: '/me',
+    summary: 'My account and my memberships',
+    output: z.object({ user: User, memberships: z.array(Standing.extend({ community: Community })) }),
+  },
+  visit: {
+    method: 'GET',
+    path: '/c/:slug',
+    summary: 'A community, my place in it, and what I may do there',
+    output: z.object({
+      community: Community,
+      membership: Standing.nullable(),
+      can: z.array(z.string()).describe('The ids of the operations whose access rule admits the caller.'),
+    }),
+  },
+  get: {
+    method: 'GET',
+    path: '/c/:slug/home',
+    summary: 'Everything on my Home screen, in one request',
+    output: z.object({
+      membership: Standing,
+    }),
+  },
+});

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+import { Picture } from './files';
+import { operations } from './operation';
+import { MemberStatus, Role } from './roles';
+import { CalendarDate, Created, Id, Instant, Named, pageOf, PageInput, prose } from './schemas';
+
+/** How a person appears to others: an author line, an approver, a name in a list. */
+export const Person = z.object({
+  id: Id,
+  name: z.string(),
+  photo: Picture.nullable(),
+  role: Role,
+  category: z.string().nullable(),
+  chapter: z.string().nullable(),
+});
+export type Person = z.infer<typeof Person>;
+
+/** A person with their place on the roll: for themselves, the office and the door. */
+export const Standing = Person.extend({
+  number: z.string().nullable(),
+  status: MemberStatus,
+  joinedOn: CalendarDate.nullable(),
+  expiresAt: CalendarDate.nullable().describe('The last day that counts. Null for life, or with no term.'),
+});
+export type Standing = z.infer<typeof Standing>;
+
+export const RollEntry = Standing.extend({
+  email: z.string().nullable(),
+  can: z.object({ suspend: z.boolean(), reinstate: z.boolean() }),
+});
+export type RollEntry = z.infer<typeof RollEntry>;
+
+export const Note = z.object({ id: Id, text: z.string(), author: z.string(), at: Instant });
+export type Note = z.infer<typeof Note>;
+
+export const Change = z.object({ field: z.string(), from: z.string().nullable(), to: z.string().nullable() });
+export type Change = z.infer<typeof Change>;
+
+export const Activity = z.object({
+  id: Id,
+  action: z.string(),
+  detail: z.string().nullable(),
+  changes: z.array(Change),
+  actor: z.string().nullable(),
+  at: Instant,
+});
+export type Activity = z.infer<typeof Activity>;
+
+export const MemberFilter = z.object({
+  q: z.string().max(200).optional(),
+  status: MemberStatus.optional(),
+  categoryId: Id.optional(),
+});
+export type MemberFilter = z.infer<typeof MemberFilter>;
+
+export const memberTopics = {
+  roll: 'roll',
+  /** Anything about one person that their own screens show. */
+  member: (id: string) => `member:${id}`,
+};
+
+export const members = operations('members', {
+  list: {
+    method: 'GET',
+    path: '/c/:slug/members',
+    summary: 'The roll, for the office',
+    input: PageInput.extend(MemberFilter.shape),
+    output: pageOf(RollEntry),
+  },
+  get: {
+    method: 'GET',
+    path: '/c/:slug/members/:id',
+    summary: "One person's entry on the roll",
+    output: RollEntry,
+  },
+  suspend: {
+    method: 'POST',
+    path: '/c/:slug/members/:id/suspend',
+    summary: 'Suspend someone, from their next request on',
+    input: z.object({ reason: prose(500).default('') }),
+  },
+  reinstate: {
+    method: 'POST',
+    path: '/c/:slug/members/:id/reinstate',
+    summary: 'Lift a suspension',
+  },
+  activity: {
+    method: 'GET',
+    path: '/c/:slug/members/:id/activity',
+    summary: "A person's activity log, newest first",
+    input: PageInput,
+    output: pageOf(Activity),
+  },
+  notes: {
+    method: 'GET',
+    path: '/c/:slug/members/:id/notes',
+    summary: "The office's notes on a person, newest first",
+    input: PageInput,
+    output: pageOf(Note),
+  },
+  addNote: {
+    method: 'POST',
+    path: '/c/:slug/members/:id/notes',
+    summary: 'Add a note that the person never sees',
+    input: z.object({ text: prose().min(1) }),
+    output: Created,
+  },
+  categories: {
+    method: 'GET',
+    path: '/c/:slug/categories',
+    summary: "A community's categories of membership",
+    output: pageOf(Named.extend({ description: z.string() })),
+  },
+});
