@@ -1,0 +1,37 @@
+import type { User } from '@rollbook/contract/accounts';
+import type { CommunitySettings } from '@rollbook/contract/communities';
+import type { Duty, MemberStatus, Role } from '@rollbook/contract/roles';
+
+export interface Community extends CommunitySettings {
+  id: string;
+  slug: string;
+  logoId: string | null;
+}
+
+export interface Membership {
+  id: string;
+  role: Role;
+  status: MemberStatus;
+  /** Expired, but still allowed to take part. */
+  inGrace: boolean;
+  categoryId: string | null;
+  chapterId: string | null;
+  /** Only those in force today: none while suspended. */
+  duties: { duty: Duty; chapterId: string | null }[];
+}
+
+/** Who is asking, as of this request. */
+export interface Actor {
+  user: (User & { signInId: string }) | null;
+  membership: Membership | null;
+  userAgent?: string | undefined;
+}
+
+export interface SignedIn extends Actor {
+  user: NonNullable<Actor['user']>;
+}
+
+/** Someone with a record in the community, whatever their status. */
+export interface Member extends SignedIn {
+  membership: Membership;
+}

@@ -1,0 +1,29 @@
+import type { DefaultQueryCompiler, DialectAdapter, QueryResult } from 'kysely';
+
+export type ColumnKind = 'text' | 'integer' | 'boolean' | 'json';
+
+/** Runs one statement. Rows come back with camelCase keys and each value decoded by its column's kind. */
+export type Run = (sql: string, parameters: readonly unknown[]) => Promise<QueryResult<unknown>>;
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  name: 'sqlite' | 'postgres';
+  Compiler: typeof DefaultQueryCompiler;
+  adapter: DialectAdapter;
+  columnTypes: Record<ColumnKind, string>;
+  tableOptions: string;
+  /** Selects `tableName`, `columnName` and `type` for every column. */
+  columnsSql: string;
+  /** Keeps a second process from migrating at the same time. */
+  migrationLockSql: string;
+  read: Run;
+  transaction<T>(work: (run: Run) => Promise<T>): Promise<T>;
+  /** Passes small messages to the other servers on this database. */
+  broadcast(messages: readonly unknown[]): Promise<void>;
+  /** `onGap` is called when messages may have been missed. */
+  listen(onMessages: (messages: unknown[]) => void, onGap: () => void): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const encodeJson = (value: unknown) =>
+  typeof value === 'object' && value !== null ? JSON.stringify(value) : value;

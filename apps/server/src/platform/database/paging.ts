@@ -1,0 +1,50 @@
+import type { Page, PageInput } from '@rollbook/contract/schemas';
+import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
+import { z } from 'zod';
+import { invalid } from '../refusal';
+
+const Cursor = z.array(z.union([z.string(), z.number()]));
+
+/** Reads one page by cursor. `order` names columns that are never null and together unique. */
+export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  { limit, after }: PageInput,
+  {
+    order,
+    descending = false,
+    present,
+  }: { order: StringReference<DB, TB>[]; descending?: boolean; present?: (row: Row) => Item },
+): Promise<Page<Item>> {
+  const keys = order.map((column) => sql.ref(column));
+  if (after) {
+    const position = sql.join(decode(after, keys.length));
+    query = query.where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${position})`);
+  }
+  for (const key of keys) query = query.orderBy(key, descending ? 'desc' : 'asc');
+
+  const rows = (await query
+    .select(keys.map((key, index) => key.as(`cursor${index}`)))
+    .limit(rowLimit(limit + 1))
+    .execute()) as (Row & Record<string, unknown>)[];
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => (present ? present(row) : (row as Item))),
+    next: last
+      ? Buffer.from(JSON.stringify(keys.map((_, index) => last[`cursor${index}`]))).toString('base64url')
+      : null,
+  };
+}
+
+/** For a list that is short by nature, such as a community's categories. */
+export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
+
+/** Use in `.limit()`: SQLite plans a statement again each time a limit is passed as a parameter. */
+export const rowLimit = (rows: number) => sql.lit(rows);
+
+function decode(cursor: string, length: number) {
+  try {
+    return Cursor.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalid({ after: 'This is not a position in this list.' });
+  }
+}

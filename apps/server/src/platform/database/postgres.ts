@@ -1,0 +1,84 @@
+import { PostgresAdapter, PostgresQueryCompiler } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { Refusal } from '../refusal';
+import { encodeJson, type Engine, type Run } from './engine';
+import { toCamelCase } from './names';
+import { PostgresChannel } from './postgres-channel';
+
+const DEADLOCK = '40P01';
+const DEADLOCK_TRIES = 3;
+const MAX_PREPARED = 1000;
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<Engine> {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // Unheard, either event would end the process.
+  const onLost = (error: Error) => log.warn({ reason: error.message }, 'A database connection was lost');
+  pool.on('error', onLost).on('connect', (client) => client.on('error', onLost));
+
+  await pool.query('select 1').catch(async (error: unknown) => {
+    await pool.end();
+    throw new Refusal('unavailable', `The database in DATABASE_URL cannot be reached: ${String(error)}`);
+  });
+  const channel = new PostgresChannel(pool, connectionString, log);
+
+  async function transaction<T>(work: (run: Run) => Promise<T>, triesLeft = DEADLOCK_TRIES): Promise<T> {
+    const client = await pool.connect();
+    let broken = false;
+    try {
+      await client.query('begin');
+      const result = await work(runnerFor(client));
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      if (!(error instanceof pg.DatabaseError && error.code === DEADLOCK && triesLeft > 1)) throw error;
+    } finally {
+      client.release(broken);
+    }
+    return transaction(work, triesLeft - 1);
+  }
+
+  return {
+    name: 'postgres',
+    Compiler: PostgresQueryCompiler,
+    adapter: new PostgresAdapter(),
+    columnTypes: { text: 'text collate "C"', integer: 'bigint', boolean: 'boolean', json: 'jsonb' },
+    tableOptions: '',
+    columnsSql: `select table_name, column_name, data_type as type
+      from information_schema.columns where table_schema = current_schema()`,
+    migrationLockSql: `select pg_advisory_xact_lock(hashtext('rollbook migrations'))`,
+    read: runnerFor(pool),
+    transaction,
+    broadcast: (messages) => channel.broadcast(messages),
+    listen: (onMessages, onGap) => channel.listen(onMessages, onGap),
+    async close() {
+      await channel.close();
+      await pool.end();
+    },
+  };
+}
+
+const statementNames = new Map<string, string>();
+
+function runnerFor(client: pg.Pool | pg.PoolClient): Run {
+  return async (text, parameters) => {
+    if (statementNames.size < MAX_PREPARED && !statementNames.has(text))
+      statementNames.set(text, `s${statementNames.size}`);
+    const { fields, rows, rowCount } = await client.query<unknown[]>({
+      name: statementNames.get(text),
+      text,
+      values: parameters.map(encodeJson),
+      rowMode: 'array',
+    });
+    return {
+      rows: rows.map((row) =>
+        Object.fromEntries(fields.map(({ name }, index) => [toCamelCase(name), row[index]])),
+      ),
+      numAffectedRows: BigInt(rowCount ?? 0),
+    };
+  };
+}

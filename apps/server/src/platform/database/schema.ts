@@ -1,0 +1,100 @@
+import { sql, type CreateTableBuilder, type Kysely, type RawBuilder } from 'kysely';
+import type { Tables } from '#platform';
+import type { ColumnKind, Engine } from './engine';
+
+/** A trailing `?` allows null. */
+type Column = ColumnKind | `${ColumnKind}?`;
+
+interface TableOptions<Name extends string> {
+  /** Defaults to `id`. */
+  key?: Name[];
+  /** Column to the table whose `id` it holds. That row cannot be deleted while this one points at it. */
+  references?: Partial<Record<Name, string>>;
+  /** The same, but this row is deleted with that one. */
+  belongsTo?: Partial<Record<Name, string>>;
+}
+
+/** What a migration may do. A community's keys, foreign keys and indexes all begin with `communityId`. */
+export class Schema {
+  constructor(
+    private readonly db: Kysely<Tables>,
+    private readonly engine: Engine,
+    private readonly communityTables: Set<string>,
+  ) {}
+
+  async communityTable<Name extends string>(
+    name: string,
+    columns: Record<Name, Column>,
+    options: TableOptions<NoInfer<Name>> = {},
+  ) {
+    this.communityTables.add(name);
+    await this.#create(
+      name,
+      { communityId: 'text', ...columns },
+      { ...options, references: { ...options.references, communityId: 'communities' } },
+    );
+  }
+
+  async globalTable<Name extends string>(
+    name: string,
+    columns: Record<Name, Column>,
+    options: TableOptions<NoInfer<Name>> = {},
+  ) {
+    await this.#create(name, columns, options);
+  }
+
+  /** `purpose` names the index: `memberships` and `byName` give `memberships_by_name`. */
+  async index(
+    table: string,
+    purpose: string,
+    columns: string[],
+    { unique = false, acrossCommunities = false } = {},
+  ) {
+    const index = this.db.schema
+      .createIndex(`${table}_${purpose}`)
+      .on(table)
+      .columns(acrossCommunities ? columns : this.#keyIn(table, columns));
+    await (unique ? index.unique() : index).execute();
+  }
+
+  /** A column that may not be null needs `fill`, the value for the rows that exist. */
+  async addColumn(table: string, name: string, column: Column, fill?: string | number | boolean) {
+    await this.db.schema
+      .alterTable(table)
+      .addColumn(name, this.#typeOf(column), (added) => (fill === undefined ? added : added.defaultTo(fill)))
+      .execute();
+  }
+
+  async run(statement: RawBuilder<unknown>) {
+    await statement.execute(this.db);
+  }
+
+  async #create(
+    name: string,
+    columns: Record<string, Column>,
+    { key = ['id'], references, belongsTo }: TableOptions<string>,
+  ) {
+    let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name);
+    for (const [column, kind] of Object.entries(columns)) table = table.addColumn(column, this.#typeOf(kind));
+    table = table.addPrimaryKeyConstraint(`${name}_key`, this.#keyIn(name, key));
+    for (const [column, target = ''] of Object.entries({ ...references, ...belongsTo })) {
+      table = table.addForeignKeyConstraint(
+        `${name}_${column}`,
+        this.#keyIn(target, [column]),
+        target,
+        this.#keyIn(target, ['id']),
+        (link) => link.onDelete(belongsTo?.[column] ? 'cascade' : 'no action'),
+      );
+    }
+    await table.modifyEnd(sql.raw(this.engine.tableOptions)).execute();
+  }
+
+  #keyIn(table: string, columns: string[]) {
+    return this.communityTables.has(table) ? ['communityId', ...columns] : columns;
+  }
+
+  #typeOf(column: Column) {
+    const type = this.engine.columnTypes[column.replace('?', '') as ColumnKind];
+    return sql.raw(column.endsWith('?') ? type : `${type} not null`);
+  }
+}

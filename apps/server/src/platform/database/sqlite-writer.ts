@@ -1,0 +1,96 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+
+const BATCH_MS = 10;
+const LOCK_WAIT_MS = 10_000;
+
+interface Waiting {
+  /** Does the work and returns the way to announce its result once it is on disk. */
+  work: () => Promise<() => void>;
+  reject: (error: unknown) => void;
+}
+
+export const isBusy = (error: unknown) =>
+  error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
+/**
+ * Runs transactions one at a time on the writing connection. Those that wait together share one commit, and so one
+ * sync to disk; a savepoint around each keeps its failure its own. None resolves before that commit is durable.
+ */
+export class SqliteWriter {
+  readonly #connection: Sqlite.Database;
+  readonly #queue: Waiting[] = [];
+  #draining: Promise<void> | undefined;
+
+  constructor(connection: Sqlite.Database) {
+    this.#connection = connection;
+  }
+
+  transaction<T>(work: () => Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      this.#queue.push({ work: async () => resolve.bind(null, await work()), reject });
+      this.#draining ??= this.#drain();
+    });
+  }
+
+  async idle() {
+    await this.#draining;
+  }
+
+  async #drain() {
+    while (this.#queue.length > 0) {
+      await setImmediate();
+      await this.#begin().then(
+        () => this.#commitBatch(),
+        (error: unknown) => {
+          for (const waiting of this.#queue.splice(0)) waiting.reject(error);
+        },
+      );
+    }
+    this.#draining = undefined;
+  }
+
+  /** The command line may hold the lock. SQLite's own waiting would block the event loop. */
+  async #begin() {
+    const deadline = performance.now() + LOCK_WAIT_MS;
+    while (!this.#connection.inTransaction) {
+      try {
+        this.#connection.exec('begin immediate');
+      } catch (error) {
+        if (!isBusy(error) || performance.now() > deadline) throw error;
+        await setTimeout(2);
+      }
+    }
+  }
+
+  async #commitBatch() {
+    const batch: Waiting[] = [];
+    const announcements: (() => void)[] = [];
+    const deadline = performance.now() + BATCH_MS;
+    try {
+      for (let next; performance.now() < deadline && (next = this.#queue.shift());) {
+        batch.push(next);
+        announcements.push(await this.#inSavepoint(next));
+      }
+      this.#connection.exec('commit');
+      for (const announce of announcements) announce();
+    } catch (error) {
+      for (const waiting of batch) waiting.reject(error);
+      if (this.#connection.inTransaction) this.#connection.exec('rollback');
+    }
+  }
+
+  async #inSavepoint({ work, reject }: Waiting) {
+    this.#connection.exec('savepoint work');
+    try {
+      const announce = await work();
+      this.#connection.exec('release work');
+      return announce;
+    } catch (error) {
+      // A full disk ends the whole transaction, and with it the work of the others.
+      if (!this.#connection.inTransaction) throw error;
+      this.#connection.exec('rollback to work; release work');
+      return reject.bind(null, error);
+    }
+  }
+}

@@ -1,0 +1,107 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { SqliteAdapter, SqliteQueryCompiler, type QueryResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { Refusal } from '../refusal';
+import { encodeJson, type Engine, type Run } from './engine';
+import { toCamelCase } from './names';
+import { isBusy, SqliteWriter } from './sqlite-writer';
+
+// Strict tables allow few type names, but enough to tell the four kinds apart when rows are read.
+const columnTypes = { text: 'TEXT', integer: 'INTEGER', boolean: 'INT', json: 'ANY' };
+
+const decoders: Record<string, (value: unknown) => unknown> = {
+  [columnTypes.boolean]: Boolean,
+  [columnTypes.json]: (value) => JSON.parse(value as string) as unknown,
+};
+
+class Compiler extends SqliteQueryCompiler {
+  protected override visitSelectModifier() {
+    // There is one writer, so FOR UPDATE and SKIP LOCKED have nothing to do.
+  }
+}
+
+export function openSqlite(folder: string): Engine {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const path = join(folder, 'rollbook.sqlite');
+  const writing = new Sqlite(path);
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'busy_timeout = 0',
+  ]) {
+    writing.pragma(pragma);
+  }
+  const reading = new Sqlite(path, { readonly: true });
+  const writer = new SqliteWriter(writing);
+  const write = runnerFor(writing);
+
+  return {
+    name: 'sqlite',
+    Compiler,
+    adapter: new SqliteAdapter(),
+    columnTypes,
+    tableOptions: 'strict',
+    columnsSql: `select t.name as table_name, c.name as column_name, c.type
+      from sqlite_schema t, pragma_table_info(t.name) c where t.type = 'table'`,
+    migrationLockSql: 'select 1',
+    read: runnerFor(reading),
+    transaction: (work) => writer.transaction(() => work(write)),
+    broadcast: () => Promise.resolve(),
+    listen: () => Promise.resolve(),
+    async close() {
+      await writer.idle();
+      reading.close();
+      writing.close();
+    },
+  };
+}
+
+/** Claims the folder for this server. The operating system lets go when the process ends, however it ends. */
+export function claimFolder(folder: string): { release: () => void } {
+  const lock = new Sqlite(join(folder, 'server.lock'), { timeout: 0 });
+  try {
+    lock.exec('begin exclusive');
+  } catch (error) {
+    lock.close();
+    throw isBusy(error)
+      ? new Refusal('conflict', `Another Rollbook server is already using ${folder}.`)
+      : error;
+  }
+  return { release: () => lock.close() };
+}
+
+const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
+
+function runnerFor(connection: Sqlite.Database): Run {
+  const statements = new LRUCache({ max: 1000, memoMethod: (sql: string) => prepare(connection, sql) });
+  return (sql, parameters) =>
+    new Promise((resolve) => {
+      resolve(statements.memo(sql)(parameters.map(encode)));
+    });
+}
+
+function prepare(connection: Sqlite.Database, sql: string): (parameters: unknown[]) => QueryResult<unknown> {
+  const statement = connection.prepare<[unknown[]], unknown[]>(sql);
+  if (!statement.reader) {
+    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  }
+
+  const columns = statement
+    .raw()
+    .columns()
+    .map(({ name, type }) => ({ key: toCamelCase(name), decode: decoders[type ?? ''] }));
+  // Copying a blank row gives every row one shape, which V8 fills and reads several times faster.
+  const blank: Record<string, unknown> = Object.fromEntries(columns.map(({ key }) => [key, null]));
+  const toRow = (values: unknown[]) => {
+    const row = { ...blank };
+    columns.forEach(({ key, decode }, index) => {
+      const value = values[index];
+      if (value !== null) row[key] = decode ? decode(value) : value;
+    });
+    return row;
+  };
+  return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
+}

@@ -1,0 +1,56 @@
+import { API_PREFIX } from '@rollbook/contract/operation';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { forbidden, unauthenticated } from '../refusal';
+import type { Runtime } from '../runtime';
+import type { Identify } from './identify';
+import { checkStorable, readInput } from './input';
+import { describeApi } from './openapi';
+import { admits, type Route } from './route';
+
+const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+/** For each address. Accounts have tighter limits of their own; this one must fit a full conference hall. */
+const ANONYMOUS_WRITES = { max: 3000, timeWindow: '1 minute' };
+
+export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Identify) {
+  let document: string | undefined;
+  server.get(`${API_PREFIX}/openapi.json`, (_, reply) =>
+    reply
+      .headers(API_HEADERS)
+      .type('application/json')
+      .send((document ??= JSON.stringify(describeApi(runtime.routes, runtime.settings.PUBLIC_URL)))),
+  );
+
+  async function admit(route: Route, request: FastifyRequest): Promise<Context> {
+    checkStorable(request.params);
+    const token = request.headers.authorization?.match(/^bearer +(.+)/i)?.[1];
+    const { actor, community } = await identify(token, (request.params as { slug?: string }).slug);
+    if (!admits(route, actor, community)) throw actor.user ? forbidden() : unauthenticated();
+    return runtime.context({ userAgent: request.headers['user-agent'], ...actor }, community);
+  }
+
+  server.decorateRequest('caller');
+  for (const route of runtime.routes) {
+    const { operation } = route;
+    const isAnonymousWrite = operation.method !== 'GET' && route.rule({ user: null, membership: null });
+    server.route({
+      method: operation.method,
+      url: API_PREFIX + operation.path,
+      config: { rateLimit: isAnonymousWrite && ANONYMOUS_WRITES },
+      // Before the body is read, so that those refused cannot make the server read anything.
+      async onRequest(request, reply) {
+        reply.headers(API_HEADERS);
+        request.setDecorator('caller', await admit(route, request));
+      },
+      async handler(request, reply) {
+        const ctx = Object.assign(request.getDecorator<Context>('caller'), {
+          http: { request, reply, undo: [] },
+        });
+        const answer = await route.handle(ctx, readInput(operation, request));
+        runtime.log.debug({ operation: operation.id }, 'request');
+        // Parsing drops whatever the contract does not name.
+        return operation.transfer === 'download' ? answer : (operation.output?.parse(answer) ?? {});
+      },
+    });
+  }
+}

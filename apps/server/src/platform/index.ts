@@ -1,0 +1,29 @@
+import type { PlatformTables } from './tables';
+
+/** Every table. Each feature adds its own in its `tables.ts`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- an interface, so that it can be added to
+export interface Tables extends PlatformTables {}
+
+export * from './access';
+export type * from './actor';
+export type * from './adapters';
+export { later, todayIn } from './clock';
+export type * from './context';
+export type { Db } from './database/database';
+export { migration } from './database/migrate';
+export * from './database/paging';
+export * from './database/prepared';
+export type * from './feature';
+export { ACCESS_TOKEN_SECONDS, signAccessToken } from './http/access-tokens';
+export { parseInput } from './http/input';
+export { read, write, type RequestContext } from './http/route';
+export * from './ids';
+export { FinalFailure, job, recurringJob } from './jobs/job';
+export { letter } from './letter';
+export { topic } from './live/topic';
+export * from './refusal';
+export * from './server-values';
+export { fact, slot } from './slots';
+export type { CommunityRow, Json } from './tables';
+export * from './text-keys';
+export { throttle } from './throttle';

@@ -1,0 +1,50 @@
+import type { Context, Tx } from '../context';
+import { newId } from '../ids';
+
+/** Thrown by a job, or by an adapter it calls, when trying again cannot help. */
+export class FinalFailure extends Error {}
+
+export interface AnyJob {
+  name: string;
+  everyMinutes?: number;
+  run(ctx: Context, payload: object): Promise<void>;
+}
+
+interface JobOptions {
+  /** Someone is waiting for it. It has a lane of its own, so no bulk work delays it. */
+  urgent?: boolean;
+  /** It belongs to no community. Otherwise it runs in the one it was enqueued in. */
+  global?: boolean;
+}
+
+/** Work for after the transaction. It is tried up to four times, and must be safe to run twice. */
+export function job<Payload extends object>(
+  name: string,
+  options: JobOptions,
+  run: (ctx: Context, payload: Payload) => Promise<void>,
+) {
+  return {
+    name,
+    run,
+    async enqueue(tx: Tx, payload: Payload, runAt = tx.now) {
+      const lane = options.urgent ? 'urgent' : 'normal';
+      const forCommunity = options.global ? null : tx.community.id;
+      await tx.db
+        .insertInto('jobs')
+        .values({ id: newId(), name, lane, forCommunity, payload, runAt, attempts: 0 })
+        .execute();
+      tx.wakeWorker();
+    },
+  };
+}
+
+/** Runs on one server at a time, outside any community. */
+export const recurringJob = (
+  name: string,
+  { everyMinutes }: { everyMinutes: number },
+  run: (ctx: Context) => Promise<void>,
+): AnyJob => ({
+  name,
+  everyMinutes,
+  run,
+});

@@ -1,0 +1,109 @@
+import type { Selectable } from 'kysely';
+import { later } from '../clock';
+import type { Db } from '../database/database';
+import { rowLimit } from '../database/paging';
+import type { Runtime } from '../runtime';
+import type { PlatformTables } from '../tables';
+import { FinalFailure } from './job';
+
+type JobRow = Selectable<PlatformTables['jobs']>;
+export type Lane = JobRow['lane'];
+
+const LEASE_SECONDS = 60;
+const RETRY_AFTER_SECONDS = [15, 120, 900];
+
+/** Gives each recurring job its one row. */
+export async function scheduleRecurringJobs(runtime: Runtime) {
+  const names = runtime.jobs.filter((job) => job.everyMinutes).map((job) => job.name);
+  await runtime.context().transaction(({ db, now }) =>
+    db
+      .insertInto('jobs')
+      .values(
+        names.map((name) => ({
+          id: name,
+          name,
+          lane: 'normal' as const,
+          payload: {},
+          runAt: now,
+          attempts: 0,
+        })),
+      )
+      .onConflict((existing) => existing.doNothing())
+      .execute(),
+  );
+}
+
+/** Takes a due job under a lease. Should this server die, the lease ends and another takes it. */
+export async function claimJob(runtime: Runtime, lane: Lane): Promise<JobRow | undefined> {
+  const ctx = runtime.context();
+  const nextDue = (db: Db) =>
+    db
+      .selectFrom('jobs')
+      .select('id')
+      .where('lane', '=', lane)
+      .where('runAt', '<=', ctx.now)
+      .orderBy('runAt')
+      .limit(rowLimit(1));
+  if (!(await nextDue(ctx.db).executeTakeFirst())) return undefined;
+
+  return ctx.transaction(({ db }) =>
+    db
+      .updateTable('jobs')
+      .set((eb) => ({ runAt: later(ctx.now, { seconds: LEASE_SECONDS }), attempts: eb('attempts', '+', 1) }))
+      .where('id', '=', nextDue(db).forUpdate().skipLocked())
+      .returningAll()
+      .executeTakeFirst(),
+  );
+}
+
+export async function runJob(runtime: Runtime, row: JobRow) {
+  const job = runtime.jobs.find(({ name }) => name === row.name);
+  const nextRound = job?.everyMinutes ? job.everyMinutes * 60 : undefined;
+  let renewing: Promise<unknown> | undefined;
+  const lease = setInterval(
+    () => {
+      renewing = postpone(runtime, row, LEASE_SECONDS).catch((error: unknown) =>
+        runtime.log.warn({ err: error }, 'A lease was not renewed'),
+      );
+    },
+    (LEASE_SECONDS * 1000) / 3,
+  );
+
+  try {
+    try {
+      if (!job) throw new FinalFailure('No such job');
+      const community = row.forCommunity
+        ? await runtime.loadCommunity(runtime.context(), 'id', row.forCommunity)
+        : null;
+      await job.run(runtime.context(undefined, community), row.payload);
+    } finally {
+      clearInterval(lease);
+      await renewing;
+    }
+  } catch (error) {
+    runtime.log.warn({ err: error, job: row.name, attempt: row.attempts }, 'A job failed');
+    const retry = error instanceof FinalFailure ? undefined : RETRY_AFTER_SECONDS[row.attempts - 1];
+    await postpone(runtime, row, retry ?? nextRound, { lastError: String(error) });
+    return;
+  }
+
+  if (nextRound) await postpone(runtime, row, nextRound, { attempts: 0, lastError: null });
+  else
+    await runtime.context().transaction(({ db }) => db.deleteFrom('jobs').where('id', '=', row.id).execute());
+}
+
+/** With no `seconds`, the job stays as a failed one and is not run again. */
+function postpone(
+  runtime: Runtime,
+  { id }: JobRow,
+  seconds: number | undefined,
+  changes: Partial<JobRow> = {},
+) {
+  return runtime.context().transaction(({ db, now }) =>
+    db
+      .updateTable('jobs')
+      .set({ ...changes, runAt: seconds ? later(now, { seconds }) : null })
+      .where('id', '=', id)
+      .execute(),
+  );
+}

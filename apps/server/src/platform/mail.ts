@@ -1,0 +1,46 @@
+import type { Adapters, MailServer, MessageChannel } from './adapters';
+import type { Reader, Tx } from './context';
+import { readServerValue, writeServerValue } from './server-values';
+
+const MAIL_SERVER = 'mail server';
+
+/** The mail server of the moment: the one in the settings, or else the one the operator entered. */
+export class Mail {
+  #open: { key: string; channel: MessageChannel } | undefined;
+
+  constructor(private readonly connect: Adapters['connectMail']) {}
+
+  async server(ctx: Reader): Promise<MailServer | null> {
+    const { SMTP_URL, MAIL_FROM } = ctx.settings;
+    if (SMTP_URL && MAIL_FROM) return { url: SMTP_URL, from: MAIL_FROM };
+    const sealed = await readServerValue(ctx, MAIL_SERVER);
+    return sealed ? (JSON.parse(ctx.keys.decrypt(MAIL_SERVER, sealed)) as MailServer) : null;
+  }
+
+  async setServer(tx: Tx, server: MailServer | null) {
+    await writeServerValue(
+      tx,
+      MAIL_SERVER,
+      server ? tx.keys.encrypt(MAIL_SERVER, JSON.stringify(server)) : '',
+    );
+  }
+
+  async isSetUp(ctx: Reader) {
+    return (await this.server(ctx)) !== null;
+  }
+
+  async channel(ctx: Reader): Promise<MessageChannel | null> {
+    const server = await this.server(ctx);
+    if (!server) return null;
+    const key = JSON.stringify(server);
+    if (this.#open?.key !== key) {
+      this.close();
+      this.#open = { key, channel: this.connect(server) };
+    }
+    return this.#open.channel;
+  }
+
+  close() {
+    this.#open?.channel.close();
+  }
+}

@@ -1,0 +1,104 @@
+import { EventEmitter } from 'node:events';
+import { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
+import type { Actor, Community } from './actor';
+import type { Adapters } from './adapters';
+import type { Clock } from './clock';
+import type { Context, Reader } from './context';
+import { createContext } from './create-context';
+import { openDatabase, type Database, type Db } from './database/database';
+import type { Feature } from './feature';
+import { forgetOldKeys } from './http/idempotency';
+import type { Route } from './http/route';
+import type { AnyJob } from './jobs/job';
+import { Keys } from './keys';
+import { Hub } from './live/hub';
+import type { Topic } from './live/topic';
+import { Mail } from './mail';
+import platformTables from './migrations/0001-platform';
+import { Refusal } from './refusal';
+import { claimServerValue, readServerValue } from './server-values';
+import type { Settings } from './settings';
+import type { Provision } from './slots';
+import { forgetOldThrottles } from './throttle';
+
+/** What the platform must be told, since it knows no feature. */
+export interface Wiring {
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  adapters: Adapters;
+  features: Feature[];
+  /** Null where the sign-in has ended. */
+  loadActor: (
+    ctx: Reader,
+    signInId: string,
+    slug: string | undefined,
+  ) => Promise<{ actor: Actor; community: Community | null } | null>;
+  loadCommunity: (ctx: Reader, by: 'id' | 'slug', value: string) => Promise<Community | null>;
+}
+
+/** An open database with everything that works on it. The server and the command line both start from this. */
+export interface Runtime extends Wiring {
+  database: Database;
+  keys: Keys;
+  mail: Mail;
+  hub: Hub;
+  routes: Route[];
+  jobs: AnyJob[];
+  topics: Topic[];
+  provisions: Provision[];
+  events: EventEmitter<{ jobDue: [] }>;
+  /** Handles for reading are kept, and with them their prepared queries. */
+  readHandles: LRUCache<string, Db>;
+  context(actor?: Actor, community?: Community | null): Context;
+  close(): Promise<void>;
+}
+
+const NOBODY: Actor = { user: null, membership: null };
+const platform: Feature = { migrations: [platformTables], jobs: [forgetOldKeys, forgetOldThrottles] };
+
+export async function openRuntime(wiring: Wiring): Promise<Runtime> {
+  const features = [platform, ...wiring.features];
+  const keys = new Keys(wiring.settings);
+  const database = await openDatabase(
+    wiring.settings,
+    features.flatMap(({ migrations = [] }) => migrations),
+    wiring.log,
+  );
+
+  const runtime: Runtime = {
+    ...wiring,
+    database,
+    keys,
+    mail: new Mail(wiring.adapters.connectMail),
+    hub: new Hub(database.engine, wiring.log),
+    routes: features.flatMap(({ routes = [], section }) => routes.map((route) => ({ ...route, section }))),
+    jobs: features.flatMap(({ jobs = [] }) => jobs),
+    topics: features.flatMap(({ topics = [] }) => topics),
+    provisions: features.flatMap(({ provides = [] }) => provides),
+    events: new EventEmitter(),
+    readHandles: new LRUCache({ max: 500 }),
+    context: (actor = NOBODY, community = null) => createContext(runtime, actor, community),
+    async close() {
+      await runtime.hub.flush();
+      runtime.mail.close();
+      await database.engine.close();
+    },
+  };
+
+  if (await secretFits(runtime.context())) return runtime;
+  await runtime.close();
+  throw new Refusal(
+    'conflict',
+    'ROLLBOOK_SECRET (or the file "secret" in the data folder) is not the one this database was made with.',
+  );
+}
+
+function secretFits(ctx: Context) {
+  const name = 'secret check';
+  const mark = ctx.keys.sign(name, '');
+  return ctx.transaction(
+    async (tx) => (await claimServerValue(tx, name, mark)) || (await readServerValue(tx, name)) === mark,
+  );
+}

@@ -1,0 +1,27 @@
+import type { Reader, Tx } from './context';
+
+// Single facts about the installation, such as its mail server.
+
+export async function readServerValue({ db }: Reader, name: string): Promise<string | undefined> {
+  return (await db.selectFrom('serverValues').select('value').where('name', '=', name).executeTakeFirst())
+    ?.value;
+}
+
+export async function writeServerValue({ db }: Tx, name: string, value: string) {
+  await db
+    .insertInto('serverValues')
+    .values({ name, value })
+    .onConflict((existing) => existing.column('name').doUpdateSet({ value }))
+    .execute();
+}
+
+/** Sets a value that has never been set. Of two callers at once, one gets `true`. */
+export async function claimServerValue({ db }: Tx, name: string, value: string): Promise<boolean> {
+  const inserted = await db
+    .insertInto('serverValues')
+    .values({ name, value })
+    .onConflict((existing) => existing.doNothing())
+    .returning('name')
+    .execute();
+  return inserted.length > 0;
+}

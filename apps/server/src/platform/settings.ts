@@ -1,0 +1,67 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { Refusal } from './refusal';
+
+const PORT_RULE = 'must be a number from 0 to 65535';
+
+const Environment = z
+  .object({
+    PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .url({
+        protocol: /^https?$/,
+        error: 'must be an address such as https://members.example.org',
+        abort: true,
+      })
+      .refine((url) => new URL(url).pathname === '/', 'must have no path')
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    ROLLBOOK_DATA: z
+      .string()
+      .default('data')
+      .transform((folder) => resolve(folder)),
+    ROLLBOOK_SECRET: z.string().min(32, 'must be at least 32 characters long').optional(),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'must look like smtp://user:password@host:587' })
+      .optional(),
+    MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+    TRUST_PROXY: z
+      .union(
+        [z.stringbool(), z.string().regex(/^[\da-f]*[.:][\da-f.:/, ]+$/i)],
+        "must be true, false, or the proxies' addresses",
+      )
+      .default(false),
+    LOG_LEVEL: z
+      .enum(
+        ['silent', 'error', 'warn', 'info', 'debug', 'trace'],
+        'must be silent, error, warn, info, debug or trace',
+      )
+      .default('info'),
+  })
+  .refine((env) => !env.DATABASE_URL || env.ROLLBOOK_SECRET, {
+    path: ['ROLLBOOK_SECRET'],
+    error: 'is required with DATABASE_URL',
+  })
+  .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'is required with SMTP_URL',
+  })
+  .transform((env) => ({ ...env, PUBLIC_URL: env.PUBLIC_URL ?? `http://localhost:${env.PORT}` }));
+
+export type Settings = z.output<typeof Environment>;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const result = Environment.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  throw new Refusal(
+    'invalid',
+    result.error.issues.map(({ path, message }) => `The setting ${path.join('.')} ${message}.`).join('\n'),
+  );
+}

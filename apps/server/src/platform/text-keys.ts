@@ -1,0 +1,32 @@
+// Letters that Unicode does not decompose into a base and an accent.
+const PLAIN_FORMS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ħ: 'h',
+  ς: 'σ',
+};
+const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+// Accents, and the vowel points of Hebrew and Arabic. The marks of Indic scripts are letters, and stay.
+const OPTIONAL_MARKS = /(?=\p{M})[\u0300-\u06ff]/gu;
+const WORD = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{M}\p{N}]){1,40}/gu;
+
+/** Text without case or accents. Both engines compare it as bytes, and so agree on order and on matches. */
+export const fold = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, '')
+    .replace(SPECIAL_LETTERS, (letter) => PLAIN_FORMS[letter] ?? letter);
+
+/** The distinct words that text is found by. Chinese has no spaces, so each character is a word. */
+export const searchWords = (text: string) => [...new Set(fold(text).match(WORD))];
+
+/** Sorts after every word that starts with `prefix`, so that a prefix search is a range of an index. */
+export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;
