@@ -1,0 +1,24 @@
+import { conflict, readServerValue, writeServerValue, type Context } from '#platform';
+import { DEMO_MARK } from '../../src/cli/serve';
+import { seedRoll, type Demo } from './roll';
+
+/** Each feature's sample data, from the lowest floor to the highest. */
+const PARTS: ((demo: Demo) => Promise<void>)[] = [];
+
+/** Fills an empty database once, and refuses one that holds anything else. */
+export async function seedDemo(ctx: Context) {
+  const mark = await readServerValue(ctx, DEMO_MARK);
+  if (mark === 'ready') return;
+  if (mark)
+    throw conflict(
+      `The demo was interrupted while it was being made. Delete ${ctx.settings.ROLLBOOK_DATA} and start it again.`,
+    );
+  if (await ctx.db.selectFrom('users').select('id').executeTakeFirst()) {
+    throw conflict('This data folder holds real data. Point ROLLBOOK_DATA at another folder for the demo.');
+  }
+
+  await ctx.transaction((tx) => writeServerValue(tx, DEMO_MARK, 'seeding'));
+  const demo = await seedRoll(ctx);
+  for (const seed of PARTS) await seed(demo);
+  await ctx.transaction((tx) => writeServerValue(tx, DEMO_MARK, 'ready'));
+}

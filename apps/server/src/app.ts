@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+import { pino, destination, type Logger } from 'pino';
+import { accountsFeature } from '#features/accounts';
+import { communitiesFeature, loadCommunity } from '#features/communities';
+import { filesFeature } from '#features/files';
+import { homeFeature } from '#features/home';
+import { loadActor, membersFeature } from '#features/members';
+import { notificationsFeature } from '#features/notifications';
+import { diskFileStore } from './adapters/disk';
+import { connectSmtp } from './adapters/smtp';
+import type { Clock } from './platform/clock';
+import { openRuntime } from './platform/runtime';
+import type { Settings } from './platform/settings';
+
+/** From the lowest floor to the highest. */
+export const features = [
+  filesFeature,
+  accountsFeature,
+  communitiesFeature,
+  membersFeature,
+  notificationsFeature,
+  homeFeature,
+];
+
+const STANDARD_ERROR = 2;
+
+/** The one place where features, adapters and the platform meet. */
+export function openApp(settings: Settings, options: { clock?: Clock; log?: Logger } = {}) {
+  return openRuntime({
+    settings,
+    clock: options.clock ?? Date.now,
+    log: options.log ?? pino({ level: settings.LOG_LEVEL }, destination(STANDARD_ERROR)),
+    features,
+    loadActor,
+    loadCommunity,
+    adapters: {
+      fileStore: diskFileStore(join(settings.ROLLBOOK_DATA, 'files')),
+      connectMail: connectSmtp,
+    },
+  });
+}

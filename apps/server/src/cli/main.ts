@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import { addServe } from './serve';
+import { reportFailure } from './with-app';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+const program = new Command('rollbook')
+  .description('The system a professional association runs on.')
+  .exitOverride();
+// The build puts the web app in a folder beside the bundled server.
+addServe(program, fileURLToPath(new URL('web', import.meta.url)));
+
+await program.parseAsync().catch(reportFailure);

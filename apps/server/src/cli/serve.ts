@@ -1,0 +1,28 @@
+import type { Command } from 'commander';
+import { conflict, readServerValue } from '#platform';
+import { serve } from '../platform/serve';
+import { untilStopped, withApp } from './with-app';
+
+/** Set in a database whose accounts have a published password. */
+export const DEMO_MARK = 'demo';
+
+export function addServe(program: Command, webRoot: string) {
+  program
+    .command('serve')
+    .description('Serve the app and the API until stopped')
+    .action(() =>
+      withApp(async (runtime) => {
+        if (await readServerValue(runtime.context(), DEMO_MARK)) {
+          throw conflict(
+            "This data is the demo's, and its passwords are public. Point ROLLBOOK_DATA at another folder.",
+          );
+        }
+        const stopped = untilStopped();
+        const server = await serve(runtime, webRoot);
+        await server.worker.start();
+        console.log(`Rollbook is running at ${runtime.settings.PUBLIC_URL}`);
+        await stopped;
+        await server.stop();
+      }),
+    );
+}

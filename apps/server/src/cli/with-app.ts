@@ -1,0 +1,26 @@
+import { CommanderError } from 'commander';
+import { Refusal } from '#platform';
+import { openApp } from '../app';
+import type { Runtime } from '../platform/runtime';
+import { readSettings } from '../platform/settings';
+
+/** Opens the installation that the environment names, for as long as `work` takes. */
+export async function withApp(work: (runtime: Runtime) => Promise<void>, environment = process.env) {
+  const runtime = await openApp(readSettings(environment));
+  await work(runtime).finally(() => runtime.close());
+}
+
+const EXIT = { refused: 1, wrongCall: 2 };
+
+export function reportFailure(error: unknown) {
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode && EXIT.wrongCall;
+    return;
+  }
+  const isExpected = error instanceof Refusal || (error instanceof Error && 'syscall' in error);
+  console.error(isExpected ? error.message : error);
+  process.exitCode = EXIT.refused;
+}
+
+export const untilStopped = () =>
+  new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));

@@ -1,0 +1,3 @@
+import { fact } from '#platform';
+
+export const addressProven = fact<{ userId: string; email: string }>('addressProven');

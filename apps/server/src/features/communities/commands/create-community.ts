@@ -1,0 +1,27 @@
+import { DEFAULT_BRAND_COLOR, type CommunitySettings } from '@rollbook/contract/communities';
+import { fold, invalid, newId, type Community, type Tx } from '#platform';
+import { checkCurrency } from './update-community';
+
+const DEFAULTS = {
+  about: '',
+  brandColor: DEFAULT_BRAND_COLOR,
+  timeZone: 'UTC',
+  currency: 'USD',
+  listed: true,
+  sectionsOff: [],
+};
+
+export async function createCommunity(
+  { db, now }: Tx,
+  settings: Partial<CommunitySettings> & { name: string; slug: string },
+): Promise<Community> {
+  checkCurrency(settings);
+  const community = await db
+    .insertInto('communities')
+    .values({ ...DEFAULTS, ...settings, id: newId(), sortName: fold(settings.name), createdAt: now })
+    .onConflict((existing) => existing.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!community) throw invalid({ slug: `Another community already has the address "${settings.slug}".` });
+  return community;
+}

@@ -1,0 +1,17 @@
+import type { CommunitySettings } from '@rollbook/contract/communities';
+import { fold, invalid, type Tx } from '#platform';
+
+export async function updateCommunity(tx: Tx, changes: Partial<CommunitySettings>) {
+  checkCurrency(changes);
+  await tx.db
+    .updateTable('communities')
+    .set({ ...changes, sortName: fold(changes.name ?? tx.community.name) })
+    .where('id', '=', tx.community.id)
+    .execute();
+}
+
+export function checkCurrency({ currency }: { currency?: string }) {
+  if (currency && !Intl.supportedValuesOf('currency').includes(currency)) {
+    throw invalid({ currency: `${currency} is not a currency. Choose one such as USD.` });
+  }
+}

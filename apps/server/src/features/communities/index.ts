@@ -1,0 +1,10 @@
+import type { Feature } from '#platform';
+import createCommunities from './migrations/0002-communities';
+import { routes } from './routes';
+
+export const communitiesFeature: Feature = { migrations: [createCommunities], routes };
+
+export { createCommunity } from './commands/create-community';
+export { setLogo } from './commands/set-logo';
+export { presentCommunity } from './present';
+export { loadCommunity } from './queries';

@@ -1,0 +1,38 @@
+import { job, type Tx } from '#platform';
+import { isStranger } from './receive';
+import { removeBytes, type StoredFile } from './store';
+
+/** Only a logo is public. Every other file needs a signed address. */
+export async function recordFile(
+  { db, actor, now }: Tx,
+  file: StoredFile,
+  { isPublic = false } = {},
+): Promise<string> {
+  await db
+    .insertInto('files')
+    .values({
+      ...file,
+      ownerId: actor.user?.id ?? null,
+      byStranger: isStranger(actor),
+      isPublic,
+      uploadedAt: now,
+    })
+    .execute();
+  return file.id;
+}
+
+/** Call once nothing points at them. The bytes go after commit. */
+export async function deleteFiles(tx: Tx, ids: (string | null | undefined)[]) {
+  const given = ids.filter((id) => typeof id === 'string');
+  if (given.length === 0) return;
+  const deleted = await tx.db.deleteFrom('files').where('id', 'in', given).returning('storagePath').execute();
+  await removeStoredFiles.enqueue(tx, { storagePaths: deleted.map(({ storagePath }) => storagePath) });
+}
+
+export const removeStoredFiles = job(
+  'remove stored files',
+  {},
+  async (ctx, { storagePaths }: { storagePaths: string[] }) => {
+    for (const storagePath of storagePaths) await removeBytes(ctx, storagePath);
+  },
+);

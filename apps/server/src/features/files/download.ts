@@ -1,0 +1,38 @@
+import type { files } from '@rollbook/contract/files';
+import type { Input } from '@rollbook/contract/operation';
+import contentDisposition from 'content-disposition';
+import { forbidden, found, type RequestContext } from '#platform';
+import { isSigned } from './present';
+import { isImage, thumbPath } from './store';
+
+export async function downloadFile(ctx: RequestContext, input: Input<typeof files.download>) {
+  const file = found(
+    await ctx.db.selectFrom('files').selectAll().where('id', '=', input.id).executeTakeFirst(),
+  );
+  if (!file.isPublic && !isSigned(ctx, input))
+    throw forbidden('This link has expired. Open the file again from its page.');
+
+  const wantsThumb = input.variant === 'thumb' && isImage(file.mime);
+  const bytes = await ctx.adapters.fileStore.read(
+    wantsThumb ? thumbPath(file.storagePath) : file.storagePath,
+  );
+  describeDownload(ctx, file);
+  ctx.http.reply.header(
+    'cache-control',
+    file.isPublic ? 'public, max-age=31536000, immutable' : 'private, max-age=900',
+  );
+  return bytes;
+}
+
+/** Sets the headers of a download. Only images that we encoded and PDF show in place; all else is saved, and cannot run. */
+export function describeDownload({ http }: RequestContext, { name, mime }: { name: string; mime: string }) {
+  const showsInPlace = isImage(mime) || mime === 'application/pdf';
+  http.reply.headers({
+    'content-type': mime,
+    'content-disposition': contentDisposition(name, {
+      type: showsInPlace ? 'inline' : 'attachment',
+      fallback: name.replace(/[^\x20-\x7e]/g, '_'),
+    }),
+    'content-security-policy': showsInPlace ? "frame-ancestors 'self'" : "sandbox; default-src 'none'",
+  });
+}

@@ -1,0 +1,42 @@
+import type { Document, Picture } from '@rollbook/contract/files';
+import { API_PREFIX } from '@rollbook/contract/operation';
+import type { Reader } from '#platform';
+
+/** An address lasts one to two windows and is the same throughout one, so browsers can cache it. */
+const WINDOW_SECONDS = 15 * 60;
+const PURPOSE = 'file address';
+
+const pathOf = (slug: string, id: string) => `${API_PREFIX}/c/${slug}/files/${id}`;
+
+function signedQuery({ keys, now }: Reader, id: string) {
+  const expires = (Math.floor(Date.parse(now) / 1000 / WINDOW_SECONDS) + 2) * WINDOW_SECONDS;
+  return `?expires=${expires}&signature=${keys.sign(PURPOSE, `${id}:${expires}`)}`;
+}
+
+export const isSigned = (
+  { keys, now }: Reader,
+  { id, expires = 0, signature = '' }: { id: string; expires?: number; signature?: string },
+) => expires * 1000 > Date.parse(now) && keys.verify(PURPOSE, `${id}:${expires}`, signature);
+
+const pictureAt = (slug: string, id: string, query: string): Picture => ({
+  id,
+  url: `${pathOf(slug, id)}/image${query}`,
+  thumbUrl: `${pathOf(slug, id)}/thumb${query}`,
+});
+
+// Whoever is given a signed address can fetch the file: present one only to a viewer who may see what it is attached to.
+
+export const presentPicture = (ctx: Reader, id: string, slug = ctx.community.slug) =>
+  pictureAt(slug, id, signedQuery(ctx, id));
+
+export const presentPublicPicture = (slug: string, id: string) => pictureAt(slug, id, '');
+
+export function presentDocument(ctx: Reader, { id, name, mime, sizeBytes }: Omit<Document, 'url'>): Document {
+  return {
+    id,
+    name,
+    mime,
+    sizeBytes,
+    url: `${pathOf(ctx.community.slug, id)}/document${signedQuery(ctx, id)}`,
+  };
+}

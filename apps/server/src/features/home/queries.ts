@@ -1,0 +1,22 @@
+import { presentCommunity } from '#features/communities';
+import { ownMemberships, standingOf } from '#features/members';
+import type { Context, Member, Reader, SignedIn } from '#platform';
+
+export async function getMe(ctx: Context<SignedIn>) {
+  return { user: ctx.actor.user, memberships: await ownMemberships(ctx) };
+}
+
+export async function visitCommunity(ctx: Reader) {
+  const { membership } = ctx.actor;
+  return {
+    community: presentCommunity(ctx.community),
+    membership: membership && (await standingOf(ctx, membership.id)),
+    can: ctx.permittedOperations(),
+  };
+}
+
+export async function getHome(ctx: Reader<Member>) {
+  return {
+    membership: await standingOf(ctx, ctx.actor.membership.id),
+  };
+}

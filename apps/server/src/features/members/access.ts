@@ -1,0 +1,25 @@
+import type { Duty } from '@rollbook/contract/roles';
+import { expressionBuilder } from 'kysely';
+import { either, hasDuty, isFaculty, memberWho, reachOf, type Member, type Tables } from '#platform';
+
+export const keepsTheRoll = hasDuty('membership');
+
+/** May use what the community offers: members in term or in grace, and staff and faculty, who need no term. */
+export const takesPart = either(
+  isFaculty,
+  memberWho(({ status, inGrace, duties }) => status === 'active' || inGrace || duties.length > 0),
+);
+
+/** A condition on `memberships`: the people over whom the actor holds this duty. */
+export function withinReach({ membership }: Member, duty: Duty) {
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  const reach = reachOf(membership, duty);
+  return reach === 'everywhere'
+    ? eb.lit(true)
+    : eb.or(reach.map((chapterId) => eb('memberships.chapterId', '=', chapterId)));
+}
+
+/** Nobody suspends or reinstates themselves, and only an owner does so to other staff. */
+export const maySuspend = ({ membership }: Member, person: { id: string; role: string }) =>
+  person.id !== membership.id &&
+  (person.role !== 'staff' || membership.duties.some(({ duty }) => duty === 'owner'));

@@ -1,0 +1,35 @@
+import type { Change, members } from '@rollbook/contract/members';
+import type { Input } from '@rollbook/contract/operation';
+import { newId, readPage, type Member, type Reader, type Tx } from '#platform';
+import { getMember } from './queries';
+
+/** `action` is shown as it is, so it is a short phrase in the past tense: "Suspended", "Card scanned". */
+export async function logActivity(
+  { db, actor, now }: Tx,
+  membershipId: string,
+  action: string,
+  { detail, changes = [] }: { detail?: string; changes?: Change[] } = {},
+) {
+  await db
+    .insertInto('activityLog')
+    .values({
+      id: newId(),
+      membershipId,
+      actorId: actor.membership?.id ?? null,
+      action,
+      detail: detail || null,
+      changes,
+      at: now,
+    })
+    .execute();
+}
+
+export async function listActivity(ctx: Reader<Member>, input: Input<typeof members.activity>) {
+  const { id } = await getMember(ctx, input);
+  const entries = ctx.db
+    .selectFrom('activityLog')
+    .leftJoin('memberships as actor', 'actor.id', 'activityLog.actorId')
+    .select(['activityLog.id', 'action', 'detail', 'changes', 'at', 'actor.name as actor'])
+    .where('membershipId', '=', id);
+  return readPage(entries, input, { order: ['activityLog.id'], descending: true });
+}

@@ -1,0 +1,70 @@
+import { memberTopics } from '@rollbook/contract/members';
+import { fold, found, newId, searchWords, type Tx } from '#platform';
+import { NO_DAY } from '../status';
+import type { MembershipRow } from '../tables';
+
+type Changes = Partial<Omit<MembershipRow, 'id' | 'communityId' | 'sortName' | 'createdAt'>>;
+
+const SEARCHED = ['name', 'number', 'email'] as const;
+const DECIDES_ACCESS = [
+  'userId',
+  'role',
+  'stage',
+  'suspended',
+  'departure',
+  'categoryId',
+  'chapterId',
+  'expiresOn',
+] as const;
+const NEWCOMER = {
+  role: 'member',
+  stage: 'guest',
+  suspended: false,
+  joinedOn: NO_DAY,
+  expiresOn: NO_DAY,
+  graceEndsOn: NO_DAY,
+} as const;
+
+// Every write to a membership goes through these two, which keep its keys, its words and its listeners in step.
+
+/** Someone is a guest until they apply or are admitted. */
+export async function createMembership(tx: Tx, details: Changes & { name: string }): Promise<string> {
+  const row = await tx.db
+    .insertInto('memberships')
+    .values({ ...NEWCOMER, ...details, id: newId(), sortName: fold(details.name), createdAt: tx.now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await afterChange(tx, row, details);
+  return row.id;
+}
+
+export async function updateMembership(tx: Tx, id: string, changes: Changes) {
+  const row = await tx.db
+    .updateTable('memberships')
+    .set({ ...changes, sortName: changes.name && fold(changes.name) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await afterChange(tx, row, changes);
+}
+
+/** Reads a record, and keeps others from changing it until the transaction ends. */
+export async function lockMembership({ db }: Tx, id: string): Promise<MembershipRow> {
+  return found(
+    await db.selectFrom('memberships').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
+  );
+}
+
+async function afterChange(tx: Tx, row: MembershipRow, changes: Changes) {
+  if (SEARCHED.some((column) => column in changes)) {
+    const words = searchWords(SEARCHED.map((column) => row[column]).join(' ')).map((word) => ({
+      word,
+      membershipId: row.id,
+    }));
+    await tx.db.deleteFrom('memberWords').where('membershipId', '=', row.id).execute();
+    if (words.length > 0) await tx.db.insertInto('memberWords').values(words).execute();
+  }
+  if (row.userId && DECIDES_ACCESS.some((column) => column in changes)) tx.disconnect(row.userId);
+  tx.hint(memberTopics.member(row.id));
+  tx.hint(memberTopics.roll, row.id);
+}

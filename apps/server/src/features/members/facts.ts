@@ -1,0 +1,3 @@
+import { fact } from '#platform';
+
+export const suspensionChanged = fact<{ membershipId: string; suspended: boolean }>('suspensionChanged');

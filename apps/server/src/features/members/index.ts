@@ -1,0 +1,17 @@
+import type { Feature } from '#platform';
+import createMembers from './migrations/0005-members';
+import { routes, topics } from './routes';
+
+export const membersFeature: Feature = { migrations: [createMembers], routes, topics };
+
+export { keepsTheRoll, takesPart, withinReach } from './access';
+export { logActivity } from './activity-log';
+export { admitMember } from './commands/admit-member';
+export { createCategory } from './commands/create-category';
+export { createChapter } from './commands/create-chapter';
+export { grantDuty } from './commands/grant-duty';
+export { createMembership, lockMembership, updateMembership } from './commands/save-membership';
+export { suspensionChanged } from './facts';
+export { loadActor } from './load-actor';
+export { presentPerson, presentStanding, selectPeople, selectStandings } from './present';
+export { ownMemberships, standingOf } from './queries';

@@ -1,0 +1,68 @@
+import { loadCommunity } from '#features/communities';
+import { prepared, todayIn, type Actor, type Membership, type Reader } from '#platform';
+import { inGraceOn, statusOn, type StatusColumns } from './status';
+
+/** One row for each duty, or one row with none. */
+const readActor = prepared((db, { signInId, communityId }: { signInId: string; communityId: string }) =>
+  db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .leftJoin('memberships', (join) =>
+      join.onRef('memberships.userId', '=', 'users.id').on('memberships.communityId', '=', communityId),
+    )
+    .leftJoin('duties', (join) =>
+      join.onRef('duties.membershipId', '=', 'memberships.id').on('duties.communityId', '=', communityId),
+    )
+    .select(['users.id as userId', 'users.name', 'users.email', 'users.emailProven', 'users.isOperator'])
+    .select([
+      'memberships.id',
+      'role',
+      'stage',
+      'suspended',
+      'departure',
+      'expiresOn',
+      'graceEndsOn',
+      'categoryId',
+      'memberships.chapterId',
+    ])
+    .select(['duty', 'duties.chapterId as dutyChapterId', 'duties.endsOn as dutyEndsOn'])
+    .where('signIns.id', '=', signInId),
+);
+
+type ActorRow = Awaited<ReturnType<typeof readActor>>[number];
+type MemberRow = ActorRow & StatusColumns & Pick<Membership, 'id' | 'role'> & { graceEndsOn: string };
+const hasMembership = (row: ActorRow): row is MemberRow => row.id !== null;
+
+export async function loadActor(ctx: Reader, signInId: string, slug: string | undefined) {
+  const community = slug === undefined ? null : await loadCommunity(ctx, 'slug', slug);
+  const rows = await readActor(
+    { db: ctx.dbAcrossCommunities },
+    { signInId, communityId: community?.id ?? '' },
+  );
+  const [row] = rows;
+  if (!row) return null;
+
+  const { userId, name, email, emailProven, isOperator } = row;
+  const actor: Actor = {
+    user: { id: userId, name, email, emailProven, isOperator, signInId },
+    membership:
+      community && hasMembership(row) ? membershipOn(todayIn(community.timeZone, ctx.now), row, rows) : null,
+  };
+  return { actor, community };
+}
+
+function membershipOn(today: string, row: MemberRow, dutyRows: ActorRow[]): Membership {
+  const { id, role, categoryId, chapterId } = row;
+  const duties = dutyRows.flatMap(({ duty, dutyChapterId, dutyEndsOn }) =>
+    duty && !row.suspended && today <= (dutyEndsOn ?? today) ? [{ duty, chapterId: dutyChapterId }] : [],
+  );
+  return {
+    id,
+    role,
+    categoryId,
+    chapterId,
+    duties,
+    status: statusOn(today, row),
+    inGrace: inGraceOn(today, row),
+  };
+}

@@ -1,0 +1,37 @@
+import type { MemberStatus } from '@rollbook/contract/roles';
+import { expressionBuilder } from 'kysely';
+import type { Tables } from '#platform';
+import type { MembershipRow } from './tables';
+
+// Stored in place of null, so that dates compare and sort without special cases.
+export const NO_DAY = '';
+export const FOR_LIFE = '9999-12-31';
+export const dayOrNull = (day: string) => (day === NO_DAY || day === FOR_LIFE ? null : day);
+
+export type StatusColumns = Pick<MembershipRow, 'stage' | 'suspended' | 'departure' | 'expiresOn'>;
+
+/** Status is never stored: it follows from the record and the date, whether or not any job has run. */
+export function statusOn(
+  today: string,
+  { stage, suspended, departure, expiresOn }: StatusColumns,
+): MemberStatus {
+  if (suspended) return 'suspended';
+  if (stage !== 'admitted') return stage;
+  return !departure && today <= expiresOn ? 'active' : 'expired';
+}
+
+export const inGraceOn = (today: string, row: StatusColumns & { graceEndsOn: string }) =>
+  statusOn(today, row) === 'expired' && !row.departure && today <= row.graceEndsOn;
+
+/** `statusOn` as a condition on `memberships`. */
+export function hasStatusOn(today: string, status: MemberStatus) {
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  if (status === 'suspended') return eb('memberships.suspended', '=', true);
+  const unsuspended = eb('memberships.suspended', '=', false);
+  if (status === 'guest' || status === 'applicant') return unsuspended.and('memberships.stage', '=', status);
+
+  const inTerm = eb.and([eb('memberships.departure', 'is', null), eb('memberships.expiresOn', '>=', today)]);
+  return unsuspended
+    .and('memberships.stage', '=', 'admitted')
+    .and(status === 'active' ? inTerm : eb.not(inTerm));
+}

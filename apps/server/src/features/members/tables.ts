@@ -1,0 +1,64 @@
+import type { Change } from '@rollbook/contract/members';
+import type { Duty, Role } from '@rollbook/contract/roles';
+import type { Selectable } from 'kysely';
+import type { CommunityRow, Json, Tables } from '#platform';
+
+export type MembershipRow = Selectable<Tables['memberships']>;
+
+declare module '#platform' {
+  interface Tables {
+    categories: CommunityRow & { id: string; name: string; sortName: string; description: string };
+    chapters: CommunityRow & { id: string; name: string; sortName: string };
+    memberships: CommunityRow & {
+      id: string;
+      userId: string | null;
+      role: Role;
+      stage: 'guest' | 'applicant' | 'admitted';
+      suspended: boolean;
+      departure: 'resigned' | 'left' | 'died' | null;
+      number: string | null;
+      name: string;
+      sortName: string;
+      /** Where the office writes to. It need not be the account's address, nor unique. */
+      email: string | null;
+      phone: string | null;
+      address: string | null;
+      photoId: string | null;
+      categoryId: string | null;
+      chapterId: string | null;
+      /** These three follow from the terms, and are kept here to sort and filter by. See `NO_DAY` and `FOR_LIFE`. */
+      joinedOn: string;
+      expiresOn: string;
+      graceEndsOn: string;
+      createdAt: string;
+    };
+    terms: CommunityRow & {
+      id: string;
+      membershipId: string;
+      categoryId: string;
+      startsOn: string;
+      endsOn: string;
+      graceEndsOn: string;
+    };
+    duties: CommunityRow & {
+      id: string;
+      membershipId: string;
+      duty: Duty;
+      chapterId: string | null;
+      endsOn: string | null;
+    };
+    /** What the office's search finds a person by: the words of their name, number and address. */
+    memberWords: CommunityRow & { word: string; membershipId: string };
+    numbering: CommunityRow & { prefix: string; digits: number; last: number };
+    notes: CommunityRow & { id: string; membershipId: string; authorId: string; text: string; at: string };
+    activityLog: CommunityRow & {
+      id: string;
+      membershipId: string;
+      actorId: string | null;
+      action: string;
+      detail: string | null;
+      changes: Json<Change[]>;
+      at: string;
+    };
+  }
+}

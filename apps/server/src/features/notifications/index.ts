@@ -1,0 +1,15 @@
+import type { Feature } from '#platform';
+import { mailNotification } from './jobs';
+import createNotifications from './migrations/0006-notifications';
+import { reactions } from './reactions';
+import { routes, topics } from './routes';
+
+export const notificationsFeature: Feature = {
+  migrations: [createNotifications],
+  routes,
+  topics,
+  jobs: [mailNotification],
+  provides: reactions,
+};
+
+export { notify } from './commands/notify';

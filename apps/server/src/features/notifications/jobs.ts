@@ -1,0 +1,27 @@
+import { job, letter } from '#platform';
+
+export const mailNotification = job(
+  'mail notification',
+  {},
+  async (ctx, key: { membershipId: string; id: string }) => {
+    const news = await ctx.db
+      .selectFrom('notifications')
+      .innerJoin('memberships', 'memberships.id', 'notifications.membershipId')
+      .select(['title', 'body', 'deepLink', 'email', 'departure'])
+      .where('membershipId', '=', key.membershipId)
+      .where('notifications.id', '=', key.id)
+      .executeTakeFirst();
+    const channel = await ctx.mail.channel(ctx);
+    if (!channel || !news?.email || news.departure) return;
+
+    await channel.send(
+      letter({
+        to: news.email,
+        from: ctx.community,
+        subject: news.title,
+        paragraphs: [news.body],
+        link: { label: `Open ${ctx.community.name}`, url: ctx.settings.PUBLIC_URL + news.deepLink },
+      }),
+    );
+  },
+);

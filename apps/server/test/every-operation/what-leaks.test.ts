@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { PASSWORD, testServer } from '#test';
+import { EVERYONE, SIGNED_IN } from './personas';
+import { buildWorld, cases, inputFor } from './world';
+
+const server = await testServer();
+const shared = await buildWorld(server);
+const topics = server.runtime.topics.flatMap(({ name }) => [name, `${name}:${shared.member.id}`]);
+const sockets = await Promise.all(SIGNED_IN.map((persona) => shared[persona].listen(...topics)));
+const everShown = new Set();
+
+function leaksIn(world, persona, content) {
+  const shown = world.secrets.filter(({ text }) =>
+    (Buffer.isBuffer(content) ? content : JSON.stringify(content).toLowerCase()).includes(text),
+  );
+  for (const secret of shown) everShown.add(secret);
+  return shown
+    .filter(({ seenBy }) => !seenBy.includes(persona))
+    .map(({ text }) => `${text} reached ${persona}`);
+}
+
+test.each(cases)('what $operation.id gives away', async (entry) => {
+  const world = entry.damages ? await buildWorld(server) : shared;
+  for (const persona of EVERYONE) {
+    const { body } = await world[persona].send(entry.operation, await inputFor(entry, world, persona));
+    expect(leaksIn(world, persona, body)).toEqual([]);
+  }
+});
+
+test('the marked values were within reach of those calls', () => {
+  expect([...everShown].map(({ text }) => text.replace(/\d+zq$/, ''))).toEqual(
+    expect.arrayContaining(['email', 'note']),
+  );
+});
+
+test('the mail they caused tells each reader only what that reader may see', async () => {
+  await server.runJobs();
+  expect(server.smtp.received).not.toEqual([]);
+  const readerOf = ({ to }) => SIGNED_IN.find((persona) => shared[persona].email === to) ?? to;
+  expect(server.smtp.received.flatMap((mail) => leaksIn(shared, readerOf(mail), mail))).toEqual([]);
+});
+
+test('the hints they caused carry no content', () => {
+  const hints = sockets.flatMap((socket) => socket.hints());
+  expect(hints).not.toEqual([]);
+  expect(leaksIn(shared, 'a socket', hints)).toEqual([]);
+});
+
+test('the log holds no personal value, password, token or signed address', () => {
+  const log = server.logs.join('');
+  expect(leaksIn(shared, 'the log', Buffer.from(log))).toEqual([]);
+  expect([PASSWORD, 'eyJhbGci', 'signature='].filter((secret) => log.includes(secret))).toEqual([]);
+});

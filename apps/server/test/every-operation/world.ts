@@ -1,0 +1,67 @@
+import { addToDay } from '@rollbook/contract/calendar';
+import { DUTY_HOLDERS } from './personas';
+
+/**
+ * Each file in `cases/` covers one feature, and exports:
+ * - `cases`: `{ operation, allowed, input?, damages? }` for each operation. `allowed` names the personas who succeed.
+ *   `input(world, caller)` makes fresh, valid arguments. `damages` asks for a world that no other case shares.
+ * - `seed(world)`, optional: puts the feature's data into a new world, with `world.secret` for what must not leak.
+ * - `grow(world, rows)`, optional: adds that many rows to each of the feature's lists.
+ */
+const files = Object.values(import.meta.glob('./cases/*.ts', { eager: true }));
+export const cases = files.flatMap((file) => file.cases);
+
+export async function grow(world, rows) {
+  for (const file of files) await file.grow?.(world, rows);
+}
+
+let marks = 0;
+
+/** A community with one of every kind of person. */
+export async function buildWorld(server) {
+  const secrets = [{ text: '$argon2', seenBy: [] }];
+  /** A unique word that only these personas may ever be shown. */
+  const secret = (label, seenBy) => {
+    const text = `${label}${++marks}zq`;
+    secrets.push({ text, seenBy });
+    return text;
+  };
+
+  const [guild, rival] = await Promise.all([server.community(), server.community()]);
+  const yesterday = addToDay(guild.context().today, { days: -1 });
+  const chapterId = await guild.chapter();
+  const office = ['member', 'owner', 'membership'];
+  const making = {
+    ...Object.fromEntries(DUTY_HOLDERS.map((duty) => [duty, guild.staff(duty)])),
+    owner: guild.owner,
+    officer: guild.staff(...DUTY_HOLDERS.map((duty) => ({ duty, chapterId }))),
+    retired: guild.staff({ duty: 'owner', endsOn: yesterday }),
+    faculty: guild.faculty(),
+    member: guild.member({
+      email: `${secret('email', office)}@example.org`,
+      phone: secret('phone', office),
+      address: secret('address', office),
+    }),
+    colleague: guild.member(),
+    inGrace: guild.member({ endsInDays: -5 }),
+    expired: guild.member({ endsInDays: -100 }),
+    suspended: guild.member({ suspended: true }),
+    suspendedOwner: guild.person({ duties: ['owner'], suspended: true }),
+    applicant: guild.applicant(),
+    guest: guild.person(),
+    newcomer: server.user(),
+    operator: server.user({ isOperator: true }),
+    outsider: rival.owner,
+    visitor: guild.visitor,
+  };
+  const personas = Object.fromEntries(
+    await Promise.all(Object.entries(making).map(async ([name, person]) => [name, (await person).in(guild)])),
+  );
+  await rival.record({ name: secret('rival', ['outsider']) });
+
+  const world = { ...personas, server, guild, rival, secret, secrets };
+  for (const file of files) await file.seed?.(world);
+  return world;
+}
+
+export const inputFor = async ({ input }, world, persona) => (await input?.(world, world[persona])) ?? {};
