@@ -1,0 +1,100 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ColorName } from '../theme/palette';
+import { useColors, useWidth } from '../theme/theme';
+import type { Space } from '../theme/tokens';
+
+export interface BoxProps extends ViewProps {
+  gap?: Space;
+  padding?: Space;
+  paddingX?: Space;
+  paddingY?: Space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  background?: ColorName;
+  grow?: boolean;
+}
+
+export function Column({
+  gap,
+  padding,
+  paddingX = padding,
+  paddingY = padding,
+  align,
+  justify,
+  background,
+  grow,
+  style,
+  ...rest
+}: BoxProps) {
+  const colors = useColors();
+  const box: ViewStyle = {
+    gap,
+    paddingHorizontal: paddingX,
+    paddingVertical: paddingY,
+    alignItems: align,
+    justifyContent: justify,
+    backgroundColor: background && colors[background],
+    flex: grow ? 1 : undefined,
+  };
+  return <View {...rest} style={[box, style]} />;
+}
+
+export function Row({ wrap, align = 'center', style, ...rest }: BoxProps & { wrap?: boolean }) {
+  return (
+    <Column
+      {...rest}
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : undefined }, style]}
+    />
+  );
+}
+
+export function Divider() {
+  return <View style={{ height: 1, backgroundColor: useColors().border }} />;
+}
+
+/** Its children with a hairline between each two. */
+export function Divided({ children }: { children: ReactNode }) {
+  return Children.toArray(children).map((child, index) => (
+    <Fragment key={isValidElement(child) ? child.key : index}>
+      {index > 0 && <Divider />}
+      {child}
+    </Fragment>
+  ));
+}
+
+/** Side by side while each has `minWidth`, and otherwise one under another. */
+export function Columns({
+  minWidth = 200,
+  gap = 16,
+  children,
+}: {
+  minWidth?: number;
+  gap?: Space;
+  children: ReactNode;
+}) {
+  return (
+    <Row wrap gap={gap} align="flex-start">
+      {Children.map(
+        children,
+        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>{child}</View>,
+      )}
+    </Row>
+  );
+}
+
+/** A main column with a narrower one that stands beside it when wide, and after it otherwise. */
+export function WithAside({ aside, children }: { aside: ReactNode; children: ReactNode }) {
+  const beside = useWidth() === 'wide';
+  return (
+    <Column gap={24} style={beside && { flexDirection: 'row' }}>
+      <Column gap={24} grow={beside}>
+        {children}
+      </Column>
+      <Column gap={24} style={beside && { width: 340 }}>
+        {aside}
+      </Column>
+    </Column>
+  );
+}

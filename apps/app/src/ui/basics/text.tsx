@@ -1,0 +1,69 @@
+import { createContext, use } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { FONTS } from '../theme/fonts';
+import type { ColorName } from '../theme/palette';
+import { useColors } from '../theme/theme';
+import type { Weight } from '../theme/tokens';
+
+export const TYPE = StyleSheet.create({
+  display: { ...FONTS.semibold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
+  title: { ...FONTS.semibold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
+  heading: { ...FONTS.semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  body: { ...FONTS.regular, fontSize: 16, lineHeight: 24 },
+  small: { ...FONTS.regular, fontSize: 14, lineHeight: 20 },
+  tiny: { ...FONTS.regular, fontSize: 12, lineHeight: 16 },
+  /** Set like the name of a field in a passport. */
+  caption: { ...FONTS.mono, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
+});
+
+const faces = StyleSheet.create(FONTS);
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  grow: { flex: 1 },
+});
+const IsNested = createContext(false);
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPE;
+  color?: ColorName;
+  weight?: Weight | 'mono';
+  align?: 'left' | 'center' | 'right';
+  grow?: boolean;
+  /** Makes it a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+/** Text inside other text takes after it, except for what it sets itself. */
+export function Text({
+  variant,
+  color,
+  weight,
+  align = 'left',
+  grow,
+  level,
+  style,
+  children,
+  ...rest
+}: TextProps) {
+  const colors = useColors();
+  const inherits = use(IsNested);
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        styles.text,
+        (variant ?? !inherits) && TYPE[variant ?? 'body'],
+        (color ?? !inherits) && {
+          color: colors[color ?? (variant === 'caption' ? 'muted' : 'text')],
+          textAlign: align,
+        },
+        weight && faces[weight],
+        grow && styles.grow,
+        style,
+      ]}
+    >
+      {typeof children === 'string' ? children : <IsNested value>{children}</IsNested>}
+    </NativeText>
+  );
+}

@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '../basics/icon';
+import { Divider, Row } from '../basics/layout';
+import { Text } from '../basics/text';
+import { Touchable } from '../basics/touchable';
+import { useWidth } from '../theme/theme';
+import { TAP_TARGET } from '../theme/tokens';
+import { ListFrame, PagedList, VirtualRows, type PagedListProps } from './paged-list';
+
+export interface TableColumn<Item, Sort extends string = never> {
+  title: string;
+  /** The least it needs. Spare room is shared out in proportion. */
+  width: number;
+  sort?: Sort;
+  cell: (item: Item) => ReactNode;
+}
+
+interface Sorting<Sort> {
+  by: Sort;
+  descending: boolean;
+  onChange: (by: Sort, descending: boolean) => void;
+}
+
+interface DataTableProps<Item, Sort extends string> extends PagedListProps<Item> {
+  label: string;
+  columns: TableColumn<Item, Sort>[];
+  /** Where a row leads. Its first cell is the link. */
+  hrefOf: (item: Item) => string;
+  sorting?: Sorting<Sort>;
+}
+
+/** A table under a header that stays in view. On a phone it is the rows that `renderItem` draws. */
+export function DataTable<Item extends { id: string }, Sort extends string = never>({
+  label,
+  columns,
+  hrefOf,
+  sorting,
+  ...rows
+}: DataTableProps<Item, Sort>) {
+  if (useWidth() === 'narrow') return <PagedList {...rows} />;
+  const minWidth = columns.reduce((sum, { width }) => sum + width, 0);
+  return (
+    <ListFrame {...rows}>
+      <ScrollView horizontal contentContainerStyle={{ flexGrow: 1, width: minWidth }}>
+        <View role="table" aria-label={label} style={styles.fill}>
+          <Row role="row" background="surface">
+            {columns.map((column) => (
+              <Header key={column.title} column={column} sorting={sorting} />
+            ))}
+          </Row>
+          <Divider />
+          <VirtualRows
+            list={rows.list}
+            renderItem={(item) => <TableRow item={item} columns={columns} href={hrefOf(item)} />}
+          />
+        </View>
+      </ScrollView>
+    </ListFrame>
+  );
+}
+
+const sized = ({ width }: { width: number }) => ({ width, flexGrow: width });
+
+function Header<Item, Sort extends string>({
+  column,
+  sorting,
+}: {
+  column: TableColumn<Item, Sort>;
+  sorting?: Sorting<Sort>;
+}) {
+  const { title, sort } = column;
+  const direction =
+    sorting && sorting.by === sort ? (sorting.descending ? 'descending' : 'ascending') : undefined;
+  const name = (
+    <Row gap={4} style={styles.cell}>
+      <Text variant="caption" color={direction ? 'text' : 'muted'} numberOfLines={1}>
+        {title}
+      </Text>
+      {direction && <Icon icon={direction === 'ascending' ? ArrowUp : ArrowDown} size={16} color="text" />}
+    </Row>
+  );
+  return (
+    <View role="columnheader" aria-sort={direction} style={sized(column)}>
+      {sort && sorting ? (
+        <Touchable onPress={() => sorting.onChange(sort, direction === 'ascending')}>{name}</Touchable>
+      ) : (
+        name
+      )}
+    </View>
+  );
+}
+
+function TableRow<Item>({
+  item,
+  columns,
+  href,
+}: {
+  item: Item;
+  columns: TableColumn<Item, string>[];
+  href: string;
+}) {
+  return (
+    <Touchable role="row" tabIndex={-1} onPress={() => router.push(href)} style={styles.row}>
+      {columns.map((column, index) => {
+        const value = column.cell(item);
+        const content = (
+          <Row gap={12} style={styles.cell}>
+            {typeof value === 'string' ? (
+              <Text variant="small" numberOfLines={1}>
+                {value}
+              </Text>
+            ) : (
+              value
+            )}
+          </Row>
+        );
+        return (
+          <View key={column.title} role="cell" style={sized(column)}>
+            {index === 0 ? <Touchable href={href}>{content}</Touchable> : content}
+          </View>
+        );
+      })}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  cell: { minHeight: TAP_TARGET, paddingHorizontal: 12, paddingVertical: 6 },
+});

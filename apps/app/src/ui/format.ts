@@ -1,0 +1,31 @@
+import { parseDay } from '@rollbook/contract/calendar';
+import { DateTime } from 'luxon';
+
+// All in the device's locale. A calendar date reads the same everywhere; an instant is shown in the device's time.
+
+export const formatDay = (day: string) => parseDay(day).toLocaleString(DateTime.DATE_MED);
+
+export const formatInstant = (instant: string) =>
+  DateTime.fromISO(instant).toLocaleString(DateTime.DATETIME_MED);
+
+/** As short as its age allows: the time today, the day this year, and the whole date before that. */
+export function formatWhen(instant: string) {
+  const then = DateTime.fromISO(instant);
+  if (then.hasSame(DateTime.now(), 'day')) return then.toLocaleString(DateTime.TIME_SIMPLE);
+  return then.toLocaleString(
+    then.hasSame(DateTime.now(), 'year') ? { day: 'numeric', month: 'short' } : DateTime.DATE_MED,
+  );
+}
+
+export const formatCount = (count: number, one: string, many = `${one}s`) =>
+  `${count.toLocaleString()} ${count === 1 ? one : many}`;
+
+export function formatSize(bytes: number) {
+  const kilobytes = Math.ceil(bytes / 1024);
+  return kilobytes < 1000
+    ? `${kilobytes} kB`
+    : `${(kilobytes / 1024).toLocaleString(undefined, { maximumFractionDigits: 1 })} MB`;
+}
+
+/** The parts that are there, with a dot between them. */
+export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,54 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import Calendar from 'lucide-react-native/icons/calendar';
+import X from 'lucide-react-native/icons/x';
+import { DateTime } from 'luxon';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { IconButton } from '../basics/button';
+import { Icon } from '../basics/icon';
+import { Row } from '../basics/layout';
+import { Text } from '../basics/text';
+import { Touchable } from '../basics/touchable';
+import { formatDay } from '../format';
+import { Labelled, useControlStyle, type ControlProps } from './labelled';
+
+/** A calendar date, or `''` when empty. */
+export function DateField({ value, onChange, ...labelling }: ControlProps<string>) {
+  const [isOpen, setOpen] = useState(false);
+
+  function choose(date: Date) {
+    setOpen(false);
+    onChange(DateTime.fromJSDate(date).toISODate() ?? '');
+  }
+
+  return (
+    <Labelled {...labelling}>
+      <Row>
+        <Touchable
+          aria-label={labelling.label}
+          aria-valuetext={value ? formatDay(value) : undefined}
+          onPress={() => setOpen(!isOpen)}
+          style={{ flex: 1 }}
+        >
+          <Row style={useControlStyle(labelling.error)}>
+            <Text grow color={value ? 'text' : 'muted'}>
+              {value ? formatDay(value) : 'Choose a date'}
+            </Text>
+            <Icon icon={Calendar} size={16} />
+          </Row>
+        </Touchable>
+        {value && labelling.optional ? (
+          <IconButton label={`Clear ${labelling.label}`} icon={X} onPress={() => onChange('')} />
+        ) : null}
+      </Row>
+      {isOpen && (
+        <DateTimePicker
+          value={value ? DateTime.fromISO(value).toJSDate() : new Date()}
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          onValueChange={(_, date) => choose(date)}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </Labelled>
+  );
+}

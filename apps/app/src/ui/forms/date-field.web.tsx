@@ -1,0 +1,17 @@
+import { Labelled, useControlStyle, type ControlProps } from './labelled';
+
+export function DateField({ value, onChange, ...labelling }: ControlProps<string>) {
+  return (
+    <Labelled {...labelling}>
+      <input
+        type="date"
+        max="9998-12-31"
+        aria-label={labelling.label}
+        aria-invalid={Boolean(labelling.error)}
+        value={value ?? ''}
+        onChange={({ target }) => onChange(target.value)}
+        style={{ ...useControlStyle(labelling.error), boxSizing: 'border-box', width: '100%' }}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,46 @@
+export { Button, IconButton } from './basics/button';
+export { Icon, type Glyph } from './basics/icon';
+export { Column, Columns, Divided, Divider, Row, WithAside } from './basics/layout';
+export { Text } from './basics/text';
+export { Touchable } from './basics/touchable';
+
+export { DataTable, type TableColumn } from './data/data-table';
+export { EmptyState } from './data/empty-state';
+export { PagedList } from './data/paged-list';
+export { NoAccess, QueryView, ShowMore, type Loaded, type LoadedList } from './data/query-view';
+export { Skeleton } from './data/skeleton';
+export { Toolbar } from './data/toolbar';
+
+export { Avatar } from './display/avatar';
+export { Banner } from './display/banner';
+export { Card, InkCard, RowsCard, Section } from './display/card';
+export { Details } from './display/details';
+export { Guilloche } from './display/guilloche';
+export { ListRow } from './display/list-row';
+export { Picture } from './display/picture';
+export { Progress, Stepper } from './display/progress';
+export { Badge, StatusPill, type Status } from './display/status-pill';
+export { Tabs } from './display/tabs';
+export { Timeline, type TimelineEntry } from './display/timeline';
+
+export { dotted, formatCount, formatDay, formatInstant, formatSize, formatWhen } from './format';
+
+export { Checkbox, CheckboxGroup, RadioGroup, Switch } from './forms/choices';
+export { DateField } from './forms/date-field';
+export { Field, IntegerField } from './forms/field';
+export { FilePicker } from './forms/file-picker';
+export { Form, type FormState } from './forms/form';
+export { Labelled, type ControlProps } from './forms/labelled';
+export { SearchField } from './forms/search-field';
+export { FilterChip, labelledOptions, namedOptions, Select } from './forms/select';
+
+export { Confirm, ConfirmButton } from './overlays/confirm';
+export { Sheet, SheetButton } from './overlays/sheet';
+export { toast, ToastHost } from './overlays/toast';
+
+export { CoverScreen } from './screens/cover-screen';
+export { goBack, Screen, ScreenSurroundings } from './screens/screen';
+
+export { useFontsReady } from './theme/fonts';
+export { Theme, useColors, useWidth } from './theme/theme';
+export { RADIUS, TAP_TARGET } from './theme/tokens';
