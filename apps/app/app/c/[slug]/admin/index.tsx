@@ -1,0 +1,1 @@
+export { AdminHubScreen as default } from '@/features/home/admin-hub-screen';

@@ -1,0 +1,1 @@
+export { MemberRecordScreen as default } from '@/features/home/member-record-screen';

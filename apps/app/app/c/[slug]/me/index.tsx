@@ -1,0 +1,1 @@
+export { MyPageScreen as default } from '@/features/home/my-page-screen';

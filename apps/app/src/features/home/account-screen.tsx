@@ -1,0 +1,24 @@
+import { home } from '@rollbook/contract/home';
+import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
+import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { useRead } from '@/platform/api';
+import { Avatar, ListRow, QueryView, Row, RowsCard, Screen, Skeleton } from '@/ui';
+
+export function AccountScreen() {
+  const me = useRead(home.me, {});
+  return (
+    <Screen title="Account" back="/" onRefresh={me.refetch}>
+      <ProveAddressBanner />
+      <QueryView query={me} skeleton={<Skeleton rows={1} />}>
+        {({ user }) => (
+          <RowsCard>
+            <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
+          </RowsCard>
+        )}
+      </QueryView>
+      <Row>
+        <SignOutButton />
+      </Row>
+    </Screen>
+  );
+}

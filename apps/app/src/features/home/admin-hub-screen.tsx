@@ -1,0 +1,23 @@
+import { useBackTo } from '@/platform/community';
+import { useDestinations } from '@/shell/destinations';
+import { Columns, ListRow, NoAccess, RowsCard, Screen, Section } from '@/ui';
+
+export function AdminHubScreen() {
+  const { adminGroups } = useDestinations();
+  return (
+    <Screen title="Admin Hub" width="page" back={useBackTo('home')}>
+      {adminGroups.length === 0 && <NoAccess />}
+      <Columns minWidth={320} gap={24}>
+        {adminGroups.map(({ title, destinations }) => (
+          <Section key={title} title={title}>
+            <RowsCard>
+              {destinations.map(({ label, hint, icon, href }) => (
+                <ListRow key={href} title={label} subtitle={hint} icon={icon} href={href} />
+              ))}
+            </RowsCard>
+          </Section>
+        ))}
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { home } from '@rollbook/contract/home';
+import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
+import { useRead } from '@/platform/api';
+import { useDestinations } from '@/shell/destinations';
+import { ListRow, QueryView, RowsCard, Screen, Skeleton, useWidth } from '@/ui';
+import { StandingCard } from './standing-card';
+
+export function HomeScreen() {
+  const query = useRead(home.get, {});
+  return (
+    <Screen title="Home" onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<Skeleton blocks={[160, 104]} />}>
+        {({ membership }) => (
+          <>
+            <ProveAddressBanner />
+            <StandingCard standing={membership} />
+            <MoreDestinations />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** What a phone's tabs have no room for. */
+function MoreDestinations() {
+  const { forMembers, adminHub } = useDestinations();
+  const others = [...forMembers.filter(({ tab }) => !tab), ...adminHub];
+  if (useWidth() !== 'narrow' || others.length === 0) return null;
+  return (
+    <RowsCard>
+      {others.map(({ label, hint, icon, href }) => (
+        <ListRow key={href} title={label} subtitle={hint} icon={icon} href={href} />
+      ))}
+    </RowsCard>
+  );
+}

@@ -1,0 +1,19 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { refresh } from '@/platform/api';
+import { useCommunity } from '@/platform/community';
+import { ListRow, NoAccess, RowsCard, Screen } from '@/ui';
+import { StandingCard } from './standing-card';
+
+export function MyPageScreen() {
+  const { membership } = useCommunity();
+  return (
+    <Screen title="My Page" onRefresh={refresh}>
+      {membership ? <StandingCard standing={membership} /> : <NoAccess />}
+      <RowsCard>
+        <ListRow icon={KeyRound} title="Account" href="/account" />
+        <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />
+      </RowsCard>
+    </Screen>
+  );
+}

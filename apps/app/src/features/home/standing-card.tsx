@@ -1,0 +1,34 @@
+import type { Standing } from '@rollbook/contract/members';
+import type { ReactNode } from 'react';
+import { describePerson, expiryOf, statusOf } from '@/features/members/words';
+import { Avatar, Column, Details, formatDay, InkCard, Row, StatusPill, Text } from '@/ui';
+
+export function StandingCard({ standing, children }: { standing: Standing; children?: ReactNode }) {
+  return (
+    <InkCard>
+      <Row gap={16}>
+        <Avatar name={standing.name} picture={standing.photo} size={64} />
+        <Column grow gap={4}>
+          <Text variant="heading">{standing.name}</Text>
+          <Row wrap gap={8}>
+            <StatusPill {...statusOf(standing)} />
+            <Text variant="small" color="muted">
+              {describePerson(standing)}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+      {standing.number ? (
+        <Details
+          minWidth={72}
+          items={[
+            { label: 'Number', value: standing.number, mono: true },
+            { label: 'Since', value: standing.joinedOn && formatDay(standing.joinedOn) },
+            { label: 'Expires', value: expiryOf(standing) },
+          ]}
+        />
+      ) : null}
+      {children}
+    </InkCard>
+  );
+}

@@ -1,0 +1,51 @@
+import { notifications, type Notification } from '@rollbook/contract/notifications';
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useList, useWrite } from '@/platform/api';
+import { useBackTo } from '@/platform/community';
+import { Button, Column, EmptyState, formatWhen, ListRow, PagedList, Screen, StatusPill, Text } from '@/ui';
+
+export function NotificationsScreen() {
+  const list = useList(notifications.list, {});
+  const { run: markRead, ...marking } = useWrite(notifications.markRead, {
+    refreshes: [notifications.list, notifications.unread],
+  });
+
+  const row = ({ id, title, body, deepLink, read, at }: Notification) => (
+    <ListRow
+      title={title}
+      subtitle={body}
+      href={deepLink}
+      onPress={read || marking.disabledBecause ? undefined : () => markRead({ id })}
+      trailing={
+        <Column gap={4} align="flex-end">
+          <Text variant="tiny" color="muted">
+            {formatWhen(at)}
+          </Text>
+          {!read && <StatusPill label="New" tone="accent" />}
+        </Column>
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title="Notifications"
+      fill
+      back={useBackTo('home')}
+      actions={
+        list.data?.some(({ read }) => !read) && (
+          <Button label="Mark all as read" icon={CheckCheck} {...marking} onPress={() => markRead({})} />
+        )
+      }
+    >
+      <PagedList
+        list={list}
+        renderItem={row}
+        empty={
+          <EmptyState icon={Bell} title="Nothing yet" text="News about your membership will appear here." />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { memberTopics } from '@rollbook/contract/members';
+import { inboxTopic, notifications } from '@rollbook/contract/notifications';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+import { refresh, useLive } from '@/platform/api';
+import { InCommunity, useCommunity } from '@/platform/community';
+import { rememberCommunity } from '@/platform/session/session';
+import { Column, Row, ScreenSurroundings, useWidth } from '@/ui';
+import { AppBanners } from './banners';
+import { RequireSignIn } from './require-sign-in';
+import { ScreenStack } from './screen-stack';
+import { SideBar } from './side-bar';
+import { TabBar } from './tab-bar';
+import { CommunityTopBar } from './top-bar';
+
+export function CommunityLayout() {
+  return (
+    <RequireSignIn>
+      <InCommunity>
+        <Navigation />
+      </InCommunity>
+    </RequireSignIn>
+  );
+}
+
+function Navigation() {
+  const { community, membership } = useCommunity();
+  const isNarrow = useWidth() === 'narrow';
+  const isOwnAndShown = useIsFocused() && membership !== null;
+  useLive(membership && memberTopics.member(membership.id), () => void refresh());
+  useLive(membership && inboxTopic(membership.id), [notifications.unread, notifications.list]);
+  useEffect(() => {
+    if (isOwnAndShown) rememberCommunity(community.slug);
+  }, [isOwnAndShown, community.slug]);
+
+  const surroundings = useMemo(
+    () => ({
+      siteName: community.name,
+      topBar: <CommunityTopBar />,
+      banners: <AppBanners />,
+      hasNavigation: true,
+    }),
+    [community.name],
+  );
+  return (
+    <Row grow align="stretch">
+      {!isNarrow && <SideBar />}
+      <Column grow>
+        <ScreenSurroundings value={surroundings}>
+          <ScreenStack />
+        </ScreenSurroundings>
+        {isNarrow && <TabBar />}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+export { Fragment as Coverable } from 'react';
+
+export const PRESENTATION = 'card';

@@ -1,0 +1,65 @@
+import { home } from '@rollbook/contract/home';
+import { members } from '@rollbook/contract/members';
+import type { Operation } from '@rollbook/contract/operation';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import SquareUser from 'lucide-react-native/icons/square-user';
+import Users from 'lucide-react-native/icons/users';
+import { useCommunity } from '@/platform/community';
+import type { Glyph } from '@/ui';
+
+interface Entry {
+  label: string;
+  icon: Glyph;
+  path: string[];
+  /** It shows for those whom the server lets call this. */
+  needs: Operation;
+  /** Its name among a phone's tabs. Without one, a phone reaches it from Home. */
+  tab?: string;
+  hint?: string;
+}
+
+const FOR_MEMBERS: Entry[] = [
+  { label: 'Home', tab: 'Home', icon: House, path: [], needs: home.visit },
+  { label: 'My Page', tab: 'Me', icon: SquareUser, path: ['me'], needs: home.get },
+];
+
+/** Paths are below `admin`. */
+const ADMIN_HUB: Record<string, Entry[]> = {
+  People: [
+    {
+      label: 'Members',
+      hint: 'Find anyone on the roll',
+      icon: Users,
+      path: ['members'],
+      needs: members.list,
+    },
+  ],
+  'Set-up': [],
+};
+
+export interface Destination extends Omit<Entry, 'path' | 'needs'> {
+  href: string;
+}
+
+/** Everywhere that navigation can take this user in this community. */
+export function useDestinations() {
+  const { can, path } = useCommunity();
+  const open = (entries: Entry[], ...base: string[]): Destination[] =>
+    entries
+      .filter(({ needs }) => can(needs))
+      .map((entry) => ({ ...entry, href: path(...base, ...entry.path) }));
+
+  const adminGroups = Object.entries(ADMIN_HUB)
+    .map(([title, entries]) => ({ title, destinations: open(entries, 'admin') }))
+    .filter(({ destinations }) => destinations.length > 0);
+  const adminHub: Destination[] =
+    adminGroups.length > 0 ? [{ label: 'Admin Hub', icon: LayoutGrid, href: path('admin') }] : [];
+  return { forMembers: open(FOR_MEMBERS), adminGroups, adminHub };
+}
+
+/** Of several destinations, the one that a screen belongs to most closely. */
+export const closestTo = (pathname: string, destinations: Destination[]) =>
+  destinations
+    .filter(({ href }) => `${pathname}/`.startsWith(`${href}/`))
+    .sort((a, b) => b.href.length - a.href.length)[0];

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge, Icon, RADIUS, TAP_TARGET, Text, Touchable, useColors, useWidth } from '@/ui';
+import type { Destination } from './destinations';
+
+interface NavItemProps extends Destination {
+  isCurrent: boolean;
+  count?: number;
+}
+
+/** A row of the sidebar, or an icon above its name in the rail and the tabs. */
+export function NavItem({ label, tab, icon, href, isCurrent, count = 0 }: NavItemProps) {
+  const width = useWidth();
+  const { tones } = useColors();
+  const isRow = width === 'wide';
+  const color = isCurrent ? (width === 'narrow' ? 'accent' : 'text') : 'muted';
+  return (
+    <Touchable
+      href={href}
+      navigation={width === 'narrow' ? 'switch' : 'push'}
+      aria-current={isCurrent ? 'page' : undefined}
+      style={[
+        styles.item,
+        isRow ? styles.row : styles.stacked,
+        width === 'narrow' ? styles.tab : isCurrent && { backgroundColor: tones.accent.soft },
+      ]}
+    >
+      <Icon icon={icon} color={color} size={isRow ? 20 : 24} />
+      <Text
+        variant={isRow ? 'small' : 'tiny'}
+        weight={isCurrent ? 'semibold' : 'medium'}
+        color={color}
+        grow={isRow}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
+        {isRow ? label : (tab ?? label)}
+      </Text>
+      <View style={!isRow && styles.corner}>
+        <Badge count={count} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { alignItems: 'center', minHeight: TAP_TARGET, borderRadius: RADIUS.small },
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 12 },
+  stacked: { paddingVertical: 8 },
+  tab: { flex: 1 },
+  corner: { position: 'absolute', top: 4, left: '54%' },
+});

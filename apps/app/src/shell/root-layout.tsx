@@ -1,0 +1,62 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useSetAtom } from 'jotai';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { queryClient, restoreCache } from '@/platform/api/cache';
+import { watchConnection } from '@/platform/connection';
+import { watchForUpdates } from '@/platform/device/updates';
+import { restoreSession } from '@/platform/session/session';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ScreenSurroundings,
+  Theme,
+  ToastHost,
+  useFontsReady,
+  useWidth,
+} from '@/ui';
+import { AppBanners, updateAtom } from './banners';
+import { ScreenStack } from './screen-stack';
+import { RollbookTopBar } from './top-bar';
+
+const OUTSIDE_COMMUNITIES = { siteName: 'Rollbook', topBar: <RollbookTopBar />, banners: <AppBanners /> };
+
+export function RootLayout() {
+  const [isRestored, setRestored] = useState(false);
+  const hasFonts = useFontsReady();
+  const isUnderInk = useWidth() === 'narrow';
+  const setUpdate = useSetAtom(updateAtom);
+  useEffect(() => {
+    watchConnection();
+    watchForUpdates((apply) => setUpdate({ apply }));
+    void Promise.allSettled([restoreSession(), restoreCache()]).then(() => setRestored(true));
+  }, [setUpdate]);
+
+  if (!isRestored || !hasFonts) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <Theme>
+        <StatusBar style={isUnderInk ? 'light' : 'auto'} />
+        <ScreenSurroundings value={OUTSIDE_COMMUNITIES}>
+          <ScreenStack />
+        </ScreenSurroundings>
+        <ToastHost />
+      </Theme>
+    </QueryClientProvider>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <Theme>
+      <Column role="main" grow justify="center" background="surface">
+        <EmptyState icon={TriangleAlert} title="Something went wrong" text="Nothing that you saved is lost.">
+          <Button kind="primary" label="Try again" onPress={() => void retry()} />
+        </EmptyState>
+      </Column>
+    </Theme>
+  );
+}

@@ -1,0 +1,19 @@
+import { rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import manifest from '../package.json' with { type: 'json' };
+
+/** Bundles our own code. It takes a fraction of a second, so it is never worth asking whether it is stale. */
+export async function buildServer() {
+  await rm('dist/chunks', { recursive: true, force: true });
+  await build({
+    entryPoints: ['apps/server/src/cli/main.ts'],
+    outdir: 'dist',
+    chunkNames: 'chunks/[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+  });
+}
