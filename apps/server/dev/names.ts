@@ -1,8 +1,8 @@
-const GIVEN =
+export const GIVEN =
   'Amara Ben Chloé Dmitri Elena Farid Grace Hiro Ingrid Jamal Katarzyna Luis Mei Nikos Olivia Priya Quentin Rosa Søren Tariq Uma Víctor Wanjiru Xavier Yasmin Zoë Anil Bridget Carlos Deepa Émile Fatima George Hannah Ibrahim Julia Kwame'.split(
     ' ',
   );
-const FAMILY =
+export const FAMILY =
   "Smith García Chen Patel Müller Okafor Nguyen Kowalski Haddad Silva O'Brien Tanaka Johansson Rossi Kim Dubois Novák Mensah Ivanova Cohen Papadopoulos Yılmaz Singh Andersen Martínez Wójcik Abara Fischer MacLeod Rahman Costa".split(
     ' ',
   );

@@ -1,0 +1,149 @@
+import { createCommunity } from '#features/communities';
+import { createCategory, createChapter, grantDuty } from '#features/members';
+import { fold, searchWords, type Context } from '#platform';
+import { passwordHash } from '../builders';
+import { FAMILY, GIVEN, HARD_NAMES } from '../names';
+import { drawPortrait } from '../pictures';
+import { insertRows } from './insert-rows';
+import { seededRandom, type Random } from './random';
+
+const LARGE_ROLL = 100_000;
+const OWNERS = 20;
+const SYLLABLES =
+  'al ber co dan el fer gu ha in jo ka len mor ni os par qui ros sa tor ul van wes yo zhu ström ová'.split(
+    ' ',
+  );
+
+export type Association = Awaited<ReturnType<typeof generateRoll>>;
+
+/** A feature's rows. Counts are for the large association, and go through `scaled`. */
+export type Part = (association: Association) => Promise<void>;
+
+/** The community and its people. A `scale` of 1 is the large association, and 0.01 the small one. */
+export async function generateRoll(outside: Context, { scale, seed }: { scale: number; seed: number }) {
+  const random = seededRandom(seed);
+  const scaled = (count: number) => Math.max(1, Math.round(count * scale));
+  const ctx = outside.within(
+    await outside.transaction((tx) => createCommunity(tx, { name: 'Large Association', slug: 'large' })),
+  );
+  /** The instant, and the day, that many days from now. */
+  const instantIn = (days: number) => new Date(Date.parse(ctx.now) + days * 86_400_000).toISOString();
+  const dayIn = (days: number) => instantIn(days).slice(0, 10);
+
+  const named = (count: number, word: string, create: typeof createChapter) =>
+    Promise.all(
+      Array.from(
+        { length: count },
+        async (_, index) => (await ctx.transaction((tx) => create(tx, { name: `${word} ${index + 1}` }))).id,
+      ),
+    );
+  const categoryIds = await named(6, 'Category', createCategory);
+  const chapterIds = await named(50, 'Chapter', createChapter);
+
+  const people = Array.from({ length: scaled(LARGE_ROLL) }, (_, index) => {
+    const joined = Math.floor(5000 * (index / scaled(LARGE_ROLL))) - 5400;
+    const isOrdinary = index >= OWNERS;
+    const ends = isOrdinary && random.chance(0.15) ? -1 - random.below(365) : 1 + random.below(364);
+    const name = inventName(random);
+    const createdAt = instantIn(joined);
+    return {
+      id: random.idAt(createdAt),
+      userId: random.idAt(createdAt),
+      role: 'member' as const,
+      stage: 'admitted' as const,
+      suspended: isOrdinary && random.chance(0.002),
+      number: String(index + 1).padStart(6, '0'),
+      name,
+      sortName: fold(name),
+      email: `${
+        fold(name)
+          .match(/[a-z]+/g)
+          ?.join('.') ?? 'member'
+      }${index}@example.org`,
+      photoId: random.chance(0.6) ? random.idAt(createdAt) : null,
+      categoryId: random.popular(categoryIds),
+      chapterId: random.popular(chapterIds),
+      joinedOn: dayIn(joined),
+      expiresOn: dayIn(ends),
+      graceEndsOn: dayIn(ends + 30),
+      createdAt,
+    };
+  });
+
+  await insertRows(
+    ctx,
+    'users',
+    people.map(({ userId, name, email, createdAt }) => ({
+      id: userId,
+      name,
+      email,
+      createdAt,
+      passwordHash,
+      emailProven: true,
+      isOperator: false,
+    })),
+  );
+  // Everyone is signed in, and their sign-in has their user's id.
+  await insertRows(
+    ctx,
+    'signIns',
+    people.map(({ userId }) => ({
+      id: userId,
+      userId,
+      serial: 1,
+      userAgent: '',
+      refreshedAt: ctx.now,
+      createdAt: ctx.now,
+    })),
+  );
+  const photo = {
+    byStranger: false,
+    name: 'photo.jpg',
+    mime: 'image/jpeg',
+    sizeBytes: 40_000,
+    storagePath: 'portrait',
+    isPublic: false,
+    uploadedAt: ctx.now,
+  };
+  for (const key of ['portrait', 'portrait.thumb'])
+    await ctx.adapters.fileStore.put(key, await drawPortrait());
+  await insertRows(
+    ctx,
+    'files',
+    people.flatMap(({ photoId, userId }) => (photoId ? [{ ...photo, id: photoId, ownerId: userId }] : [])),
+  );
+  await insertRows(ctx, 'memberships', people);
+  await insertRows(
+    ctx,
+    'memberWords',
+    people.flatMap(({ id, name, number, email }) =>
+      searchWords(`${name} ${number} ${email}`).map((word) => ({ word, membershipId: id })),
+    ),
+  );
+  await insertRows(
+    ctx,
+    'terms',
+    people.map(({ id, categoryId, joinedOn, expiresOn, graceEndsOn }) => ({
+      id,
+      membershipId: id,
+      categoryId,
+      startsOn: joinedOn,
+      endsOn: expiresOn,
+      graceEndsOn,
+    })),
+  );
+  await insertRows(ctx, 'numbering', [{ prefix: '', digits: 6, last: people.length }]);
+
+  const owners = people.slice(0, OWNERS);
+  for (const { id } of owners) await ctx.transaction((tx) => grantDuty(tx, id, { duty: 'owner' }));
+  const active = people
+    .slice(OWNERS)
+    .filter(({ suspended, expiresOn }) => !suspended && expiresOn >= ctx.today);
+  return { ctx, random, scaled, instantIn, dayIn, categoryIds, chapterIds, people, owners, active };
+}
+
+function inventName(random: Random) {
+  if (random.chance(0.005)) return random.pick(HARD_NAMES);
+  const rare = random.pick(SYLLABLES) + random.pick(SYLLABLES) + random.pick(SYLLABLES);
+  return `${random.popular(GIVEN)} ${random.chance(0.3) ? random.popular(FAMILY) : rare.charAt(0).toUpperCase() + rare.slice(1)}`;
+}
