@@ -50,8 +50,19 @@ export const MemberFilter = z.object({
   q: z.string().max(200).optional(),
   status: MemberStatus.optional(),
   categoryId: Id.optional(),
+  chapterId: Id.optional(),
+  expiresFrom: CalendarDate.optional(),
+  expiresTo: CalendarDate.optional(),
 });
 export type MemberFilter = z.infer<typeof MemberFilter>;
+
+export const MemberOrder = z.object({
+  sort: z
+    .enum(['name', 'joined', 'expiry'])
+    .optional()
+    .describe('Left out: by name, or in a search by best match.'),
+  direction: z.enum(['asc', 'desc']).optional(),
+});
 
 export const memberTopics = {
   roll: 'roll',
@@ -64,7 +75,7 @@ export const members = operations('members', {
     method: 'GET',
     path: '/c/:slug/members',
     summary: 'The roll, for the office',
-    input: PageInput.extend(MemberFilter.shape),
+    input: PageInput.extend({ ...MemberFilter.shape, ...MemberOrder.shape }),
     output: pageOf(RollEntry),
   },
   get: {

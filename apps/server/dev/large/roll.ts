@@ -1,6 +1,6 @@
 import { createCommunity } from '#features/communities';
-import { createCategory, createChapter, grantDuty } from '#features/members';
-import { fold, searchWords, type Context } from '#platform';
+import { createCategory, createChapter, grantDuty, wordRowsOf } from '#features/members';
+import { fold, type Context } from '#platform';
 import { passwordHash } from '../builders';
 import { FAMILY, GIVEN, HARD_NAMES } from '../names';
 import { drawPortrait } from '../pictures';
@@ -113,13 +113,7 @@ export async function generateRoll(outside: Context, { scale, seed }: { scale: n
     people.flatMap(({ photoId, userId }) => (photoId ? [{ ...photo, id: photoId, ownerId: userId }] : [])),
   );
   await insertRows(ctx, 'memberships', people);
-  await insertRows(
-    ctx,
-    'memberWords',
-    people.flatMap(({ id, name, number, email }) =>
-      searchWords(`${name} ${number} ${email}`).map((word) => ({ word, membershipId: id })),
-    ),
-  );
+  await insertRows(ctx, 'memberWords', people.flatMap(wordRowsOf));
   await insertRows(
     ctx,
     'terms',

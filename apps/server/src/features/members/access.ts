@@ -1,6 +1,15 @@
 import type { Duty } from '@rollbook/contract/roles';
 import { expressionBuilder } from 'kysely';
-import { either, hasDuty, isFaculty, memberWho, reachOf, type Member, type Tables } from '#platform';
+import {
+  either,
+  hasDuty,
+  isFaculty,
+  memberWho,
+  reachOf,
+  unindexed,
+  type Member,
+  type Tables,
+} from '#platform';
 
 export const keepsTheRoll = hasDuty('membership');
 
@@ -16,7 +25,7 @@ export function withinReach({ membership }: Member, duty: Duty) {
   const reach = reachOf(membership, duty);
   return reach === 'everywhere'
     ? eb.lit(true)
-    : eb.or(reach.map((chapterId) => eb('memberships.chapterId', '=', chapterId)));
+    : eb.or(reach.map((chapterId) => eb(unindexed('memberships.chapterId'), '=', chapterId)));
 }
 
 /** Nobody suspends or reinstates themselves, and only an owner does so to other staff. */

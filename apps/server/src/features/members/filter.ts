@@ -1,27 +1,64 @@
 import type { MemberFilter } from '@rollbook/contract/members';
-import { expressionBuilder } from 'kysely';
-import { afterPrefix, searchWords, type Reader, type Tables } from '#platform';
-import { hasStatusOn } from './status';
+import type { MemberStatus } from '@rollbook/contract/roles';
+import { expressionBuilder, type ComparisonOperator } from 'kysely';
+import { unindexed, type Reader, type Tables } from '#platform';
+import type { Criterion } from './criteria';
+import { FOR_LIFE, hasStatusOn, NO_DAY } from './status';
 
-const MAX_SEARCH_WORDS = 8;
+type Comparison = [
+  column: 'categoryId' | 'chapterId' | 'expiresOn',
+  operator: ComparisonOperator,
+  value: string,
+];
 
-/** A condition on `memberships`. Lists, bulk actions, audiences and exports all choose people with it. */
-export function matchesFilter({ today }: Reader, { q = '', status, categoryId }: MemberFilter) {
+/** What a filter asks besides its search. */
+export function criteriaOf(
+  ctx: Reader,
+  { status, categoryId, chapterId, expiresFrom, expiresTo }: MemberFilter,
+): Criterion[] {
+  const criteria: Criterion[] = [];
+  if (status) criteria.push(hasStatus(ctx, status));
+  if (categoryId) criteria.push(compares(ctx, ['categoryId', '=', categoryId]));
+  if (chapterId) criteria.push(compares(ctx, ['chapterId', '=', chapterId]));
+  if (expiresFrom ?? expiresTo) {
+    const from: Comparison = expiresFrom ? ['expiresOn', '>=', expiresFrom] : ['expiresOn', '>', NO_DAY];
+    const to: Comparison = expiresTo ? ['expiresOn', '<=', expiresTo] : ['expiresOn', '<', FOR_LIFE];
+    criteria.push(compares(ctx, from, to));
+  }
+  return criteria;
+}
+
+/** A condition on `memberships`. */
+export const meetsAll = (criteria: Criterion[]) =>
+  expressionBuilder<Tables, 'memberships'>().and(criteria.map(({ condition }) => condition));
+
+const everyone = ({ db }: Reader) => db.selectFrom('memberships').select('id');
+
+function compares(ctx: Reader, ...comparisons: Comparison[]): Criterion {
   const eb = expressionBuilder<Tables, 'memberships'>();
-  const hasWordStarting = (prefix: string) =>
-    eb(
-      'memberships.id',
-      'in',
-      eb
-        .selectFrom('memberWords')
-        .select('membershipId')
-        .where('word', '>=', prefix)
-        .where('word', '<', afterPrefix(prefix)),
-    );
+  return {
+    condition: eb.and(
+      comparisons.map(([column, operator, value]) => eb(unindexed(`memberships.${column}`), operator, value)),
+    ),
+    candidates: everyone(ctx).where(
+      eb.and(comparisons.map(([column, operator, value]) => eb(column, operator, value))),
+    ),
+  };
+}
 
-  return eb.and([
-    ...searchWords(q).slice(0, MAX_SEARCH_WORDS).map(hasWordStarting),
-    ...(status ? [hasStatusOn(today, status)] : []),
-    ...(categoryId ? [eb('memberships.categoryId', '=', categoryId)] : []),
-  ]);
+function hasStatus(ctx: Reader, status: MemberStatus): Criterion {
+  const condition = hasStatusOn(ctx.today, status);
+  switch (status) {
+    case 'suspended':
+      return { condition, candidates: everyone(ctx).where('suspended', '=', true) };
+    case 'active':
+      return { condition, candidates: everyone(ctx).where('expiresOn', '>=', ctx.today) };
+    case 'expired':
+      return {
+        condition,
+        candidates: everyone(ctx).where('expiresOn', '>', NO_DAY).where('expiresOn', '<=', ctx.today),
+      };
+    default:
+      return { condition, candidates: everyone(ctx).where('stage', '=', status) };
+  }
 }

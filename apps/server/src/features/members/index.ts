@@ -15,3 +15,4 @@ export { suspensionChanged } from './facts';
 export { loadActor } from './load-actor';
 export { presentPerson, presentStanding, selectPeople, selectStandings } from './present';
 export { ownMemberships, standingOf } from './queries';
+export { wordRowsOf } from './search';

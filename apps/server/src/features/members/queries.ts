@@ -1,29 +1,10 @@
-import type { members } from '@rollbook/contract/members';
-import type { Input } from '@rollbook/contract/operation';
 import { presentCommunity } from '#features/communities';
-import {
-  found,
-  prepared,
-  readPage,
-  wholeList,
-  type Context,
-  type Member,
-  type Reader,
-  type SignedIn,
-} from '#platform';
+import { found, prepared, wholeList, type Context, type Member, type Reader, type SignedIn } from '#platform';
 import { withinReach } from './access';
-import { matchesFilter } from './filter';
 import { presentRollEntry, presentStanding, selectStandings } from './present';
 
-const selectRoll = ({ db, actor }: Reader<Member>) =>
+export const selectRoll = ({ db, actor }: Reader<Member>) =>
   selectStandings(db).select('memberships.email').where(withinReach(actor, 'membership'));
-
-export function listMembers(ctx: Reader<Member>, input: Input<typeof members.list>) {
-  return readPage(selectRoll(ctx).where(matchesFilter(ctx, input)), input, {
-    order: ['memberships.sortName', 'memberships.id'],
-    present: (row) => presentRollEntry(ctx, row),
-  });
-}
 
 /** Loads and authorizes in one step: someone outside the actor's chapters is not found. */
 export async function getMember(ctx: Reader<Member>, { id }: { id: string }) {

@@ -3,8 +3,9 @@ import { anyone, onRecord, read, topic, write } from '#platform';
 import { keepsTheRoll } from './access';
 import { listActivity } from './activity-log';
 import { reinstateMember, suspendMember } from './commands/suspend-member';
+import { listMembers } from './list-members';
 import { addNote, listNotes } from './notes';
-import { getMember, listCategories, listMembers } from './queries';
+import { getMember, listCategories } from './queries';
 
 export const routes = [
   read(members.list, keepsTheRoll, listMembers),

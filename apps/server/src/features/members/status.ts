@@ -1,6 +1,6 @@
 import type { MemberStatus } from '@rollbook/contract/roles';
 import { expressionBuilder } from 'kysely';
-import type { Tables } from '#platform';
+import { unindexed, type Tables } from '#platform';
 import type { MembershipRow } from './tables';
 
 // Stored in place of null, so that dates compare and sort without special cases.
@@ -23,15 +23,17 @@ export function statusOn(
 export const inGraceOn = (today: string, row: StatusColumns & { graceEndsOn: string }) =>
   statusOn(today, row) === 'expired' && !row.departure && today <= row.graceEndsOn;
 
-/** `statusOn` as a condition on `memberships`. */
+/** `statusOn` as a condition on `memberships`. It uses no index, and so leaves a query's plan as it was. */
 export function hasStatusOn(today: string, status: MemberStatus) {
   const eb = expressionBuilder<Tables, 'memberships'>();
-  if (status === 'suspended') return eb('memberships.suspended', '=', true);
-  const unsuspended = eb('memberships.suspended', '=', false);
-  if (status === 'guest' || status === 'applicant') return unsuspended.and('memberships.stage', '=', status);
+  if (status === 'suspended') return eb('memberships.suspended', '!=', false);
+  const atStage = (stage: MembershipRow['stage']) =>
+    eb('memberships.suspended', '!=', true).and(unindexed('memberships.stage'), '=', stage);
+  if (status === 'guest' || status === 'applicant') return atStage(status);
 
-  const inTerm = eb.and([eb('memberships.departure', 'is', null), eb('memberships.expiresOn', '>=', today)]);
-  return unsuspended
-    .and('memberships.stage', '=', 'admitted')
-    .and(status === 'active' ? inTerm : eb.not(inTerm));
+  const inTerm = eb.and([
+    eb('memberships.departure', 'is', null),
+    eb(unindexed('memberships.expiresOn'), '>=', today),
+  ]);
+  return atStage('admitted').and(status === 'active' ? inTerm : eb.not(inTerm));
 }

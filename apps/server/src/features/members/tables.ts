@@ -47,8 +47,15 @@ declare module '#platform' {
       chapterId: string | null;
       endsOn: string | null;
     };
-    /** What the office's search finds a person by: the words of their name, number and address. */
-    memberWords: CommunityRow & { word: string; membershipId: string };
+    /** What a search finds a person by. `wordBefore` is the one of their words that sorts just before this one. */
+    memberWords: CommunityRow & {
+      kind: 'name' | 'record';
+      word: string;
+      personName: string;
+      personId: string;
+      wordBefore: string;
+      allWords: string;
+    };
     numbering: CommunityRow & { prefix: string; digits: number; last: number };
     notes: CommunityRow & { id: string; membershipId: string; authorId: string; text: string; at: string };
     activityLog: CommunityRow & {

@@ -11,11 +11,14 @@ export interface Engine {
   Compiler: typeof DefaultQueryCompiler;
   adapter: DialectAdapter;
   columnTypes: Record<ColumnKind, string>;
-  tableOptions: string;
+  /** `mostlyKey` is for a table that is little more than its key, and is best stored in that key's order. */
+  tableOptions: { usual: string; mostlyKey: string };
   /** Selects `tableName`, `columnName` and `type` for every column. */
   columnsSql: string;
   /** Keeps a second process from migrating at the same time. */
   migrationLockSql: string;
+  /** Called inside the migrations' transaction, once they have changed anything. */
+  afterMigrating?: () => void;
   read: Run;
   transaction<T>(work: (run: Run) => Promise<T>): Promise<T>;
   /** Passes small messages to the other servers on this database. */

@@ -41,5 +41,6 @@ export async function migrate(
     await next.up(schema);
     await db.insertInto('migrations').values({ name: next.name }).execute();
   }
+  if (pending.length > 0) engine.afterMigrating?.();
   return communityTables;
 }

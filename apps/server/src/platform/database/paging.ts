@@ -1,9 +1,9 @@
 import type { Page, PageInput } from '@rollbook/contract/schemas';
-import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
 import { z } from 'zod';
 import { invalid } from '../refusal';
 
-const Cursor = z.array(z.union([z.string(), z.number()]));
+const Cursor = z.array(z.union([z.string().refine((key) => !key.includes('\0')), z.number()]));
 
 /** Reads one page by cursor. `order` names columns that are never null and together unique. */
 export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
@@ -13,9 +13,13 @@ export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
     order,
     descending = false,
     present,
-  }: { order: StringReference<DB, TB>[]; descending?: boolean; present?: (row: Row) => Item },
+  }: {
+    order: (StringReference<DB, TB> | RawBuilder<string>)[];
+    descending?: boolean;
+    present?: (row: Row) => Item;
+  },
 ): Promise<Page<Item>> {
-  const keys = order.map((column) => sql.ref(column));
+  const keys = order.map((column) => (typeof column === 'string' ? sql.ref(column) : column));
   if (after) {
     const position = sql.join(decode(after, keys.length));
     query = query.where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${position})`);
@@ -40,6 +44,9 @@ export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, next: nu
 
 /** Use in `.limit()`: SQLite plans a statement again each time a limit is passed as a parameter. */
 export const rowLimit = (rows: number) => sql.lit(rows);
+
+/** A text column as a plain value, which keeps the planner from using an index on it. */
+export const unindexed = (column: string) => sql<string>`(${sql.ref(column)} || '')`;
 
 function decode(cursor: string, length: number) {
   try {

@@ -47,7 +47,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     Compiler: PostgresQueryCompiler,
     adapter: new PostgresAdapter(),
     columnTypes: { text: 'text collate "C"', integer: 'bigint', boolean: 'boolean', json: 'jsonb' },
-    tableOptions: '',
+    tableOptions: { usual: '', mostlyKey: '' },
     columnsSql: `select table_name, column_name, data_type as type
       from information_schema.columns where table_schema = current_schema()`,
     migrationLockSql: `select pg_advisory_xact_lock(hashtext('rollbook migrations'))`,

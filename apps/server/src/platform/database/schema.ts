@@ -86,7 +86,8 @@ export class Schema {
         (link) => link.onDelete(belongsTo?.[column] ? 'cascade' : 'no action'),
       );
     }
-    await table.modifyEnd(sql.raw(this.engine.tableOptions)).execute();
+    const isMostlyKey = this.#keyIn(name, key).length * 2 > Object.keys(columns).length;
+    await table.modifyEnd(sql.raw(this.engine.tableOptions[isMostlyKey ? 'mostlyKey' : 'usual'])).execute();
   }
 
   #keyIn(table: string, columns: string[]) {

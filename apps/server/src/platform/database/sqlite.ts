@@ -6,7 +6,10 @@ import { LRUCache } from 'lru-cache';
 import { Refusal } from '../refusal';
 import { encodeJson, type Engine, type Run } from './engine';
 import { toCamelCase } from './names';
+import { fixStatistics } from './sqlite-statistics';
 import { isBusy, SqliteWriter } from './sqlite-writer';
+
+const CACHE_KB = 48_000;
 
 // Strict tables allow few type names, but enough to tell the four kinds apart when rows are read.
 const columnTypes = { text: 'TEXT', integer: 'INTEGER', boolean: 'INT', json: 'ANY' };
@@ -35,6 +38,8 @@ export function openSqlite(folder: string): Engine {
     writing.pragma(pragma);
   }
   const reading = new Sqlite(path, { readonly: true });
+  for (const connection of [writing, reading])
+    connection.exec(`pragma cache_size = -${CACHE_KB}; pragma temp_store = memory`);
   const writer = new SqliteWriter(writing);
   const write = runnerFor(writing);
 
@@ -43,10 +48,11 @@ export function openSqlite(folder: string): Engine {
     Compiler,
     adapter: new SqliteAdapter(),
     columnTypes,
-    tableOptions: 'strict',
+    tableOptions: { usual: 'strict', mostlyKey: 'strict, without rowid' },
     columnsSql: `select t.name as table_name, c.name as column_name, c.type
       from sqlite_schema t, pragma_table_info(t.name) c where t.type = 'table'`,
     migrationLockSql: 'select 1',
+    afterMigrating: () => fixStatistics(writing),
     read: runnerFor(reading),
     transaction: (work) => writer.transaction(() => work(write)),
     broadcast: () => Promise.resolve(),

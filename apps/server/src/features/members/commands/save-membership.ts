@@ -1,5 +1,6 @@
 import { memberTopics } from '@rollbook/contract/members';
-import { fold, found, newId, searchWords, type Tx } from '#platform';
+import { fold, found, newId, type Tx } from '#platform';
+import { wordRowsOf } from '../search';
 import { NO_DAY } from '../status';
 import type { MembershipRow } from '../tables';
 
@@ -57,11 +58,8 @@ export async function lockMembership({ db }: Tx, id: string): Promise<Membership
 
 async function afterChange(tx: Tx, row: MembershipRow, changes: Changes) {
   if (SEARCHED.some((column) => column in changes)) {
-    const words = searchWords(SEARCHED.map((column) => row[column]).join(' ')).map((word) => ({
-      word,
-      membershipId: row.id,
-    }));
-    await tx.db.deleteFrom('memberWords').where('membershipId', '=', row.id).execute();
+    const words = wordRowsOf(row);
+    await tx.db.deleteFrom('memberWords').where('personId', '=', row.id).execute();
     if (words.length > 0) await tx.db.insertInto('memberWords').values(words).execute();
   }
   if (row.userId && DECIDES_ACCESS.some((column) => column in changes)) tx.disconnect(row.userId);

@@ -48,17 +48,15 @@ export default migration('0005-members', async (schema) => {
   await schema.index('memberships', 'byEmail', ['email', 'communityId'], { acrossCommunities: true });
   await schema.index('memberships', 'byNumber', ['number'], { unique: true });
   await schema.index('memberships', 'byPhoto', ['photoId']);
-  // It carries what filters ask about, so that a filter which few match never has to read the rows that do not.
-  await schema.index('memberships', 'byName', [
-    'sortName',
-    'id',
-    'stage',
-    'suspended',
-    'departure',
-    'expiresOn',
-    'categoryId',
-    'chapterId',
-  ]);
+  await schema.index('memberships', 'byStage', ['stage', 'id']);
+  await schema.index('memberships', 'bySuspension', ['suspended', 'id']);
+  await schema.index('memberships', 'byCategory', ['categoryId', 'id']);
+  await schema.index('memberships', 'byChapter', ['chapterId', 'id']);
+  // Each sort's index carries what filters ask about, so that walking it reads no row that does not match.
+  const filtered = ['id', 'stage', 'suspended', 'departure', 'categoryId', 'chapterId'];
+  await schema.index('memberships', 'byName', ['sortName', ...filtered, 'expiresOn']);
+  await schema.index('memberships', 'byJoining', ['joinedOn', ...filtered, 'expiresOn']);
+  await schema.index('memberships', 'byExpiry', ['expiresOn', ...filtered]);
 
   const ofMember = { membershipId: 'memberships' };
   await schema.communityTable(
@@ -83,10 +81,17 @@ export default migration('0005-members', async (schema) => {
 
   await schema.communityTable(
     'memberWords',
-    { word: 'text', membershipId: 'text' },
-    { key: ['word', 'membershipId'], belongsTo: ofMember },
+    {
+      kind: 'text',
+      word: 'text',
+      personName: 'text',
+      personId: 'text',
+      wordBefore: 'text',
+      allWords: 'text',
+    },
+    { key: ['kind', 'word', 'personName', 'personId'], belongsTo: { personId: 'memberships' } },
   );
-  await schema.index('memberWords', 'byMember', ['membershipId', 'word']);
+  await schema.index('memberWords', 'byPerson', ['personId', 'kind', 'word']);
 
   await schema.communityTable(
     'notes',

@@ -1,0 +1,95 @@
+import type { PageInput } from '@rollbook/contract/schemas';
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import { afterPrefix, readPage, rowLimit, searchWords, type Reader, type Tables } from '#platform';
+import { narrowest, type Criterion } from './criteria';
+import type { MembershipRow } from './tables';
+
+const MAX_SEARCH_WORDS = 8;
+const FEW_MATCHES = 1500;
+
+/** Anyone may find a person by `name`. The office finds them by their `record`: name, number and address. */
+type Kind = Tables['memberWords']['kind'];
+
+export function wordRowsOf({
+  id,
+  name,
+  sortName,
+  number,
+  email,
+}: Pick<MembershipRow, 'id' | 'name' | 'sortName' | 'number' | 'email'>) {
+  const rows = (kind: Kind, text: string) =>
+    searchWords(text)
+      .sort()
+      .map((word, index, words) => ({
+        kind,
+        word,
+        wordBefore: words[index - 1] ?? '',
+        allWords: ` ${words.join(' ')}`,
+        personName: sortName,
+        personId: id,
+      }));
+  return [...rows('name', name), ...rows('record', [name, number, email].join(' '))];
+}
+
+export interface Search extends Criterion {
+  /** One row for each person found. */
+  hits: SelectQueryBuilder<Tables, 'memberWords', object>;
+}
+
+/** Finds the people who have, for each word typed, a word that starts with it. With no word typed there is no search. */
+export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search | undefined> {
+  const typed = searchWords(q)
+    .slice(0, MAX_SEARCH_WORDS)
+    .sort((a, b) => b.length - a.length)
+    .map((prefix) => {
+      const range = ctx.db
+        .selectFrom('memberWords')
+        .where('kind', '=', kind)
+        .where('word', '>=', prefix)
+        .where('word', '<', afterPrefix(prefix));
+      return { prefix, range, candidates: range.select('personId as id'), fewIs: FEW_MATCHES };
+    });
+  const lead = (typed.length > 1 && (await narrowest(ctx, typed))) || typed[0];
+  if (!lead) return undefined;
+
+  // Someone with two words in the range is found under the first.
+  let hits = lead.range.where('wordBefore', '<', lead.prefix);
+  for (const { prefix } of typed)
+    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', `% ${prefix}%`);
+  const candidates = hits.select('personId as id');
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  return {
+    hits,
+    candidates,
+    fewIs: FEW_MATCHES,
+    condition: eb.exists(candidates.where('personId', '=', eb.ref('memberships.id'))),
+  };
+}
+
+/**
+ * A page of the people in `query` whom a search finds. The best match comes first: by the word that matched, then by
+ * name. That is the order of the index, so a page costs the same however many match. `byName` has to sort them.
+ */
+export function readFound<DB, TB extends keyof DB, Row, Item>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  page: PageInput,
+  {
+    search,
+    byName,
+    present,
+  }: { search: Search; byName?: 'asc' | 'desc' | undefined; present: (row: Row) => Item },
+) {
+  let hits = search.hits.select(['word', 'personName', 'personId']);
+  // The limit makes the planner sort these narrow rows first, and look up only the people on the page.
+  if (byName)
+    hits = hits
+      .orderBy('personName', byName)
+      .orderBy('personId', byName)
+      .limit(rowLimit(2 ** 31));
+  const people = query as unknown as SelectQueryBuilder<Tables, 'memberships', Row>;
+  return readPage(people.innerJoin(hits.as('hits'), 'hits.personId', 'memberships.id'), page, {
+    order: byName ? ['hits.personName', 'hits.personId'] : ['hits.word', 'hits.personName', 'hits.personId'],
+    descending: byName === 'desc',
+    present,
+  });
+}
