@@ -1,0 +1,88 @@
+import { describe, expect, test } from 'vitest';
+import { testServer, times } from '#test';
+import { features } from '../../app';
+import { openRuntime } from '../runtime';
+import { migration } from './migrate';
+
+const server = await testServer();
+const [guild, rival] = await times(2, () => server.community());
+const namesIn = async ({ context }) =>
+  (await context().db.selectFrom('chapters').select('name').orderBy('name').execute()).map(
+    ({ name }) => name,
+  );
+const addChapter = ({ db }, name) =>
+  db.insertInto('chapters').values({ id: name, name, sortName: name }).execute();
+
+describe("a community's handle", () => {
+  test('reads its own rows alone, through aliases, joins, subqueries and "or"', async () => {
+    const rows = await guild
+      .context()
+      .db.selectFrom('memberships as person')
+      .leftJoin('categories', (join) => join.onTrue())
+      .select([
+        'person.id',
+        'categories.id as categoryId',
+        (eb) => eb.selectFrom('duties').select(eb.fn.countAll().as('n')).as('duties'),
+      ])
+      .where((eb) => eb('role', '=', 'member').or('role', '=', 'staff'))
+      .execute();
+    expect(rows).toEqual([{ id: guild.owner.id, categoryId: guild.categoryId, duties: 1 }]);
+  });
+
+  test('copies, changes and deletes its own rows alone', async () => {
+    await rival.chapter('Theirs');
+    await guild.transaction(async ({ db }) => {
+      await db
+        .insertInto('chapters')
+        .columns(['id', 'name', 'sortName'])
+        .expression(db.selectFrom('categories').select(['id', 'name', 'sortName']))
+        .execute();
+      await db.updateTable('chapters').set({ name: 'Ours' }).execute();
+    });
+    expect(await namesIn(guild)).toEqual(['Ours']);
+    await guild.transaction(({ db }) => db.deleteFrom('chapters').execute());
+    expect([await namesIn(guild), await namesIn(rival)]).toEqual([[], ['Theirs']]);
+  });
+
+  test("cannot point a row at another community's", async () => {
+    await expect(guild.record({ categoryId: rival.categoryId })).rejects.toThrow(/foreign key/i);
+  });
+
+  test("is needed to touch a community's table at all", async () => {
+    await expect(server.runtime.context().db.selectFrom('memberships').selectAll().execute()).rejects.toThrow(
+      'belongs to a community',
+    );
+  });
+});
+
+test('transactions that run together fail alone, and a read sees only what is committed', async () => {
+  const community = await server.community();
+  const outcomes = await Promise.allSettled(
+    ['a', 'b', 'c'].map((name) =>
+      community.transaction(async (tx) => {
+        await addChapter(tx, name);
+        expect(await namesIn(community)).not.toContain(name);
+        if (name === 'b') throw new Error('No');
+      }),
+    ),
+  );
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(await namesIn(community)).toEqual(['a', 'c']);
+});
+
+describe('migrations', () => {
+  const openWith = (some) => openRuntime({ ...server.runtime, features: some });
+
+  test('one that fails leaves nothing behind, and can be run again', async () => {
+    const broken = migration('9999-broken', async (schema) => {
+      await schema.globalTable('extras', { id: 'text' });
+      throw new Error('Halfway');
+    });
+    for (const attempt of ['first', 'second'])
+      await expect(openWith([...features, { migrations: [broken] }]), attempt).rejects.toThrow('Halfway');
+  });
+
+  test('data from a newer release is refused', async () => {
+    await expect(openWith(features.slice(0, 3))).rejects.toThrow('written by a newer release');
+  });
+});

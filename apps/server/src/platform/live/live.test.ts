@@ -1,0 +1,52 @@
+import { members, memberTopics } from '@rollbook/contract/members';
+import { expect, test } from 'vitest';
+import { onPostgres, testServer, times } from '#test';
+
+const server = await testServer();
+const twin = onPostgres && (await testServer({ environment: server.environment }));
+const [guild, rival] = await times(2, () => server.community());
+
+test("a hint goes out after commit, to its own community's listeners, and bursts become one", async () => {
+  await server.runtime.hub.flush();
+  const { hints } = await guild.owner.listen('roll');
+  await guild
+    .transaction(async (tx) => Promise.reject(new Error(tx.hint('roll', 'undone'))))
+    .catch(() => undefined);
+  await rival.transaction(async (tx) => tx.hint('roll', 'theirs'));
+  await guild.transaction(async (tx) => ['a', 'b', 'a'].forEach((id) => tx.hint('roll', id)));
+  await expect.poll(hints).toEqual([{ type: 'hint', topic: 'roll', ids: ['a', 'b'] }]);
+});
+
+test('each topic has its access rule', async () => {
+  const member = await guild.member();
+  await server.runtime.hub.flush();
+  const { frames } = await member.listen(
+    memberTopics.member(member.id),
+    memberTopics.member(guild.owner.id),
+    'roll',
+    'nonsense',
+  );
+  expect(frames.map(({ type }) => type)).toEqual(['subscribed', 'refused', 'refused', 'refused']);
+});
+
+test('a socket is closed for having no token, for too large a frame, and for being one too many', async () => {
+  expect(await (await guild.visitor.listen('roll')).closed).toBe(1008);
+
+  const clerk = await guild.staff('membership');
+  const [{ socket, closed }] = await times(20, () => clerk.listen('roll'));
+  expect(await (await clerk.listen('roll')).closed).toBe(1008);
+  socket.send('x'.repeat(16 * 1024 + 1));
+  expect(await closed).toBe(1009);
+});
+
+test.runIf(onPostgres)('a change on one server reaches the sockets of another', async () => {
+  const clerk = await guild.staff('membership');
+  await server.runtime.hub.flush();
+  const [{ hints }, { closed }] = [
+    await guild.owner.on(twin).listen('roll'),
+    await clerk.on(twin).listen('roll'),
+  ];
+  await guild.owner.call(members.suspend, { id: clerk.id });
+  await closed;
+  await expect.poll(hints).toContainEqual({ type: 'hint', topic: 'roll', ids: [clerk.id] });
+});
