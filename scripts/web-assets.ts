@@ -14,6 +14,7 @@ export async function generateWebAssets() {
     ['@fontsource-variable/ibm-plex-sans/wght.css', '@fontsource/ibm-plex-mono/500.css'].map(copyFonts),
   );
   await writeFile(`${GENERATED}/fonts.css`, sheets.join('\n'));
+  await cp(resolve('zxing-wasm/reader/zxing_reader.wasm'), `${GENERATED}/zxing_reader.wasm`);
   for (const size of [192, 512])
     await sharp(`${PUBLIC}/icon.svg`).resize(size).toFile(`${GENERATED}/icon-${size}.png`);
 }

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
+import { cardsFeature } from '#features/cards';
 import { communitiesFeature, loadCommunity } from '#features/communities';
 import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
@@ -19,6 +20,7 @@ export const features = [
   communitiesFeature,
   membersFeature,
   notificationsFeature,
+  cardsFeature,
   homeFeature,
 ];
 

@@ -47,6 +47,16 @@ export function clientOf(url, identity = {}) {
       return { status, ...body };
     },
 
+    /** Fetches a file by an address that an answer gave. */
+    async download(address) {
+      const response = await fetch(new URL(address, url));
+      return {
+        status: response.status,
+        headers: response.headers,
+        bytes: Buffer.from(await response.arrayBuffer()),
+      };
+    },
+
     /** Opens a socket, and resolves once each topic is answered or the socket is closed. */
     async listen(...topics) {
       const socket = new WebSocket(url.replace('http', 'ws') + LIVE_PATH);

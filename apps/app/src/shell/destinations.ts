@@ -1,8 +1,11 @@
+import { cards } from '@rollbook/contract/cards';
 import { home } from '@rollbook/contract/home';
 import { members } from '@rollbook/contract/members';
 import type { Operation } from '@rollbook/contract/operation';
 import House from 'lucide-react-native/icons/house';
+import IdCard from 'lucide-react-native/icons/id-card';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import SquareUser from 'lucide-react-native/icons/square-user';
 import Users from 'lucide-react-native/icons/users';
 import { useCommunity } from '@/platform/community';
@@ -21,6 +24,7 @@ interface Entry {
 
 const FOR_MEMBERS: Entry[] = [
   { label: 'Home', tab: 'Home', icon: House, path: [], needs: home.visit },
+  { label: 'ID Card', tab: 'Card', icon: IdCard, path: ['card'], needs: cards.get },
   { label: 'My Page', tab: 'Me', icon: SquareUser, path: ['me'], needs: home.get },
 ];
 
@@ -33,6 +37,13 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: Users,
       path: ['members'],
       needs: members.list,
+    },
+    {
+      label: 'Scanner',
+      hint: 'Check cards at the door',
+      icon: ScanLine,
+      path: ['scanner'],
+      needs: cards.scan,
     },
   ],
   'Set-up': [],

@@ -1,9 +1,10 @@
 import { conflict, readServerValue, writeServerValue, type Context } from '#platform';
 import { DEMO_MARK } from '../../src/cli/serve';
+import { seedScans } from './cards';
 import { seedRoll, type Demo } from './roll';
 
 /** Each feature's sample data, from the lowest floor to the highest. */
-const PARTS: ((demo: Demo) => Promise<void>)[] = [];
+const PARTS: ((demo: Demo) => Promise<void>)[] = [seedScans];
 
 /** Fills an empty database once, and refuses one that holds anything else. */
 export async function seedDemo(ctx: Context) {

@@ -12,6 +12,8 @@ export interface Membership {
   id: string;
   role: Role;
   status: MemberStatus;
+  /** On the roll, whatever their status now. */
+  isAdmitted: boolean;
   /** Expired, but still allowed to take part. */
   inGrace: boolean;
   categoryId: string | null;

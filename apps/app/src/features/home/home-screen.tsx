@@ -1,5 +1,6 @@
 import { home } from '@rollbook/contract/home';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
+import { ShowCardButton } from '@/features/cards/show-card-button';
 import { useRead } from '@/platform/api';
 import { useDestinations } from '@/shell/destinations';
 import { ListRow, QueryView, RowsCard, Screen, Skeleton, useWidth } from '@/ui';
@@ -13,7 +14,9 @@ export function HomeScreen() {
         {({ membership }) => (
           <>
             <ProveAddressBanner />
-            <StandingCard standing={membership} />
+            <StandingCard standing={membership}>
+              <ShowCardButton />
+            </StandingCard>
             <MoreDestinations />
           </>
         )}

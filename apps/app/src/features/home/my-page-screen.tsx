@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import { ShowCardButton } from '@/features/cards/show-card-button';
 import { refresh } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ListRow, NoAccess, RowsCard, Screen } from '@/ui';
@@ -9,7 +10,13 @@ export function MyPageScreen() {
   const { membership } = useCommunity();
   return (
     <Screen title="My Page" onRefresh={refresh}>
-      {membership ? <StandingCard standing={membership} /> : <NoAccess />}
+      {membership ? (
+        <StandingCard standing={membership}>
+          <ShowCardButton />
+        </StandingCard>
+      ) : (
+        <NoAccess />
+      )}
       <RowsCard>
         <ListRow icon={KeyRound} title="Account" href="/account" />
         <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />

@@ -1,7 +1,7 @@
 import type { Standing } from '@rollbook/contract/members';
 import type { ReactNode } from 'react';
-import { describePerson, expiryOf, statusOf } from '@/features/members/words';
-import { Avatar, Column, Details, formatDay, InkCard, Row, StatusPill, Text } from '@/ui';
+import { describePerson, standingDetails, statusOf } from '@/features/members/words';
+import { Avatar, Column, Details, InkCard, Row, StatusPill, Text } from '@/ui';
 
 export function StandingCard({ standing, children }: { standing: Standing; children?: ReactNode }) {
   return (
@@ -18,16 +18,7 @@ export function StandingCard({ standing, children }: { standing: Standing; child
           </Row>
         </Column>
       </Row>
-      {standing.number ? (
-        <Details
-          minWidth={72}
-          items={[
-            { label: 'Number', value: standing.number, mono: true },
-            { label: 'Since', value: standing.joinedOn && formatDay(standing.joinedOn) },
-            { label: 'Expires', value: expiryOf(standing) },
-          ]}
-        />
-      ) : null}
+      {standing.number ? <Details minWidth={72} items={standingDetails(standing)} /> : null}
       {children}
     </InkCard>
   );

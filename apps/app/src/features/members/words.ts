@@ -25,3 +25,9 @@ export const describePerson = ({ category, chapter }: Person) => dotted(category
 
 export const expiryOf = ({ expiresAt, joinedOn }: Standing) =>
   expiresAt ? formatDay(expiresAt) : joinedOn ? 'Never' : '';
+
+export const standingDetails = (standing: Standing) => [
+  { label: 'Number', value: standing.number, mono: true },
+  { label: 'Since', value: standing.joinedOn && formatDay(standing.joinedOn) },
+  { label: 'Expires', value: expiryOf(standing) },
+];

@@ -11,6 +11,10 @@ export const watchForUpdates: typeof Native.watchForUpdates = (onReady) => {
     worker.addEventListener('controlling', () => location.reload());
     onReady(() => worker.messageSkipWaiting());
   });
+  // On a first visit pictures arrive before the worker does, so they are asked for again for it to keep.
+  worker.addEventListener('controlling', () => {
+    void Promise.allSettled(Array.from(document.images, ({ src }) => fetch(src)));
+  });
   // A browser that allows none, as in private windows, still runs the app while online.
   worker.register().catch(() => undefined);
 };

@@ -5,7 +5,7 @@ import { useColors } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import { Picture } from './picture';
 
-const INITIALS_AT = { 32: 'tiny', 40: 'small', 64: 'title', 96: 'display' } as const;
+const INITIALS_AT = { 32: 'tiny', 40: 'small', 64: 'title', 96: 'display', 120: 'display' } as const;
 
 function initialsOf(name: string) {
   const [first = '', ...others] = name.match(/(?<=^|\s)\p{L}/gu) ?? [];

@@ -31,7 +31,7 @@ interface ScreenProps {
   back?: string;
   /** Buttons beside the title. */
   actions?: ReactNode;
-  width?: 'reading' | 'page' | 'full';
+  width?: 'form' | 'reading' | 'page' | 'full';
   /** The content fills the height and scrolls itself, as a `PagedList` or a `DataTable` does. */
   fill?: boolean;
   onRefresh?: () => Promise<unknown>;

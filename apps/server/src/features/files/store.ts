@@ -48,8 +48,11 @@ export async function removeBytes({ adapters }: Context, storagePath: string) {
 async function judge(bytes: Buffer, kinds: FileKinds): Promise<string> {
   if (bytes.length === 0) throw new Refusal('invalid', 'This file is empty.');
   const mime = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime;
-  if (!mime || !kinds.mimes.includes(mime))
-    throw new Refusal('unsupported_type', `Choose a ${kinds.words} file.`);
+  if (!mime || !kinds.mimes.includes(mime)) {
+    // It is often named .jpg, and then the advice alone would make no sense.
+    const cause = mime?.startsWith('image/hei') ? 'This photo is in the HEIC format. ' : '';
+    throw new Refusal('unsupported_type', `${cause}Choose a ${kinds.words} file.`);
+  }
   if (mime === 'application/pdf' && !bytes.includes('%%EOF')) {
     throw new Refusal('invalid', 'This PDF is damaged or incomplete. Save it again, or choose another.');
   }

@@ -16,3 +16,4 @@ export { loadActor } from './load-actor';
 export { presentPerson, presentStanding, selectPeople, selectStandings } from './present';
 export { ownMemberships, standingOf } from './queries';
 export { wordRowsOf } from './search';
+export { statusOn } from './status';

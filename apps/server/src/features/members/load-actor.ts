@@ -63,6 +63,7 @@ function membershipOn(today: string, row: MemberRow, dutyRows: ActorRow[]): Memb
     chapterId,
     duties,
     status: statusOn(today, row),
+    isAdmitted: row.stage === 'admitted',
     inGrace: inGraceOn(today, row),
   };
 }
