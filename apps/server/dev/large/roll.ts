@@ -139,5 +139,5 @@ export async function generateRoll(outside: Context, { scale, seed }: { scale: n
 function inventName(random: Random) {
   if (random.chance(0.005)) return random.pick(HARD_NAMES);
   const rare = random.pick(SYLLABLES) + random.pick(SYLLABLES) + random.pick(SYLLABLES);
-  return `${random.popular(GIVEN)} ${random.chance(0.3) ? random.popular(FAMILY) : rare.charAt(0).toUpperCase() + rare.slice(1)}`;
+  return `${(random.chance(0.15) ? random.popular : random.pick)(GIVEN)} ${random.chance(0.3) ? random.popular(FAMILY) : rare.charAt(0).toUpperCase() + rare.slice(1)}`;
 }
