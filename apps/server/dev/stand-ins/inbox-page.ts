@@ -14,5 +14,5 @@ export async function startInboxPage(received: ReceivedMail[]) {
 article{border-top:1px solid #8886;padding:12px 0}h2{font-size:18px;margin:0}p{white-space:pre-line;overflow-wrap:anywhere}</style>
 <h1>Demo inbox</h1>${received.toReversed().map(letterOf).join('') || '<p>Nothing has been sent yet. Reload to look again.</p>'}`),
   );
-  return { url: await server.listen({ host: '127.0.0.1' }), close: () => server.close() };
+  return { url: await server.listen({ port: 0, host: '127.0.0.1' }), close: () => server.close() };
 }
