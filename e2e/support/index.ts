@@ -122,3 +122,8 @@ export async function signIn(page, { email }, password = PASSWORD) {
   await fill(page, { 'E-mail address': email, Password: password });
   await field(page, 'Password').press('Enter');
 }
+
+export async function signUp(page, { name, email }) {
+  await fill(page, { 'Full name': name, 'E-mail address': email, Password: PASSWORD });
+  await button(page, 'Create account').click();
+}

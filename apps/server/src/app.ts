@@ -5,8 +5,11 @@ import { cardsFeature } from '#features/cards';
 import { communitiesFeature, loadCommunity } from '#features/communities';
 import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
+import { invitationsFeature } from '#features/invitations';
 import { loadActor, membersFeature } from '#features/members';
 import { notificationsFeature } from '#features/notifications';
+import { setupFeature } from '#features/setup';
+import { teamFeature } from '#features/team';
 import { diskFileStore } from './adapters/disk';
 import { connectSmtp } from './adapters/smtp';
 import type { Clock } from './platform/clock';
@@ -19,9 +22,12 @@ export const features = [
   accountsFeature,
   communitiesFeature,
   membersFeature,
+  invitationsFeature,
   notificationsFeature,
   cardsFeature,
+  teamFeature,
   homeFeature,
+  setupFeature,
 ];
 
 const STANDARD_ERROR = 2;

@@ -51,6 +51,8 @@ export const Community = z.object({
 });
 export type Community = z.infer<typeof Community>;
 
+export const SETTINGS_TOPIC = 'settings';
+
 export const communities = operations('communities', {
   search: {
     method: 'GET',

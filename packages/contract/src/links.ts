@@ -1,3 +1,8 @@
 /** A screen's path. It is also the shared link, the `rollbook://` link and a notification's `deepLink`. */
 export const communityPath = (slug: string, ...parts: string[]) =>
   ['/c', ...[slug, ...parts].map(encodeURIComponent)].join('/');
+
+/** The public page that an association links to from its website. */
+export const joinPath = (slug: string) => `/join/${slug}`;
+
+export const invitationPath = (slug: string, token: string) => `/invitation/${slug}/${token}`;

@@ -116,6 +116,12 @@ export const members = operations('members', {
     input: z.object({ text: prose().min(1) }),
     output: Created,
   },
+  chapters: {
+    method: 'GET',
+    path: '/c/:slug/chapters',
+    summary: "A community's chapters",
+    output: pageOf(Named),
+  },
   categories: {
     method: 'GET',
     path: '/c/:slug/categories',

@@ -1,3 +1,5 @@
+import { SETTINGS_TOPIC } from '@rollbook/contract/communities';
+import { home } from '@rollbook/contract/home';
 import { memberTopics } from '@rollbook/contract/members';
 import { inboxTopic, notifications } from '@rollbook/contract/notifications';
 import { useIsFocused } from 'expo-router';
@@ -29,6 +31,7 @@ function Navigation() {
   const isOwnAndShown = useIsFocused() && membership !== null;
   useLive(membership && memberTopics.member(membership.id), () => void refresh());
   useLive(membership && inboxTopic(membership.id), [notifications.unread, notifications.list]);
+  useLive(SETTINGS_TOPIC, [home.visit, home.get]);
   useEffect(() => {
     if (isOwnAndShown) rememberCommunity(community.slug);
   }, [isOwnAndShown, community.slug]);

@@ -1,11 +1,15 @@
 import { cards } from '@rollbook/contract/cards';
+import { communities } from '@rollbook/contract/communities';
 import { home } from '@rollbook/contract/home';
 import { members } from '@rollbook/contract/members';
 import type { Operation } from '@rollbook/contract/operation';
+import { team } from '@rollbook/contract/team';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldUser from 'lucide-react-native/icons/shield-user';
 import SquareUser from 'lucide-react-native/icons/square-user';
 import Users from 'lucide-react-native/icons/users';
 import { useCommunity } from '@/platform/community';
@@ -46,7 +50,22 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       needs: cards.scan,
     },
   ],
-  'Set-up': [],
+  'Set-up': [
+    {
+      label: 'Team',
+      hint: 'Staff, faculty and their duties',
+      icon: ShieldUser,
+      path: ['team'],
+      needs: team.list,
+    },
+    {
+      label: 'Settings',
+      hint: 'Name, look, sections and the join link',
+      icon: Settings,
+      path: ['settings'],
+      needs: communities.update,
+    },
+  ],
 };
 
 export interface Destination extends Omit<Entry, 'path' | 'needs'> {

@@ -14,6 +14,7 @@ export { Toolbar } from './data/toolbar';
 export { Avatar } from './display/avatar';
 export { Banner } from './display/banner';
 export { Card, InkCard, RowsCard, Section } from './display/card';
+export { CopyLink } from './display/copy-link';
 export { Details } from './display/details';
 export { Guilloche } from './display/guilloche';
 export { ListRow } from './display/list-row';
@@ -28,6 +29,7 @@ export { Timeline, type TimelineEntry } from './display/timeline';
 export { dotted, formatCount, formatDay, formatInstant, formatSize, formatWhen } from './format';
 
 export { Checkbox, CheckboxGroup, RadioGroup, Switch } from './forms/choices';
+export { ColorField } from './forms/color-field';
 export { DateField } from './forms/date-field';
 export { Field, IntegerField } from './forms/field';
 export { FilePicker } from './forms/file-picker';

@@ -2,9 +2,10 @@ import { conflict, readServerValue, writeServerValue, type Context } from '#plat
 import { DEMO_MARK } from '../../src/cli/serve';
 import { seedScans } from './cards';
 import { seedRoll, type Demo } from './roll';
+import { seedTeam } from './team';
 
 /** Each feature's sample data, from the lowest floor to the highest. */
-const PARTS: ((demo: Demo) => Promise<void>)[] = [seedScans];
+const PARTS: ((demo: Demo) => Promise<void>)[] = [seedScans, seedTeam];
 
 /** Fills an empty database once, and refuses one that holds anything else. */
 export async function seedDemo(ctx: Context) {

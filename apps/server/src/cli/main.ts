@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
+import { addResetPassword } from './reset-password';
 import { addServe } from './serve';
+import { addSetup } from './setup';
 import { reportFailure } from './with-app';
 
 if (existsSync('.env')) process.loadEnvFile();
@@ -11,5 +13,7 @@ const program = new Command('rollbook')
   .exitOverride();
 // The build puts the web app in a folder beside the bundled server.
 addServe(program, fileURLToPath(new URL('web', import.meta.url)));
+addSetup(program);
+addResetPassword(program);
 
 await program.parseAsync().catch(reportFailure);

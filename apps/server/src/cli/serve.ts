@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { setupLink } from '#features/setup';
 import { conflict, readServerValue } from '#platform';
 import { serve } from '../platform/serve';
 import { untilStopped, withApp } from './with-app';
@@ -21,6 +22,8 @@ export function addServe(program: Command, webRoot: string) {
         const server = await serve(runtime, webRoot);
         await server.worker.start();
         console.log(`Rollbook is running at ${runtime.settings.PUBLIC_URL}`);
+        const link = await setupLink(runtime.context());
+        if (link) console.log(`\nOpen this link to set it up. It works once:\n\n  ${link}\n`);
         await stopped;
         await server.stop();
       }),

@@ -1,4 +1,5 @@
 import { home } from '@rollbook/contract/home';
+import Server from 'lucide-react-native/icons/server';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { SignOutButton } from '@/features/accounts/sign-out-button';
 import { useRead } from '@/platform/api';
@@ -13,6 +14,14 @@ export function AccountScreen() {
         {({ user }) => (
           <RowsCard>
             <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
+            {user.isOperator && (
+              <ListRow
+                icon={Server}
+                title="Server"
+                subtitle="Communities, e-mail and the address"
+                href="/server"
+              />
+            )}
           </RowsCard>
         )}
       </QueryView>

@@ -4,6 +4,7 @@ import { ShowCardButton } from '@/features/cards/show-card-button';
 import { useRead } from '@/platform/api';
 import { useDestinations } from '@/shell/destinations';
 import { ListRow, QueryView, RowsCard, Screen, Skeleton, useWidth } from '@/ui';
+import { SetupPanel } from './setup-panel';
 import { StandingCard } from './standing-card';
 
 export function HomeScreen() {
@@ -17,6 +18,7 @@ export function HomeScreen() {
             <StandingCard standing={membership}>
               <ShowCardButton />
             </StandingCard>
+            <SetupPanel />
             <MoreDestinations />
           </>
         )}

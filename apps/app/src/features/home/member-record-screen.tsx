@@ -1,5 +1,6 @@
 import { members, memberTopics } from '@rollbook/contract/members';
 import { useLocalSearchParams } from 'expo-router';
+import { AccountPanel } from '@/features/invitations/account-panel';
 import { ActivityPanel } from '@/features/members/activity-panel';
 import { NotesPanel } from '@/features/members/notes-panel';
 import { SuspensionButton } from '@/features/members/suspension-button';
@@ -25,6 +26,7 @@ export function MemberRecordScreen() {
         {(member) => (
           <WithAside aside={<ActivityPanel id={id} />}>
             <StandingCard standing={member} />
+            <AccountPanel person={member} />
             <NotesPanel id={id} />
           </WithAside>
         )}

@@ -19,7 +19,8 @@ export const TYPE = StyleSheet.create({
 const faces = StyleSheet.create(FONTS);
 const styles = StyleSheet.create({
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  grow: { flex: 1 },
+  // A browser would otherwise let one long word, such as a link, push its neighbours out.
+  grow: { flex: 1, minWidth: 0 },
 });
 const IsNested = createContext(false);
 

@@ -18,8 +18,10 @@ export interface PictureProps {
 }
 
 export function Picture({ picture, alt, thumb, ...rest }: PictureProps) {
+  const address = thumb ? picture.thumbUrl : picture.url;
   const source = {
-    uri: serverUrl(thumb ? picture.thumbUrl : picture.url),
+    // A picture that is not uploaded yet has an address on the device.
+    uri: address.startsWith('/') ? serverUrl(address) : address,
     cacheKey: thumb ? `${picture.id}.thumb` : picture.id,
   };
   return (

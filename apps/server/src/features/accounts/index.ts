@@ -6,9 +6,10 @@ import { routes } from './routes';
 export const accountsFeature: Feature = { migrations: [createAccounts], routes, jobs: [sendCode] };
 
 export { createUser } from './commands/create-user';
+export { makeOperator } from './commands/make-operator';
 export { resetPassword } from './commands/reset-password';
 export { startSignIn } from './commands/sign-in';
 export { addressProven } from './facts';
-export { hashPassword } from './passwords';
+export { checkPassword, hashPassword } from './passwords';
 export { findUserByEmail } from './queries';
 export { issueTokens } from './tokens';

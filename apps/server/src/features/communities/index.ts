@@ -1,8 +1,8 @@
 import type { Feature } from '#platform';
 import createCommunities from './migrations/0002-communities';
-import { routes } from './routes';
+import { routes, topics } from './routes';
 
-export const communitiesFeature: Feature = { migrations: [createCommunities], routes };
+export const communitiesFeature: Feature = { migrations: [createCommunities], routes, topics };
 
 export { createCommunity } from './commands/create-community';
 export { setLogo } from './commands/set-logo';

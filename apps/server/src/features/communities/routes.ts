@@ -1,7 +1,7 @@
-import { communities } from '@rollbook/contract/communities';
+import { communities, SETTINGS_TOPIC } from '@rollbook/contract/communities';
 import { PICTURES } from '@rollbook/contract/files';
 import { receiveFile } from '#features/files';
-import { anyone, isOwner, read, write } from '#platform';
+import { anyone, isOwner, read, signedIn, topic, write } from '#platform';
 import { setLogo } from './commands/set-logo';
 import { updateCommunity } from './commands/update-community';
 import { searchCommunities } from './queries';
@@ -15,3 +15,5 @@ export const routes = [
   }),
   write(communities.removeLogo, isOwner, (tx) => setLogo(tx, null)),
 ];
+
+export const topics = [topic(SETTINGS_TOPIC, signedIn)];

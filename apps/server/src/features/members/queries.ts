@@ -37,3 +37,7 @@ export async function listCategories({ db }: Reader) {
     await db.selectFrom('categories').select(['id', 'name', 'description']).orderBy('id').execute(),
   );
 }
+
+export async function listChapters({ db }: Reader) {
+  return wholeList(await db.selectFrom('chapters').select(['id', 'name']).orderBy('sortName').execute());
+}

@@ -5,7 +5,7 @@ import { listActivity } from './activity-log';
 import { reinstateMember, suspendMember } from './commands/suspend-member';
 import { listMembers } from './list-members';
 import { addNote, listNotes } from './notes';
-import { getMember, listCategories } from './queries';
+import { getMember, listCategories, listChapters } from './queries';
 
 export const routes = [
   read(members.list, keepsTheRoll, listMembers),
@@ -15,6 +15,7 @@ export const routes = [
   read(members.activity, keepsTheRoll, listActivity),
   read(members.notes, keepsTheRoll, listNotes),
   write(members.addNote, keepsTheRoll, addNote),
+  read(members.chapters, onRecord, listChapters),
   read(members.categories, anyone, listCategories),
 ];
 

@@ -1,7 +1,7 @@
 import { members } from '@rollbook/contract/members';
 import { logActivity } from '#features/members';
 import { times } from '#test';
-import { EVERYONE } from '../personas';
+import { EVERYONE, ON_RECORD } from '../personas';
 
 const OFFICE = ['owner', 'membership'];
 const theMember = ({ member }) => ({ id: member.id });
@@ -29,6 +29,7 @@ export const cases = [
     allowed: OFFICE,
     input: ({ member }) => ({ id: member.id, text: 'Rang about the card.' }),
   },
+  { operation: members.chapters, allowed: ON_RECORD },
   { operation: members.categories, allowed: EVERYONE },
 ];
 

@@ -1,3 +1,4 @@
+import { SETTINGS_TOPIC } from '@rollbook/contract/communities';
 import { deleteFiles, recordFile, type StoredFile } from '#features/files';
 import type { Tx } from '#platform';
 
@@ -12,4 +13,5 @@ export async function setLogo(tx: Tx, file: StoredFile | null) {
   const logoId = file && (await recordFile(tx, file, { isPublic: true }));
   await tx.db.updateTable('communities').set({ logoId }).where('id', '=', id).execute();
   await deleteFiles(tx, [before.logoId]);
+  tx.hint(SETTINGS_TOPIC);
 }

@@ -1,4 +1,4 @@
-import type { CommunitySettings } from '@rollbook/contract/communities';
+import { SETTINGS_TOPIC, type CommunitySettings } from '@rollbook/contract/communities';
 import { fold, invalid, type Tx } from '#platform';
 
 export async function updateCommunity(tx: Tx, changes: Partial<CommunitySettings>) {
@@ -8,6 +8,7 @@ export async function updateCommunity(tx: Tx, changes: Partial<CommunitySettings
     .set({ ...changes, sortName: fold(changes.name ?? tx.community.name) })
     .where('id', '=', tx.community.id)
     .execute();
+  tx.hint(SETTINGS_TOPIC);
 }
 
 export function checkCurrency({ currency }: { currency?: string }) {

@@ -48,6 +48,7 @@ export default migration('0005-members', async (schema) => {
   await schema.index('memberships', 'byEmail', ['email', 'communityId'], { acrossCommunities: true });
   await schema.index('memberships', 'byNumber', ['number'], { unique: true });
   await schema.index('memberships', 'byPhoto', ['photoId']);
+  await schema.index('memberships', 'byRole', ['role', 'sortName', 'id']);
   await schema.index('memberships', 'byStage', ['stage', 'id']);
   await schema.index('memberships', 'bySuspension', ['suspended', 'id']);
   await schema.index('memberships', 'byCategory', ['categoryId', 'id']);

@@ -1,0 +1,1 @@
+export { PickerScreen as default } from '@/features/home/picker-screen';

@@ -1,0 +1,64 @@
+import { members } from '@rollbook/contract/members';
+import { useRead } from '@/platform/api';
+import { InCommunity, useCommunity } from '@/platform/community';
+import { useUserId } from '@/platform/session/session';
+import { WayIn } from '@/platform/session/way-in';
+import { Banner, Button, Column, CoverScreen, QueryView, RowsCard, Section, Skeleton, Text } from '@/ui';
+
+export function JoinScreen() {
+  return (
+    <InCommunity>
+      <Welcome />
+    </InCommunity>
+  );
+}
+
+function Welcome() {
+  const categories = useRead(members.categories, {});
+  return (
+    <CoverScreen title="Become a member" cover={useCommunity().community}>
+      <Section title="Categories of membership">
+        <QueryView query={categories} skeleton={<Skeleton rows={2} />}>
+          {({ items }) => (
+            <RowsCard>
+              {items.map(({ id, name, description }) => (
+                <Column key={id} paddingX={16} paddingY={12}>
+                  <Text weight="medium">{name}</Text>
+                  {description ? (
+                    <Text variant="small" color="muted">
+                      {description}
+                    </Text>
+                  ) : null}
+                </Column>
+              ))}
+            </RowsCard>
+          )}
+        </QueryView>
+      </Section>
+      <NextStep />
+    </CoverScreen>
+  );
+}
+
+function NextStep() {
+  const { community, membership, path } = useCommunity();
+  const isSignedIn = useUserId() !== null;
+  if (membership?.number) {
+    return (
+      <Banner tone="good" text="You are already on the roll.">
+        <Button kind="primary" label="Go to Home" href={path()} />
+      </Banner>
+    );
+  }
+  if (community.sectionsOff.includes('applications')) {
+    return (
+      <Banner
+        tone="neutral"
+        title="Applications are closed"
+        text={`${community.name} is not taking applications online. Contact its office about joining.`}
+      />
+    );
+  }
+  if (isSignedIn) return <Button kind="primary" label="Apply to join" href={path('application')} />;
+  return <WayIn label="Apply to join" next={path('application')} />;
+}

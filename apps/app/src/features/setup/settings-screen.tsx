@@ -1,0 +1,147 @@
+import { communities, type CommunitySettings } from '@rollbook/contract/communities';
+import type { Picture } from '@rollbook/contract/files';
+import { Section as SectionName, SECTIONS } from '@rollbook/contract/sections';
+import { setup } from '@rollbook/contract/setup';
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { ReachBanner } from '@/features/communities/reach-banner';
+import { useForm, useRead, useWrite, type PickedFile } from '@/platform/api';
+import { useBackTo, useCommunity } from '@/platform/community';
+import {
+  Card,
+  Column,
+  CopyLink,
+  Field,
+  Form,
+  ListRow,
+  QueryView,
+  RowsCard,
+  Screen,
+  Section,
+  Skeleton,
+  StatusPill,
+  Switch,
+  Text,
+} from '@/ui';
+import { ColorWithPreview, LogoField, PlaceFields } from './community-fields';
+
+export function SettingsScreen() {
+  const { logo, ...settings } = useCommunity().community;
+  return (
+    <Screen title="Settings" back={useBackTo('admin')}>
+      <QueryView query={useRead(setup.progress, {})} skeleton={<Skeleton blocks={[120, 320]} />}>
+        {({ joinUrl, reach, canSendMail, can }) => (
+          <>
+            <Section title="Join link">
+              <Card gap={12}>
+                <Text variant="small" color="muted">
+                  Put it on your website. Anyone who opens it can apply.
+                </Text>
+                <CopyLink url={joinUrl} />
+                <ReachBanner reach={reach} />
+              </Card>
+            </Section>
+            {/* The key keeps a form that opened on a saved copy from writing old values back. */}
+            <SettingsForm key={JSON.stringify(settings)} settings={settings} logo={logo} />
+            <Section title="Channels">
+              <RowsCard>
+                <ListRow
+                  icon={Mail}
+                  title="E-mail"
+                  subtitle={
+                    canSendMail
+                      ? 'Codes, invitations and news are e-mailed.'
+                      : 'Nothing is e-mailed until whoever runs this server connects a mail server.'
+                  }
+                  href={can.runServer ? '/server' : undefined}
+                  trailing={
+                    canSendMail ? (
+                      <StatusPill label="On" tone="good" />
+                    ) : (
+                      <StatusPill label="Not set up" tone="warn" />
+                    )
+                  }
+                />
+              </RowsCard>
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function SettingsForm({ settings, logo }: { settings: CommunitySettings; logo: Picture | null }) {
+  const form = useForm(communities.update, { initial: settings, done: 'The settings are saved.' });
+  const { value: off = [], onChange: setOff } = form.field('sectionsOff');
+  return (
+    <Form form={form} submitLabel="Save settings">
+      <Column gap={24}>
+        <Section title="The association">
+          <Card>
+            <Field label="Name" {...form.field('name')} />
+            <Field
+              label="About"
+              kind="multiline"
+              optional
+              hint="Shown on the join page and in the search."
+              {...form.field('about')}
+            />
+            <PlaceFields form={form} />
+            <Switch
+              label="Listed in the search"
+              hint="People can find it under Join a community. The join link works either way."
+              {...form.field('listed')}
+            />
+          </Card>
+        </Section>
+        <Section title="Look">
+          <Card>
+            <SavedLogo />
+            <ColorWithPreview form={form} logo={logo} />
+          </Card>
+        </Section>
+        <Section title="Sections">
+          <Card gap={4}>
+            <Text variant="small" color="muted">
+              A section that is off is closed to everyone. Nothing in it is deleted.
+            </Text>
+            {SectionName.options.map((section) => (
+              <Switch
+                key={section}
+                label={SECTIONS[section].name}
+                hint={SECTIONS[section].description}
+                value={!off.includes(section)}
+                onChange={(isOn) =>
+                  setOff(isOn ? off.filter((other) => other !== section) : [...off, section])
+                }
+              />
+            ))}
+          </Card>
+        </Section>
+      </Column>
+    </Form>
+  );
+}
+
+/** Saved as soon as it is chosen. */
+function SavedLogo() {
+  const [error, setError] = useState<Error>();
+  const { run: upload, ...uploading } = useWrite(communities.setLogo, {
+    done: 'The logo is saved.',
+    onError: setError,
+  });
+  const { run: remove } = useWrite(communities.removeLogo, {
+    done: 'The logo is removed.',
+    onError: setError,
+  });
+
+  function change(file: PickedFile | null) {
+    setError(undefined);
+    if (file) upload({ file });
+    else remove({});
+  }
+  return (
+    <LogoField logo={useCommunity().community.logo} error={error?.message} {...uploading} onChange={change} />
+  );
+}

@@ -1,0 +1,5 @@
+import type { Tx } from '#platform';
+
+export async function makeOperator({ db }: Tx, userId: string) {
+  await db.updateTable('users').set({ isOperator: true }).where('id', '=', userId).execute();
+}

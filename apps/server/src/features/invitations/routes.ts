@@ -1,0 +1,16 @@
+import { invitations } from '@rollbook/contract/invitations';
+import { keepsTheRoll } from '#features/members';
+import { anyone, read, signedIn, write } from '#platform';
+import { acceptInvitation } from './commands/accept-invitation';
+import { detachAccount } from './commands/detach-account';
+import { inviteMember, withdrawInvitation } from './commands/invite';
+import { getClaim, openInvitation } from './queries';
+
+export const routes = [
+  read(invitations.claim, keepsTheRoll, getClaim),
+  write(invitations.detach, keepsTheRoll, detachAccount),
+  write(invitations.invite, keepsTheRoll, inviteMember),
+  write(invitations.withdraw, keepsTheRoll, withdrawInvitation),
+  read(invitations.open, anyone, openInvitation),
+  write(invitations.accept, signedIn, acceptInvitation),
+];

@@ -1,0 +1,55 @@
+import { joinPath } from '@rollbook/contract/links';
+import type { Section } from '@rollbook/contract/sections';
+import { SetupStep } from '@rollbook/contract/setup';
+import { isOperator, type Member, type Reader, type Tx } from '#platform';
+import { reachOfLinks } from './queries';
+
+const SECTION_OF: Partial<Record<SetupStep, Section>> = {
+  application: 'applications',
+  share: 'applications',
+  admit: 'applications',
+  scan: 'cards',
+};
+
+export async function getProgress(ctx: Reader<Member>) {
+  const [evidence, ticked, canSendMail] = await Promise.all([
+    readEvidence(ctx),
+    ctx.db.selectFrom('setupSteps').select('step').execute(),
+    ctx.mail.isSetUp(ctx),
+  ]);
+  const runServer = isOperator(ctx.actor);
+  // A form that someone has been admitted through needs no more design.
+  const seen = { ...evidence, application: evidence.admit, mail: canSendMail };
+  return {
+    joinUrl: ctx.settings.PUBLIC_URL + joinPath(ctx.community.slug),
+    reach: reachOfLinks(ctx),
+    canSendMail,
+    steps: SetupStep.options
+      .filter((step) => step !== 'mail' || runServer)
+      .filter((step) => !ctx.community.sectionsOff.some((section) => section === SECTION_OF[step]))
+      .map((step) => ({ step, done: Boolean(seen[step]) || ticked.some((row) => row.step === step) })),
+    can: { runServer },
+  };
+}
+
+function readEvidence({ db, actor }: Reader<Member>) {
+  const people = db.selectFrom('memberships').select('id');
+  return db
+    .selectNoFrom((eb) => [
+      eb.exists(people.where('stage', 'in', ['applicant', 'admitted'])).as('share'),
+      eb.exists(people.where('stage', '=', 'admitted')).as('admit'),
+      eb.exists(db.selectFrom('scans').select('id').where('finding', '=', 'active')).as('scan'),
+      eb
+        .exists(people.where('role', 'in', ['staff', 'faculty']).where('id', '!=', actor.membership.id))
+        .as('team'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function tickOff({ db }: Tx, { steps }: { steps: SetupStep[] }) {
+  await db
+    .insertInto('setupSteps')
+    .values(steps.map((step) => ({ step })))
+    .onConflict((existing) => existing.doNothing())
+    .execute();
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { operations } from './operation';
+import { Role } from './roles';
+import { Instant } from './schemas';
+
+export const Invitation = z.object({
+  url: z.string().nullable().describe('Null once it has expired.'),
+  expiresAt: Instant,
+  mail: z.enum(['not set up', 'no address', 'queued', 'sent', 'failed']),
+});
+export type Invitation = z.infer<typeof Invitation>;
+
+export const invitations = operations('invitations', {
+  claim: {
+    method: 'GET',
+    path: '/c/:slug/members/:id/account',
+    summary: 'The account that has claimed a record, or else its invitation',
+    output: z.object({
+      account: z.object({ name: z.string(), email: z.string() }).nullable(),
+      invitation: Invitation.nullable(),
+      can: z.object({ invite: z.boolean(), detach: z.boolean() }),
+    }),
+  },
+  detach: {
+    method: 'DELETE',
+    path: '/c/:slug/members/:id/account',
+    summary: 'Take a record away from the account that claimed it',
+  },
+  invite: {
+    method: 'POST',
+    path: '/c/:slug/members/:id/invitation',
+    summary: 'Invite someone to claim their record; any earlier link stops working',
+  },
+  withdraw: {
+    method: 'DELETE',
+    path: '/c/:slug/members/:id/invitation',
+    summary: 'Withdraw an invitation',
+  },
+  open: {
+    method: 'GET',
+    path: '/c/:slug/invitations/:token',
+    summary: 'Whom an invitation is for, and whether I can accept it',
+    output: z.object({
+      name: z.string(),
+      role: Role,
+      obstacle: z.string().nullable().describe('Why this account cannot accept it.'),
+    }),
+  },
+  accept: {
+    method: 'POST',
+    path: '/c/:slug/invitations/:token/accept',
+    summary: 'Accept an invitation with my account',
+  },
+});
