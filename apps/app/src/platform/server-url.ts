@@ -1,4 +1,7 @@
-/** Empty on the web, where the app comes from its own server. */
-const SERVER = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const SERVER = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/$/, '');
 
-export const serverUrl = (path: string) => (SERVER || location.origin) + path;
+export function serverUrl(path: string) {
+  if (!SERVER)
+    throw new Error("Set EXPO_PUBLIC_SERVER_URL to your server's address before building the app.");
+  return SERVER + path;
+}

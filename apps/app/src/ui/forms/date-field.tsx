@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { IconButton } from '../basics/button';
+import { Button, IconButton } from '../basics/button';
 import { Icon } from '../basics/icon';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
@@ -12,12 +12,16 @@ import { Touchable } from '../basics/touchable';
 import { formatDay } from '../format';
 import { Labelled, useControlStyle, type ControlProps } from './labelled';
 
+/** Android asks in a dialog. iOS shows a calendar in place, which reports each turn of its month and year wheels. */
+const IS_INLINE = Platform.OS === 'ios';
+
 /** A calendar date, or `''` when empty. */
 export function DateField({ value, onChange, ...labelling }: ControlProps<string>) {
   const [isOpen, setOpen] = useState(false);
+  const shown = value ? DateTime.fromISO(value).toJSDate() : new Date();
 
-  function choose(date: Date) {
-    setOpen(false);
+  function choose(date: Date, { isFinal }: { isFinal: boolean }) {
+    setOpen(!isFinal);
     onChange(DateTime.fromJSDate(date).toISODate() ?? '');
   }
 
@@ -43,12 +47,13 @@ export function DateField({ value, onChange, ...labelling }: ControlProps<string
       </Row>
       {isOpen && (
         <DateTimePicker
-          value={value ? DateTime.fromISO(value).toJSDate() : new Date()}
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          onValueChange={(_, date) => choose(date)}
+          value={shown}
+          display={IS_INLINE ? 'inline' : 'default'}
+          onValueChange={(_, date) => choose(date, { isFinal: !IS_INLINE })}
           onDismiss={() => setOpen(false)}
         />
       )}
+      {isOpen && IS_INLINE && <Button label="Done" onPress={() => choose(shown, { isFinal: true })} />}
     </Labelled>
   );
 }
