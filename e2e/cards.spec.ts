@@ -1,5 +1,5 @@
-import { cards } from '@rollbook/contract/cards';
-import { communities } from '@rollbook/contract/communities';
+import { cards } from '../packages/contract/src/cards';
+import { communities } from '../packages/contract/src/communities';
 import { drawLogo } from '../apps/server/dev/pictures';
 import { HEIC, quartersOf, turnedPhoto, UPRIGHT } from '../apps/server/test/photos';
 import {

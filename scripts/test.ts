@@ -16,6 +16,7 @@ const folder = mkdtempSync(join(tmpdir(), 'rollbook-reports-'));
 const reportPath = join(folder, 'report.json');
 const COMMANDS = [
   `npx vitest run --reporter=dot --reporter=json --outputFile.json="${reportPath}"`,
+  `npm exec --workspace apps/app -- jest --json --outputFile="${reportPath}"`,
   'npx playwright test --reporter=dot,json',
 ];
 

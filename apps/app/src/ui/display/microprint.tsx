@@ -11,7 +11,7 @@ export function Microprint({ text }: { text: string }) {
     <View aria-hidden>
       <Svg width="100%" height={6}>
         <Text
-          y={5}
+          transform="translate(0 5)"
           fontSize={5}
           fontFamily={FONTS.mono.fontFamily}
           letterSpacing={0.5}

@@ -1,0 +1,17 @@
+const newDevice = () => ({
+  isOnline: true,
+  allowsCamera: true,
+  /** `{ name, bytes }`: what the next picker or camera gives. Left empty, the user backs out. */
+  nextFile: undefined,
+  storage: new Map(),
+  keychain: new Map(),
+  files: new Map(),
+  /** What the app asked the system to do, such as `settings` or `haptic success`. */
+  requests: [],
+  listeners: { network: new Set(), appState: new Set() },
+});
+
+/** All that outlives the app's process. A test sets it up and looks into it. */
+export const device = newDevice();
+
+export const resetDevice = () => Object.assign(device, newDevice());

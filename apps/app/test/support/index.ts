@@ -1,0 +1,95 @@
+import { device, resetDevice } from './device';
+import { killProcess } from './runtime';
+
+export { device };
+export const { server, PASSWORD, drawPdf, drawPortrait } = outside;
+
+// These belong to the app that is running, and are replaced by each `launch`.
+export let screen, waitFor;
+let library, user;
+
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+// A real server answers when it will, and not inside `act`.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+function quit() {
+  library?.cleanup();
+  killProcess();
+  for (const listeners of Object.values(device.listeners)) listeners.clear();
+}
+
+const errors = jest.spyOn(console, 'error');
+
+afterEach(() => {
+  quit();
+  resetDevice();
+  expect(errors.mock.calls.splice(0)).toEqual([]);
+});
+
+/** Starts the app cold at a link, signing in as `person` if given. Called again, it is a restart: only `device` is kept. */
+export async function launch(path, person) {
+  quit();
+  jest.resetModules();
+  library = jest.requireActual('expo-router/testing-library');
+  library.configure({ asyncUtilTimeout: 20_000 });
+  user = library.userEvent.setup();
+  // Not `renderRouter`, whose fake timers would stand still while the real server answers.
+  const { createElement } = jest.requireActual('react');
+  const { ExpoRoot } = jest.requireActual('expo-router');
+  library.render(createElement(ExpoRoot, { context: library.getMockContext('./app'), location: path }));
+  ({ screen, waitFor } = library);
+  if (person) await signIn(person);
+}
+
+export const goTo = (path) => library.act(async () => jest.requireActual('expo-router').router.replace(path));
+
+export const see = (words) => screen.findAllByText(words, { exact: false });
+export const notSee = (words) =>
+  waitFor(() => expect(screen.queryAllByText(words, { exact: false }).length).toBe(0));
+export const field = (label) => screen.findByLabelText(label);
+
+/** Presses the topmost control of that name, once it is ready. */
+export async function press(name, role = /button|link/) {
+  await user.press((await screen.findAllByRole(role, { name, disabled: false, busy: false })).at(-1));
+}
+
+export const choose = (name) => press(name, /radio|checkbox|switch/);
+
+export async function chooseDate(label, day) {
+  await press(label);
+  library.fireEvent(screen.getByTestId('date picker'), 'valueChange', {}, new Date(`${day}T00:00`));
+  if (process.env.EXPO_OS === 'ios') await press('Done');
+}
+
+export async function fill(values) {
+  for (const [label, value] of Object.entries(values)) await user.paste(await field(label), value);
+}
+
+export async function signIn({ email }, password = PASSWORD) {
+  await fill({ 'E-mail address': email, Password: password });
+  await press('Sign in');
+}
+
+/** Waits until an operation's answer is on the device's storage. */
+export const saved = ({ id }) =>
+  waitFor(() => expect(device.storage.get('rollbook.cache')).toContain(`"queryKey":["${id}"`));
+
+/** The keys under which the pictures on screen are cached. */
+export const picturesShown = () =>
+  screen.UNSAFE_queryAllByType('image-view').map(({ props }) => props.source.cacheKey);
+
+const tell = (event, news) =>
+  library.act(() => device.listeners[event].forEach((listener) => listener(news)));
+
+export function setOnline(isConnected) {
+  device.isOnline = isConnected;
+  tell('network', { isConnected });
+}
+
+export const returnToApp = () => tell('appState', 'active');
+
+export async function holdUpToCamera(data) {
+  await waitFor(() => expect(screen.getByTestId('camera').props.onBarcodeScanned).toBeDefined());
+  library.fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { type: 'qr', data });
+}

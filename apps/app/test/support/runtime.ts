@@ -1,0 +1,54 @@
+import { device } from './device';
+
+// Makes Node behave like the app's process on a phone: it lacks what Hermes lacks, and it can be killed.
+
+const MISSING_IN_HERMES = new Map([
+  [
+    Intl,
+    [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  ],
+  [globalThis, ['crypto', 'BroadcastChannel', 'WebAssembly']],
+]);
+for (const [owner, names] of MISSING_IN_HERMES) for (const name of names) Reflect.deleteProperty(owner, name);
+
+let running = new Set();
+
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...args) => {
+    const timer = start(...args).unref();
+    running.add(() => clearTimeout(timer));
+    return timer;
+  };
+}
+
+globalThis.WebSocket = class extends outside.WebSocket {
+  // Node throws an error that nobody listens for. A phone only closes the socket.
+  constructor(url) {
+    super(url);
+    this.on('error', () => undefined);
+  }
+};
+
+// Otherwise each start of the app puts Expo's native `fetch` in the place of this one.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+globalThis.fetch = async (...args) => {
+  if (!device.isOnline) throw new TypeError('Network request failed');
+  const caller = running;
+  return outside.fetch(...args).finally(() => caller === running || new Promise(() => undefined));
+};
+
+/** No timer fires after this, and no request is answered. */
+export function killProcess() {
+  for (const stop of running) stop();
+  running = new Set();
+  delete globalThis.__JOTAI_DEFAULT_STORE__;
+}
