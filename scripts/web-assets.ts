@@ -1,10 +1,20 @@
 import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import sharp from 'sharp';
 
 const PUBLIC = 'apps/app/public';
 const GENERATED = `${PUBLIC}/generated`;
+/** The legacy build is the one that runs on browsers more than a few months old. */
+const PDF_JS = [
+  'legacy/build/pdf.min.mjs',
+  'legacy/build/pdf.worker.min.mjs',
+  'cmaps',
+  'iccs',
+  'standard_fonts',
+  'wasm',
+  'LICENSE',
+];
 const { resolve } = createRequire(new URL('../apps/app/', import.meta.url));
 
 /** Puts what the web app takes from packages beside it, so that it asks no other host for anything. */
@@ -17,6 +27,10 @@ export async function generateWebAssets() {
   await cp(resolve('zxing-wasm/reader/zxing_reader.wasm'), `${GENERATED}/zxing_reader.wasm`);
   for (const size of [192, 512])
     await sharp(`${PUBLIC}/icon.svg`).resize(size).toFile(`${GENERATED}/icon-${size}.png`);
+  for (const part of PDF_JS) {
+    const source = join(dirname(resolve('pdfjs-dist/package.json')), part);
+    await cp(source, `${GENERATED}/pdfjs/${basename(part)}`, { recursive: true });
+  }
 }
 
 async function copyFonts(sheet: string) {

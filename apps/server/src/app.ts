@@ -1,8 +1,10 @@
 import { join } from 'node:path';
 import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
+import { applicationsFeature } from '#features/applications';
 import { cardsFeature } from '#features/cards';
 import { communitiesFeature, loadCommunity } from '#features/communities';
+import { duesFeature } from '#features/dues';
 import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
 import { invitationsFeature } from '#features/invitations';
@@ -26,6 +28,8 @@ export const features = [
   notificationsFeature,
   cardsFeature,
   teamFeature,
+  duesFeature,
+  applicationsFeature,
   homeFeature,
   setupFeature,
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { User } from './accounts';
+import { ApplicationStatus } from './applications';
 import { Community } from './communities';
 import { Standing } from './members';
 import { operations } from './operation';
@@ -27,6 +28,7 @@ export const home = operations('home', {
     summary: 'Everything on my Home screen, in one request',
     output: z.object({
       membership: Standing,
+      application: z.object({ status: z.enum(['not_started', ...ApplicationStatus.options]) }).nullable(),
     }),
   },
 });

@@ -1,4 +1,6 @@
+import { applications } from '@rollbook/contract/applications';
 import { cards } from '@rollbook/contract/cards';
+import { categories } from '@rollbook/contract/categories';
 import { communities } from '@rollbook/contract/communities';
 import { home } from '@rollbook/contract/home';
 import { members } from '@rollbook/contract/members';
@@ -6,11 +8,13 @@ import type { Operation } from '@rollbook/contract/operation';
 import { team } from '@rollbook/contract/team';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
 import SquareUser from 'lucide-react-native/icons/square-user';
+import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import { useCommunity } from '@/platform/community';
 import type { Glyph } from '@/ui';
@@ -36,6 +40,13 @@ const FOR_MEMBERS: Entry[] = [
 const ADMIN_HUB: Record<string, Entry[]> = {
   People: [
     {
+      label: 'Applications',
+      hint: 'Review and decide',
+      icon: Inbox,
+      path: ['applications'],
+      needs: applications.list,
+    },
+    {
       label: 'Members',
       hint: 'Find anyone on the roll',
       icon: Users,
@@ -51,6 +62,13 @@ const ADMIN_HUB: Record<string, Entry[]> = {
     },
   ],
   'Set-up': [
+    {
+      label: 'Categories',
+      hint: 'Application forms, approval steps and terms',
+      icon: Tags,
+      path: ['categories'],
+      needs: categories.create,
+    },
     {
       label: 'Team',
       hint: 'Staff, faculty and their duties',

@@ -16,7 +16,7 @@ const environment = {
 };
 
 await withApp(async (runtime) => {
-  await seedDemo(runtime.context());
+  await seedDemo(runtime);
   const stopped = untilStopped();
   const server = await serve(runtime, WEB_ROOT);
   await server.worker.start();

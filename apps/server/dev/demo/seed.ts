@@ -1,14 +1,17 @@
-import { conflict, readServerValue, writeServerValue, type Context } from '#platform';
+import { conflict, readServerValue, writeServerValue } from '#platform';
 import { DEMO_MARK } from '../../src/cli/serve';
+import type { Runtime } from '../../src/platform/runtime';
+import { seedApplications } from './applications';
 import { seedScans } from './cards';
 import { seedRoll, type Demo } from './roll';
 import { seedTeam } from './team';
 
 /** Each feature's sample data, from the lowest floor to the highest. */
-const PARTS: ((demo: Demo) => Promise<void>)[] = [seedScans, seedTeam];
+const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [seedScans, seedTeam, seedApplications];
 
 /** Fills an empty database once, and refuses one that holds anything else. */
-export async function seedDemo(ctx: Context) {
+export async function seedDemo(runtime: Runtime) {
+  const ctx = runtime.context();
   const mark = await readServerValue(ctx, DEMO_MARK);
   if (mark === 'ready') return;
   if (mark)
@@ -21,6 +24,6 @@ export async function seedDemo(ctx: Context) {
 
   await ctx.transaction((tx) => writeServerValue(tx, DEMO_MARK, 'seeding'));
   const demo = await seedRoll(ctx);
-  for (const seed of PARTS) await seed(demo);
+  for (const seed of PARTS) await seed(demo, runtime);
   await ctx.transaction((tx) => writeServerValue(tx, DEMO_MARK, 'ready'));
 }

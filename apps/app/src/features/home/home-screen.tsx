@@ -1,19 +1,31 @@
 import { home } from '@rollbook/contract/home';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
+import { ApplicationBanner } from '@/features/applications/application-banner';
+import { InvitationToApply } from '@/features/applications/invitation-to-apply';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { useRead } from '@/platform/api';
+import { useCommunity } from '@/platform/community';
 import { useDestinations } from '@/shell/destinations';
 import { ListRow, QueryView, RowsCard, Screen, Skeleton, useWidth } from '@/ui';
 import { SetupPanel } from './setup-panel';
 import { StandingCard } from './standing-card';
 
 export function HomeScreen() {
-  const query = useRead(home.get, {});
+  const isKnown = useCommunity().membership !== null;
+  const query = useRead(home.get, {}, { enabled: isKnown });
+  if (!isKnown) {
+    return (
+      <Screen title="Home">
+        <InvitationToApply />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Home" onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<Skeleton blocks={[160, 104]} />}>
-        {({ membership }) => (
+        {({ membership, application }) => (
           <>
+            {application && <ApplicationBanner status={application.status} />}
             <ProveAddressBanner />
             <StandingCard standing={membership}>
               <ShowCardButton />

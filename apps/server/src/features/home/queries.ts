@@ -1,3 +1,4 @@
+import { applicationNews } from '#features/applications';
 import { presentCommunity } from '#features/communities';
 import { ownMemberships, standingOf } from '#features/members';
 import type { Context, Member, Reader, SignedIn } from '#platform';
@@ -18,5 +19,6 @@ export async function visitCommunity(ctx: Reader) {
 export async function getHome(ctx: Reader<Member>) {
   return {
     membership: await standingOf(ctx, ctx.actor.membership.id),
+    application: await applicationNews(ctx),
   };
 }

@@ -3,6 +3,7 @@ import { expressionBuilder } from 'kysely';
 import {
   either,
   hasDuty,
+  hasDutyEverywhere,
   isFaculty,
   memberWho,
   reachOf,
@@ -12,6 +13,7 @@ import {
 } from '#platform';
 
 export const keepsTheRoll = hasDuty('membership');
+export const designsCategories = hasDutyEverywhere('membership');
 
 /** May use what the community offers: members in term or in grace, and staff and faculty, who need no term. */
 export const takesPart = either(

@@ -4,7 +4,7 @@ import { routes, topics } from './routes';
 
 export const membersFeature: Feature = { migrations: [createMembers], routes, topics };
 
-export { keepsTheRoll, takesPart, withinReach } from './access';
+export { designsCategories, keepsTheRoll, takesPart, withinReach } from './access';
 export { logActivity } from './activity-log';
 export { admitMember } from './commands/admit-member';
 export { createCategory } from './commands/create-category';
@@ -13,11 +13,13 @@ export { grantDuty } from './commands/grant-duty';
 export { keepAnOwner } from './commands/keep-an-owner';
 export { createMembership, lockMembership, updateMembership } from './commands/save-membership';
 export { setPosition } from './commands/set-position';
+export { narrowest } from './criteria';
 export { describeDuties, dutiesOf } from './duties';
-export { suspensionChanged } from './facts';
+export { deletingCategory, suspensionChanged } from './facts';
+export { lastDayOfGrace } from './grace';
 export { loadActor } from './load-actor';
 export { presentPerson, presentStanding, selectPeople, selectStandings } from './present';
 export { getMember, listChapters, ownMemberships, standingOf } from './queries';
-export { wordRowsOf } from './search';
+export { searchFor, wordRowsOf, type Search } from './search';
 export { statusOn } from './status';
 export type { MembershipRow } from './tables';

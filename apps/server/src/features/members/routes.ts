@@ -2,6 +2,7 @@ import { members, memberTopics } from '@rollbook/contract/members';
 import { anyone, onRecord, read, topic, write } from '#platform';
 import { keepsTheRoll } from './access';
 import { listActivity } from './activity-log';
+import { categoryRoutes } from './category-routes';
 import { reinstateMember, suspendMember } from './commands/suspend-member';
 import { listMembers } from './list-members';
 import { addNote, listNotes } from './notes';
@@ -17,6 +18,7 @@ export const routes = [
   write(members.addNote, keepsTheRoll, addNote),
   read(members.chapters, onRecord, listChapters),
   read(members.categories, anyone, listCategories),
+  ...categoryRoutes,
 ];
 
 export const topics = [

@@ -1,6 +1,6 @@
-import { addToDay } from '@rollbook/contract/calendar';
 import { newId, type Tx } from '#platform';
 import { logActivity } from '../activity-log';
+import { lastDayOfGrace } from '../grace';
 import { FOR_LIFE, NO_DAY } from '../status';
 import { lockMembership, updateMembership } from './save-membership';
 
@@ -28,15 +28,8 @@ export async function admitMember(tx: Tx, id: string, term: Term, admittedOn = t
   await logActivity(tx, id, 'Admitted', { detail: `Number ${number}` });
 }
 
-async function addTerm(
-  tx: Tx,
-  membershipId: string,
-  { categoryId, startsOn, endsOn, graceMonths = 1 }: Term,
-) {
-  // Counted from the first day out of term, so that a month of grace after 28 February is all of March.
-  const graceEndsOn = endsOn
-    ? addToDay(addToDay(endsOn, { days: 1 }), { months: graceMonths, days: -1 })
-    : FOR_LIFE;
+async function addTerm(tx: Tx, membershipId: string, { categoryId, startsOn, endsOn, graceMonths }: Term) {
+  const graceEndsOn = endsOn ? lastDayOfGrace(endsOn, graceMonths) : FOR_LIFE;
   await tx.db
     .insertInto('terms')
     .values({ id: newId(), membershipId, categoryId, startsOn, endsOn: endsOn ?? FOR_LIFE, graceEndsOn })

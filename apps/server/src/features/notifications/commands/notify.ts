@@ -13,14 +13,15 @@ interface News {
   byMail?: boolean;
 }
 
-/** The one way in which any feature tells a person something. */
-export async function notify(tx: Tx, membershipId: string, { path, byMail = false, ...news }: News) {
-  const id = newId();
+/** The one way in which any feature tells a person, or a few people, something. */
+export async function notify(tx: Tx, to: string | string[], { path, byMail = false, ...news }: News) {
+  const keys = [to].flat().map((membershipId) => ({ membershipId, id: newId() }));
+  if (keys.length === 0) return;
   const deepLink = communityPath(tx.community.slug, ...path);
   await tx.db
     .insertInto('notifications')
-    .values({ ...news, id, membershipId, deepLink, read: false, at: tx.now })
+    .values(keys.map((key) => ({ ...news, ...key, deepLink, read: false, at: tx.now })))
     .execute();
-  tx.hint(inboxTopic(membershipId));
-  if (byMail && (await tx.mail.isSetUp(tx))) await mailNotification.enqueue(tx, { membershipId, id });
+  for (const { membershipId } of keys) tx.hint(inboxTopic(membershipId));
+  if (byMail && (await tx.mail.isSetUp(tx))) for (const key of keys) await mailNotification.enqueue(tx, key);
 }

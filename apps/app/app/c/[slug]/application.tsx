@@ -1,0 +1,1 @@
+export { ApplicationScreen as default } from '@/features/applications/applicant/application-screen';

@@ -1,0 +1,18 @@
+import type { Document } from '@rollbook/contract/files';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { serverUrl } from '../server-url';
+
+export async function openDocument({ url }: Document) {
+  await openBrowserAsync(serverUrl(url));
+}
+
+/** The share sheet is where a phone saves a file, or hands it to another app. */
+export async function saveDocument({ url, name, mime }: Document) {
+  const folder = new Directory(Paths.cache, randomUUID());
+  folder.create();
+  const { uri } = await File.downloadFileAsync(serverUrl(url), new File(folder, name.replaceAll('/', '_')));
+  await shareAsync(uri, { mimeType: mime });
+}

@@ -1,0 +1,37 @@
+import { applications, queueTopic } from '@rollbook/contract/applications';
+import { DOCUMENTS } from '@rollbook/contract/files';
+import { receiveFile } from '#features/files';
+import { designsCategories } from '#features/members';
+import { onRecord, read, signedIn, topic, write } from '#platform';
+import { reviews } from './access';
+import { attachDocument, detachDocument } from './commands/attach-document';
+import { decide, startReview } from './commands/decide-step';
+import { saveAnswers } from './commands/save-answers';
+import { saveDetails } from './commands/save-details';
+import { replyToRequest, submitApplication, turnToStep } from './commands/submit-application';
+import { listForms, saveForm } from './forms';
+import { getOwnApplication } from './own';
+import { getApplication, listApplications } from './queue';
+
+export const routes = [
+  read(applications.forms, reviews, listForms),
+  write(applications.saveForm, designsCategories, saveForm),
+
+  read(applications.mine, signedIn, getOwnApplication),
+  write(applications.saveDetails, signedIn, saveDetails),
+  write(applications.saveAnswers, onRecord, saveAnswers),
+  write(applications.attach, onRecord, { prepare: receiveFile({ kinds: DOCUMENTS }), run: attachDocument }),
+  write(applications.detach, onRecord, detachDocument),
+  write(applications.turnTo, onRecord, turnToStep),
+  write(applications.submit, onRecord, submitApplication),
+  write(applications.reply, onRecord, replyToRequest),
+
+  read(applications.list, reviews, listApplications),
+  read(applications.get, reviews, getApplication),
+  write(applications.startReview, reviews, startReview),
+  write(applications.approve, reviews, decide('approved')),
+  write(applications.reject, reviews, decide('rejected')),
+  write(applications.requestInfo, reviews, decide('info_requested')),
+];
+
+export const topics = [topic(queueTopic, reviews)];

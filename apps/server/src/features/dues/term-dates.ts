@@ -1,0 +1,48 @@
+import { addToDay, parseDay } from '@rollbook/contract/calendar';
+import type { Period, TermDates } from '@rollbook/contract/dues';
+import { lastDayOfGrace } from '#features/members';
+
+const dayAfter = (day: string) => addToDay(day, { days: 1 });
+
+/** The term of someone who joins on a day or, where they have a term that ends on `currentEnd`, renews on it. */
+export function termOf(period: Period, on: string, currentEnd?: string | null): TermDates {
+  if (!currentEnd) return termOnJoining(period, on);
+  const firstFreeDay = dayAfter(currentEnd);
+  const term = termOnJoining(period, on <= lastDayOfGrace(currentEnd) ? firstFreeDay : on);
+  return term.startsOn < firstFreeDay ? { ...term, startsOn: firstFreeDay } : term;
+}
+
+function termOnJoining(period: Period, on: string): TermDates {
+  switch (period.kind) {
+    case 'life':
+      return { startsOn: on, endsOn: null };
+    case 'rolling':
+      return { startsOn: on, endsOn: lastDayOf(on, period.months) };
+    case 'fixed':
+      return fixedTerm(period, on);
+  }
+}
+
+function fixedTerm({ months, anchor, rollover }: Extract<Period, { kind: 'fixed' }>, on: string): TermDates {
+  const anchorDay = latest(anchor, on);
+  // Terms shorter than a year follow one another from the anchor day.
+  let monthsPassed = 0;
+  while (lastDayOf(anchorDay, monthsPassed + months) < on) monthsPassed += months;
+
+  const startsOn = dayAfter(lastDayOf(anchorDay, monthsPassed));
+  const freeMonths = rollover && latest(rollover, on) >= startsOn ? Math.min(months, 12) : 0;
+  return { startsOn, endsOn: lastDayOf(anchorDay, monthsPassed + months + freeMonths) };
+}
+
+/** The day before the anniversary or, where that month has no such day, the month's last day. */
+function lastDayOf(startsOn: string, months: number) {
+  const start = parseDay(startsOn);
+  const anniversary = start.plus({ months });
+  return anniversary.minus({ days: anniversary.day === start.day ? 1 : 0 }).toISODate();
+}
+
+/** The latest `MM-DD` on or before a day. */
+function latest(dayOfYear: string, on: string) {
+  const thisYear = `${parseDay(on).year}-${dayOfYear}`;
+  return thisYear <= on ? thisYear : addToDay(thisYear, { years: -1 });
+}

@@ -1,0 +1,18 @@
+import type { categories } from '@rollbook/contract/categories';
+import { memberTopics } from '@rollbook/contract/members';
+import type { Input } from '@rollbook/contract/operation';
+import { fold, found, type Tx } from '#platform';
+import { claimCategoryName } from './create-category';
+
+export async function updateCategory(tx: Tx, { id, name, description }: Input<typeof categories.update>) {
+  await claimCategoryName(tx, id, name);
+  found(
+    await tx.db
+      .updateTable('categories')
+      .set({ name, sortName: fold(name), description })
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+  tx.hint(memberTopics.roll);
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { operations } from './operation';
+import { Created, line, prose } from './schemas';
+
+const CategoryInput = z.object({ name: line(80), description: prose(500).default('') });
+
+export const categories = operations('categories', {
+  create: {
+    method: 'POST',
+    path: '/c/:slug/categories',
+    summary: 'Add a category of membership',
+    input: CategoryInput,
+    output: Created,
+  },
+  update: {
+    method: 'PUT',
+    path: '/c/:slug/categories/:id',
+    summary: 'Rename or describe a category',
+    input: CategoryInput,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/c/:slug/categories/:id',
+    summary: 'Delete a category that no member, term or submitted application names',
+  },
+});
