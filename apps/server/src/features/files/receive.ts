@@ -21,8 +21,11 @@ async function readUpload({ http: { request } }: RequestContext) {
     const part = await request.file({
       limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 1000 },
     });
+    const bytes = await part?.toBuffer();
+    // `toBuffer` misses a file that reaches the limit exactly where a chunk ends.
+    if (part?.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
     // Browsers percent-encode the quotes in a file's name, and phones all of it.
-    if (part) return { name: unescape(part.filename), bytes: await part.toBuffer() };
+    if (part && bytes) return { name: unescape(part.filename), bytes };
   } catch (error) {
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
       ? new Refusal('too_large', fileTooLarge(LIMITS.uploadBytes))
