@@ -91,6 +91,7 @@ export function useForm<Op extends Operation & { input: z.ZodType }>(
 
   function change(name: string, value: unknown) {
     wantsFocus.current = false;
+    setError(undefined);
     form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
     if (keepDraft) queryClient.setQueryData(draftKey, structuredClone(form.getValues()));
   }
