@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { cards } from '@rollbook/contract/cards';
 import { LIMITS } from '@rollbook/contract/limits';
 import { toRequest } from '@rollbook/contract/request';
@@ -60,20 +61,31 @@ describe('an upload that fails leaves the database, the disk and the photo as th
     ...init,
     headers: { ...init.headers, 'content-type': 'multipart/form-data; boundary=edge' },
   };
-  const unfinished = Buffer.concat([
-    Buffer.from('--edge\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'),
-    padded(200_000),
-  ]);
+  const opening = (size) =>
+    Buffer.concat([
+      Buffer.from('--edge\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'),
+      padded(size),
+    ]);
 
   test('a body that ends before its last boundary', async () => {
-    const response = await fetch(server.url + path, { ...multipart, body: unfinished });
+    const response = await fetch(server.url + path, { ...multipart, body: opening(200_000) });
     expect(await response.json()).toMatchObject({ message: 'The upload was cut off. Try again.' });
+  });
+
+  test('a file that pauses at exactly the limit, and then goes on', async () => {
+    async function* body() {
+      yield opening(LIMITS.uploadBytes);
+      await setTimeout(200);
+      yield Buffer.from('more\r\n--edge--\r\n');
+    }
+    const response = await fetch(server.url + path, { ...multipart, body: body(), duplex: 'half' });
+    expect(await response.json()).toMatchObject({ message: 'File too large (max 10 MB)' });
   });
 
   test('a connection that drops midway', async () => {
     server.logs.length = 0;
     const sending = request(server.url + path, multipart);
-    sending.write(unfinished);
+    sending.write(opening(200_000));
     // The quota is the last thing read before the body.
     await expect.poll(() => server.logs.join()).toMatch('sum(');
     await once(sending.destroy(), 'error');
