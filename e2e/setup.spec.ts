@@ -4,6 +4,7 @@ import {
   button,
   checkpoint,
   chooseFile,
+  dialog,
   expect,
   field,
   fill,
@@ -11,6 +12,7 @@ import {
   notSee,
   PASSWORD,
   see,
+  signUp,
   test as base,
   text,
 } from './support';
@@ -24,7 +26,10 @@ const test = base.extend({
   },
 });
 
-test('an association sets itself up from the printed link, with no mail server', async ({ server, open }) => {
+test('an association goes from the printed link to a green scan, with no mail server', async ({
+  server,
+  open,
+}) => {
   const setupLink = await server.rollbook(['serve']).printed(/http\S+\/setup\S+/);
   const page = await open(setupLink);
   await see(page, 'Links work only on this computer');
@@ -56,7 +61,28 @@ test('an association sets itself up from the printed link, with no mail server',
   await expect(link(page, 'switch community').locator('img')).toBeVisible();
   await checkpoint(page, 'setup-next-steps');
   const applicant = await open(await text(page, `${server.url}/join/guild`).innerText());
-  await see(applicant, 'Chartered');
+  await link(applicant, 'Apply to join').click();
+  await signUp(applicant, { name: 'Ada King', email: 'ada@example.org' });
+  for (const step of [1, 2, 3]) {
+    await see(applicant, `Step ${step} of 4`);
+    await button(applicant, 'Continue').click();
+  }
+  await field(applicant, 'I make this declaration').click();
+  await button(applicant, 'Submit application').click();
+
+  await link(page, 'Approve the first application').click();
+  await link(page, 'Ada King').click();
+  await see(page, 'Chartered');
+  await button(page, 'Approve').click();
+  await button(dialog(page), 'Approve').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await link(page, 'Home').click();
+  await link(page, 'Scan their card').click();
+  await fill(page, { 'Membership number': '00001' });
+  await button(page, 'Check number').click();
+  await see(page, 'Ada King');
+  await page.goto('/');
+  await see(page, '4 of 6 done');
 
   await button(page, 'Skip all').click();
   await notSee(page, 'Next steps');

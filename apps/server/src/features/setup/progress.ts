@@ -19,7 +19,7 @@ export async function getProgress(ctx: Reader<Member>) {
   ]);
   const runServer = isOperator(ctx.actor);
   // A form that someone has been admitted through needs no more design.
-  const seen = { ...evidence, application: evidence.admit, mail: canSendMail };
+  const seen = { ...evidence, application: evidence.application || evidence.admit, mail: canSendMail };
   return {
     joinUrl: ctx.settings.PUBLIC_URL + joinPath(ctx.community.slug),
     reach: reachOfLinks(ctx),
@@ -36,6 +36,7 @@ function readEvidence({ db, actor }: Reader<Member>) {
   const people = db.selectFrom('memberships').select('id');
   return db
     .selectNoFrom((eb) => [
+      eb.exists(db.selectFrom('applicationForms').select('categoryId')).as('application'),
       eb.exists(people.where('stage', 'in', ['applicant', 'admitted'])).as('share'),
       eb.exists(people.where('stage', '=', 'admitted')).as('admit'),
       eb.exists(db.selectFrom('scans').select('id').where('finding', '=', 'active')).as('scan'),

@@ -5,6 +5,8 @@ import { members } from '@rollbook/contract/members';
 import { operator, setup } from '@rollbook/contract/setup';
 import { expect, test } from 'vitest';
 import { clientOf, PASSWORD, testServer, times } from '#test';
+import { CHARTERED_FORM } from '../../../dev/demo/application-forms';
+import { designCategory } from '../../../test/applying';
 import { setupLink } from './first-run';
 
 const [fresh, contested, signedUp, server] = await times(4, () => testServer({ mail: false }));
@@ -90,9 +92,9 @@ test('steps are done by doing them, or by ticking them off', async () => {
   const left = async () =>
     (await club.owner.call(setup.progress)).steps.filter(({ done }) => !done).map(({ step }) => step);
   expect(await left()).toEqual(['application', 'share', 'admit', 'scan', 'team']);
-  await Promise.all([club.applicant(), club.faculty()]);
-  expect(await left()).toEqual(['application', 'admit', 'scan']);
-  await club.owner.call(setup.tickOff, { steps: ['application', 'application'] });
+  await Promise.all([club.applicant(), designCategory(club, CHARTERED_FORM)]);
+  expect(await left()).toEqual(['admit', 'scan', 'team']);
+  await club.owner.call(setup.tickOff, { steps: ['team', 'team'] });
   expect(await left()).toEqual(['admit', 'scan']);
   const member = await club.member();
   expect(await left()).toEqual(['scan']);
