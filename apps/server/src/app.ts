@@ -10,6 +10,7 @@ import { homeFeature } from '#features/home';
 import { invitationsFeature } from '#features/invitations';
 import { loadActor, membersFeature } from '#features/members';
 import { notificationsFeature } from '#features/notifications';
+import { privacyFeature } from '#features/privacy';
 import { setupFeature } from '#features/setup';
 import { teamFeature } from '#features/team';
 import { diskFileStore } from './adapters/disk';
@@ -28,6 +29,7 @@ export const features = [
   notificationsFeature,
   cardsFeature,
   teamFeature,
+  privacyFeature,
   duesFeature,
   applicationsFeature,
   homeFeature,

@@ -5,7 +5,7 @@ export { PASSWORD } from '../dev/builders';
 export { drawPdf, drawPortrait } from '../dev/pictures';
 export { times } from './builders';
 export { clientOf } from './client';
-export { onPostgres } from './database';
+export { onPostgres, tablesHolding } from './database';
 
 /** A server for one test file. */
 export async function testServer(options) {

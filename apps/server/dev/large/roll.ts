@@ -52,6 +52,7 @@ export async function generateRoll(outside: Context, { scale, seed }: { scale: n
       role: 'member' as const,
       stage: 'admitted' as const,
       suspended: isOrdinary && random.chance(0.002),
+      erased: false,
       number: String(index + 1).padStart(6, '0'),
       name,
       sortName: fold(name),

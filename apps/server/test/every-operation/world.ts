@@ -20,17 +20,17 @@ let marks = 0;
 /** A community with one of every kind of person. */
 export async function buildWorld(server) {
   const secrets = [{ text: '$argon2', seenBy: [] }];
-  /** A unique word that only these personas may ever be shown. */
-  const secret = (label, seenBy) => {
+  /** A unique word that only these personas may ever be shown. `erased`: it goes with `member`'s account. */
+  const secret = (label, seenBy, { erased = false } = {}) => {
     const text = `${label}${++marks}zq`;
-    secrets.push({ text, seenBy });
+    secrets.push({ text, seenBy, erased });
     return text;
   };
 
   const [guild, rival] = await Promise.all([server.community(), server.community()]);
   const yesterday = addToDay(guild.context().today, { days: -1 });
   const chapterId = await guild.chapter();
-  const office = ['member', 'owner', 'membership'];
+  const ofRecord = (label) => secret(label, ['member', 'owner', 'membership'], { erased: true });
   const making = {
     ...Object.fromEntries(DUTY_HOLDERS.map((duty) => [duty, guild.staff(duty)])),
     owner: guild.owner,
@@ -38,9 +38,9 @@ export async function buildWorld(server) {
     retired: guild.staff({ duty: 'owner', endsOn: yesterday }),
     faculty: guild.faculty(),
     member: guild.member({
-      email: `${secret('email', office)}@example.org`,
-      phone: secret('phone', office),
-      address: secret('address', office),
+      email: `${ofRecord('email')}@example.org`,
+      phone: ofRecord('phone'),
+      address: ofRecord('address'),
     }),
     colleague: guild.member(),
     inGrace: guild.member({ endsInDays: -5 }),

@@ -2,6 +2,7 @@ import { home } from '@rollbook/contract/home';
 import Server from 'lucide-react-native/icons/server';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { MyDataPanel } from '@/features/privacy/my-data-panel';
 import { useRead } from '@/platform/api';
 import { Avatar, ListRow, QueryView, Row, RowsCard, Screen, Skeleton } from '@/ui';
 
@@ -25,6 +26,7 @@ export function AccountScreen() {
           </RowsCard>
         )}
       </QueryView>
+      <MyDataPanel />
       <Row>
         <SignOutButton />
       </Row>

@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { ShowCardButton } from '@/features/cards/show-card-button';
+import { LeaveButton } from '@/features/privacy/leave-button';
 import { refresh } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ListRow, NoAccess, RowsCard, Screen } from '@/ui';
@@ -21,6 +22,7 @@ export function MyPageScreen() {
         <ListRow icon={KeyRound} title="Account" href="/account" />
         <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />
       </RowsCard>
+      <LeaveButton />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { setup } from '@rollbook/contract/setup';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { ReachBanner } from '@/features/communities/reach-banner';
+import { RetentionPanel } from '@/features/privacy/retention-panel';
 import { useForm, useRead, useWrite, type PickedFile } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
 import {
@@ -41,8 +42,7 @@ export function SettingsScreen() {
                 <ReachBanner reach={reach} />
               </Card>
             </Section>
-            {/* The key keeps a form that opened on a saved copy from writing old values back. */}
-            <SettingsForm key={JSON.stringify(settings)} settings={settings} logo={logo} />
+            <SettingsForm settings={settings} logo={logo} />
             <Section title="Channels">
               <RowsCard>
                 <ListRow
@@ -64,6 +64,7 @@ export function SettingsScreen() {
                 />
               </RowsCard>
             </Section>
+            <RetentionPanel />
           </>
         )}
       </QueryView>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Args, Operation } from '@rollbook/contract/operation';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   get,
   useForm as useHookForm,
@@ -48,7 +48,7 @@ export function useForm<Op extends Operation & { input: z.ZodType }>(
   { initial, keepDraft = true, onDone, onError, ...options }: FormOptions<Op>,
 ): ApiForm<Args<Op>> {
   const viewpoint = useViewpoint();
-  const [draftKey] = useState(() => ['draft', ...keyOf(operation, viewpoint, initial)]);
+  const draftKey = ['draft', ...keyOf(operation, viewpoint, initial)];
   const [restored, setRestored] = useState(() => queryClient.getQueryData<FieldValues>(draftKey));
   const [error, setError] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
@@ -61,6 +61,13 @@ export function useForm<Op extends Operation & { input: z.ZodType }>(
   const values = useWatch({ control: form.control });
   const { errors, isDirty, isSubmitted } = form.formState;
   useLeaveWarning(keepDraft && isDirty);
+
+  // A form that opened on a saved copy, and is still untouched, must not write those old values back.
+  const follow = useEffectEvent(() => {
+    if (!isDirty && !restored) form.reset(initial);
+  });
+  const spelledInitial = JSON.stringify(initial);
+  useEffect(() => follow(), [spelledInitial]);
 
   function startOver(from: FieldValues) {
     queryClient.removeQueries({ queryKey: draftKey, exact: true });

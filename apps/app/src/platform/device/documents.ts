@@ -5,12 +5,14 @@ import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { serverUrl } from '../server-url';
 
-export async function openDocument({ url }: Document) {
+type Linked = Pick<Document, 'url' | 'name' | 'mime'>;
+
+export async function openDocument({ url }: Linked) {
   await openBrowserAsync(serverUrl(url));
 }
 
 /** The share sheet is where a phone saves a file, or hands it to another app. */
-export async function saveDocument({ url, name, mime }: Document) {
+export async function saveDocument({ url, name, mime }: Linked) {
   const folder = new Directory(Paths.cache, randomUUID());
   folder.create();
   const { uri } = await File.downloadFileAsync(serverUrl(url), new File(folder, name.replaceAll('/', '_')));

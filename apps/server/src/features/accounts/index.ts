@@ -6,6 +6,7 @@ import { routes } from './routes';
 export const accountsFeature: Feature = { migrations: [createAccounts], routes, jobs: [sendCode] };
 
 export { createUser } from './commands/create-user';
+export { deleteUser } from './commands/delete-user';
 export { makeOperator } from './commands/make-operator';
 export { resetPassword } from './commands/reset-password';
 export { startSignIn } from './commands/sign-in';

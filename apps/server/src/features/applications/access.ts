@@ -18,4 +18,5 @@ export function visibleTo(actor: Member) {
 export const mayDecide = ({ membership }: Member, { waitingFor }: Pick<ApplicationRow, 'waitingFor'>) =>
   waitingFor === membership.role;
 
-export const mayApply = (record: { stage: string } | undefined) => record?.stage !== 'admitted';
+export const mayApply = (record: { stage: string; departure: string | null } | undefined) =>
+  record?.departure ? record.departure !== 'died' : record?.stage !== 'admitted';

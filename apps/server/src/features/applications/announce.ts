@@ -73,6 +73,7 @@ async function callApprovers(tx: Tx, application: ApplicationRow, { event }: Ent
     approvers.filter((approver) => approver !== membershipId && approver !== tx.actor.membership?.id),
     {
       type: 'application.waiting',
+      aboutId: membershipId,
       title: event === 'replied' ? `${name} has replied` : `${name} has applied`,
       body: `The application is waiting for you: ${step.name}.`,
       path: ['admin', 'applications', id],

@@ -1,7 +1,8 @@
-import { deletingCategory } from '#features/members';
+import { deletingCategory, memberDeparted } from '#features/members';
 import type { Feature } from '#platform';
 import { releaseCategory } from './commands/release-category';
 import createApplications from './migrations/0011-applications';
+import { applicationData, withdrawApplication } from './personal-data';
 import { routes, topics } from './routes';
 
 export const applicationsFeature: Feature = {
@@ -9,7 +10,11 @@ export const applicationsFeature: Feature = {
   migrations: [createApplications],
   routes,
   topics,
-  provides: [deletingCategory.handle(releaseCategory)],
+  provides: [
+    deletingCategory.handle(releaseCategory),
+    memberDeparted.handle(withdrawApplication),
+    applicationData,
+  ],
 };
 
 export { applicationNews } from './own';

@@ -36,3 +36,8 @@ export const removeStoredFiles = job(
     for (const storagePath of storagePaths) await removeBytes(ctx, storagePath);
   },
 );
+
+/** What a deleted account uploaded for the community, such as its logo, stays and belongs to nobody. */
+export async function disownFiles({ db }: Tx, userId: string) {
+  await db.updateTable('files').set({ ownerId: null }).where('ownerId', '=', userId).execute();
+}

@@ -10,7 +10,7 @@ export const filesFeature: Feature = {
   jobs: [removeStoredFiles],
 };
 
-export { deleteFiles, recordFile } from './commands';
+export { deleteFiles, disownFiles, recordFile } from './commands';
 export { describeDownload } from './download';
 export { presentDocument, presentPicture, presentPublicPicture } from './present';
 export { receiveFile } from './receive';

@@ -4,3 +4,4 @@ import { fact } from '#platform';
 export const deletingCategory = fact<{ id: string; name: string }>('deletingCategory');
 
 export const suspensionChanged = fact<{ membershipId: string; suspended: boolean }>('suspensionChanged');
+export const memberDeparted = fact<{ membershipId: string }>('memberDeparted');

@@ -1,8 +1,14 @@
 import type { Feature } from '#platform';
 import createMembers from './migrations/0005-members';
+import { recordData } from './personal-data';
 import { routes, topics } from './routes';
 
-export const membersFeature: Feature = { migrations: [createMembers], routes, topics };
+export const membersFeature: Feature = {
+  migrations: [createMembers],
+  routes,
+  topics,
+  provides: [recordData],
+};
 
 export { designsCategories, keepsTheRoll, takesPart, withinReach } from './access';
 export { logActivity } from './activity-log';
@@ -10,15 +16,17 @@ export { admitMember } from './commands/admit-member';
 export { createCategory } from './commands/create-category';
 export { createChapter } from './commands/create-chapter';
 export { grantDuty } from './commands/grant-duty';
-export { keepAnOwner } from './commands/keep-an-owner';
+export { keepAnOwner, lastingOwners } from './commands/keep-an-owner';
+export { recordDeparture } from './commands/record-departure';
 export { createMembership, lockMembership, updateMembership } from './commands/save-membership';
 export { setPosition } from './commands/set-position';
 export { narrowest } from './criteria';
 export { describeDuties, dutiesOf } from './duties';
-export { deletingCategory, suspensionChanged } from './facts';
+export { deletingCategory, memberDeparted, suspensionChanged } from './facts';
 export { lastDayOfGrace } from './grace';
 export { loadActor } from './load-actor';
-export { presentPerson, presentStanding, selectPeople, selectStandings } from './present';
+export { personalData } from './personal-data';
+export { FORMER_MEMBER, presentPerson, presentStanding, selectPeople, selectStandings } from './present';
 export { getMember, listChapters, ownMemberships, standingOf } from './queries';
 export { searchFor, wordRowsOf, type Search } from './search';
 export { statusOn } from './status';

@@ -5,6 +5,8 @@ import type { Db, Member, Reader } from '#platform';
 import { maySuspend } from './access';
 import { dayOrNull, statusOn } from './status';
 
+export const FORMER_MEMBER = 'Former member';
+
 // Every person leaves the server through these. Other features join their own tables to these queries.
 
 /** All that `presentPerson` needs. */
@@ -24,6 +26,7 @@ export const selectPeople = (db: Db) =>
     .select([
       'memberships.id as membershipId',
       'memberships.name as personName',
+      'memberships.erased',
       'memberships.photoId',
       'memberships.role',
       'categories.name as category',
@@ -46,8 +49,8 @@ type StandingRow = InferResult<ReturnType<typeof selectStandings>>[number];
 
 export const presentPerson = (ctx: Reader, row: PersonRow): Person => ({
   id: row.membershipId,
-  name: row.personName,
-  photo: row.photoId ? presentPicture(ctx, row.photoId) : null,
+  name: row.erased ? FORMER_MEMBER : row.personName,
+  photo: row.photoId && !row.erased ? presentPicture(ctx, row.photoId) : null,
   role: row.role,
   category: row.category,
   chapter: row.chapter,
@@ -59,6 +62,7 @@ export const presentStanding = (ctx: Reader, row: StandingRow): Standing => ({
   joinedOn: dayOrNull(row.joinedOn),
   expiresAt: dayOrNull(row.expiresOn),
   ...presentPerson(ctx, row),
+  name: row.personName,
 });
 
 export function presentRollEntry(

@@ -27,6 +27,9 @@ export async function ownMemberships(ctx: Context<SignedIn>) {
     .innerJoin('communities', 'communities.id', 'memberships.communityId')
     .selectAll('communities')
     .where('memberships.userId', '=', ctx.actor.user.id)
+    .where((eb) =>
+      eb('departure', 'is distinct from', 'left').or('stage', '=', 'applicant').or('role', '!=', 'member'),
+    )
     .orderBy('communities.sortName')
     .execute();
   return rows.map((row) => ({ ...presentStanding(ctx.within(row), row), community: presentCommunity(row) }));

@@ -16,7 +16,8 @@ export function wordRowsOf({
   sortName,
   number,
   email,
-}: Pick<MembershipRow, 'id' | 'name' | 'sortName' | 'number' | 'email'>) {
+  erased,
+}: Pick<MembershipRow, 'id' | 'name' | 'sortName' | 'number' | 'email' | 'erased'>) {
   const rows = (kind: Kind, text: string) =>
     searchWords(text)
       .sort()
@@ -28,7 +29,7 @@ export function wordRowsOf({
         personName: sortName,
         personId: id,
       }));
-  return [...rows('name', name), ...rows('record', [name, number, email].join(' '))];
+  return [...rows('name', erased ? '' : name), ...rows('record', [name, number, email].join(' '))];
 }
 
 export interface Search extends Criterion {

@@ -16,6 +16,8 @@ declare module '#platform' {
       stage: 'guest' | 'applicant' | 'admitted';
       suspended: boolean;
       departure: 'resigned' | 'left' | 'died' | null;
+      /** Their account is deleted. Only the office still sees their name. */
+      erased: boolean;
       number: string | null;
       name: string;
       sortName: string;

@@ -1,6 +1,7 @@
 import type { Feature } from '#platform';
 import { mailNotification } from './jobs';
 import createNotifications from './migrations/0006-notifications';
+import { notificationData } from './personal-data';
 import { reactions } from './reactions';
 import { routes, topics } from './routes';
 
@@ -9,7 +10,7 @@ export const notificationsFeature: Feature = {
   routes,
   topics,
   jobs: [mailNotification],
-  provides: reactions,
+  provides: [...reactions, notificationData],
 };
 
 export { notify } from './commands/notify';

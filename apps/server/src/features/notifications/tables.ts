@@ -5,6 +5,7 @@ declare module '#platform' {
     notifications: CommunityRow & {
       id: string;
       membershipId: string;
+      aboutId: string | null;
       type: string;
       title: string;
       body: string;

@@ -34,7 +34,7 @@ export const cases = [
 ];
 
 export const seed = ({ owner, member, secret }) =>
-  owner.call(members.addNote, { id: member.id, text: secret('note', OFFICE) });
+  owner.call(members.addNote, { id: member.id, text: secret('note', OFFICE, { erased: true }) });
 
 export const grow = ({ guild, owner, member }, rows) =>
   times(rows, async () => {

@@ -12,5 +12,5 @@ export const cases = [
 const tellMember = ({ guild, member }, body) =>
   guild.transaction((tx) => notify(tx, member.id, { type: 'news', title: 'News', body, path: [] }));
 
-export const seed = (world) => tellMember(world, world.secret('notification', ['member']));
+export const seed = (world) => tellMember(world, world.secret('notification', ['member'], { erased: true }));
 export const grow = (world, rows) => times(rows, () => tellMember(world, 'More news'));

@@ -1,3 +1,4 @@
+import { addToDay } from '@rollbook/contract/calendar';
 import { newId, type Tx } from '#platform';
 import { logActivity } from '../activity-log';
 import { lastDayOfGrace } from '../grace';
@@ -24,7 +25,8 @@ export async function admitMember(tx: Tx, id: string, term: Term, admittedOn = t
     number,
     joinedOn,
   });
-  await addTerm(tx, id, term);
+  const startsOn = term.startsOn > member.expiresOn ? term.startsOn : addToDay(member.expiresOn, { days: 1 });
+  await addTerm(tx, id, { ...term, startsOn });
   await logActivity(tx, id, 'Admitted', { detail: `Number ${number}` });
 }
 

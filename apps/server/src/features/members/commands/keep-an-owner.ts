@@ -1,27 +1,32 @@
-import { conflict, type Tx } from '#platform';
+import { conflict, type Reader, type Tx } from '#platform';
+
+/** The ids of the owners who can sign in and have no end date. */
+export async function lastingOwners({ db }: Reader) {
+  const owners = await db
+    .selectFrom('memberships')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      db.selectFrom('duties').select('membershipId').where('duty', '=', 'owner').where('endsOn', 'is', null),
+    )
+    .where('suspended', '!=', true)
+    .where('userId', 'is not', null)
+    .execute();
+  return owners.map(({ id }) => id);
+}
 
 /** Call after any change that could remove an owner. It undoes the transaction if no lasting one is left. */
-export async function keepAnOwner({ db, community }: Tx) {
+export async function keepAnOwner(tx: Tx) {
   // Two owners removing each other at once would otherwise each see the other still there.
-  await db.selectFrom('communities').select('id').where('id', '=', community.id).forNoKeyUpdate().execute();
-  const owner = await db
-    .selectFrom('duties')
+  await tx.db
+    .selectFrom('communities')
     .select('id')
-    .where('duty', '=', 'owner')
-    .where('endsOn', 'is', null)
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('memberships')
-          .select('memberships.id')
-          .whereRef('memberships.id', '=', 'duties.membershipId')
-          .where('suspended', '=', false)
-          .where('userId', 'is not', null),
-      ),
-    )
-    .executeTakeFirst();
-  if (!owner)
-    throw conflict(
-      `${community.name} must keep one owner with no end date. Make someone else an owner first.`,
-    );
+    .where('id', '=', tx.community.id)
+    .forNoKeyUpdate()
+    .execute();
+  if ((await lastingOwners(tx)).length > 0) return;
+  throw conflict(
+    `${tx.community.name} must keep one owner with no end date. Make someone else an owner first.`,
+  );
 }

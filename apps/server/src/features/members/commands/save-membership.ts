@@ -6,7 +6,7 @@ import type { MembershipRow } from '../tables';
 
 type Changes = Partial<Omit<MembershipRow, 'id' | 'communityId' | 'sortName' | 'createdAt'>>;
 
-const SEARCHED = ['name', 'number', 'email'] as const;
+const SEARCHED = ['name', 'number', 'email', 'erased'] as const;
 const DECIDES_ACCESS = [
   'userId',
   'role',
@@ -21,6 +21,7 @@ const NEWCOMER = {
   role: 'member',
   stage: 'guest',
   suspended: false,
+  erased: false,
   joinedOn: NO_DAY,
   expiresOn: NO_DAY,
   graceEndsOn: NO_DAY,

@@ -25,6 +25,7 @@ export default migration('0005-members', async (schema) => {
       stage: 'text',
       suspended: 'boolean',
       departure: 'text?',
+      erased: 'boolean',
       number: 'text?',
       name: 'text',
       sortName: 'text',

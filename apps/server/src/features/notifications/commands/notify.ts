@@ -10,6 +10,8 @@ interface News {
   body: string;
   /** The screen it opens, below the community's path. */
   path: string[];
+  /** The other person whose name or words it holds. It is erased with their account. */
+  aboutId?: string;
   byMail?: boolean;
 }
 

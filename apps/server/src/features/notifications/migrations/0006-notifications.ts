@@ -6,6 +6,7 @@ export default migration('0006-notifications', async (schema) => {
     {
       id: 'text',
       membershipId: 'text',
+      aboutId: 'text?',
       type: 'text',
       title: 'text',
       body: 'text',
@@ -15,5 +16,6 @@ export default migration('0006-notifications', async (schema) => {
     },
     { key: ['membershipId', 'id'], belongsTo: { membershipId: 'memberships' } },
   );
+  await schema.index('notifications', 'bySubject', ['aboutId']);
   await schema.index('notifications', 'unread', ['membershipId', 'read']);
 });
