@@ -11,8 +11,8 @@ let library, user;
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
-function quit() {
-  library?.cleanup();
+async function quit() {
+  await library?.cleanupAsync();
   killProcess();
   for (const listeners of Object.values(device.listeners)) listeners.clear();
 }
@@ -23,15 +23,15 @@ jest.spyOn(console, 'error').mockImplementation((...parts) => {
   if (!String(parts[0]).includes('not wrapped in act')) errors.push(parts);
 });
 
-afterEach(() => {
-  quit();
+afterEach(async () => {
+  await quit();
   resetDevice();
   expect(errors.splice(0)).toEqual([]);
 });
 
 /** Starts the app cold at a link, signing in as `person` if given. Called again, it is a restart: only `device` is kept. */
 export async function launch(path, person) {
-  quit();
+  await quit();
   jest.resetModules();
   library = jest.requireActual('expo-router/testing-library');
   library.configure({ asyncUtilTimeout: 20_000 });
