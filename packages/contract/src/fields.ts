@@ -20,9 +20,8 @@ export const keyedList = <Item extends z.ZodType<{ id: string }>>(item: Item, ma
     .max(max)
     .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, 'Give each its own id.');
 
-export const FieldDefinition = z
+export const FieldSettings = z
   .object({
-    id: Key,
     label: line(200),
     hint: optionalLine(300).default(''),
     kind: FieldKind,
@@ -41,6 +40,8 @@ export const FieldDefinition = z
     path: ['options'],
     error: 'Give at least two options.',
   });
+
+export const FieldDefinition = FieldSettings.safeExtend({ id: Key });
 export type FieldDefinition = z.infer<typeof FieldDefinition>;
 
 export const FieldValue = z.union([

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Picture } from './files';
+import { FieldConditions } from './member-fields';
 import { operations } from './operation';
 import { MemberStatus, Role } from './roles';
 import { CalendarDate, Created, Id, Instant, Named, pageOf, PageInput, prose } from './schemas';
@@ -46,15 +47,28 @@ export const Activity = z.object({
 });
 export type Activity = z.infer<typeof Activity>;
 
+export const NO_CHAPTER = 'none';
+
+/** A feature that adds a key here judges it through the server's `filterCriteria` slot. */
 export const MemberFilter = z.object({
   q: z.string().max(200).optional(),
   status: MemberStatus.optional(),
   categoryId: Id.optional(),
-  chapterId: Id.optional(),
+  chapterId: Id.optional().describe(`\`${NO_CHAPTER}\` finds those in no chapter.`),
   expiresFrom: CalendarDate.optional(),
   expiresTo: CalendarDate.optional(),
+  fields: FieldConditions.optional(),
 });
 export type MemberFilter = z.infer<typeof MemberFilter>;
+
+export const MAX_SELECTED = 5000;
+
+/** People picked one by one, or everyone who matches. It is strict, since a misspelt key would select the whole roll. */
+export const Selection = z.union([
+  z.strictObject({ ids: z.array(Id).min(1).max(MAX_SELECTED) }),
+  z.strictObject({ filter: z.strictObject(MemberFilter.shape) }),
+]);
+export type Selection = z.infer<typeof Selection>;
 
 export const MemberOrder = z.object({
   sort: z

@@ -13,6 +13,7 @@ import {
 } from '#platform';
 
 export const keepsTheRoll = hasDuty('membership');
+/** Also chapters, fields and numbers: whatever holds for the whole community. */
 export const designsCategories = hasDutyEverywhere('membership');
 
 /** May use what the community offers: members in term or in grace, and staff and faculty, who need no term. */

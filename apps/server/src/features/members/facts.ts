@@ -1,4 +1,10 @@
+import type { MemberField } from '@rollbook/contract/member-fields';
 import { fact } from '#platform';
+
+/** Whoever stores the field's values brings them into line, or refuses. */
+export const changingField = fact<{ before: MemberField; after: MemberField }>('changingField');
+/** Whoever stores values of the field refuses or, `withValues`, deletes them. */
+export const deletingField = fact<{ field: MemberField; withValues: boolean }>('deletingField');
 
 /** Whatever points at the category lets go of it, or refuses. */
 export const deletingCategory = fact<{ id: string; name: string }>('deletingCategory');

@@ -20,7 +20,7 @@ export const personalData = slot<PersonalData>('personalData');
 const KEPT_ACTIONS = ['Admitted', 'Suspended', 'Reinstated', 'Resigned', 'Left', 'Died', 'Account deleted'];
 
 export const recordData = personalData.provide({
-  tables: ['memberships', 'memberWords', 'terms', 'duties', 'notes', 'activityLog'],
+  tables: ['memberships', 'memberWords', 'terms', 'duties', 'notes', 'activityLog', 'recordValues'],
 
   async export(ctx, id) {
     const { db } = ctx;
@@ -52,7 +52,8 @@ export const recordData = personalData.provide({
     const { photoId } = await lockMembership(tx, id);
     await updateMembership(tx, id, { email: null, phone: null, address: null, photoId: null });
     await deleteFiles(tx, [photoId]);
-    await tx.db.deleteFrom('notes').where('membershipId', '=', id).execute();
+    for (const table of ['notes', 'recordValues'] as const)
+      await tx.db.deleteFrom(table).where('membershipId', '=', id).execute();
     await tx.db
       .deleteFrom('activityLog')
       .where('membershipId', '=', id)

@@ -4,7 +4,8 @@ import { keepsTheRoll } from './access';
 import { listActivity } from './activity-log';
 import { categoryRoutes } from './category-routes';
 import { reinstateMember, suspendMember } from './commands/suspend-member';
-import { listMembers } from './list-members';
+import { fieldRoutes } from './fields/routes';
+import { listMembers } from './list/list-members';
 import { addNote, listNotes } from './notes';
 import { getMember, listCategories, listChapters } from './queries';
 
@@ -19,6 +20,7 @@ export const routes = [
   read(members.chapters, onRecord, listChapters),
   read(members.categories, anyone, listCategories),
   ...categoryRoutes,
+  ...fieldRoutes,
 ];
 
 export const topics = [

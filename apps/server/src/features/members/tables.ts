@@ -1,3 +1,4 @@
+import type { MemberField } from '@rollbook/contract/member-fields';
 import type { Change } from '@rollbook/contract/members';
 import type { Duty, Role } from '@rollbook/contract/roles';
 import type { Selectable } from 'kysely';
@@ -58,6 +59,9 @@ declare module '#platform' {
       wordBefore: string;
       allWords: string;
     };
+    fields: CommunityRow & Omit<MemberField, 'options'> & { options: Json<string[]>; position: number };
+    /** Filters compare the `key`. Several choices have a row each. */
+    recordValues: CommunityRow & { membershipId: string; fieldId: string; key: string; value: string };
     numbering: CommunityRow & { prefix: string; digits: number; last: number };
     notes: CommunityRow & { id: string; membershipId: string; authorId: string; text: string; at: string };
     activityLog: CommunityRow & {

@@ -1,4 +1,5 @@
 import { fold, invalid, newId, type Tx } from '#platform';
+import { lockCommunity } from './lock-community';
 
 export async function createCategory(
   tx: Tx,
@@ -14,9 +15,9 @@ export async function createCategory(
 }
 
 /** Refuses a name that another category has, and keeps it free until the transaction ends. */
-export async function claimCategoryName({ db, community }: Tx, id: string, name: string) {
-  await db.selectFrom('communities').select('id').where('id', '=', community.id).forNoKeyUpdate().execute();
-  const namesake = await db
+export async function claimCategoryName(tx: Tx, id: string, name: string) {
+  await lockCommunity(tx);
+  const namesake = await tx.db
     .selectFrom('categories')
     .select('name')
     .where('sortName', '=', fold(name))

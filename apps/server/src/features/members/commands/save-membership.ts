@@ -1,6 +1,6 @@
 import { memberTopics } from '@rollbook/contract/members';
 import { fold, found, newId, type Tx } from '#platform';
-import { wordRowsOf } from '../search';
+import { wordRowsOf } from '../list/search';
 import { NO_DAY } from '../status';
 import type { MembershipRow } from '../tables';
 

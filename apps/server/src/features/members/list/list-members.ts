@@ -3,8 +3,8 @@ import type { Input } from '@rollbook/contract/operation';
 import { readPage, unindexed, type Member, type Reader } from '#platform';
 import { narrowest } from './criteria';
 import { criteriaOf, meetsAll } from './filter';
-import { presentRollEntry } from './present';
-import { selectRoll } from './queries';
+import { presentRollEntry } from '../present';
+import { selectRoll } from '../queries';
 import { readFound, searchFor } from './search';
 
 const SORTED_BY = {
@@ -16,7 +16,7 @@ const SORTED_BY = {
 export async function listMembers(ctx: Reader<Member>, input: Input<typeof members.list>) {
   const present = presentRollEntry.bind(null, ctx);
   const search = await searchFor(ctx, 'record', input.q);
-  const criteria = criteriaOf(ctx, input);
+  const criteria = await criteriaOf(ctx, input);
   if (search && (!input.sort || input.sort === 'name')) {
     const byName = input.sort && (input.direction ?? 'asc');
     return readFound(selectRoll(ctx).where(meetsAll(criteria)), input, { search, byName, present });

@@ -1,9 +1,10 @@
-import type { MemberFilter } from '@rollbook/contract/members';
+import { NO_CHAPTER, type MemberFilter } from '@rollbook/contract/members';
 import type { MemberStatus } from '@rollbook/contract/roles';
 import { expressionBuilder, type ComparisonOperator } from 'kysely';
-import { unindexed, type Reader, type Tables } from '#platform';
+import { slot, unindexed, type Reader, type Tables } from '#platform';
+import { FOR_LIFE, hasStatusOn, NO_DAY } from '../status';
 import type { Criterion } from './criteria';
-import { FOR_LIFE, hasStatusOn, NO_DAY } from './status';
+import { fieldCriteria } from './field-criteria';
 
 type Comparison = [
   column: 'categoryId' | 'chapterId' | 'expiresOn',
@@ -11,21 +12,24 @@ type Comparison = [
   value: string,
 ];
 
+/** Where a higher feature judges the keys that it has added to `MemberFilter`. */
+export const filterCriteria = slot<(ctx: Reader, filter: MemberFilter) => Criterion[]>('filterCriteria');
+
 /** What a filter asks besides its search. */
-export function criteriaOf(
-  ctx: Reader,
-  { status, categoryId, chapterId, expiresFrom, expiresTo }: MemberFilter,
-): Criterion[] {
+export async function criteriaOf(ctx: Reader, filter: MemberFilter): Promise<Criterion[]> {
+  const { status, categoryId, chapterId, expiresFrom, expiresTo, fields } = filter;
   const criteria: Criterion[] = [];
   if (status) criteria.push(hasStatus(ctx, status));
   if (categoryId) criteria.push(compares(ctx, ['categoryId', '=', categoryId]));
-  if (chapterId) criteria.push(compares(ctx, ['chapterId', '=', chapterId]));
+  if (chapterId === NO_CHAPTER) criteria.push(hasNoChapter(ctx));
+  else if (chapterId) criteria.push(compares(ctx, ['chapterId', '=', chapterId]));
   if (expiresFrom ?? expiresTo) {
     const from: Comparison = expiresFrom ? ['expiresOn', '>=', expiresFrom] : ['expiresOn', '>', NO_DAY];
     const to: Comparison = expiresTo ? ['expiresOn', '<=', expiresTo] : ['expiresOn', '<', FOR_LIFE];
     criteria.push(compares(ctx, from, to));
   }
-  return criteria;
+  if (fields) criteria.push(...(await fieldCriteria(ctx, fields)));
+  return [...criteria, ...ctx.provided(filterCriteria).flatMap((more) => more(ctx, filter))];
 }
 
 /** A condition on `memberships`. */
@@ -33,6 +37,11 @@ export const meetsAll = (criteria: Criterion[]) =>
   expressionBuilder<Tables, 'memberships'>().and(criteria.map(({ condition }) => condition));
 
 const everyone = ({ db }: Reader) => db.selectFrom('memberships').select('id');
+
+const hasNoChapter = (ctx: Reader): Criterion => ({
+  condition: expressionBuilder<Tables, 'memberships'>()(unindexed('memberships.chapterId'), 'is', null),
+  candidates: everyone(ctx).where('chapterId', 'is', null),
+});
 
 function compares(ctx: Reader, ...comparisons: Comparison[]): Criterion {
   const eb = expressionBuilder<Tables, 'memberships'>();

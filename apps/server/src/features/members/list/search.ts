@@ -2,7 +2,7 @@ import type { PageInput } from '@rollbook/contract/schemas';
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { afterPrefix, readPage, rowLimit, searchWords, type Reader, type Tables } from '#platform';
 import { narrowest, type Criterion } from './criteria';
-import type { MembershipRow } from './tables';
+import type { MembershipRow } from '../tables';
 
 const MAX_SEARCH_WORDS = 8;
 const FEW_MATCHES = 1500;

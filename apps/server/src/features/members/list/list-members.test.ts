@@ -5,8 +5,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { searchWords, signAccessToken } from '#platform';
 import { clientOf, testServer } from '#test';
-import { generateRoll } from '../../../dev/large/roll';
-import { statusOn } from './status';
+import { generateRoll } from '../../../../dev/large/roll';
+import { statusOn } from '../status';
 
 const server = await testServer();
 
