@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { operations } from './operation';
-import { Created, line, prose } from './schemas';
+import { Created, Id, line, prose } from './schemas';
 
 const CategoryInput = z.object({ name: line(80), description: prose(500).default('') });
 
@@ -22,5 +22,13 @@ export const categories = operations('categories', {
     method: 'DELETE',
     path: '/c/:slug/categories/:id',
     summary: 'Delete a category that no member, term or submitted application names',
+  },
+  merge: {
+    method: 'POST',
+    path: '/c/:slug/categories/:id/merge',
+    summary:
+      "Start a run that moves a category's members, terms and applications to another, and then deletes it",
+    input: z.object({ intoId: Id }),
+    output: Created,
   },
 });

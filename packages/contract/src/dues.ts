@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { operations } from './operation';
-import { CalendarDate, Id, pageOf } from './schemas';
+import { CalendarDate, Id, pageOf, PlausibleDay } from './schemas';
 
 const Months = z.int('Enter a whole number of months.').min(1).max(120, 'This must be at most 120.');
 
@@ -26,11 +26,6 @@ export const TermDates = z.object({
   endsOn: CalendarDate.nullable().describe('The last day that counts. Null for life.'),
 });
 export type TermDates = z.infer<typeof TermDates>;
-
-const PlausibleDay = CalendarDate.refine(
-  (day) => day >= '1900' && day < '3000',
-  'Enter a date between 1900 and 2999.',
-);
 
 export const dues = operations('dues', {
   plans: {

@@ -12,6 +12,16 @@ export const DOCUMENTS: FileKinds = {
   mimes: ['application/pdf', 'image/jpeg', 'image/png'],
   words: 'PDF, JPG or PNG',
 };
+export const OFFICE_DOCUMENTS: FileKinds = {
+  mimes: [
+    ...DOCUMENTS.mimes,
+    'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    'application/vnd.oasis.opendocument.text',
+    'application/vnd.oasis.opendocument.spreadsheet',
+  ],
+  words: 'PDF, JPG, PNG, DOCX, XLSX, ODT or ODS',
+};
 export const PICTURES: FileKinds = {
   mimes: ['image/jpeg', 'image/png', 'image/webp'],
   words: 'JPG, PNG or WebP',

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { Selection } from './members';
 import { operations } from './operation';
 import { Role } from './roles';
-import { Instant } from './schemas';
+import { Created, Instant } from './schemas';
 
 export const Invitation = z.object({
   url: z.string().nullable().describe('Null once it has expired.'),
@@ -30,6 +31,14 @@ export const invitations = operations('invitations', {
     method: 'POST',
     path: '/c/:slug/members/:id/invitation',
     summary: 'Invite someone to claim their record; any earlier link stops working',
+  },
+  inviteMany: {
+    method: 'POST',
+    path: '/c/:slug/roll/invite',
+    summary:
+      'Start a run that mails an invitation to those who have an address, and no account or open invitation',
+    input: z.object({ selection: Selection }),
+    output: Created,
   },
   withdraw: {
     method: 'DELETE',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FieldValues } from './fields';
 import { Picture } from './files';
 import { FieldConditions } from './member-fields';
 import { operations } from './operation';
@@ -27,9 +28,18 @@ export type Standing = z.infer<typeof Standing>;
 
 export const RollEntry = Standing.extend({
   email: z.string().nullable(),
+  departure: z.enum(['resigned', 'left', 'died']).nullable(),
   can: z.object({ suspend: z.boolean(), reinstate: z.boolean() }),
 });
 export type RollEntry = z.infer<typeof RollEntry>;
+
+export const ListedMember = RollEntry.extend({
+  phone: z.string().nullable(),
+  address: z.string().nullable(),
+  hasAccount: z.boolean(),
+  values: FieldValues,
+});
+export type ListedMember = z.infer<typeof ListedMember>;
 
 export const Note = z.object({ id: Id, text: z.string(), author: z.string(), at: Instant });
 export type Note = z.infer<typeof Note>;
@@ -57,6 +67,13 @@ export const MemberFilter = z.object({
   chapterId: Id.optional().describe(`\`${NO_CHAPTER}\` finds those in no chapter.`),
   expiresFrom: CalendarDate.optional(),
   expiresTo: CalendarDate.optional(),
+  expiresWithin: z.coerce
+    .number<number>()
+    .int()
+    .min(-3660)
+    .max(3660)
+    .optional()
+    .describe('Between today and this many days on or, below zero, back.'),
   fields: FieldConditions.optional(),
 });
 export type MemberFilter = z.infer<typeof MemberFilter>;
@@ -66,7 +83,10 @@ export const MAX_SELECTED = 5000;
 /** People picked one by one, or everyone who matches. It is strict, since a misspelt key would select the whole roll. */
 export const Selection = z.union([
   z.strictObject({ ids: z.array(Id).min(1).max(MAX_SELECTED) }),
-  z.strictObject({ filter: z.strictObject(MemberFilter.shape) }),
+  z.strictObject({
+    filter: z.strictObject(MemberFilter.shape),
+    except: z.array(Id).max(MAX_SELECTED).optional(),
+  }),
 ]);
 export type Selection = z.infer<typeof Selection>;
 
@@ -90,7 +110,7 @@ export const members = operations('members', {
     path: '/c/:slug/members',
     summary: 'The roll, for the office',
     input: PageInput.extend({ ...MemberFilter.shape, ...MemberOrder.shape }),
-    output: pageOf(RollEntry),
+    output: pageOf(ListedMember),
   },
   get: {
     method: 'GET',

@@ -22,6 +22,10 @@ function bound(origin: string, relation: string, limit: number | bigint) {
 export const Id = z.string().min(1).max(64);
 export const Instant = z.iso.datetime({ precision: 3, error: 'Enter a date and time.' });
 export const CalendarDate = z.iso.date('Enter a date.');
+export const PlausibleDay = CalendarDate.refine(
+  (day) => day >= '1900' && day < '3000',
+  'Enter a date between 1900 and 2999.',
+);
 export const Email = z
   .string()
   .trim()

@@ -35,6 +35,8 @@ export interface Context<A extends Actor = Actor> extends Reader<A> {
   /** `work` may run again after a deadlock, so it changes nothing but the database. */
   transaction<T>(work: (tx: Tx<A>) => Promise<T>): Promise<T>;
   within(community: Community): Context;
+  /** For a job that works on someone's behalf. */
+  as<Other extends Actor>(actor: Other): Context<Other>;
 }
 
 export interface Tx<A extends Actor = Actor> extends Reader<A> {

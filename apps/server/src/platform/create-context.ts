@@ -103,6 +103,10 @@ class OpenContext extends BaseContext implements Context {
   within(community: Community) {
     return new OpenContext(this.momentIn(community));
   }
+
+  as<Other extends Actor>(actor: Other) {
+    return new OpenContext({ ...this.moment, actor }) as Context as Context<Other>;
+  }
 }
 
 class Transaction extends BaseContext implements Tx {

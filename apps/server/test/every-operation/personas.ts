@@ -3,7 +3,7 @@ import { Duty } from '@rollbook/contract/roles';
 /** One member of staff for each duty but `owner`, named after it, with no term. */
 export const DUTY_HOLDERS = Duty.options.filter((duty) => duty !== 'owner');
 
-/** `officer` holds every duty in a chapter that nobody is in. `retired` was an owner until yesterday. */
+/** `officer` holds every duty in a chapter that no persona is in. `retired` was an owner until yesterday. */
 export const STAFF = ['owner', ...DUTY_HOLDERS, 'officer'];
 export const TAKING_PART = ['member', 'colleague', 'inGrace', 'faculty', ...STAFF];
 export const ON_RECORD = [

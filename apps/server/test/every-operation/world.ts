@@ -59,7 +59,7 @@ export async function buildWorld(server) {
   );
   await rival.record({ name: secret('rival', ['outsider']) });
 
-  const world = { ...personas, server, guild, rival, secret, secrets };
+  const world = { ...personas, server, guild, rival, officersChapterId: chapterId, secret, secrets };
   for (const file of files) await file.seed?.(world);
   return world;
 }

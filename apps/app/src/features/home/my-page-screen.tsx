@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { ShowCardButton } from '@/features/cards/show-card-button';
+import { OwnRecordPanel } from '@/features/members/record/own-record-panel';
 import { LeaveButton } from '@/features/privacy/leave-button';
 import { refresh } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
@@ -18,6 +19,7 @@ export function MyPageScreen() {
       ) : (
         <NoAccess />
       )}
+      {membership && <OwnRecordPanel />}
       <RowsCard>
         <ListRow icon={KeyRound} title="Account" href="/account" />
         <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />

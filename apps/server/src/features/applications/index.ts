@@ -4,6 +4,7 @@ import { releaseCategory } from './commands/release-category';
 import createApplications from './migrations/0011-applications';
 import { applicationData, withdrawApplication } from './personal-data';
 import { routes, topics } from './routes';
+import { applicationDocuments } from './sent-documents';
 
 export const applicationsFeature: Feature = {
   section: 'applications',
@@ -14,6 +15,7 @@ export const applicationsFeature: Feature = {
     deletingCategory.handle(releaseCategory),
     memberDeparted.handle(withdrawApplication),
     applicationData,
+    applicationDocuments,
   ],
 };
 

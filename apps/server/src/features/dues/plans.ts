@@ -29,6 +29,12 @@ export async function firstTerm(ctx: Reader, categoryId: string) {
   return { categoryId, ...termOf((await planOf(ctx, categoryId)).period, ctx.today) };
 }
 
+export const everyFirstTerm = async (ctx: Reader) =>
+  (await listPlans(ctx)).items.map(({ categoryId, period }) => ({
+    categoryId,
+    ...termOf(period, ctx.today),
+  }));
+
 export async function savePlan(tx: Tx, { categoryId, period }: Input<typeof dues.savePlan>) {
   await planOf(tx, categoryId);
   await tx.db

@@ -2,17 +2,20 @@ import { job, type Tx } from '#platform';
 import { isStranger } from './receive';
 import { removeBytes, type StoredFile } from './store';
 
-/** Only a logo is public. Every other file needs a signed address. */
+/**
+ * Only a logo is public. Every other file needs a signed address. A file about someone else is not the uploader's own,
+ * and so stays out of their "download my data".
+ */
 export async function recordFile(
   { db, actor, now }: Tx,
   file: StoredFile,
-  { isPublic = false } = {},
+  { isPublic = false, isOwn = true } = {},
 ): Promise<string> {
   await db
     .insertInto('files')
     .values({
       ...file,
-      ownerId: actor.user?.id ?? null,
+      ownerId: isOwn ? actor.user?.id : null,
       byStranger: isStranger(actor),
       isPublic,
       uploadedAt: now,

@@ -1,8 +1,9 @@
 import { addressProven } from '#features/accounts';
-import { personalData } from '#features/members';
+import { emailReplaced, memberDeparted, personalData } from '#features/members';
 import type { Feature } from '#platform';
 import { attachByAddress } from './commands/attach-account';
-import { dropInvitation } from './commands/invite';
+import { dropInvitation, voidInvitation } from './commands/invite';
+import { inviting } from './commands/invite-many';
 import { mailInvitation } from './jobs';
 import createInvitations from './migrations/0030-invitations';
 import { routes } from './routes';
@@ -10,9 +11,11 @@ import { routes } from './routes';
 export const invitationsFeature: Feature = {
   migrations: [createInvitations],
   routes,
-  jobs: [mailInvitation],
+  jobs: [mailInvitation, inviting],
   provides: [
     addressProven.handle(attachByAddress),
+    emailReplaced.handle(voidInvitation),
+    memberDeparted.handle(voidInvitation),
     personalData.provide({ tables: ['invitations'], erase: dropInvitation }),
   ],
 };

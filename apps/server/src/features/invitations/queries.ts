@@ -15,6 +15,16 @@ const selectInvitations = ({ db }: Reader) =>
 export const findOpenInvitation = (ctx: Reader, id: string) =>
   selectInvitations(ctx).where('invitations.id', '=', id).where('expiresAt', '>', ctx.now).executeTakeFirst();
 
+/** Those of these people to whom a link that still works has been mailed, or is about to be. */
+export async function alreadyMailed(ctx: Reader, membershipIds: string[]) {
+  const open = await selectInvitations(ctx)
+    .where('membershipId', 'in', membershipIds)
+    .where('expiresAt', '>', ctx.now)
+    .where('mail', 'in', ['queued', 'sent'])
+    .execute();
+  return new Set(open.map(({ membershipId }) => membershipId));
+}
+
 export async function openInvitation(ctx: Reader, { token }: { token: string }) {
   const id = idIn(ctx, token);
   const invitation = id && (await findOpenInvitation(ctx, id));
@@ -36,7 +46,7 @@ export async function getClaim(ctx: Reader<Member>, { id }: { id: string }) {
   if (account)
     return { account, invitation: null, can: { invite: false, detach: mayDetach(ctx.actor, person) } };
 
-  const invite = mayDecideClaim(ctx.actor, person);
+  const invite = mayDecideClaim(ctx.actor, person) && person.departure !== 'died';
   const made = invite && (await selectInvitations(ctx).where('membershipId', '=', id).executeTakeFirst());
   return {
     account: null,

@@ -4,12 +4,14 @@ import { anyone, read, signedIn, write } from '#platform';
 import { acceptInvitation } from './commands/accept-invitation';
 import { detachAccount } from './commands/detach-account';
 import { inviteMember, withdrawInvitation } from './commands/invite';
+import { inviteMany } from './commands/invite-many';
 import { getClaim, openInvitation } from './queries';
 
 export const routes = [
   read(invitations.claim, keepsTheRoll, getClaim),
   write(invitations.detach, keepsTheRoll, detachAccount),
   write(invitations.invite, keepsTheRoll, inviteMember),
+  write(invitations.inviteMany, keepsTheRoll, inviteMany),
   write(invitations.withdraw, keepsTheRoll, withdrawInvitation),
   read(invitations.open, anyone, openInvitation),
   write(invitations.accept, signedIn, acceptInvitation),

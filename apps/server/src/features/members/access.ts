@@ -5,12 +5,14 @@ import {
   hasDuty,
   hasDutyEverywhere,
   isFaculty,
+  isOwner,
   memberWho,
   reachOf,
   unindexed,
   type Member,
   type Tables,
 } from '#platform';
+import type { MembershipRow } from './tables';
 
 export const keepsTheRoll = hasDuty('membership');
 /** Also chapters, fields and numbers: whatever holds for the whole community. */
@@ -35,3 +37,19 @@ export function withinReach({ membership }: Member, duty: Duty) {
 export const maySuspend = ({ membership }: Member, person: { id: string; role: string }) =>
   person.id !== membership.id &&
   (person.role !== 'staff' || membership.duties.some(({ duty }) => duty === 'owner'));
+
+/** What the actor may do to a record within their reach. Only an owner decides on their own standing. */
+export function permissionsOver(actor: Member, person: MembershipRow) {
+  const { erased, stage, departure } = person;
+  const mayDecide = !erased && (person.id !== actor.membership.id || isOwner(actor));
+  const mayEnd = !erased && maySuspend(actor, person);
+  const isOnRoll = stage === 'admitted' && !departure;
+  return {
+    edit: !erased,
+    changeStanding: mayDecide && isOnRoll,
+    admit: mayDecide && !isOnRoll && stage !== 'applicant' && departure !== 'died',
+    recordResignation: mayEnd && isOnRoll,
+    recordDeath: mayEnd && departure !== 'died',
+    takeBackDeparture: mayDecide && (departure === 'resigned' || departure === 'died'),
+  };
+}

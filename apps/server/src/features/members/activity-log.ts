@@ -3,25 +3,31 @@ import type { Input } from '@rollbook/contract/operation';
 import { newId, readPage, type Member, type Reader, type Tx } from '#platform';
 import { getMember } from './queries';
 
+interface Entry {
+  membershipId: string;
+  detail?: string;
+  changes?: Change[];
+}
+
 /** `action` is shown as it is, so it is a short phrase in the past tense: "Suspended", "Card scanned". */
-export async function logActivity(
-  { db, actor, now }: Tx,
+export const logActivity = (
+  tx: Tx,
   membershipId: string,
   action: string,
-  { detail, changes = [] }: { detail?: string; changes?: Change[] } = {},
-) {
-  await db
-    .insertInto('activityLog')
-    .values({
-      id: newId(),
-      membershipId,
-      actorId: actor.membership?.id ?? null,
-      action,
-      detail: detail || null,
-      changes,
-      at: now,
-    })
-    .execute();
+  more?: Omit<Entry, 'membershipId'>,
+) => logActivities(tx, action, [{ membershipId, ...more }]);
+
+export async function logActivities({ db, actor, now }: Tx, action: string, entries: Entry[]) {
+  const rows = entries.map(({ membershipId, detail, changes = [] }) => ({
+    id: newId(),
+    membershipId,
+    actorId: actor.membership?.id ?? null,
+    action,
+    detail: detail || null,
+    changes,
+    at: now,
+  }));
+  if (rows.length > 0) await db.insertInto('activityLog').values(rows).execute();
 }
 
 export async function listActivity(ctx: Reader<Member>, input: Input<typeof members.activity>) {

@@ -1,5 +1,5 @@
-import { parseDay } from '@rollbook/contract/calendar';
 import type { Reader } from '#platform';
+import { spellDay } from './words';
 
 /** The duties of these people, ended ones too. */
 export async function dutiesOf({ db }: Reader, membershipIds: string[]) {
@@ -13,11 +13,9 @@ export async function dutiesOf({ db }: Reader, membershipIds: string[]) {
     .execute();
 }
 
-const spelled = (day: string) => parseDay(day).toFormat('d MMMM y', { locale: 'en' });
-
 export const describeDuties = (duties: Awaited<ReturnType<typeof dutiesOf>>) =>
   duties
     .map(({ duty, chapter, endsOn }) =>
-      [duty, chapter && `in ${chapter}`, endsOn && `until ${spelled(endsOn)}`].filter(Boolean).join(' '),
+      [duty, chapter && `in ${chapter}`, endsOn && `until ${spellDay(endsOn)}`].filter(Boolean).join(' '),
     )
     .join(', ');

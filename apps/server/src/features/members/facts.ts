@@ -6,8 +6,10 @@ export const changingField = fact<{ before: MemberField; after: MemberField }>('
 /** Whoever stores values of the field refuses or, `withValues`, deletes them. */
 export const deletingField = fact<{ field: MemberField; withValues: boolean }>('deletingField');
 
-/** Whatever points at the category lets go of it, or refuses. */
-export const deletingCategory = fact<{ id: string; name: string }>('deletingCategory');
+/** Whatever points at the category lets go of it, follows it `intoId`, or refuses. */
+export const deletingCategory = fact<{ id: string; name: string; intoId?: string }>('deletingCategory');
 
 export const suspensionChanged = fact<{ membershipId: string; suspended: boolean }>('suspensionChanged');
 export const memberDeparted = fact<{ membershipId: string }>('memberDeparted');
+/** What was mailed to the old address may have reached the wrong person. */
+export const emailReplaced = fact<{ membershipId: string }>('emailReplaced');

@@ -1,30 +1,44 @@
 import type { Feature } from '#platform';
+import { assigningChapter, fillingField } from './bulk/actions';
+import { recordValueGuards } from './fields/guard-values';
 import createMembers from './migrations/0005-members';
 import createFields from './migrations/0050-fields';
+import createRoll from './migrations/0051-roll';
 import { recordData } from './personal-data';
 import { routes, topics } from './routes';
+import { mergingChapter } from './set-up/chapters';
+import { mergingCategory } from './set-up/delete-category';
 
 export const membersFeature: Feature = {
-  migrations: [createMembers, createFields],
+  migrations: [createMembers, createFields, createRoll],
   routes,
   topics,
-  provides: [recordData],
+  jobs: [assigningChapter, fillingField, mergingChapter, mergingCategory],
+  provides: [recordData, ...recordValueGuards],
 };
 
 export { designsCategories, keepsTheRoll, takesPart, withinReach } from './access';
-export { logActivity } from './activity-log';
+export { logActivities, logActivity } from './activity-log';
+export { bulkAction } from './bulk/bulk-action';
 export { admitMember } from './commands/admit-member';
-export { createCategory } from './commands/create-category';
-export { createChapter } from './commands/create-chapter';
 export { grantDuty } from './commands/grant-duty';
 export { keepAnOwner, lastingOwners } from './commands/keep-an-owner';
 export { recordDeparture } from './commands/record-departure';
 export { createMembership, lockMembership, updateMembership } from './commands/save-membership';
 export { setPosition } from './commands/set-position';
 export { describeDuties, dutiesOf } from './duties';
-export { changingField, deletingCategory, deletingField, memberDeparted, suspensionChanged } from './facts';
-export { fieldsOf } from './fields/definitions';
+export {
+  changingField,
+  deletingCategory,
+  deletingField,
+  emailReplaced,
+  memberDeparted,
+  suspensionChanged,
+} from './facts';
+export { createField, fieldsOf } from './fields/definitions';
+export { valueRowsOf } from './fields/values';
 export { lastDayOfGrace } from './grace';
+export { firstTerms } from './list/choices';
 export { narrowest, type Criterion } from './list/criteria';
 export { filterCriteria } from './list/filter';
 export { isSelected } from './list/selection';
@@ -33,5 +47,8 @@ export { personalData } from './personal-data';
 export { FORMER_MEMBER, presentPerson, presentStanding, selectPeople, selectStandings } from './present';
 export { getMember, listChapters, ownMemberships, standingOf } from './queries';
 export { searchFor, wordRowsOf, type Search } from './list/search';
-export { statusOn } from './status';
+export { sentDocuments } from './record/documents';
+export { createChapter } from './set-up/chapters';
+export { createCategory } from './set-up/create-category';
+export { getsMessages, statusOn } from './status';
 export type { MembershipRow } from './tables';

@@ -1,12 +1,11 @@
 import { loadCommunity } from '#features/communities';
-import { prepared, todayIn, type Actor, type Membership, type Reader } from '#platform';
+import { prepared, todayIn, type Actor, type Db, type Member, type Membership, type Reader } from '#platform';
 import { inGraceOn, statusOn, type StatusColumns } from './status';
 
 /** One row for each duty, or one row with none. */
-const readActor = prepared((db, { signInId, communityId }: { signInId: string; communityId: string }) =>
+const selectActors = (db: Db, communityId: string) =>
   db
-    .selectFrom('signIns')
-    .innerJoin('users', 'users.id', 'signIns.userId')
+    .selectFrom('users')
     .leftJoin('memberships', (join) =>
       join.onRef('memberships.userId', '=', 'users.id').on('memberships.communityId', '=', communityId),
     )
@@ -25,8 +24,14 @@ const readActor = prepared((db, { signInId, communityId }: { signInId: string; c
       'categoryId',
       'memberships.chapterId',
     ])
-    .select(['duty', 'duties.chapterId as dutyChapterId', 'duties.endsOn as dutyEndsOn'])
-    .where('signIns.id', '=', signInId),
+    .select(['duty', 'duties.chapterId as dutyChapterId', 'duties.endsOn as dutyEndsOn']);
+
+const readActor = prepared((db, { signInId, communityId }: { signInId: string; communityId: string }) =>
+  selectActors(db, communityId).where(
+    'users.id',
+    '=',
+    db.selectFrom('signIns').select('signIns.userId').where('signIns.id', '=', signInId),
+  ),
 );
 
 type ActorRow = Awaited<ReturnType<typeof readActor>>[number];
@@ -42,14 +47,33 @@ export async function loadActor(ctx: Reader, signInId: string, slug: string | un
   const [row] = rows;
   if (!row) return null;
 
-  const { userId, name, email, emailProven, isOperator } = row;
   const actor: Actor = {
-    user: { id: userId, name, email, emailProven, isOperator, signInId },
+    user: userIn(row, signInId),
     membership:
       community && hasMembership(row) ? membershipOn(todayIn(community.timeZone, ctx.now), row, rows) : null,
   };
   return { actor, community };
 }
+
+/** Someone on whose behalf a job works, with the duties they hold now. They need not be signed in. */
+export async function loadMember(ctx: Reader, membershipId: string): Promise<Member | null> {
+  const rows = await selectActors(ctx.db, ctx.community.id)
+    .where('memberships.id', '=', membershipId)
+    .execute();
+  const [row] = rows;
+  return row && hasMembership(row)
+    ? { user: userIn(row, ''), membership: membershipOn(ctx.today, row, rows) }
+    : null;
+}
+
+const userIn = ({ userId, name, email, emailProven, isOperator }: ActorRow, signInId: string) => ({
+  id: userId,
+  name,
+  email,
+  emailProven,
+  isOperator,
+  signInId,
+});
 
 function membershipOn(today: string, row: MemberRow, dutyRows: ActorRow[]): Membership {
   const { id, role, categoryId, chapterId } = row;

@@ -1,8 +1,12 @@
+import { valueInWords } from '@rollbook/contract/fields';
 import { deleteFiles } from '#features/files';
 import { slot, type Reader, type Tables, type Tx } from '#platform';
 import { lockMembership, updateMembership } from './commands/save-membership';
+import { termsOf } from './commands/terms';
 import { dutiesOf } from './duties';
 import { standingOf } from './queries';
+import { ownRecordOf } from './record/details';
+import { attachedTo } from './record/documents';
 import { dayOrNull } from './status';
 
 interface PersonalData {
@@ -17,25 +21,44 @@ interface PersonalData {
 export const personalData = slot<PersonalData>('personalData');
 
 /** The part of the activity log that is the history of the roll itself. */
-const KEPT_ACTIONS = ['Admitted', 'Suspended', 'Reinstated', 'Resigned', 'Left', 'Died', 'Account deleted'];
+const KEPT_ACTIONS = [
+  'Admitted',
+  'Suspended',
+  'Reinstated',
+  'Resigned',
+  'Left',
+  'Died',
+  'Taken back',
+  'Term corrected',
+  'Category changed',
+  'Account deleted',
+];
+
+const ERASED_WHOLE = ['notes', 'recordValues', 'departures', 'rollColumns', 'bulkRuns'] as const;
 
 export const recordData = personalData.provide({
-  tables: ['memberships', 'memberWords', 'terms', 'duties', 'notes', 'activityLog', 'recordValues'],
+  tables: [
+    'memberships',
+    'memberWords',
+    'terms',
+    'duties',
+    'activityLog',
+    'recordDocuments',
+    'savedLists',
+    ...ERASED_WHOLE,
+  ],
 
   async export(ctx, id) {
     const { db } = ctx;
-    const terms = await db
-      .selectFrom('terms')
-      .select(['startsOn', 'endsOn'])
-      .where('membershipId', '=', id)
-      .execute();
+    const terms = await termsOf(ctx, id);
+    const { email, phone, address, fields, values } = await ownRecordOf(ctx, id);
     return {
       record: { ...(await standingOf(ctx, id)), photo: undefined },
-      contact: await db
-        .selectFrom('memberships')
-        .select(['email', 'phone', 'address'])
-        .where('id', '=', id)
-        .executeTakeFirst(),
+      contact: { email, phone, address },
+      recordFields: fields.map((field) => ({
+        field: field.label,
+        value: valueInWords(field, values, String),
+      })),
       terms: terms.map(({ startsOn, endsOn }) => ({ startsOn, endsOn: dayOrNull(endsOn) })),
       duties: await dutiesOf(ctx, [id]),
       // Like notes, the details of an entry are the office's own words.
@@ -51,9 +74,8 @@ export const recordData = personalData.provide({
   async erase(tx, id) {
     const { photoId } = await lockMembership(tx, id);
     await updateMembership(tx, id, { email: null, phone: null, address: null, photoId: null });
-    await deleteFiles(tx, [photoId]);
-    for (const table of ['notes', 'recordValues'] as const)
-      await tx.db.deleteFrom(table).where('membershipId', '=', id).execute();
+    await deleteFiles(tx, [photoId, ...(await attachedTo(tx, id)).map((file) => file.id)]);
+    for (const table of ERASED_WHOLE) await tx.db.deleteFrom(table).where('membershipId', '=', id).execute();
     await tx.db
       .deleteFrom('activityLog')
       .where('membershipId', '=', id)

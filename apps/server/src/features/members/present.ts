@@ -72,6 +72,7 @@ export function presentRollEntry(
   const may = maySuspend(ctx.actor, { id: row.membershipId, role: row.role });
   return {
     email: row.email,
+    departure: row.departure,
     can: { suspend: may && !row.suspended, reinstate: may && row.suspended },
     ...presentStanding(ctx, row),
   };

@@ -37,3 +37,10 @@ export function hasStatusOn(today: string, status: MemberStatus) {
   ]);
   return atStage('admitted').and(status === 'active' ? inTerm : eb.not(inTerm));
 }
+
+/** A condition on `memberships`. Those who have gone get none, unless they apply again or are given a role. */
+export const getsMessages = () => {
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  const isBack = eb('memberships.stage', '=', 'applicant').or('memberships.role', '!=', 'member');
+  return eb('memberships.departure', 'is', null).or(eb('memberships.departure', '!=', 'died').and(isBack));
+};

@@ -1,6 +1,7 @@
 import type { MemberField } from '@rollbook/contract/member-fields';
 import type { Change } from '@rollbook/contract/members';
 import type { Duty, Role } from '@rollbook/contract/roles';
+import type { BulkRun, RollView } from '@rollbook/contract/roll';
 import type { Selectable } from 'kysely';
 import type { CommunityRow, Json, Tables } from '#platform';
 
@@ -62,6 +63,24 @@ declare module '#platform' {
     fields: CommunityRow & Omit<MemberField, 'options'> & { options: Json<string[]>; position: number };
     /** Filters compare the `key`. Several choices have a row each. */
     recordValues: CommunityRow & { membershipId: string; fieldId: string; key: string; value: string };
+    recordDocuments: CommunityRow & { membershipId: string; fileId: string };
+    /** What taking back a resignation or a death restores. */
+    departures: CommunityRow & {
+      membershipId: string;
+      kind: MembershipRow['departure'];
+      departureBefore: MembershipRow['departure'];
+      termsBefore: Json<Omit<Tables['terms'], 'communityId' | 'membershipId'>[]>;
+    };
+    savedLists: CommunityRow & {
+      id: string;
+      membershipId: string;
+      name: string;
+      sortName: string;
+      view: Json<RollView>;
+    };
+    rollColumns: CommunityRow & { membershipId: string; columns: string };
+    /** `membershipId` started it, and it has dealt with everyone up to `reachedId`. */
+    bulkRuns: CommunityRow & BulkRun & { membershipId: string; reachedId: string };
     numbering: CommunityRow & { prefix: string; digits: number; last: number };
     notes: CommunityRow & { id: string; membershipId: string; authorId: string; text: string; at: string };
     activityLog: CommunityRow & {

@@ -1,3 +1,4 @@
+import { getsMessages } from '#features/members';
 import { job, letter } from '#platform';
 
 export const mailNotification = job(
@@ -7,12 +8,13 @@ export const mailNotification = job(
     const news = await ctx.db
       .selectFrom('notifications')
       .innerJoin('memberships', 'memberships.id', 'notifications.membershipId')
-      .select(['title', 'body', 'deepLink', 'email', 'departure'])
+      .select(['title', 'body', 'deepLink', 'email'])
+      .where(getsMessages)
       .where('membershipId', '=', key.membershipId)
       .where('notifications.id', '=', key.id)
       .executeTakeFirst();
     const channel = await ctx.mail.channel(ctx);
-    if (!channel || !news?.email || news.departure) return;
+    if (!channel || !news?.email) return;
 
     await channel.send(
       letter({

@@ -18,6 +18,11 @@ export const cases = [
     input: async ({ guild }) => ({ id: (await guild.member()).id }),
   },
   { operation: invitations.invite, allowed: OFFICE, input: aRecord },
+  {
+    operation: invitations.inviteMany,
+    allowed: [...OFFICE, 'officer'],
+    input: async ({ guild }) => ({ selection: { ids: [await guild.record()] } }),
+  },
   { operation: invitations.withdraw, allowed: OFFICE, input: anInvitation },
   { operation: invitations.open, allowed: EVERYONE, input: anInvitation },
   {

@@ -31,7 +31,7 @@ export async function attachByAddress(outside: Tx, { userId, email }: { userId: 
       .execute();
     if (!only || another) continue;
     const record = await lockMembership(tx, only.id);
-    if (!record.userId && record.role === 'member')
+    if (!record.userId && record.role === 'member' && record.departure !== 'died')
       await attachAccount(tx, record.id, userId, 'By a confirmed e-mail address');
   }
 }

@@ -1,27 +1,46 @@
 import { memberTopics } from '@rollbook/contract/members';
-import { getMember, lockMembership, logActivity, type MembershipRow } from '#features/members';
+import { getMember, lockMembership, logActivities, logActivity, type MembershipRow } from '#features/members';
 import { conflict, forbidden, later, newId, type Member, type Tx } from '#platform';
 import { mayDecideClaim } from '../access';
 import { GOOD_FOR_DAYS, mailInvitation } from '../jobs';
 
-/** Makes the one link that claims a locked record, and mails it where it can. */
-export async function invite(tx: Tx, { id: membershipId, name, email, role, userId }: MembershipRow) {
-  if (userId) throw conflict(`${name} already has an account here.`);
-  const id = newId();
+/** For each locked record, makes the one link that claims it, and mails it where it can. */
+export async function invite(tx: Tx, ...people: MembershipRow[]) {
+  for (const { name, userId, departure } of people) {
+    if (userId) throw conflict(`${name} already has an account here.`);
+    if (departure === 'died') throw conflict(`${name} is recorded as deceased.`);
+  }
   const canSendMail = await tx.mail.isSetUp(tx);
-  await dropInvitation(tx, membershipId);
+  const made = people.map(({ id: membershipId, email, role }) => ({
+    id: newId(),
+    membershipId,
+    email,
+    role,
+  }));
+  await tx.db
+    .deleteFrom('invitations')
+    .where(
+      'membershipId',
+      'in',
+      people.map(({ id }) => id),
+    )
+    .execute();
   await tx.db
     .insertInto('invitations')
-    .values({
-      id,
-      membershipId,
-      ownersOnly: role !== 'member',
-      mail: !canSendMail ? 'not set up' : email ? 'queued' : 'no address',
-      expiresAt: later(tx.now, { days: GOOD_FOR_DAYS }),
-    })
+    .values(
+      made.map(({ email, role, ...ids }) => ({
+        ...ids,
+        ownersOnly: role !== 'member',
+        mail: !canSendMail ? 'not set up' : email ? 'queued' : 'no address',
+        expiresAt: later(tx.now, { days: GOOD_FOR_DAYS }),
+      })),
+    )
     .execute();
-  if (canSendMail && email) await mailInvitation.enqueue(tx, { id, to: email });
-  await logActivity(tx, membershipId, 'Invited');
+  for (const { id, membershipId, email } of made) {
+    if (canSendMail && email) await mailInvitation.enqueue(tx, { id, to: email });
+    tx.hint(memberTopics.roll, membershipId);
+  }
+  await logActivities(tx, 'Invited', made);
 }
 
 /** Says whether there was one. */
@@ -41,7 +60,11 @@ export async function inviteMember(tx: Tx<Member>, { id }: { id: string }) {
 
 export async function withdrawInvitation(tx: Tx<Member>, { id }: { id: string }) {
   await lockInvitee(tx, id);
-  if (await dropInvitation(tx, id)) await logActivity(tx, id, 'Invitation withdrawn');
+  await voidInvitation(tx, { membershipId: id });
+}
+
+export async function voidInvitation(tx: Tx, { membershipId }: { membershipId: string }) {
+  if (await dropInvitation(tx, membershipId)) await logActivity(tx, membershipId, 'Invitation withdrawn');
 }
 
 async function lockInvitee(tx: Tx<Member>, id: string) {

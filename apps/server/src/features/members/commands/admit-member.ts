@@ -1,9 +1,10 @@
 import { addToDay } from '@rollbook/contract/calendar';
 import { newId, type Tx } from '#platform';
 import { logActivity } from '../activity-log';
-import { lastDayOfGrace } from '../grace';
-import { FOR_LIFE, NO_DAY } from '../status';
+import { nextNumber } from '../set-up/numbering';
+import { NO_DAY } from '../status';
 import { lockMembership, updateMembership } from './save-membership';
+import { endingOn, followTerms } from './terms';
 
 interface Term {
   categoryId: string;
@@ -31,33 +32,9 @@ export async function admitMember(tx: Tx, id: string, term: Term, admittedOn = t
 }
 
 async function addTerm(tx: Tx, membershipId: string, { categoryId, startsOn, endsOn, graceMonths }: Term) {
-  const graceEndsOn = endsOn ? lastDayOfGrace(endsOn, graceMonths) : FOR_LIFE;
   await tx.db
     .insertInto('terms')
-    .values({ id: newId(), membershipId, categoryId, startsOn, endsOn: endsOn ?? FOR_LIFE, graceEndsOn })
+    .values({ id: newId(), membershipId, categoryId, startsOn, ...endingOn(endsOn, graceMonths) })
     .execute();
-  const last = await tx.db
-    .selectFrom('terms')
-    .select(['endsOn as expiresOn', 'graceEndsOn'])
-    .where('membershipId', '=', membershipId)
-    .orderBy('startsOn', 'desc')
-    .executeTakeFirstOrThrow();
-  await updateMembership(tx, membershipId, last);
-}
-
-/** Numbers given by hand or by an import are passed over. */
-async function nextNumber({ db }: Tx): Promise<string> {
-  for (;;) {
-    const { prefix, digits, last } = await db
-      .insertInto('numbering')
-      .values({ prefix: '', digits: 5, last: 1 })
-      .onConflict((existing) =>
-        existing.column('communityId').doUpdateSet((eb) => ({ last: eb('numbering.last', '+', 1) })),
-      )
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    const number = prefix + String(last).padStart(digits, '0');
-    if (!(await db.selectFrom('memberships').select('id').where('number', '=', number).executeTakeFirst()))
-      return number;
-  }
+  await followTerms(tx, membershipId);
 }

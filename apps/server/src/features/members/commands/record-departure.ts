@@ -2,6 +2,7 @@ import type { Tx } from '#platform';
 import { logActivity } from '../activity-log';
 import { memberDeparted } from '../facts';
 import { NO_DAY } from '../status';
+import { spellDay } from '../words';
 import { lockMembership, updateMembership } from './save-membership';
 import { setPosition } from './set-position';
 
@@ -28,6 +29,6 @@ export async function recordDeparture(tx: Tx, id: string, departure: keyof typeo
     graceEndsOn: noLaterThanDay(before.graceEndsOn),
   });
   await setPosition(tx, id, { role: 'member', duties: [] }, 'Duties ended');
-  await logActivity(tx, id, ACTIONS[departure]);
+  await logActivity(tx, id, ACTIONS[departure], { detail: day < tx.today ? `On ${spellDay(day)}` : '' });
   await memberDeparted.publish(tx, { membershipId: id });
 }

@@ -40,14 +40,14 @@ export async function createMembership(tx: Tx, details: Changes & { name: string
   return row.id;
 }
 
-export async function updateMembership(tx: Tx, id: string, changes: Changes) {
-  const row = await tx.db
+export async function updateMembership(tx: Tx, ids: string | string[], changes: Changes) {
+  const rows = await tx.db
     .updateTable('memberships')
     .set({ ...changes, sortName: changes.name && fold(changes.name) })
-    .where('id', '=', id)
+    .where('id', 'in', [ids].flat())
     .returningAll()
-    .executeTakeFirstOrThrow();
-  await afterChange(tx, row, changes);
+    .execute();
+  for (const row of rows) await afterChange(tx, row, changes);
 }
 
 /** Reads a record, and keeps others from changing it until the transaction ends. */
@@ -64,6 +64,10 @@ async function afterChange(tx: Tx, row: MembershipRow, changes: Changes) {
     if (words.length > 0) await tx.db.insertInto('memberWords').values(words).execute();
   }
   if (row.userId && DECIDES_ACCESS.some((column) => column in changes)) tx.disconnect(row.userId);
-  tx.hint(memberTopics.member(row.id));
-  tx.hint(memberTopics.roll, row.id);
+  hintAbout(tx, row.id);
+}
+
+export function hintAbout(tx: Tx, id: string) {
+  tx.hint(memberTopics.member(id));
+  tx.hint(memberTopics.roll, id);
 }

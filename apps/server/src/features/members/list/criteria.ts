@@ -7,6 +7,8 @@ export interface Criterion {
   condition: Expression<SqlBool>;
   /** The ids of all who could match, read from one index. */
   candidates?: SelectQueryBuilder<Tables, never, { id: string }>;
+  /** The candidates are the matches, once each. */
+  isExact?: boolean;
   /** Below this many candidates, sorting them beats walking the roll in order until a page is full. */
   fewIs?: number;
 }

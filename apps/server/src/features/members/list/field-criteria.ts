@@ -31,7 +31,9 @@ export async function fieldCriteria(ctx: Reader, conditions: string | string[]):
       .where('fieldId', '=', fieldId);
     if (test !== 'filled') candidates = candidates.where(keyPasses(field, test, value));
     const condition = eb.exists(candidates.where('membershipId', '=', eb.ref('memberships.id')));
-    return test === 'filled' && !isYes(value) ? { condition: eb.not(condition) } : { condition, candidates };
+    return test === 'filled' && !isYes(value)
+      ? { condition: eb.not(condition) }
+      : { condition, candidates, isExact: test !== 'filled' || field.kind !== 'choices' };
   });
 }
 

@@ -1,3 +1,4 @@
+import { addToDay } from '@rollbook/contract/calendar';
 import { NO_CHAPTER, type MemberFilter } from '@rollbook/contract/members';
 import type { MemberStatus } from '@rollbook/contract/roles';
 import { expressionBuilder, type ComparisonOperator } from 'kysely';
@@ -17,7 +18,8 @@ export const filterCriteria = slot<(ctx: Reader, filter: MemberFilter) => Criter
 
 /** What a filter asks besides its search. */
 export async function criteriaOf(ctx: Reader, filter: MemberFilter): Promise<Criterion[]> {
-  const { status, categoryId, chapterId, expiresFrom, expiresTo, fields } = filter;
+  const { status, categoryId, chapterId, fields } = filter;
+  const { expiresFrom, expiresTo } = expiryRangeOf(ctx, filter);
   const criteria: Criterion[] = [];
   if (status) criteria.push(hasStatus(ctx, status));
   if (categoryId) criteria.push(compares(ctx, ['categoryId', '=', categoryId]));
@@ -30,6 +32,13 @@ export async function criteriaOf(ctx: Reader, filter: MemberFilter): Promise<Cri
   }
   if (fields) criteria.push(...(await fieldCriteria(ctx, fields)));
   return [...criteria, ...ctx.provided(filterCriteria).flatMap((more) => more(ctx, filter))];
+}
+
+/** The days that both the filter's dates and its `expiresWithin` allow. */
+export function expiryRangeOf({ today }: Reader, { expiresFrom, expiresTo, expiresWithin }: MemberFilter) {
+  if (expiresWithin === undefined) return { expiresFrom, expiresTo };
+  const [from, to] = [today, addToDay(today, { days: expiresWithin })].sort();
+  return { expiresFrom: [from, expiresFrom ?? from].sort()[1], expiresTo: [to, expiresTo].sort()[0] };
 }
 
 /** A condition on `memberships`. */
@@ -52,6 +61,7 @@ function compares(ctx: Reader, ...comparisons: Comparison[]): Criterion {
     candidates: everyone(ctx).where(
       eb.and(comparisons.map(([column, operator, value]) => eb(column, operator, value))),
     ),
+    isExact: true,
   };
 }
 

@@ -1,11 +1,15 @@
 import type { members } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
+import type { InferResult } from 'kysely';
 import { readPage, unindexed, type Member, type Reader } from '#platform';
-import { narrowest } from './criteria';
-import { criteriaOf, meetsAll } from './filter';
+import { fieldsOf } from '../fields/definitions';
+import { readValues } from '../fields/values';
 import { presentRollEntry } from '../present';
 import { selectRoll } from '../queries';
+import { narrowest } from './criteria';
+import { criteriaOf, expiryRangeOf, meetsAll } from './filter';
 import { readFound, searchFor } from './search';
+import { reachCriteria } from './selection';
 
 const SORTED_BY = {
   name: 'memberships.sortName',
@@ -14,24 +18,41 @@ const SORTED_BY = {
 } as const;
 
 export async function listMembers(ctx: Reader<Member>, input: Input<typeof members.list>) {
-  const present = presentRollEntry.bind(null, ctx);
+  const { items, next } = await readMatches(ctx, input);
+  const valuesOf = await readValues(
+    ctx,
+    await fieldsOf(ctx, 'record'),
+    items.map(({ id }) => id),
+  );
+  return { items: items.map((member) => ({ ...member, values: valuesOf(member.id) })), next };
+}
+
+async function readMatches(ctx: Reader<Member>, input: Input<typeof members.list>) {
+  const roll = selectRoll(ctx).select(['phone', 'address', 'userId']);
+  const present = (row: InferResult<typeof roll>[number]) => ({
+    phone: row.phone,
+    address: row.address,
+    hasAccount: row.userId !== null,
+    ...presentRollEntry(ctx, row),
+  });
   const search = await searchFor(ctx, 'record', input.q);
   const criteria = await criteriaOf(ctx, input);
   if (search && (!input.sort || input.sort === 'name')) {
     const byName = input.sort && (input.direction ?? 'asc');
-    return readFound(selectRoll(ctx).where(meetsAll(criteria)), input, { search, byName, present });
+    return readFound(roll.where(meetsAll(criteria)), input, { search, byName, present });
   }
 
   if (search) criteria.push(search);
   const key = SORTED_BY[input.sort ?? 'name'];
-  const few = (await narrowest(ctx, criteria))?.candidates;
-  let matches = selectRoll(ctx).where(meetsAll(criteria));
+  const few = (await narrowest(ctx, [...criteria, ...reachCriteria(ctx, 'membership')]))?.candidates;
+  let matches = roll.where(meetsAll(criteria));
   if (few) {
     matches = matches.where('memberships.id', 'in', few);
   } else if (input.sort === 'expiry') {
     // The criteria say this already. Said of the index itself, it spares the walk to where the matches begin.
-    const from = input.expiresFrom ?? (input.status === 'active' && ctx.today);
-    const to = input.expiresTo ?? (input.status === 'expired' && ctx.today);
+    const { expiresFrom, expiresTo } = expiryRangeOf(ctx, input);
+    const from = expiresFrom ?? (input.status === 'active' && ctx.today);
+    const to = expiresTo ?? (input.status === 'expired' && ctx.today);
     if (from) matches = matches.where(key, '>=', from);
     if (to) matches = matches.where(key, '<=', to);
   }

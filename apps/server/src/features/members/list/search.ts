@@ -32,6 +32,15 @@ export function wordRowsOf({
   return [...rows('name', erased ? '' : name), ...rows('record', [name, number, email].join(' '))];
 }
 
+/** The ids of those whose name has just these words, in any order and whatever their case or accents. */
+export function selectNamesakes({ db }: Reader, name: string) {
+  const words = searchWords(name).sort();
+  return db
+    .selectFrom('memberWords')
+    .select('personId as id')
+    .where((eb) => eb.and({ kind: 'name', word: words[0] ?? '', allWords: ` ${words.join(' ')}` }));
+}
+
 export interface Search extends Criterion {
   /** One row for each person found. */
   hits: SelectQueryBuilder<Tables, 'memberWords', object>;
@@ -62,6 +71,7 @@ export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search
   return {
     hits,
     candidates,
+    isExact: true,
     fewIs: FEW_MATCHES,
     condition: eb.exists(candidates.where('personId', '=', eb.ref('memberships.id'))),
   };

@@ -1,27 +1,78 @@
-import type { Selection } from '@rollbook/contract/members';
+import type { MemberFilter, Selection } from '@rollbook/contract/members';
 import type { Duty } from '@rollbook/contract/roles';
 import { expressionBuilder } from 'kysely';
-import type { Member, Reader, Tables } from '#platform';
+import { reachOf, type Member, type Reader, type Tables } from '#platform';
 import { withinReach } from '../access';
-import { narrowest } from './criteria';
+import { narrowest, type Criterion } from './criteria';
 import { criteriaOf, meetsAll } from './filter';
 import { searchFor } from './search';
 
-/** A condition on `memberships`: those of the selection over whom the actor holds the duty. */
-export async function isSelected(ctx: Reader<Member>, selection: Selection, duty: Duty) {
-  const eb = expressionBuilder<Tables, 'memberships'>();
-  const reach = withinReach(ctx.actor, duty);
-  if ('ids' in selection) return eb.and([reach, eb('memberships.id', 'in', selection.ids)]);
+/** Counting reads every match, so looking candidates up beats walking the roll for longer than it does in a list. */
+const FEW_TO_COUNT = 6000;
 
-  const { filter } = selection;
+/** What limits the actor to their chapters, if anything does. */
+export function reachCriteria({ db, actor }: Reader<Member>, duty: Duty): Criterion[] {
+  const reach = reachOf(actor.membership, duty);
+  if (reach === 'everywhere') return [];
+  const candidates = db
+    .selectFrom('memberships')
+    .select('id')
+    .where((eb) => (reach.length > 0 ? eb('chapterId', 'in', reach) : eb.lit(false)));
+  return [{ condition: withinReach(actor, duty), candidates, isExact: true }];
+}
+
+async function criteriaOfFilter(ctx: Reader<Member>, filter: MemberFilter): Promise<Criterion[]> {
   const search = await searchFor(ctx, 'record', filter.q);
-  const criteria = [...(await criteriaOf(ctx, filter)), ...(search ? [search] : [])];
-  const few = (await narrowest(ctx, criteria))?.candidates;
-  return eb.and([
-    reach,
+  return [
     // Who matches a condition on a record field gives its value away, and that is for the membership duty alone.
-    ...(filter.fields ? [withinReach(ctx.actor, 'membership')] : []),
-    meetsAll(criteria),
-    ...(few ? [eb('memberships.id', 'in', few)] : []),
-  ]);
+    ...(filter.fields ? reachCriteria(ctx, 'membership') : []),
+    ...(await criteriaOf(ctx, filter)),
+    ...(search ? [search] : []),
+  ];
+}
+
+async function criteriaOfSelection(
+  ctx: Reader<Member>,
+  selection: Selection,
+  duty: Duty,
+): Promise<Criterion[]> {
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  const reach = reachCriteria(ctx, duty);
+  if ('ids' in selection) return [{ condition: meetsAll(reach).and('memberships.id', 'in', selection.ids) }];
+  return [
+    ...reach,
+    ...(await criteriaOfFilter(ctx, selection.filter)),
+    ...(selection.except?.length ? [{ condition: eb('memberships.id', 'not in', selection.except) }] : []),
+  ];
+}
+
+async function conditionOf(ctx: Reader, criteria: Criterion[]) {
+  const few = (await narrowest(ctx, criteria))?.candidates;
+  return few ? meetsAll(criteria).and('memberships.id', 'in', few) : meetsAll(criteria);
+}
+
+/** A condition on `memberships`: those of the selection over whom the actor holds the duty. */
+export const isSelected = async (ctx: Reader<Member>, selection: Selection, duty: Duty) =>
+  conditionOf(ctx, await criteriaOfSelection(ctx, selection, duty));
+
+export async function countSelected(ctx: Reader<Member>, selection: Selection, duty: Duty) {
+  const { db } = ctx;
+  const criteria = await criteriaOfSelection(ctx, selection, duty);
+  const [only, another] = criteria;
+  const matches =
+    (!another && only?.isExact && only.candidates) ||
+    db
+      .selectFrom('memberships')
+      .select('id')
+      .where(
+        await conditionOf(
+          ctx,
+          criteria.map((criterion) => ({ ...criterion, fewIs: FEW_TO_COUNT })),
+        ),
+      );
+  const { count } = await db
+    .selectFrom(matches.as('matches'))
+    .select(db.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
 }

@@ -1,5 +1,6 @@
 import { communityPath } from '@rollbook/contract/links';
 import { inboxTopic } from '@rollbook/contract/notifications';
+import { getsMessages } from '#features/members';
 import { newId, type Tx } from '#platform';
 import { mailNotification } from '../jobs';
 
@@ -17,7 +18,15 @@ interface News {
 
 /** The one way in which any feature tells a person, or a few people, something. */
 export async function notify(tx: Tx, to: string | string[], { path, byMail = false, ...news }: News) {
-  const keys = [to].flat().map((membershipId) => ({ membershipId, id: newId() }));
+  const ids = [to].flat();
+  if (ids.length === 0) return;
+  const readers = await tx.db
+    .selectFrom('memberships')
+    .select('id')
+    .where('id', 'in', ids)
+    .where(getsMessages)
+    .execute();
+  const keys = readers.map(({ id }) => ({ membershipId: id, id: newId() }));
   if (keys.length === 0) return;
   const deepLink = communityPath(tx.community.slug, ...path);
   await tx.db

@@ -2,10 +2,10 @@ import type { categories } from '@rollbook/contract/categories';
 import { memberTopics } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
 import { fold, found, type Tx } from '#platform';
-import { claimCategoryName } from './create-category';
+import { claimName } from './claim-name';
 
 export async function updateCategory(tx: Tx, { id, name, description }: Input<typeof categories.update>) {
-  await claimCategoryName(tx, id, name);
+  await claimName(tx, 'categories', id, name);
   found(
     await tx.db
       .updateTable('categories')

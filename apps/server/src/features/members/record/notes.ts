@@ -1,7 +1,7 @@
 import type { members } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
 import { newId, readPage, type Member, type Reader, type Tx } from '#platform';
-import { getMember } from './queries';
+import { getMember } from '../queries';
 
 export async function listNotes(ctx: Reader<Member>, input: Input<typeof members.notes>) {
   const { id } = await getMember(ctx, input);

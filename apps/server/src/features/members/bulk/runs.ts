@@ -1,0 +1,29 @@
+import { conflict, found, wholeList, type Member, type Reader, type Tx } from '#platform';
+
+export const selectRunning = ({ db }: Reader, id: string, reachedId: string) =>
+  db
+    .selectFrom('bulkRuns')
+    .selectAll()
+    .where((eb) => eb.and({ id, reachedId, state: 'running' }));
+
+export const updateRunning = ({ db }: Tx, id: string) =>
+  db.updateTable('bulkRuns').where('id', '=', id).where('state', '=', 'running');
+
+const selectOwn = ({ db, actor }: Reader<Member>) =>
+  db.selectFrom('bulkRuns').selectAll().where('membershipId', '=', actor.membership.id);
+
+const findOwn = async (ctx: Reader<Member>, id: string) =>
+  found(await selectOwn(ctx).where('id', '=', id).executeTakeFirst());
+
+export const listRuns = async (ctx: Reader<Member>) =>
+  wholeList(await selectOwn(ctx).orderBy('id').execute());
+
+export async function stopRun(tx: Tx<Member>, { id }: { id: string }) {
+  await findOwn(tx, id);
+  await updateRunning(tx, id).set({ state: 'stopped', problem: null }).execute();
+}
+
+export async function dismissRun(tx: Tx<Member>, { id }: { id: string }) {
+  if ((await findOwn(tx, id)).state === 'running') throw conflict('This is still running. Stop it first.');
+  await tx.db.deleteFrom('bulkRuns').where('id', '=', id).execute();
+}

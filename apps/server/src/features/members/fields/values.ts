@@ -1,0 +1,102 @@
+import {
+  checkValues,
+  valueInWords,
+  type FieldDefinition,
+  type FieldValue,
+  type FieldValues,
+} from '@rollbook/contract/fields';
+import { conflict, invalid, unindexed, type Reader, type Tx } from '#platform';
+import { changeOf, spellDay } from '../words';
+import { keyOf } from './keys';
+
+const ROWS_A_STATEMENT = 1000;
+
+/** Reads these people's values of these record fields, and gives a way to look up each person's. */
+export async function readValues({ db }: Reader, fields: FieldDefinition[], membershipIds: string[]) {
+  const rows =
+    fields.length > 0 && membershipIds.length > 0
+      ? await db
+          .selectFrom('recordValues')
+          .select(['membershipId', 'fieldId', 'value'])
+          .where('membershipId', 'in', membershipIds)
+          .execute()
+      : [];
+  const held = new Map<string, string[]>();
+  for (const { membershipId, fieldId, value } of rows)
+    held.set(membershipId + fieldId, [...(held.get(membershipId + fieldId) ?? []), value]);
+  return (membershipId: string): FieldValues =>
+    Object.fromEntries(
+      fields.flatMap((field) => {
+        const texts = held.get(membershipId + field.id);
+        return texts ? [[field.id, fromTexts(field, texts)]] : [];
+      }),
+    );
+}
+
+function fromTexts({ kind, options }: FieldDefinition, texts: string[]): FieldValue {
+  const [text = ''] = texts;
+  if (kind === 'choices') return options.filter((option) => texts.includes(option));
+  if (kind === 'yesNo') return text === 'true';
+  return kind === 'number' ? Number(text) : text;
+}
+
+export const valueRowsOf = (
+  membershipId: string,
+  { id, kind }: Pick<FieldDefinition, 'id' | 'kind'>,
+  value?: FieldValue,
+) =>
+  [value ?? []]
+    .flat()
+    .map((one) => ({ membershipId, fieldId: id, key: keyOf(kind, one), value: String(one) }));
+
+/** Values for some fields. One of those fields with no value is to be emptied. */
+interface Checked {
+  fields: FieldDefinition[];
+  values: FieldValues;
+}
+
+/** Checks the fields that `given` names. `placeOf` says beside which input a problem is shown. */
+export function checkGiven(
+  all: FieldDefinition[],
+  given: FieldValues,
+  placeOf = (id: string) => `values.${id}`,
+): Checked {
+  const fields = all.filter(({ id }) => Object.hasOwn(given, id));
+  if (fields.length < Object.keys(given).length)
+    throw conflict('One of these record fields no longer exists.');
+  const { values, problems } = checkValues(fields, given);
+  if (problems.length > 0)
+    throw invalid(Object.fromEntries(problems.map(([{ id }, message]) => [placeOf(id), message])));
+  return { fields, values };
+}
+
+/** Gives locked records these values, and says what that changed for each. */
+export async function saveValues(tx: Tx, membershipIds: string[], { fields, values }: Checked) {
+  const before = await readValues(tx, fields, membershipIds);
+  const changed = membershipIds
+    .map((membershipId) => {
+      const held = before(membershipId);
+      const changes = fields.flatMap((field) =>
+        changeOf(field.label, valueInWords(field, held, spellDay), valueInWords(field, values, spellDay)),
+      );
+      return { membershipId, changes };
+    })
+    .filter(({ changes }) => changes.length > 0);
+  if (changed.length === 0) return [];
+
+  const ids = changed.map(({ membershipId }) => membershipId);
+  await tx.db
+    .deleteFrom('recordValues')
+    .where('membershipId', 'in', ids)
+    .where(
+      unindexed('fieldId'),
+      'in',
+      fields.map(({ id }) => id),
+    )
+    .execute();
+  const filled = fields.filter(({ id }) => Object.hasOwn(values, id));
+  const rows = ids.flatMap((id) => filled.flatMap((field) => valueRowsOf(id, field, values[field.id])));
+  while (rows.length > 0)
+    await tx.db.insertInto('recordValues').values(rows.splice(0, ROWS_A_STATEMENT)).execute();
+  return changed;
+}

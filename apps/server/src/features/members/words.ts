@@ -1,0 +1,14 @@
+import { parseDay } from '@rollbook/contract/calendar';
+import type { Change } from '@rollbook/contract/members';
+
+export const spellDay = (day: string) => parseDay(day).toFormat('d MMMM y', { locale: 'en' });
+
+export const spellPeople = (count: number) =>
+  `${count.toLocaleString('en')} ${count === 1 ? 'person' : 'people'}`;
+
+/** For the activity log: one change, or none where both read the same. */
+export const changeOf = (
+  field: string,
+  from: string | null | undefined,
+  to: string | null | undefined,
+): Change[] => ((from || null) === (to || null) ? [] : [{ field, from: from || null, to: to || null }]);
