@@ -4,6 +4,7 @@ import { operations } from './operation';
 import { pageOf } from './schemas';
 
 export const MAX_FIELDS = 100;
+export const MAX_CONDITIONS = 10;
 
 /** The office keeps `record` fields. `profile` fields are the member's own, who decides who sees them. */
 export const FieldScope = z.enum(['record', 'profile']);
@@ -31,7 +32,7 @@ const FieldCondition = z
 
 /** A query string cannot tell one condition from a list of one. */
 export const FieldConditions = z
-  .union([FieldCondition, z.array(FieldCondition).max(10)])
+  .union([FieldCondition, z.array(FieldCondition).max(MAX_CONDITIONS)])
   .describe('Conditions on record fields, such as `licence:filled:no` or `qualified:from:2020-01-01`.');
 
 export const readConditions = (conditions: z.infer<typeof FieldConditions> = []) =>

@@ -66,7 +66,7 @@ export const roll = operations('roll', {
     method: 'POST',
     path: '/c/:slug/roll/lists',
     summary: 'Save a filter, with its order and columns, under a name',
-    input: z.object({ name: line(80), view: RollView, replacesId: Id.optional() }),
+    input: z.object({ name: line(80), view: RollView, replacesId: Id.nullish() }),
     output: Created,
   },
   deleteList: { method: 'DELETE', path: '/c/:slug/roll/lists/:id', summary: 'Delete a named list' },

@@ -1,20 +1,26 @@
 import { applications } from '@rollbook/contract/applications';
 import { cards } from '@rollbook/contract/cards';
 import { categories } from '@rollbook/contract/categories';
+import { chapters } from '@rollbook/contract/chapters';
 import { communities } from '@rollbook/contract/communities';
 import { home } from '@rollbook/contract/home';
+import { memberFields } from '@rollbook/contract/member-fields';
 import { members } from '@rollbook/contract/members';
+import { numbering } from '@rollbook/contract/numbering';
 import type { Operation } from '@rollbook/contract/operation';
 import { team } from '@rollbook/contract/team';
+import Hash from 'lucide-react-native/icons/hash';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
 import SquareUser from 'lucide-react-native/icons/square-user';
 import Tags from 'lucide-react-native/icons/tags';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Users from 'lucide-react-native/icons/users';
 import { useCommunity } from '@/platform/community';
 import type { Glyph } from '@/ui';
@@ -68,6 +74,27 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: Tags,
       path: ['categories'],
       needs: categories.create,
+    },
+    {
+      label: 'Chapters',
+      hint: 'Regions and branches',
+      icon: MapPin,
+      path: ['chapters'],
+      needs: chapters.create,
+    },
+    {
+      label: 'Fields',
+      hint: 'What records and profiles hold',
+      icon: TextCursorInput,
+      path: ['fields'],
+      needs: memberFields.create,
+    },
+    {
+      label: 'Numbers',
+      hint: 'The pattern that new ones follow',
+      icon: Hash,
+      path: ['numbers'],
+      needs: numbering.save,
     },
     {
       label: 'Team',

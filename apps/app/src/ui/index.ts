@@ -35,8 +35,10 @@ export { Field, IntegerField } from './forms/field';
 export { FilePicker } from './forms/file-picker';
 export { Form, type FormState } from './forms/form';
 export { Labelled, type ControlProps } from './forms/labelled';
+export { ReorderButtons } from './forms/reorder-buttons';
 export { SearchField } from './forms/search-field';
-export { FilterChip, labelledOptions, namedOptions, Select } from './forms/select';
+export { FilterChip, labelledOptions, namedOptions, RemovableChip, Select } from './forms/select';
+export { TickBox } from './forms/tick-box';
 
 export { Confirm, ConfirmButton } from './overlays/confirm';
 export { Sheet, SheetButton } from './overlays/sheet';

@@ -5,6 +5,7 @@ import { members } from '@rollbook/contract/members';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { describePeriod } from '@/features/dues/words';
+import { BulkProgress } from '@/features/members/bulk/bulk-progress';
 import { NewCategoryForm } from '@/features/members/category-form';
 import { refresh, useRead } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
@@ -38,6 +39,7 @@ export function CategoriesScreen() {
         )
       }
     >
+      <BulkProgress />
       {mayDesign ? (
         <QueryView
           query={{ ...query, data: query.data?.items }}

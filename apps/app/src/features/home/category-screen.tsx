@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { FormDesigner } from '@/features/applications/design/form-designer';
 import { PlanPanel } from '@/features/dues/plan-panel';
 import { EditCategoryForm } from '@/features/members/category-form';
+import { MergeCategoryButton } from '@/features/members/set-up/merge-category-button';
 import { refresh, useRead, useWrite } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import {
@@ -64,14 +65,15 @@ export function CategoryScreen() {
 function DeleteCategory({ id, name }: Named) {
   const { path, can } = useCommunity();
   const [refusal, setRefusal] = useState<string>();
+  // This screen is left before anything is fetched again, so that it never shows the gap.
+  function leave() {
+    goBack(path('admin', 'categories'));
+    return refresh();
+  }
   const { run: remove, ...removing } = useWrite(categories.remove, {
     done: `${name} is deleted.`,
-    // This screen is left first, so that it never shows the gap.
     refreshes: [],
-    onDone() {
-      goBack(path('admin', 'categories'));
-      return refresh();
-    },
+    onDone: leave,
     onError: ({ message }) => setRefusal(message),
   });
   const { run: save, ...saving } = useWrite(applications.saveForm, {
@@ -81,7 +83,12 @@ function DeleteCategory({ id, name }: Named) {
 
   if (refusal) {
     return (
-      <Banner tone="warn" title={refusal} text="You can rename it, or close it so that nobody new joins it.">
+      <Banner
+        tone="warn"
+        title={refusal}
+        text="You can merge it into another, or close it so that nobody new joins it."
+      >
+        <MergeCategoryButton category={{ id, name }} onStarted={leave} />
         {can(applications.saveForm) && (
           <Button
             label="Close to applications"

@@ -1,8 +1,13 @@
 import { members, memberTopics } from '@rollbook/contract/members';
+import { records } from '@rollbook/contract/records';
 import { useLocalSearchParams } from 'expo-router';
 import { AccountPanel } from '@/features/invitations/account-panel';
 import { ActivityPanel } from '@/features/members/activity-panel';
 import { NotesPanel } from '@/features/members/notes-panel';
+import { DepartureBanner, DepartureButtons } from '@/features/members/record/departure';
+import { DetailsPanel } from '@/features/members/record/details-panel';
+import { DocumentsPanel } from '@/features/members/record/documents-panel';
+import { TermsPanel } from '@/features/members/record/terms-panel';
 import { SuspensionButton } from '@/features/members/suspension-button';
 import { refresh, useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
@@ -12,8 +17,8 @@ import { StandingCard } from './standing-card';
 export function MemberRecordScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { path } = useCommunity();
-  const query = useRead(members.get, { id });
-  useLive(memberTopics.roll, [members.get]);
+  const query = useRead(records.get, { id });
+  useLive(memberTopics.roll, [records.get, records.documents, members.activity]);
   return (
     <Screen
       title="Member record"
@@ -26,8 +31,13 @@ export function MemberRecordScreen() {
         {(member) => (
           <WithAside aside={<ActivityPanel id={id} />}>
             <StandingCard standing={member} />
-            <AccountPanel person={member} />
+            <DepartureBanner record={member} />
+            <DetailsPanel record={member} />
+            <TermsPanel record={member} />
+            <DocumentsPanel record={member} />
+            {member.departure !== 'died' && <AccountPanel person={member} />}
             <NotesPanel id={id} />
+            <DepartureButtons record={member} />
           </WithAside>
         )}
       </QueryView>

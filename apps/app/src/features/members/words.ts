@@ -1,6 +1,6 @@
-import type { Person, Standing } from '@rollbook/contract/members';
+import type { Person, RollEntry, Standing } from '@rollbook/contract/members';
 import type { MemberStatus, Role } from '@rollbook/contract/roles';
-import { dotted, formatDay, type Status } from '@/ui';
+import { dotted, formatCount, formatDay, type Status } from '@/ui';
 
 export const ROLES: Record<Role, { label: string }> = {
   member: { label: 'Member' },
@@ -16,9 +16,20 @@ export const STATUSES: Record<MemberStatus, Status> = {
   guest: { label: 'Guest', tone: 'neutral' },
 };
 
-/** Staff and faculty who are not on the roll go by their role: nobody calls the treasurer a guest. */
-export const statusOf = ({ status, role }: Pick<Standing, 'status' | 'role'>): Status =>
-  status === 'guest' && role !== 'member' ? { ...ROLES[role], tone: 'neutral' } : STATUSES[status];
+const DEPARTURES = { resigned: 'Resigned', left: 'Left', died: 'Deceased' };
+
+export function statusOf({
+  status,
+  role,
+  departure,
+}: Pick<Standing, 'status' | 'role'> & Partial<Pick<RollEntry, 'departure'>>): Status {
+  if (departure === 'died' || (departure && status === 'expired'))
+    return { label: DEPARTURES[departure], tone: 'neutral' };
+  // Staff and faculty who are not on the roll go by their role: nobody calls the treasurer a guest.
+  return status === 'guest' && role !== 'member' ? { ...ROLES[role], tone: 'neutral' } : STATUSES[status];
+}
+
+export const formatPeople = (count: number) => formatCount(count, 'person', 'people');
 
 /** The line under a person's name. */
 export const describePerson = ({ category, chapter }: Person) => dotted(category, chapter);

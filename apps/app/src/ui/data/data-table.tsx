@@ -7,7 +7,8 @@ import { Icon } from '../basics/icon';
 import { Divider, Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
-import { useWidth } from '../theme/theme';
+import { TickBox, type TickBoxProps } from '../forms/tick-box';
+import { useColors, useWidth } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
 import { ListFrame, PagedList, VirtualRows, type PagedListProps } from './paged-list';
 
@@ -20,7 +21,7 @@ export interface TableColumn<Item, Sort extends string = never> {
 }
 
 interface Sorting<Sort> {
-  by: Sort;
+  by: Sort | undefined;
   descending: boolean;
   onChange: (by: Sort, descending: boolean) => void;
 }
@@ -31,6 +32,8 @@ interface DataTableProps<Item, Sort extends string> extends PagedListProps<Item>
   /** Where a row leads. Its first cell is the link. */
   hrefOf: (item: Item) => string;
   sorting?: Sorting<Sort>;
+  /** The box that leads each row, and the one in the header. A phone has no header, so its screen shows `all`. */
+  selecting?: { one: (item: Item) => TickBoxProps; all: TickBoxProps };
 }
 
 /** A table under a header that stays in view. On a phone it is the rows that `renderItem` draws. */
@@ -39,23 +42,39 @@ export function DataTable<Item extends { id: string }, Sort extends string = nev
   columns,
   hrefOf,
   sorting,
+  selecting,
   ...rows
 }: DataTableProps<Item, Sort>) {
-  if (useWidth() === 'narrow') return <PagedList {...rows} />;
-  const minWidth = columns.reduce((sum, { width }) => sum + width, 0);
+  if (useWidth() === 'narrow') {
+    const renderItem = (item: Item) => (
+      <Row>
+        {selecting && <TickBox {...selecting.one(item)} />}
+        <View style={styles.fill}>{rows.renderItem(item)}</View>
+      </Row>
+    );
+    return <PagedList {...rows} renderItem={renderItem} />;
+  }
+  const minWidth = columns.reduce((sum, { width }) => sum + width, selecting ? TAP_TARGET : 0);
   return (
     <ListFrame {...rows}>
       <ScrollView horizontal contentContainerStyle={{ flexGrow: 1, width: minWidth }}>
         <View role="table" aria-label={label} style={styles.fill}>
           <Row role="row" background="surface">
-            {columns.map((column) => (
-              <Header key={column.title} column={column} sorting={sorting} />
+            {selecting && (
+              <View role="columnheader">
+                <TickBox {...selecting.all} />
+              </View>
+            )}
+            {columns.map((column, index) => (
+              <Header key={index} column={column} sorting={sorting} />
             ))}
           </Row>
           <Divider />
           <VirtualRows
             list={rows.list}
-            renderItem={(item) => <TableRow item={item} columns={columns} href={hrefOf(item)} />}
+            renderItem={(item) => (
+              <TableRow item={item} columns={columns} href={hrefOf(item)} box={selecting?.one(item)} />
+            )}
           />
         </View>
       </ScrollView>
@@ -74,7 +93,7 @@ function Header<Item, Sort extends string>({
 }) {
   const { title, sort } = column;
   const direction =
-    sorting && sorting.by === sort ? (sorting.descending ? 'descending' : 'ascending') : undefined;
+    sort && sorting?.by === sort ? (sorting.descending ? 'descending' : 'ascending') : undefined;
   const name = (
     <Row gap={4} style={styles.cell}>
       <Text variant="caption" color={direction ? 'text' : 'muted'} numberOfLines={1}>
@@ -98,13 +117,26 @@ function TableRow<Item>({
   item,
   columns,
   href,
+  box,
 }: {
   item: Item;
   columns: TableColumn<Item, string>[];
   href: string;
+  box?: TickBoxProps;
 }) {
+  const ticked = { backgroundColor: useColors().tones.accent.soft };
   return (
-    <Touchable role="row" tabIndex={-1} onPress={() => router.push(href)} style={styles.row}>
+    <Touchable
+      role="row"
+      tabIndex={-1}
+      onPress={() => router.push(href)}
+      style={[styles.row, box?.checked && ticked]}
+    >
+      {box && (
+        <View role="cell">
+          <TickBox {...box} />
+        </View>
+      )}
       {columns.map((column, index) => {
         const value = column.cell(item);
         const content = (
@@ -119,7 +151,7 @@ function TableRow<Item>({
           </Row>
         );
         return (
-          <View key={column.title} role="cell" style={sized(column)}>
+          <View key={index} role="cell" style={sized(column)}>
             {index === 0 ? <Touchable href={href}>{content}</Touchable> : content}
           </View>
         );

@@ -2,7 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { IconButton } from '../basics/button';
 import { Icon, type Glyph } from '../basics/icon';
 import { Column, Row } from '../basics/layout';
 import { Text } from '../basics/text';
@@ -18,11 +20,20 @@ interface BannerProps {
   text?: string | null;
   /** From edge to edge above a screen, and not a box within it. */
   strip?: boolean;
+  onDismiss?: () => void;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function Banner({ tone = 'accent', icon = ICONS[tone], title, text, strip, children }: BannerProps) {
+export function Banner({
+  tone = 'accent',
+  icon = ICONS[tone],
+  title,
+  text,
+  strip,
+  onDismiss,
+  children,
+}: BannerProps) {
   const { strong, soft } = useColors().tones[tone];
   const frame = strip ? { borderBottomWidth: 1 } : { borderWidth: 1, borderRadius: RADIUS.small };
   return (
@@ -43,6 +54,7 @@ export function Banner({ tone = 'accent', icon = ICONS[tone], title, text, strip
           {title ? <Text weight="semibold">{title}</Text> : null}
           {text ? <Text variant="small">{text}</Text> : null}
         </Column>
+        {onDismiss && <IconButton label="Dismiss" icon={X} onPress={onDismiss} />}
       </Row>
       {children}
     </Row>

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../basics/icon';
@@ -12,7 +13,7 @@ import { Labelled, type ControlProps, type Option } from './labelled';
 
 type Role = 'checkbox' | 'radio' | 'switch';
 
-export function Mark({ role, checked }: { role: Role; checked: boolean }) {
+export function Mark({ role, checked }: { role: Role; checked: boolean | 'mixed' }) {
   const { accent, outline, raised } = useColors();
   const borderColor = checked ? accent : outline;
   if (role === 'radio')
@@ -20,7 +21,7 @@ export function Mark({ role, checked }: { role: Role; checked: boolean }) {
   if (role === 'checkbox') {
     return (
       <View style={[styles.box, { borderColor, backgroundColor: checked ? accent : raised }]}>
-        {checked && <Icon icon={Check} color="onSolid" size={16} />}
+        {checked && <Icon icon={checked === 'mixed' ? Minus : Check} color="onSolid" size={16} />}
       </View>
     );
   }

@@ -1,7 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
 import { Icon } from '../basics/icon';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
+import { Touchable } from '../basics/touchable';
 import { useColors } from '../theme/theme';
 import { Labelled, useControlStyle, type ControlProps, type Option } from './labelled';
 import { OptionPicker } from './option-picker';
@@ -43,11 +45,7 @@ export function FilterChip<Value extends string>({
   onChange,
   anyLabel = 'Any',
 }: FilterChipProps<Value>) {
-  const { border, tones } = useColors();
   const chosen = options.find((option) => option.value === value);
-  const look = chosen
-    ? { borderColor: tones.accent.strong, backgroundColor: tones.accent.soft }
-    : { borderColor: border };
   return (
     <OptionPicker<Value | ''>
       label={label}
@@ -55,7 +53,7 @@ export function FilterChip<Value extends string>({
       value={value ?? ''}
       onChange={(next) => onChange(next || undefined)}
     >
-      <Row gap={8} style={[useControlStyle(), look]}>
+      <Row gap={8} style={useChipStyle(chosen !== undefined)}>
         <Text variant="small" weight="medium" numberOfLines={1}>
           {chosen ? `${label}: ${chosen.label}` : label}
         </Text>
@@ -63,6 +61,30 @@ export function FilterChip<Value extends string>({
       </Row>
     </OptionPicker>
   );
+}
+
+/** A filter that is in force until it is pressed. */
+export function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }) {
+  return (
+    <Touchable solid aria-label={`Remove: ${label}`} onPress={onRemove} style={{ maxWidth: 360 }}>
+      <Row gap={8} style={useChipStyle(true)}>
+        <Text variant="small" weight="medium" numberOfLines={1}>
+          {label}
+        </Text>
+        <Icon icon={X} size={16} />
+      </Row>
+    </Touchable>
+  );
+}
+
+function useChipStyle(isSet: boolean) {
+  const { border, tones } = useColors();
+  return [
+    useControlStyle(),
+    isSet
+      ? { borderColor: tones.accent.strong, backgroundColor: tones.accent.soft }
+      : { borderColor: border },
+  ];
 }
 
 /** Options from things that have an id and a name. */

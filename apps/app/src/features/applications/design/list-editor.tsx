@@ -1,12 +1,22 @@
 import { applications, type ApplicationForm } from '@rollbook/contract/applications';
 import type { Args } from '@rollbook/contract/operation';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWrite, type ApiForm } from '@/platform/api';
-import { Button, Card, Confirm, Form, Icon, IconButton, ListRow, RowsCard, Section, Sheet, Text } from '@/ui';
+import {
+  Button,
+  Card,
+  Confirm,
+  Form,
+  Icon,
+  ListRow,
+  ReorderButtons,
+  RowsCard,
+  Section,
+  Sheet,
+  Text,
+} from '@/ui';
 
 export type Design = ApplicationForm & { categoryId: string };
 type Part = 'questions' | 'documents' | 'steps';
@@ -33,11 +43,6 @@ export function ListEditor<P extends Part>(props: ListEditorProps<P>) {
   // The same until it is saved, so that what was typed for it is still there when its sheet opens again.
   const [newItem, setNewItem] = useState(blank);
   const { run: save } = useWrite(applications.saveForm);
-  const swapWithNext = (at: number) =>
-    save({
-      categoryId: design.categoryId,
-      [part]: [...items.slice(0, at), ...items.slice(at, at + 2).reverse(), ...items.slice(at + 2)],
-    });
 
   return (
     <Section
@@ -59,22 +64,12 @@ export function ListEditor<P extends Part>(props: ListEditorProps<P>) {
               onPress={() => setEditing(at)}
               trailing={<Icon icon={Pencil} size={16} />}
               actions={
-                items.length > 1 && (
-                  <>
-                    <IconButton
-                      label={`Move up: ${words.title}`}
-                      icon={ArrowUp}
-                      disabled={at === 0}
-                      onPress={() => swapWithNext(at - 1)}
-                    />
-                    <IconButton
-                      label={`Move down: ${words.title}`}
-                      icon={ArrowDown}
-                      disabled={at === items.length - 1}
-                      onPress={() => swapWithNext(at)}
-                    />
-                  </>
-                )
+                <ReorderButtons
+                  name={words.title}
+                  items={items}
+                  at={at}
+                  onChange={(moved) => save({ categoryId: design.categoryId, [part]: moved })}
+                />
               }
             />
           ))}

@@ -1,1 +1,1 @@
-export { MembersScreen as default } from '@/features/members/members-screen';
+export { MembersScreen as default } from '@/features/home/members-screen';

@@ -1,0 +1,1 @@
+export { ChaptersScreen as default } from '@/features/members/set-up/chapters-screen';

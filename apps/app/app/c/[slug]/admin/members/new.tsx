@@ -1,0 +1,1 @@
+export { AddPersonScreen as default } from '@/features/members/record/add-person-screen';

@@ -1,0 +1,23 @@
+import { members } from '@rollbook/contract/members';
+import { InviteAction } from '@/features/invitations/invite-action';
+import { RecordActions } from '@/features/members/bulk/record-actions';
+import { RollScreen } from '@/features/members/list/roll-screen';
+import { useCommunity } from '@/platform/community';
+import { NoAccess, Screen } from '@/ui';
+
+export function MembersScreen() {
+  return useCommunity().can(members.list) ? (
+    <RollScreen
+      bulkActions={(selected) => (
+        <>
+          <RecordActions {...selected} />
+          <InviteAction {...selected} />
+        </>
+      )}
+    />
+  ) : (
+    <Screen title="Members">
+      <NoAccess />
+    </Screen>
+  );
+}

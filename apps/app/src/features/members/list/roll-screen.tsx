@@ -1,0 +1,140 @@
+import { members, memberTopics, type ListedMember } from '@rollbook/contract/members';
+import { roll } from '@rollbook/contract/roll';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useList, useLive, useRead } from '@/platform/api';
+import { useBackTo, useCommunity } from '@/platform/community';
+import {
+  Button,
+  DataTable,
+  dotted,
+  EmptyState,
+  formatDay,
+  IconButton,
+  ListRow,
+  Row,
+  Screen,
+  SearchField,
+  StatusPill,
+  Text,
+  TickBox,
+  Toolbar,
+  useWidth,
+} from '@/ui';
+import type { Selected } from '../bulk/bulk-button';
+import { BulkProgress } from '../bulk/bulk-progress';
+import { expiryOf, formatPeople, statusOf } from '../words';
+import { ColumnsButton, columnsOf, USUAL_COLUMNS } from './columns';
+import { Filters, SortChip } from './filters';
+import { ListsButton, useSavedLists } from './saved-lists';
+import { useRollView } from './use-roll-view';
+import { useSelection } from './use-selection';
+
+/** `bulkActions` gives the `BulkButton`s that show while anyone is ticked. */
+export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) => ReactNode }) {
+  const { path } = useCommunity();
+  const isNarrow = useWidth() === 'narrow';
+  const state = useRollView();
+  const { view, filter, change } = state;
+  const { sort, direction } = view;
+  const list = useList(members.list, { ...filter, sort, direction });
+  const matching = useRead(roll.count, filter).data?.count;
+  const choices = useRead(roll.choices, {}).data;
+  const selected = useSelection(filter, matching);
+  useLive(memberTopics.roll, [members.list, roll.count]);
+
+  const columns = view.columns ?? choices?.columns ?? USUAL_COLUMNS;
+  const fields = choices?.fields ?? [];
+  const hrefOf = ({ id }: ListedMember) => path('admin', 'members', id);
+  const add = { label: 'Add a person', icon: UserPlus, href: path('admin', 'members', 'new') };
+  const isSelecting = selected.count > 0;
+
+  return (
+    <Screen
+      title={useSavedLists(view).current?.name ?? 'Members'}
+      width="full"
+      fill
+      back={useBackTo('admin')}
+      actions={!isNarrow && choices && <Button kind="primary" {...add} />}
+    >
+      <BulkProgress />
+      <Toolbar
+        search={
+          <SearchField
+            label="Search by name, number or e-mail"
+            value={view.q}
+            onChange={(q) => change({ q })}
+          />
+        }
+      >
+        {isNarrow && <SortChip {...state} />}
+        <Filters {...state} choices={choices} />
+      </Toolbar>
+
+      <Row wrap gap={8} style={{ marginVertical: -8, marginLeft: isNarrow ? -16 : 0 }}>
+        {isNarrow && <TickBox {...selected.all} />}
+        <Text role="status" variant="small" weight="semibold">
+          {isSelecting
+            ? `${selected.count.toLocaleString()} selected`
+            : matching !== undefined && formatPeople(matching)}
+        </Text>
+        {isSelecting ? (
+          <Button kind="quiet" label="Clear" aria-label="Clear the selection" onPress={selected.clear} />
+        ) : (
+          state.isFiltered && (
+            <Button kind="quiet" label="Clear" aria-label="Clear the filters" onPress={state.clearFilter} />
+          )
+        )}
+        <Row gap={isSelecting ? 8 : 0} justify="flex-end" style={{ flexGrow: 1 }}>
+          {isSelecting ? (
+            !isNarrow && bulkActions(selected)
+          ) : (
+            <>
+              <ListsButton {...state} columns={columns} />
+              {isNarrow ? (
+                <IconButton color="accent" {...add} />
+              ) : (
+                <ColumnsButton
+                  keys={columns}
+                  fields={fields}
+                  onChange={(keys) => change({ columns: keys })}
+                />
+              )}
+            </>
+          )}
+        </Row>
+      </Row>
+      {isNarrow && isSelecting && <Toolbar>{bulkActions(selected)}</Toolbar>}
+
+      <DataTable
+        label="Members"
+        list={list}
+        columns={columnsOf(columns, fields)}
+        hrefOf={hrefOf}
+        selecting={selected}
+        sorting={{
+          by: sort ?? (view.q ? undefined : 'name'),
+          descending: direction === 'desc',
+          onChange: (by, descending) => change({ sort: by, direction: descending ? 'desc' : 'asc' }),
+        }}
+        empty={<EmptyState icon={Users} title="Nobody matches" text="Try fewer words, or remove a filter." />}
+        renderItem={(member) => (
+          <ListRow
+            href={hrefOf(member)}
+            title={member.name}
+            subtitle={dotted(
+              member.number,
+              sort === 'joined'
+                ? member.joinedOn && formatDay(member.joinedOn)
+                : sort === 'expiry'
+                  ? expiryOf(member)
+                  : member.category,
+            )}
+            trailing={<StatusPill {...statusOf(member)} />}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
