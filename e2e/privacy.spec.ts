@@ -32,11 +32,11 @@ test('an account is deleted from its web page, after its holder is told what sta
   const page = await open('/account/delete');
   await signIn(page, member);
   await see(page, 'sees your name on them for 3 years');
-  await fill(page, { 'E-mail address': member.email, Password: 'not it' });
+  await fill(page, { 'E-mail address': member.email, 'Current password': 'not it' });
   await button(page, 'Delete my account for good').click();
   await see(page, 'This is not your password.');
   await checkpoint(page, 'delete-account');
-  await fill(page, { Password: PASSWORD });
+  await fill(page, { 'Current password': PASSWORD });
   await button(page, 'Delete my account for good').click();
   await see(page, 'Your account is deleted.');
   await signIn(page, member);

@@ -50,6 +50,7 @@ export function openApp(settings: Settings, options: { clock?: Clock; log?: Logg
     adapters: {
       fileStore: diskFileStore(join(settings.ROLLBOOK_DATA, 'files')),
       connectMail: connectSmtp,
+      openId: () => import('./adapters/oidc'),
     },
   });
 }

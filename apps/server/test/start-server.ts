@@ -1,5 +1,6 @@
 import { Duration } from 'luxon';
 import { pino } from 'pino';
+import { startIdentityProvider } from '../dev/stand-ins/identity-provider';
 import { startSmtp } from '../dev/stand-ins/smtp';
 import { WEB_ROOT } from '../dev/web-root';
 import { openApp } from '../src/app';
@@ -19,13 +20,15 @@ function testClock(start) {
 }
 
 /**
- * The real server on a real, empty database, with a real mail server beside it. Jobs run when `runJobs` is called.
- * Pass another server's `environment` for a second server on the same database.
+ * The real server on a real, empty database, with a real mail server and sign-on provider beside it. Jobs run when
+ * `runJobs` is called. Pass another server's `environment` for a second server on the same database.
  */
 export async function startServer({ mail = true, now, environment: given } = {}) {
   const [installation, smtp] = await Promise.all([emptyInstallation(), startSmtp()]);
+  const identityProvider = await startIdentityProvider(() => runtime.settings.PUBLIC_URL);
   const environment = {
     PORT: '0',
+    ...identityProvider.environment,
     ...installation.environment,
     ...(mail && { SMTP_URL: smtp.url, MAIL_FROM: 'office@example.org' }),
     ...given,
@@ -53,6 +56,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
     clock,
     logs,
     smtp,
+    identityProvider,
     worker,
     runJobs: () => worker.drain(),
     /** Everything that has been sent to an address, once the jobs that are due have run. */
@@ -66,6 +70,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
     async close() {
       await stop();
       await runtime.close();
+      identityProvider.close();
       await Promise.all([smtp.close(), installation.remove()]);
     },
   };

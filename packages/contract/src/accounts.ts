@@ -1,14 +1,28 @@
 import { z } from 'zod';
 import { operations } from './operation';
-import { Email, Id, line } from './schemas';
+import { Email, Id, line, Named } from './schemas';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const NewPassword = z.string().min(MIN_PASSWORD_LENGTH).max(200);
 export const PersonName = line(120);
-const Code = z
+export const EmailedCode = z
   .string()
   .trim()
   .regex(/^\d{3}\s?\d{3}$/, 'Enter the six digits from the e-mail.');
+
+export const TwoStepCode = z
+  .string()
+  .trim()
+  .max(40)
+  .describe('Six digits from the authenticator app, or a recovery code.');
+export const Ticket = z.string().max(4000);
+
+/** "Confirm it is you": whichever of the two the account has. */
+export const Confirmation = z.object({
+  password: z.string().max(200).optional(),
+  twoStepCode: TwoStepCode.optional(),
+});
+export type Confirmation = z.infer<typeof Confirmation>;
 
 export const User = z.object({
   id: Id,
@@ -38,7 +52,7 @@ export const accounts = operations('accounts', {
     method: 'GET',
     path: '/auth/options',
     summary: 'What this server offers to someone signing in',
-    output: z.object({ canSendMail: z.boolean() }),
+    output: z.object({ canSendMail: z.boolean(), providers: z.array(Named) }),
   },
   signUp: {
     method: 'POST',
@@ -50,8 +64,12 @@ export const accounts = operations('accounts', {
   signIn: {
     method: 'POST',
     path: '/auth/sign-in',
-    summary: 'Sign in with an e-mail address and a password',
-    input: TokenDelivery.extend({ email: Email, password: z.string().min(1).max(200) }),
+    summary: 'Sign in with an e-mail address and a password; the error `second_step` asks for a code too',
+    input: TokenDelivery.extend({
+      email: Email,
+      password: z.string().min(1).max(200),
+      twoStepCode: TwoStepCode.optional(),
+    }),
     output: Tokens,
   },
   refresh: {
@@ -76,7 +94,7 @@ export const accounts = operations('accounts', {
     method: 'POST',
     path: '/me/email/proof',
     summary: 'Prove my e-mail address with that code',
-    input: z.object({ code: Code }),
+    input: z.object({ code: EmailedCode }),
   },
   requestReset: {
     method: 'POST',
@@ -88,6 +106,6 @@ export const accounts = operations('accounts', {
     method: 'POST',
     path: '/auth/reset',
     summary: 'Set a new password with that code, ending every sign-in',
-    input: z.object({ email: Email, code: Code, password: NewPassword }),
+    input: z.object({ email: Email, code: EmailedCode, password: NewPassword }),
   },
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const STATUS_OF_ERROR = {
   invalid: 400,
   unauthenticated: 401,
+  second_step: 401,
   forbidden: 403,
   not_found: 404,
   conflict: 409,

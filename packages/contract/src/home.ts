@@ -19,6 +19,7 @@ export const home = operations('home', {
     output: z.object({
       community: Community,
       membership: Standing.nullable(),
+      needsTwoStep: z.boolean().describe('My duties are on hold until I set up two-step sign-in.'),
       can: z.array(z.string()).describe('The ids of the operations whose access rule admits the caller.'),
     }),
   },

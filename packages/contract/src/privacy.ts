@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Confirmation } from './accounts';
 import { Document } from './files';
 import { operations } from './operation';
 import { Email } from './schemas';
@@ -33,7 +34,6 @@ export const privacy = operations('privacy', {
     summary: 'What deleting my account would leave behind, and what stands in its way',
     output: z.object({
       email: z.string(),
-      needsPassword: z.boolean(),
       communities: z.array(
         z.object({ slug: z.string(), name: z.string(), keptYears: z.number(), isLastOwner: z.boolean() }),
       ),
@@ -43,10 +43,7 @@ export const privacy = operations('privacy', {
     method: 'POST',
     path: '/me/deletion',
     summary: 'Delete my account, and my personal data in every community',
-    input: z.object({
-      email: Email.describe('My own address, typed to confirm.'),
-      password: z.string().max(200).default(''),
-    }),
+    input: Confirmation.extend({ email: Email.describe('My own address, typed to confirm.') }),
   },
   leave: {
     method: 'POST',

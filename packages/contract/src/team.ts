@@ -3,7 +3,7 @@ import { PersonName } from './accounts';
 import { Standing } from './members';
 import { operations } from './operation';
 import { Duty, Role } from './roles';
-import { CalendarDate, Created, Email, Id, pageOf, PageInput } from './schemas';
+import { CalendarDate, Created, Email, Id, Named, pageOf, PageInput } from './schemas';
 
 export const Grant = z.object({
   duty: Duty,
@@ -22,6 +22,22 @@ export const Teammate = Standing.extend({
 export type Teammate = z.infer<typeof Teammate>;
 
 export const team = operations('team', {
+  twoStepRule: {
+    method: 'GET',
+    path: '/c/:slug/two-step',
+    summary: 'Whether staff need two-step sign-in, and who lacks it',
+    output: z.object({
+      required: z.boolean(),
+      without: z.array(Named),
+      can: z.object({ require: z.boolean() }),
+    }),
+  },
+  setTwoStepRule: {
+    method: 'PUT',
+    path: '/c/:slug/two-step',
+    summary: 'Require two-step sign-in of staff, or stop requiring it',
+    input: z.object({ required: z.boolean() }),
+  },
   list: {
     method: 'GET',
     path: '/c/:slug/team',

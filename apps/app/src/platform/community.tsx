@@ -41,8 +41,7 @@ export function useCommunity() {
   const visit = use(Visit);
   if (!visit) throw new Error('This screen is outside any community');
   return {
-    community: visit.community,
-    membership: visit.membership,
+    ...visit,
     /** Whether the server's access rule for an operation admits this user. */
     can: (operation: Operation) => visit.can.includes(operation.id),
     path: (...parts: string[]) => communityPath(visit.community.slug, ...parts),

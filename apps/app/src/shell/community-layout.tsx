@@ -4,6 +4,7 @@ import { memberTopics } from '@rollbook/contract/members';
 import { inboxTopic, notifications } from '@rollbook/contract/notifications';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
+import { DutiesOnHoldBanner } from '@/features/team/duties-on-hold-banner';
 import { refresh, useLive } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
 import { rememberCommunity } from '@/platform/session/session';
@@ -40,7 +41,12 @@ function Navigation() {
     () => ({
       siteName: community.name,
       topBar: <CommunityTopBar />,
-      banners: <AppBanners />,
+      banners: (
+        <>
+          <AppBanners />
+          <DutiesOnHoldBanner />
+        </>
+      ),
       hasNavigation: true,
     }),
     [community.name],

@@ -14,7 +14,7 @@ export { Toolbar } from './data/toolbar';
 export { Avatar } from './display/avatar';
 export { Banner } from './display/banner';
 export { Card, InkCard, RowsCard, Section } from './display/card';
-export { CopyLink } from './display/copy-link';
+export { CopyButton, CopyLink } from './display/copy-link';
 export { Details } from './display/details';
 export { Guilloche } from './display/guilloche';
 export { ListRow } from './display/list-row';

@@ -3,6 +3,8 @@ const newDevice = () => ({
   allowsCamera: true,
   /** `{ name, bytes }`: what the next picker or camera gives. Left empty, the user backs out. */
   nextFile: undefined,
+  /** What happens in the system browser: from the page opened to the link back. With no link, the user closes it. */
+  browse: () => undefined,
   storage: new Map(),
   keychain: new Map(),
   files: new Map(),

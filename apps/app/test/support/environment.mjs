@@ -9,9 +9,10 @@ export default class extends ReactNativeEnvironment {
     const { startServer } = await import('../../../server/test/start-server.ts');
     const { PASSWORD } = await import('../../../server/dev/builders.ts');
     const pictures = await import('../../../server/dev/pictures.ts');
+    const signingIn = await import('../../../server/test/signing-in.ts');
     this.server = await startServer();
     this.global.process.env.EXPO_PUBLIC_SERVER_URL = this.server.url;
-    this.global.outside = { server: this.server, PASSWORD, ...pictures, fetch, WebSocket };
+    this.global.outside = { server: this.server, PASSWORD, ...pictures, ...signingIn, fetch, WebSocket };
   }
 
   async teardown() {

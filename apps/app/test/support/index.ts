@@ -2,7 +2,7 @@ import { device, resetDevice } from './device';
 import { killProcess } from './runtime';
 
 export { device };
-export const { server, PASSWORD, drawPdf, drawPortrait } = outside;
+export const { server, PASSWORD, drawPdf, drawPortrait, browseProvider, linkProvider } = outside;
 
 // These belong to the app that is running, and are replaced by each `launch`.
 export let screen, waitFor;

@@ -52,6 +52,18 @@ jest.mock('expo-crypto', () => {
   return { getRandomValues: randomFillSync, randomUUID };
 });
 
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  async openAuthSessionAsync(page) {
+    const url = await mockDevice.browse(page);
+    if (!url) return { type: 'cancel' };
+    // Android also delivers it as an ordinary link.
+    if (process.env.EXPO_OS === 'android')
+      jest.requireActual('expo-router').router.navigate(url.replace('rollbook:/', ''));
+    return { type: 'success', url };
+  },
+}));
+
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: async (type) => void mockDevice.requests.push(`haptic ${type}`),

@@ -1,6 +1,8 @@
+import getPort from 'get-port';
 import { reportFailure, untilStopped, withApp } from '../../src/cli/with-app';
 import { serve } from '../../src/platform/serve';
 import { PASSWORD } from '../builders';
+import { startIdentityProvider } from '../stand-ins/identity-provider';
 import { startInboxPage } from '../stand-ins/inbox-page';
 import { startSmtp } from '../stand-ins/smtp';
 import { WEB_ROOT } from '../web-root';
@@ -8,14 +10,19 @@ import { seedDemo } from './seed';
 
 const smtp = await startSmtp();
 const inbox = await startInboxPage(smtp.received);
+let publicUrl = '';
+// Links to a provider are kept by its address, so it takes the same port each time if it can.
+const identityProvider = await startIdentityProvider(() => publicUrl, await getPort({ port: 3917 }));
 const environment = {
   ROLLBOOK_DATA: 'data-demo',
+  ...identityProvider.environment,
   ...process.env,
   SMTP_URL: smtp.url,
   MAIL_FROM: 'office@example.org',
 };
 
 await withApp(async (runtime) => {
+  publicUrl = runtime.settings.PUBLIC_URL;
   await seedDemo(runtime);
   const stopped = untilStopped();
   const server = await serve(runtime, WEB_ROOT);
@@ -27,4 +34,5 @@ Its mail can be read at ${inbox.url}`);
   await server.stop();
 }, environment).catch(reportFailure);
 
+identityProvider.close();
 await Promise.all([smtp.close(), inbox.close()]);

@@ -8,6 +8,7 @@ import { test as base, describe, expect } from 'vitest';
 import { clientOf, onPostgres, PASSWORD } from '#test';
 import { buildServer } from '../../../../scripts/build-server';
 import { installationForCommands } from '../../test/processes';
+import { turnOnTwoStep } from '../../test/signing-in';
 
 await buildServer();
 
@@ -42,7 +43,7 @@ async function expectRefusal(ended, words) {
 
 describe.concurrent('the command line', () => {
   test('has help for every command, and exits 2 for a wrong call', async ({ site }) => {
-    for (const command of ['serve', 'setup', 'reset-password']) {
+    for (const command of ['serve', 'setup', 'reset-password', 'reset-two-step']) {
       expect(await site.rollbook([command, '--help']).ended).toMatchObject({
         code: 0,
         stdout: expect.stringContaining(`Usage: rollbook ${command}`),
@@ -52,7 +53,7 @@ describe.concurrent('the command line', () => {
       expect((await site.rollbook(call).ended).code).toBe(2);
   });
 
-  test('sets up communities and resets a password beside a running server', async ({ site }) => {
+  test('sets up communities and resets credentials beside a running server', async ({ site }) => {
     await running(site.rollbook(['serve']));
     const options = ['--name', 'Asha Rao', '--time-zone', 'Asia/Kolkata', '--currency', 'inr'];
     expect((await setUp(site, options, `\uFEFF${PASSWORD}\r\n`)).code).toBe(0);
@@ -69,11 +70,14 @@ describe.concurrent('the command line', () => {
       ],
     });
 
+    await turnOnTwoStep({ clock: { read: Date.now } }, owner);
     const password = ' with spaces ';
     expect(
       (await site.rollbook(['reset-password', 'Asha@Example.org'], { input: password }).ended).code,
     ).toBe(0);
     expect((await owner.refusal(home.me)).status).toBe(401);
+    expect((await visitor.refusal(accounts.signIn, { email, password })).code).toBe('second_step');
+    expect((await site.rollbook(['reset-two-step', email]).ended).code).toBe(0);
     await visitor.call(accounts.signIn, { email, password });
   });
 

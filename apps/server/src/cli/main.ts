@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { addResetPassword } from './reset-password';
+import { addResetTwoStep } from './reset-two-step';
 import { addServe } from './serve';
 import { addSetup } from './setup';
 import { reportFailure } from './with-app';
@@ -15,5 +16,6 @@ const program = new Command('rollbook')
 addServe(program, fileURLToPath(new URL('web', import.meta.url)));
 addSetup(program);
 addResetPassword(program);
+addResetTwoStep(program);
 
 await program.parseAsync().catch(reportFailure);

@@ -6,6 +6,7 @@ export interface Community extends CommunitySettings {
   id: string;
   slug: string;
   logoId: string | null;
+  staffNeedTwoStep: boolean;
 }
 
 export interface Membership {
@@ -18,7 +19,9 @@ export interface Membership {
   inGrace: boolean;
   categoryId: string | null;
   chapterId: string | null;
-  /** Only those in force today: none while suspended. */
+  /** They hold duties, but lack the two-step sign-in that the community requires of its staff. */
+  needsTwoStep: boolean;
+  /** Only those in force today: none while suspended, or while two-step sign-in is needed. */
   duties: { duty: Duty; chapterId: string | null }[];
 }
 

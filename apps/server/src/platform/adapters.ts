@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { IdentityProvider } from './identity-providers';
 
 export interface FileStore {
   /** Resolves once the bytes would survive a power cut. A failure leaves nothing behind. */
@@ -27,8 +28,31 @@ export interface MailServer {
   from: string;
 }
 
+export interface AuthorizationRequest {
+  redirectUri: string;
+  state: string;
+  nonce: string;
+  codeVerifier: string;
+}
+
+export interface OpenId {
+  /** `afresh` has the provider ask who is there, even if it remembers. */
+  authorizationUrl: (
+    provider: IdentityProvider,
+    request: AuthorizationRequest,
+    options: { afresh: boolean },
+  ) => Promise<string>;
+  /** Checks the provider's answer to that request, and trades its code for the claims about the person. */
+  redeem: (
+    provider: IdentityProvider,
+    request: AuthorizationRequest,
+    answer: Record<string, string>,
+  ) => Promise<{ iss: string; sub: string; [claim: string]: unknown }>;
+}
+
 /** The outside world, as features see it. */
 export interface Adapters {
+  openId: () => Promise<OpenId>;
   fileStore: FileStore;
   connectMail: (server: MailServer) => MessageChannel;
 }

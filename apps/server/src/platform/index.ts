@@ -17,6 +17,7 @@ export type * from './feature';
 export { ACCESS_TOKEN_SECONDS, signAccessToken } from './http/access-tokens';
 export { parseInput } from './http/input';
 export { read, write, type RequestContext } from './http/route';
+export type { IdentityProvider } from './identity-providers';
 export * from './ids';
 export { FinalFailure, job, recurringJob } from './jobs/job';
 export { letter } from './letter';

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { IdentityProviders, type IdentityProvider } from './identity-providers';
 import { Refusal } from './refusal';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
@@ -53,15 +54,16 @@ const Environment = z
   })
   .transform((env) => ({ ...env, PUBLIC_URL: env.PUBLIC_URL ?? `http://localhost:${env.PORT}` }));
 
-export type Settings = z.output<typeof Environment>;
+export type Settings = z.output<typeof Environment> & { identityProviders: IdentityProvider[] };
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const result = Environment.safeParse(
-    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
-  );
-  if (result.success) return result.data;
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const named = Environment.safeParse(given);
+  const providers = IdentityProviders.safeParse(given);
+  if (named.success && providers.success) return { ...named.data, identityProviders: providers.data };
+  const issues = [named, providers].flatMap(({ error }) => error?.issues ?? []);
   throw new Refusal(
     'invalid',
-    result.error.issues.map(({ path, message }) => `The setting ${path.join('.')} ${message}.`).join('\n'),
+    issues.map(({ path, message }) => `The setting ${path.join('.')} ${message}.`).join('\n'),
   );
 }

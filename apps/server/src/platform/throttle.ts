@@ -23,16 +23,18 @@ export function throttle(name: string, { tries, minutes }: { tries: number; minu
       });
       if (hits <= tries) return;
       const wait = Math.ceil((Date.parse(endsAt) - Date.parse(ctx.now)) / 60_000);
-      throw new Refusal(
-        'throttled',
-        `Too many tries. Try again in ${wait === 1 ? 'a minute' : `${wait} minutes`}.`,
-      );
+      throw new Refusal('throttled', `Too many tries. Try again in ${inWords(wait)}.`);
     },
 
     async clear(tx: Tx, subject: string) {
       await tx.db.deleteFrom('throttles').where('key', '=', keyOf(tx, subject)).execute();
     },
   };
+}
+
+function inWords(minutes: number) {
+  if (minutes > 90) return `${Math.ceil(minutes / 60)} hours`;
+  return minutes === 1 ? 'a minute' : `${minutes} minutes`;
 }
 
 export const forgetOldThrottles = recurringJob('forget old throttles', { everyMinutes: 60 }, async (ctx) => {

@@ -1,8 +1,9 @@
 import { accounts } from '@rollbook/contract/accounts';
 import { home } from '@rollbook/contract/home';
 import Mail from 'lucide-react-native/icons/mail';
-import { useForm, useRead, useWrite } from '@/platform/api';
+import { useForm, useRead } from '@/platform/api';
 import { Banner, Field, Form, SheetButton, Text } from '@/ui';
+import { useResend } from './use-resend';
 
 /** Shows while the address is unproven, and only on a server that can send the code. */
 export function ProveAddressBanner() {
@@ -20,15 +21,8 @@ export function ProveAddressBanner() {
 
 function ProofForm({ email }: { email: string }) {
   const form = useForm(accounts.prove, { initial: {}, keepDraft: false, done: 'Your address is confirmed.' });
-  const { run: resend, ...resending } = useWrite(accounts.requestProof, {
-    done: 'A new code is on its way.',
-  });
   return (
-    <Form
-      form={form}
-      submitLabel="Confirm"
-      secondary={{ label: 'Send a new code', ...resending, onPress: () => resend({}) }}
-    >
+    <Form form={form} submitLabel="Confirm" secondary={useResend(accounts.requestProof, {})}>
       <Text>{`Enter the six digits sent to ${email}. A code lasts ten minutes.`}</Text>
       <Field label="Code" kind="code" autoFocus {...form.field('code')} />
     </Form>

@@ -1,10 +1,11 @@
 import { accounts } from '@rollbook/contract/accounts';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useForm, useRead, useWrite } from '@/platform/api';
+import { useForm, useRead } from '@/platform/api';
 import { useNextPath, withNext } from '@/platform/session/next-path';
 import { Banner, Button, CoverScreen, Field, Form } from '@/ui';
 import { NewPasswordField } from './new-password-field';
+import { useResend } from './use-resend';
 
 export function ResetScreen() {
   const signIn = withNext('/sign-in', useNextPath());
@@ -46,15 +47,12 @@ function ChoosePassword({ email, onDone }: { email: string; onDone: () => void }
     done: 'Password changed. Sign in with the new one.',
     onDone,
   });
-  const { run: resend, ...resending } = useWrite(accounts.requestReset, {
-    done: 'A new code is on its way.',
-  });
   return (
     <Form
       form={form}
       submitLabel="Set new password"
       stacked
-      secondary={{ label: 'Send a new code', ...resending, onPress: () => resend({ email }) }}
+      secondary={useResend(accounts.requestReset, { email })}
     >
       <Banner text={`If ${email} has an account, a six-digit code is on its way there.`} />
       <Field label="Code" kind="code" autoFocus {...form.field('code')} />

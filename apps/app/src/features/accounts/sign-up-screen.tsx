@@ -4,6 +4,7 @@ import { useNextPath, withNext } from '@/platform/session/next-path';
 import { beginSession, TOKEN_DELIVERY } from '@/platform/session/session';
 import { Button, CoverScreen, Field, Form } from '@/ui';
 import { NewPasswordField } from './new-password-field';
+import { ProviderButtons } from './sso/provider-buttons';
 import { WhileSignedOut } from './while-signed-out';
 
 export function SignUpScreen() {
@@ -17,6 +18,7 @@ export function SignUpScreen() {
           <Field label="E-mail address" kind="email" {...form.field('email')} />
           <NewPasswordField label="Password" {...form.field('password')} />
         </Form>
+        <ProviderButtons next={next} />
         <Button
           kind="quiet"
           label="I already have an account"

@@ -1,15 +1,18 @@
 import { home } from '@rollbook/contract/home';
 import Server from 'lucide-react-native/icons/server';
+import { CredentialsPanel } from '@/features/accounts/credentials-panel';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
+import { SignInsPanel } from '@/features/accounts/sign-ins-panel';
 import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { ProvidersPanel } from '@/features/accounts/sso/providers-panel';
 import { MyDataPanel } from '@/features/privacy/my-data-panel';
-import { useRead } from '@/platform/api';
-import { Avatar, ListRow, QueryView, Row, RowsCard, Screen, Skeleton } from '@/ui';
+import { refresh, useRead } from '@/platform/api';
+import { Avatar, ListRow, QueryView, RowsCard, Screen, Skeleton } from '@/ui';
 
 export function AccountScreen() {
   const me = useRead(home.me, {});
   return (
-    <Screen title="Account" back="/" onRefresh={me.refetch}>
+    <Screen title="Account" back="/" actions={<SignOutButton />} onRefresh={refresh}>
       <ProveAddressBanner />
       <QueryView query={me} skeleton={<Skeleton rows={1} />}>
         {({ user }) => (
@@ -26,10 +29,10 @@ export function AccountScreen() {
           </RowsCard>
         )}
       </QueryView>
+      <CredentialsPanel />
+      <ProvidersPanel />
+      <SignInsPanel />
       <MyDataPanel />
-      <Row>
-        <SignOutButton />
-      </Row>
     </Screen>
   );
 }

@@ -1,21 +1,10 @@
 import { communityPath } from '@rollbook/contract/links';
 import type { Output } from '@rollbook/contract/operation';
 import { privacy } from '@rollbook/contract/privacy';
+import { ConfirmedForm } from '@/features/accounts/confirmed-form';
 import { useForm, useRead } from '@/platform/api';
 import { endSession } from '@/platform/session/session';
-import {
-  Banner,
-  Button,
-  Card,
-  Field,
-  Form,
-  formatCount,
-  QueryView,
-  Screen,
-  Section,
-  Skeleton,
-  Text,
-} from '@/ui';
+import { Banner, Button, Card, Field, formatCount, QueryView, Screen, Section, Skeleton, Text } from '@/ui';
 
 type Preview = Output<typeof privacy.deletionPreview>;
 
@@ -76,7 +65,7 @@ function Consequences({ communities }: Preview) {
   );
 }
 
-function DeletionForm({ email, needsPassword }: Preview) {
+function DeletionForm({ email }: Preview) {
   const form = useForm(privacy.deleteAccount, {
     initial: {},
     keepDraft: false,
@@ -86,7 +75,7 @@ function DeletionForm({ email, needsPassword }: Preview) {
   });
   return (
     <Card>
-      <Form form={form} submitLabel="Delete my account for good" submitKind="solidDanger">
+      <ConfirmedForm form={form} submitLabel="Delete my account for good" submitKind="solidDanger">
         <Field
           label="E-mail address"
           kind="email"
@@ -94,8 +83,7 @@ function DeletionForm({ email, needsPassword }: Preview) {
           hint={`Type ${email} to confirm.`}
           {...form.field('email')}
         />
-        {needsPassword && <Field label="Password" kind="password" {...form.field('password')} />}
-      </Form>
+      </ConfirmedForm>
     </Card>
   );
 }

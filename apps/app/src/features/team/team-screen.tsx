@@ -24,6 +24,7 @@ import {
 } from '@/ui';
 import { InviteForm, RollSearch } from './add-teammate';
 import { TeammateEditor } from './teammate-editor';
+import { TwoStepRulePanel } from './two-step-rule-panel';
 import { describeDuties } from './words';
 
 export function TeamScreen() {
@@ -58,6 +59,7 @@ export function TeamScreen() {
     >
       <Teammates role="staff" onOpen={setOpen} />
       <Teammates role="faculty" onOpen={setOpen} />
+      <TwoStepRulePanel />
       {open && (
         <Sheet title={typeof open === 'string' ? open : open.name} onClose={close}>
           {open === 'Add from the roll' && <RollSearch onChosen={setOpen} />}

@@ -8,16 +8,20 @@ import { RADIUS } from '../theme/tokens';
 
 /** An address to pass on. */
 export function CopyLink({ url }: { url: string }) {
-  async function copy() {
-    if (await setStringAsync(url)) toast('The link is copied.');
-    else toast('The link could not be copied. Select it and copy it yourself.', 'bad');
-  }
   return (
     <Row gap={12} padding={8} background="sunken" style={{ paddingLeft: 12, borderRadius: RADIUS.small }}>
       <Text selectable grow numberOfLines={2} variant="small" weight="mono">
         {url}
       </Text>
-      <Button label="Copy link" icon={Copy} onPress={() => void copy()} />
+      <CopyButton what="link" text={url} />
     </Row>
   );
+}
+
+export function CopyButton({ what, text }: { what: string; text: string }) {
+  async function copy() {
+    if (await setStringAsync(text)) toast(`The ${what} is copied.`);
+    else toast(`The ${what} could not be copied. Select it and copy it yourself.`, 'bad');
+  }
+  return <Button label={`Copy ${what}`} icon={Copy} onPress={() => void copy()} />;
 }

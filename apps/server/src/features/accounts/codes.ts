@@ -10,32 +10,40 @@ const HASH_PURPOSE = 'e-mailed code';
 const WHAT_FOR: Record<CodePurpose, string> = {
   prove: 'confirm your e-mail address',
   reset: 'reset your password',
+  move: 'make this the address of your account',
+  link: 'link single sign-on to your account',
 };
+
+/** The account's address, and where the code goes if not there. */
+interface Addressed {
+  email: string;
+  sentTo?: string;
+}
 
 const requestsInAnHour = throttle('codes in an hour', { tries: 6, minutes: 60 });
 const requestsInADay = throttle('codes in a day', { tries: 15, minutes: 24 * 60 });
 const wrongCode = () =>
   invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
 
-/** The `prepare` step of asking for a code. */
-export async function checkCanSendCode(ctx: Context, email: string) {
+/** The `prepare` step of asking for a code. `subject` is the address or the account that it counts against. */
+export async function checkCanSendCode(ctx: Context, subject: string) {
   if (!(await ctx.mail.isSetUp(ctx)))
     throw conflict('E-mail is not set up on this server, so no code can be sent.');
-  await requestsInAnHour.spend(ctx, email);
-  await requestsInADay.spend(ctx, email);
+  await requestsInAnHour.spend(ctx, subject);
+  await requestsInADay.spend(ctx, subject);
 }
 
 /** The code is made here and not in the request: it is then never stored in the clear, and unknown addresses look alike. */
 export const sendCode = job(
   'send code',
   { urgent: true, global: true },
-  async (ctx, { email, purpose }: { email: string; purpose: CodePurpose }) => {
+  async (ctx, { email, sentTo = email, purpose }: Addressed & { purpose: CodePurpose }) => {
     const [user, channel] = await Promise.all([findUserByEmail(ctx, email), ctx.mail.channel(ctx)]);
     if (!user || !channel) return;
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const fresh = {
-      hash: ctx.keys.sign(HASH_PURPOSE, `${email}:${code}`),
+      hash: ctx.keys.sign(HASH_PURPOSE, `${sentTo}:${code}`),
       tries: 0,
       expiresAt: later(ctx.now, { minutes: GOOD_FOR_MINUTES }),
     };
@@ -48,7 +56,7 @@ export const sendCode = job(
     );
     await channel.send(
       letter({
-        to: email,
+        to: sentTo,
         subject: `${code} is your Rollbook code`,
         paragraphs: [
           `Enter ${code} to ${WHAT_FOR[purpose]}. It works once, for ${GOOD_FOR_MINUTES} minutes.`,
@@ -69,7 +77,7 @@ export interface CheckedCode {
 export async function checkCode(
   ctx: Context,
   purpose: CodePurpose,
-  { email, code }: { email: string; code: string },
+  { email, sentTo = email, code }: Addressed & { code: string },
 ): Promise<CheckedCode> {
   const stored = await ctx.transaction(({ db, now }) =>
     db
@@ -82,7 +90,7 @@ export async function checkCode(
       .returning(['userId', 'purpose', 'hash'])
       .executeTakeFirst(),
   );
-  if (!stored || !ctx.keys.verify(HASH_PURPOSE, `${email}:${code.replace(/\s/, '')}`, stored.hash))
+  if (!stored || !ctx.keys.verify(HASH_PURPOSE, `${sentTo}:${code.replace(/\s/, '')}`, stored.hash))
     throw wrongCode();
   return stored;
 }

@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { throttle, unauthenticated, type Context } from '#platform';
+import { throttle, type Context } from '#platform';
 import { findUserByEmail } from './queries';
 
 export const passwordTries = throttle('password', { tries: 20, minutes: 15 });
@@ -9,13 +9,15 @@ const normalized = (password: string) => password.normalize('NFKC');
 
 export const hashPassword = (password: string) => hash(normalized(password));
 
-/** Gives the user whose password this is. An unknown address takes as long and gets the same answer. */
-export async function checkPassword(ctx: Context, { email, password }: { email: string; password: string }) {
+/** The user whose password this is, if any. An unknown address takes as long as a wrong password. */
+export async function holderOfPassword(
+  ctx: Context,
+  { email, password }: { email: string; password: string },
+) {
   await passwordTries.spend(ctx, email);
   const user = await findUserByEmail(ctx, email);
   const matches = user?.passwordHash
     ? await verify(user.passwordHash, normalized(password))
     : await hashPassword(password).then(() => false);
-  if (!user || !matches) throw unauthenticated('The e-mail address or the password is wrong.');
-  return user;
+  return matches ? user : undefined;
 }

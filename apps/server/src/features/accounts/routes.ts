@@ -1,13 +1,18 @@
 import { accounts } from '@rollbook/contract/accounts';
+import { security } from '@rollbook/contract/security';
 import { anyone, read, signedIn, unauthenticated, write } from '#platform';
 import { checkCanSendCode, checkCode, sendCode } from './codes';
-import { endSignIn } from './commands/end-sign-ins';
+import { changeAddress, checkNewAddress, proveNewAddress } from './commands/change-address';
+import { changePassword } from './commands/change-password';
+import { endOtherSignIns, endOwnSignIn, endSignIn } from './commands/end-sign-ins';
 import { proveOwnAddress } from './commands/prove-address';
 import { refreshSignIn } from './commands/refresh-sign-in';
 import { resetPasswordByCode } from './commands/reset-password';
-import { signInWithPassword } from './commands/sign-in';
+import { checkSignIn, signInWithPassword } from './commands/sign-in';
 import { signUp } from './commands/sign-up';
-import { checkPassword, hashPassword } from './passwords';
+import { confirmHolder } from './confirm';
+import { getSecurity, listSignIns } from './overview';
+import { hashPassword } from './passwords';
 import { signInOptions } from './queries';
 import { clearCookie, heldToken, issueTokens } from './tokens';
 
@@ -19,7 +24,7 @@ export const routes = [
     reply: issueTokens,
   }),
   write(accounts.signIn, anyone, {
-    prepare: checkPassword,
+    prepare: checkSignIn,
     run: (tx, _, user) => signInWithPassword(tx, user),
     reply: issueTokens,
   }),
@@ -55,4 +60,19 @@ export const routes = [
     }),
     run: (tx, _, checked) => resetPasswordByCode(tx, checked),
   }),
+
+  read(security.get, signedIn, getSecurity),
+  write(security.changePassword, signedIn, {
+    prepare: (ctx, input) => confirmHolder(ctx, input).then(() => hashPassword(input.newPassword)),
+    run: (tx, _, passwordHash) => changePassword(tx, passwordHash),
+  }),
+  write(security.changeAddress, signedIn, { prepare: checkNewAddress, run: changeAddress }),
+  write(security.proveNewAddress, signedIn, {
+    prepare: (ctx, { email, code }) =>
+      checkCode(ctx, 'move', { email: ctx.actor.user.email, sentTo: email, code }),
+    run: proveNewAddress,
+  }),
+  read(security.signIns, signedIn, listSignIns),
+  write(security.endSignIn, signedIn, endOwnSignIn),
+  write(security.endOtherSignIns, signedIn, endOtherSignIns),
 ];

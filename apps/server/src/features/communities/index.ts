@@ -1,10 +1,16 @@
 import type { Feature } from '#platform';
 import createCommunities from './migrations/0002-communities';
+import addStaffTwoStep from './migrations/0071-staff-two-step';
 import { routes, topics } from './routes';
 
-export const communitiesFeature: Feature = { migrations: [createCommunities], routes, topics };
+export const communitiesFeature: Feature = {
+  migrations: [createCommunities, addStaffTwoStep],
+  routes,
+  topics,
+};
 
 export { createCommunity } from './commands/create-community';
+export { requireTwoStep } from './commands/require-two-step';
 export { setLogo } from './commands/set-logo';
 export { presentCommunity } from './present';
 export { loadCommunity } from './queries';

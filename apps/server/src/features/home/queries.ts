@@ -12,6 +12,7 @@ export async function visitCommunity(ctx: Reader) {
   return {
     community: presentCommunity(ctx.community),
     membership: membership && (await standingOf(ctx, membership.id)),
+    needsTwoStep: membership?.needsTwoStep ?? false,
     can: ctx.permittedOperations(),
   };
 }

@@ -1,5 +1,6 @@
 import type { Feature } from '#platform';
 import { assigningChapter, fillingField } from './bulk/actions';
+import { followAddress } from './commands/follow-address';
 import { recordValueGuards } from './fields/guard-values';
 import createMembers from './migrations/0005-members';
 import createFields from './migrations/0050-fields';
@@ -14,7 +15,7 @@ export const membersFeature: Feature = {
   routes,
   topics,
   jobs: [assigningChapter, fillingField, mergingChapter, mergingCategory],
-  provides: [recordData, ...recordValueGuards],
+  provides: [recordData, followAddress, ...recordValueGuards],
 };
 
 export { designsCategories, keepsTheRoll, takesPart, withinReach } from './access';

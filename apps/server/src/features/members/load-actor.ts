@@ -1,5 +1,14 @@
 import { loadCommunity } from '#features/communities';
-import { prepared, todayIn, type Actor, type Db, type Member, type Membership, type Reader } from '#platform';
+import {
+  prepared,
+  todayIn,
+  type Actor,
+  type Community,
+  type Db,
+  type Member,
+  type Membership,
+  type Reader,
+} from '#platform';
 import { inGraceOn, statusOn, type StatusColumns } from './status';
 
 /** One row for each duty, or one row with none. */
@@ -14,6 +23,7 @@ const selectActors = (db: Db, communityId: string) =>
     )
     .select(['users.id as userId', 'users.name', 'users.email', 'users.emailProven', 'users.isOperator'])
     .select([
+      'users.authenticatorKey',
       'memberships.id',
       'role',
       'stage',
@@ -49,8 +59,7 @@ export async function loadActor(ctx: Reader, signInId: string, slug: string | un
 
   const actor: Actor = {
     user: userIn(row, signInId),
-    membership:
-      community && hasMembership(row) ? membershipOn(todayIn(community.timeZone, ctx.now), row, rows) : null,
+    membership: community && hasMembership(row) ? membershipIn(community, ctx.now, row, rows) : null,
   };
   return { actor, community };
 }
@@ -62,7 +71,7 @@ export async function loadMember(ctx: Reader, membershipId: string): Promise<Mem
     .execute();
   const [row] = rows;
   return row && hasMembership(row)
-    ? { user: userIn(row, ''), membership: membershipOn(ctx.today, row, rows) }
+    ? { user: userIn(row, ''), membership: membershipIn(ctx.community, ctx.now, row, rows) }
     : null;
 }
 
@@ -75,17 +84,20 @@ const userIn = ({ userId, name, email, emailProven, isOperator }: ActorRow, sign
   signInId,
 });
 
-function membershipOn(today: string, row: MemberRow, dutyRows: ActorRow[]): Membership {
+function membershipIn(community: Community, now: string, row: MemberRow, dutyRows: ActorRow[]): Membership {
+  const today = todayIn(community.timeZone, now);
   const { id, role, categoryId, chapterId } = row;
   const duties = dutyRows.flatMap(({ duty, dutyChapterId, dutyEndsOn }) =>
     duty && !row.suspended && today <= (dutyEndsOn ?? today) ? [{ duty, chapterId: dutyChapterId }] : [],
   );
+  const needsTwoStep = community.staffNeedTwoStep && duties.length > 0 && !row.authenticatorKey;
   return {
     id,
     role,
     categoryId,
     chapterId,
-    duties,
+    needsTwoStep,
+    duties: needsTwoStep ? [] : duties,
     status: statusOn(today, row),
     isAdmitted: row.stage === 'admitted',
     inGrace: inGraceOn(today, row),

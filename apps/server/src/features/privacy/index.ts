@@ -11,6 +11,8 @@ export const privacyFeature: Feature = {
   jobs: [erasePersonalData, forgetNames],
   // This feature itself exports and erases what lies on the floors below the roll.
   provides: [
-    personalData.provide({ tables: ['keptRecords', 'files', 'signIns', 'codes', 'idempotencyKeys'] }),
+    personalData.provide({
+      tables: ['keptRecords', 'files', 'signIns', 'codes', 'recoveryCodes', 'identities', 'idempotencyKeys'],
+    }),
   ],
 };

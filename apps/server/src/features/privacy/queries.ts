@@ -1,4 +1,4 @@
-import { findUserByEmail } from '#features/accounts';
+import { identitiesOf } from '#features/accounts';
 import { lastingOwners, personalData } from '#features/members';
 import type { Context, Reader, SignedIn } from '#platform';
 import { getRetention } from './retention';
@@ -33,6 +33,7 @@ export async function gatherData(ctx: Context, userId: string) {
       .select(['userAgent', 'createdAt', 'refreshedAt'])
       .where('userId', '=', userId)
       .execute(),
+    singleSignOn: await identitiesOf(ctx, userId),
     communities,
   };
 }
@@ -45,8 +46,5 @@ export async function previewDeletion(ctx: Context<SignedIn>) {
     const isLastOwner = (await lastingOwners(inside)).every((owner) => owner === record.membershipId);
     communities.push({ ...record, isLastOwner, keptYears: (await getRetention(inside)).years });
   }
-  return { email, communities, needsPassword: await hasPassword(ctx) };
+  return { email, communities };
 }
-
-export const hasPassword = async (ctx: Reader<SignedIn>) =>
-  Boolean((await findUserByEmail(ctx, ctx.actor.user.email))?.passwordHash);

@@ -1,7 +1,7 @@
 import type { Input, Output } from '@rollbook/contract/operation';
 import type { NewCommunity, setup } from '@rollbook/contract/setup';
-import { startSignIn } from '#features/accounts';
-import { forbidden, type Context, type Reader, type Tx } from '#platform';
+import { findUserByEmail, startSignIn } from '#features/accounts';
+import { forbidden, invalid, type Context, type Reader, type Tx } from '#platform';
 import { checkOwner, foundWithOwner, type CheckedOwner } from './found-community';
 import { hasOwner, reachOfLinks } from './queries';
 
@@ -29,6 +29,11 @@ export async function checkFirstRun(ctx: Context, input: Input<typeof setup.comp
   if (state === 'done') throw alreadySetUp();
   if (state === 'needs link')
     throw forbidden('Open the set-up link that the server printed when it started.');
+  // This page ends in a sign-in, and has no second step.
+  if ((await findUserByEmail(ctx, input.owner.email))?.authenticatorKey)
+    throw invalid({
+      'owner.email': 'This account has two-step sign-in. Run "rollbook setup" for it instead.',
+    });
   return checkOwner(ctx, input.owner);
 }
 

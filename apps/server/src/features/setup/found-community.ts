@@ -1,8 +1,8 @@
 import type { NewCommunity, NewOwner } from '@rollbook/contract/setup';
-import { checkPassword, createUser, findUserByEmail, hashPassword, makeOperator } from '#features/accounts';
+import { confirmPassword, createUser, findUserByEmail, hashPassword, makeOperator } from '#features/accounts';
 import { createCommunity } from '#features/communities';
 import { createCategory, createMembership, grantDuty, logActivity } from '#features/members';
-import { claimServerValue, invalid, Refusal, type Context, type Tx } from '#platform';
+import { claimServerValue, type Context, type Tx } from '#platform';
 import { hasOwner } from './queries';
 
 export async function foundCommunity(
@@ -24,14 +24,8 @@ export type CheckedOwner = { name: string; email: string; passwordHash: string |
 export async function checkOwner(ctx: Context, { password, ...owner }: NewOwner): Promise<CheckedOwner> {
   if (!(await findUserByEmail(ctx, owner.email)))
     return { ...owner, passwordHash: await hashPassword(password) };
-  try {
-    return await checkPassword(ctx, { email: owner.email, password });
-  } catch (error) {
-    if (!(error instanceof Refusal && error.code === 'unauthenticated')) throw error;
-    throw invalid({
-      'owner.password': `${owner.email} already has an account with another password. Give that one, or run "rollbook reset-password" first.`,
-    });
-  }
+  const advice = `${owner.email} already has an account with another password. Give that one, or run "rollbook reset-password" first.`;
+  return confirmPassword(ctx, { email: owner.email, password }, { 'owner.password': advice });
 }
 
 /** The server's first owner is also its operator. */

@@ -1,5 +1,6 @@
 import { API_PREFIX } from '@rollbook/contract/operation';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { forbidden, unauthenticated } from '../refusal';
 import type { Runtime } from '../runtime';
@@ -11,6 +12,12 @@ import { admits, type Route } from './route';
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 /** For each address. Accounts have tighter limits of their own; this one must fit a full conference hall. */
 const ANONYMOUS_WRITES = { max: 3000, timeWindow: '1 minute' };
+
+function refusalFor({ user, membership }: Actor) {
+  if (membership?.needsTwoStep)
+    return forbidden('Your duties are on hold until you set up two-step sign-in, under Account.');
+  return user ? forbidden() : unauthenticated();
+}
 
 export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Identify) {
   let document: string | undefined;
@@ -25,7 +32,7 @@ export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Id
     checkStorable(request.params);
     const token = request.headers.authorization?.match(/^bearer +(.+)/i)?.[1];
     const { actor, community } = await identify(token, (request.params as { slug?: string }).slug);
-    if (!admits(route, actor, community)) throw actor.user ? forbidden() : unauthenticated();
+    if (!admits(route, actor, community)) throw refusalFor(actor);
     return runtime.context({ userAgent: request.headers['user-agent'], ...actor }, community);
   }
 

@@ -1,13 +1,12 @@
 import type { SignedIn, Tx } from '#platform';
 import { spendCode, type CheckedCode } from '../codes';
 import { addressProven } from '../facts';
-import { endAllSignIns } from './end-sign-ins';
+import { endOtherSignIns } from './end-sign-ins';
 
 /** A proof made while signed in keeps that password and that sign-in. */
 export async function proveOwnAddress(tx: Tx<SignedIn>, code: CheckedCode) {
   await spendCode(tx, code);
-  if (await markProven(tx, code.userId))
-    await endAllSignIns(tx, code.userId, { except: tx.actor.user.signInId });
+  if (await markProven(tx, code.userId)) await endOtherSignIns(tx);
 }
 
 /** Says whether this was the address's first proof. */

@@ -1,19 +1,21 @@
-import { newId, unauthenticated, type Tx } from '#platform';
-import { passwordTries } from '../passwords';
+import type { accounts } from '@rollbook/contract/accounts';
+import type { Input } from '@rollbook/contract/operation';
+import { newId, unauthenticated, type Context, type Tx } from '#platform';
+import { holderOfPassword, passwordTries } from '../passwords';
+import type { UserRow } from '../tables';
 import type { SignIn } from '../tokens';
+import { passSecondStep } from '../two-step/second-step';
+import { lockUnchanged } from './lock-account';
 
-export async function signInWithPassword(
-  tx: Tx,
-  checked: { id: string; email: string; passwordHash: string | null },
-) {
-  const user = await tx.db
-    .selectFrom('users')
-    .select('passwordHash')
-    .where('id', '=', checked.id)
-    .forShare()
-    .executeTakeFirst();
-  if (user?.passwordHash !== checked.passwordHash)
-    throw unauthenticated('The password has just been changed.');
+export async function checkSignIn(ctx: Context, input: Input<typeof accounts.signIn>) {
+  const user = await holderOfPassword(ctx, input);
+  if (!user) throw unauthenticated('The e-mail address or the password is wrong.');
+  await passSecondStep(ctx, user, input.twoStepCode);
+  return user;
+}
+
+export async function signInWithPassword(tx: Tx, checked: UserRow) {
+  await lockUnchanged(tx, checked);
   await passwordTries.clear(tx, checked.email);
   return startSignIn(tx, checked.id);
 }

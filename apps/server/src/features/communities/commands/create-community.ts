@@ -9,6 +9,7 @@ const DEFAULTS = {
   currency: 'USD',
   listed: true,
   sectionsOff: [],
+  staffNeedTwoStep: false,
 };
 
 export async function createCommunity(

@@ -1,5 +1,6 @@
+import type { Confirmation } from '@rollbook/contract/accounts';
 import { addToDay } from '@rollbook/contract/calendar';
-import { checkPassword, deleteUser } from '#features/accounts';
+import { confirmHolder, deleteUser } from '#features/accounts';
 import { disownFiles } from '#features/files';
 import {
   lockMembership,
@@ -8,18 +9,13 @@ import {
   recordDeparture,
   updateMembership,
 } from '#features/members';
-import { invalid, job, Refusal, type Context, type SignedIn, type Tx } from '#platform';
-import { hasPassword, recordsOf } from '../queries';
+import { invalid, job, type Context, type SignedIn, type Tx } from '#platform';
+import { recordsOf } from '../queries';
 import { getRetention } from '../retention';
 
-export async function confirmDeletion(ctx: Context<SignedIn>, typed: { email: string; password: string }) {
+export async function confirmDeletion(ctx: Context<SignedIn>, typed: Confirmation & { email: string }) {
   if (typed.email !== ctx.actor.user.email) throw invalid({ email: 'Type the address of this account.' });
-  if (!(await hasPassword(ctx))) return;
-  await checkPassword(ctx, typed).catch((error: unknown) => {
-    throw error instanceof Refusal && error.code === 'unauthenticated'
-      ? invalid({ password: 'This is not your password.' })
-      : error;
-  });
+  await confirmHolder(ctx, typed);
 }
 
 export async function deleteAccount(outside: Tx<SignedIn>) {

@@ -1,0 +1,1 @@
+export { TwoStepScreen as default } from '@/features/accounts/two-step/two-step-screen';

@@ -1,0 +1,5 @@
+import { migration } from '#platform';
+
+export default migration('0071-staff-two-step', (schema) =>
+  schema.addColumn('communities', 'staffNeedTwoStep', 'boolean', false),
+);
