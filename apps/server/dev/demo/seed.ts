@@ -3,11 +3,17 @@ import { DEMO_MARK } from '../../src/cli/serve';
 import type { Runtime } from '../../src/platform/runtime';
 import { seedApplications } from './applications';
 import { seedScans } from './cards';
+import { seedRecords } from './records';
 import { seedRoll, type Demo } from './roll';
 import { seedTeam } from './team';
 
 /** Each feature's sample data, from the lowest floor to the highest. */
-const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [seedScans, seedTeam, seedApplications];
+const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
+  seedRecords,
+  seedScans,
+  seedTeam,
+  seedApplications,
+];
 
 /** Fills an empty database once, and refuses one that holds anything else. */
 export async function seedDemo(runtime: Runtime) {

@@ -11,7 +11,7 @@ import { TermsPanel } from '@/features/members/record/terms-panel';
 import { SuspensionButton } from '@/features/members/suspension-button';
 import { refresh, useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { QueryView, Screen, Skeleton, WithAside } from '@/ui';
+import { QueryView, Row, Screen, Skeleton, WithAside } from '@/ui';
 import { StandingCard } from './standing-card';
 
 export function MemberRecordScreen() {
@@ -20,13 +20,7 @@ export function MemberRecordScreen() {
   const query = useRead(records.get, { id });
   useLive(memberTopics.roll, [records.get, records.documents, members.activity]);
   return (
-    <Screen
-      title="Member record"
-      width="page"
-      back={path('admin', 'members')}
-      actions={query.data && <SuspensionButton member={query.data} />}
-      onRefresh={refresh}
-    >
+    <Screen title="Member record" width="page" back={path('admin', 'members')} onRefresh={refresh}>
       <QueryView query={query} skeleton={<Skeleton blocks={[160, 200]} />}>
         {(member) => (
           <WithAside aside={<ActivityPanel id={id} />}>
@@ -37,7 +31,10 @@ export function MemberRecordScreen() {
             <DocumentsPanel record={member} />
             {member.departure !== 'died' && <AccountPanel person={member} />}
             <NotesPanel id={id} />
-            <DepartureButtons record={member} />
+            <Row wrap gap={8}>
+              <SuspensionButton member={member} />
+              <DepartureButtons record={member} />
+            </Row>
           </WithAside>
         )}
       </QueryView>

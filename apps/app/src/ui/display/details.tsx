@@ -10,8 +10,16 @@ export interface Detail {
   fullWidth?: boolean;
 }
 
-/** Named values, laid out like the fields of a passport. */
-export function Details({ items, minWidth = 140 }: { items: Detail[]; minWidth?: number }) {
+/** Named values, laid out like the fields of a passport. `even` lines them up in columns. */
+export function Details({
+  items,
+  minWidth = 140,
+  even,
+}: {
+  items: Detail[];
+  minWidth?: number;
+  even?: boolean;
+}) {
   return (
     <Row wrap gap={16} align="flex-start">
       {items.map(({ label, value, mono, fullWidth }, index) =>
@@ -19,7 +27,12 @@ export function Details({ items, minWidth = 140 }: { items: Detail[]; minWidth?:
           <Column
             key={index}
             gap={4}
-            style={{ flexGrow: 1, minWidth: fullWidth ? '100%' : minWidth, maxWidth: '100%' }}
+            style={{
+              flexGrow: 1,
+              flexBasis: even ? 0 : 'auto',
+              minWidth: fullWidth ? '100%' : minWidth,
+              maxWidth: '100%',
+            }}
           >
             <Text variant="caption">{label}</Text>
             {typeof value === 'object' ? (

@@ -73,7 +73,7 @@ export function presentRollEntry(
   return {
     email: row.email,
     departure: row.departure,
-    can: { suspend: may && !row.suspended, reinstate: may && row.suspended },
+    can: { suspend: may && !row.suspended && row.departure !== 'died', reinstate: may && row.suspended },
     ...presentStanding(ctx, row),
   };
 }

@@ -68,8 +68,14 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
           />
         }
       >
-        {isNarrow && <SortChip {...state} />}
-        <Filters {...state} choices={choices} />
+        {isNarrow && isSelecting ? (
+          bulkActions(selected)
+        ) : (
+          <>
+            {isNarrow && <SortChip {...state} />}
+            <Filters {...state} choices={choices} />
+          </>
+        )}
       </Toolbar>
 
       <Row wrap gap={8} style={{ marginVertical: -8, marginLeft: isNarrow ? -16 : 0 }}>
@@ -105,7 +111,6 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
           )}
         </Row>
       </Row>
-      {isNarrow && isSelecting && <Toolbar>{bulkActions(selected)}</Toolbar>}
 
       <DataTable
         label="Members"

@@ -38,5 +38,7 @@ export function RecordDetails({ record: { email, phone, address, fields, values 
     })),
   ];
   const notGiven = <Text color="muted">Not given</Text>;
-  return <Details minWidth={240} items={items.map((item) => ({ ...item, value: item.value || notGiven }))} />;
+  return (
+    <Details even minWidth={240} items={items.map((item) => ({ ...item, value: item.value || notGiven }))} />
+  );
 }

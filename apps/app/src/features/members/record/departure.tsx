@@ -1,7 +1,7 @@
 import { records, type MemberRecord } from '@rollbook/contract/records';
 import { roll } from '@rollbook/contract/roll';
 import { useForm, useRead, useWrite } from '@/platform/api';
-import { Banner, ConfirmButton, DateField, Form, Row, SheetButton, Text } from '@/ui';
+import { Banner, ConfirmButton, DateField, Form, SheetButton, Text } from '@/ui';
 
 const NEWS = { resigned: 'has resigned', left: 'has left', died: 'has died' };
 
@@ -35,17 +35,13 @@ export function DepartureButtons({ record: { id, name, can } }: { record: Member
     { kind: 'resigned', noun: 'resignation', isOffered: can.recordResignation },
     { kind: 'died', noun: 'death', isOffered: can.recordDeath },
   ] as const;
-  return (
-    <Row wrap gap={8}>
-      {kinds.map(
-        ({ kind, noun, isOffered }) =>
-          isOffered && (
-            <SheetButton key={kind} label={`Record a ${noun}`} title={`Record the ${noun} of ${name}`}>
-              {(close) => <DepartureForm initial={{ id, kind, on }} noun={noun} close={close} />}
-            </SheetButton>
-          ),
-      )}
-    </Row>
+  return kinds.map(
+    ({ kind, noun, isOffered }) =>
+      isOffered && (
+        <SheetButton key={kind} label={`Record a ${noun}`} title={`Record the ${noun} of ${name}`}>
+          {(close) => <DepartureForm initial={{ id, kind, on }} noun={noun} close={close} />}
+        </SheetButton>
+      ),
   );
 }
 
