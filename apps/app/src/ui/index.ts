@@ -45,6 +45,7 @@ export { Sheet, SheetButton } from './overlays/sheet';
 export { toast, ToastHost } from './overlays/toast';
 
 export { CoverScreen } from './screens/cover-screen';
+export { ListPane, SplitIndex } from './screens/panes';
 export { goBack, Screen, ScreenSurroundings } from './screens/screen';
 
 export { useFontsReady } from './theme/fonts';

@@ -19,6 +19,8 @@ interface Surroundings {
   banners?: ReactNode;
   /** Tabs, a rail or a sidebar stand beside the screen. */
   hasNavigation?: boolean;
+  /** The screen is a list that stands beside the main one. */
+  isPane?: boolean;
 }
 
 /** The shell tells each screen what surrounds it. */
@@ -48,7 +50,7 @@ export function Screen({
   onRefresh,
   children,
 }: ScreenProps) {
-  const { siteName, topBar, banners, hasNavigation } = use(ScreenSurroundings);
+  const { siteName, topBar, banners, hasNavigation, isPane } = use(ScreenSurroundings);
   const isNarrow = useWidth() === 'narrow';
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
@@ -92,7 +94,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
-      role="main"
+      role={isPane ? 'complementary' : 'main'}
       behavior="padding"
       style={{ flex: 1, backgroundColor: useColors().surface, paddingTop: hasBar ? 0 : insets.top }}
     >
