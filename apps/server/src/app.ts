@@ -11,6 +11,7 @@ import { invitationsFeature } from '#features/invitations';
 import { loadActor, membersFeature } from '#features/members';
 import { notificationsFeature } from '#features/notifications';
 import { privacyFeature } from '#features/privacy';
+import { directoryFeature, profilesFeature } from '#features/profiles';
 import { setupFeature } from '#features/setup';
 import { teamFeature } from '#features/team';
 import { diskFileStore } from './adapters/disk';
@@ -26,6 +27,8 @@ export const features = [
   communitiesFeature,
   membersFeature,
   invitationsFeature,
+  profilesFeature,
+  directoryFeature,
   notificationsFeature,
   cardsFeature,
   teamFeature,

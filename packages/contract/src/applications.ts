@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FieldDefinition, FieldValues, Key, keyedList } from './fields';
+import { FieldDefinition, FieldValues, FormattedField, Key, keyedList } from './fields';
 import { Document } from './files';
 import { Person } from './members';
 import { operations } from './operation';
@@ -10,6 +10,9 @@ export const INCOMPLETE_AFTER_DAYS = 7;
 
 /** The steps of the applicant's form. */
 export const FORM_STEP = { details: 1, category: 2, documents: 3, declaration: 4 } as const;
+
+/** The place among an organization's documents that takes its logo. No designed place can have this id. */
+export const LOGO_SLOT = 'organization-logo';
 
 export const queueTopic = 'applications';
 
@@ -73,7 +76,7 @@ const Progress = z.object({
 
 export const Application = Progress.extend({
   formStep: z.number().describe('Where a draft resumes, from 1 to 4.'),
-  questions: z.array(FieldDefinition),
+  questions: z.array(FormattedField),
   answers: FieldValues,
   documents: z.array(DocumentSlot.extend({ id: Id, file: Document.nullable() })),
   declaration: z.string(),
@@ -84,7 +87,7 @@ export type Application = z.infer<typeof Application>;
 export const OwnApplication = z.object({
   application: Application.nullable(),
   details: z.object({ name: z.string(), phone: z.string(), address: z.string() }),
-  categories: z.array(Named.extend({ description: z.string(), questions: z.array(FieldDefinition) })),
+  categories: z.array(Named.extend({ description: z.string(), questions: z.array(FormattedField) })),
   can: z.object({ apply: z.boolean() }),
 });
 export type OwnApplication = z.infer<typeof OwnApplication>;

@@ -10,6 +10,10 @@ const MAX_QR_LENGTH = 7089;
 export const IdCard = Standing.extend({
   code: z.string().describe('What the QR code holds. It scans green for five minutes.'),
   issuedAt: Instant,
+  organization: z
+    .object({ contactPerson: z.string(), website: z.string() })
+    .nullable()
+    .describe("Where it is there, `name` is the organization's and `photo` is its logo."),
 });
 export type IdCard = z.infer<typeof IdCard>;
 

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { operations } from './operation';
 import { Created, Id, line, prose } from './schemas';
 
-const CategoryInput = z.object({ name: line(80), description: prose(500).default('') });
+const CategoryInput = z.object({
+  name: line(80),
+  description: prose(500).default(''),
+  forOrganizations: z.boolean().optional(),
+});
 
 export const categories = operations('categories', {
   create: {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CalendarDate, line, optionalLine, prose } from './schemas';
+import { CalendarDate, Email, line, optionalLine, prose } from './schemas';
 
 // Fields that a community defines for itself: the questions of an application, and those of records and profiles.
 
@@ -10,6 +10,11 @@ export const FieldKind = z.enum(['text', 'longText', 'number', 'date', 'choice',
 export type FieldKind = z.infer<typeof FieldKind>;
 
 export const hasOptions = (kind: FieldKind) => kind === 'choice' || kind === 'choices';
+
+const WIDER: Partial<Record<FieldKind, FieldKind>> = { text: 'longText', choice: 'choices' };
+
+/** Whether a field of this kind can hold every value of the other. */
+export const holdsValuesOf = (kind: FieldKind, other: FieldKind) => kind === other || kind === WIDER[other];
 
 /** Chosen by whoever defines the thing. It stays the same when the thing is reworded or moved. */
 export const Key = z.string().regex(/^[a-z][a-zA-Z0-9]{0,39}$/, 'Use a letter, and then letters and digits.');
@@ -44,6 +49,36 @@ export const FieldSettings = z
 export const FieldDefinition = FieldSettings.safeExtend({ id: Key });
 export type FieldDefinition = z.infer<typeof FieldDefinition>;
 
+const NOT_A_WEBSITE = 'Enter a web address such as example.org.';
+
+const FORMATS = {
+  name: optionalLine(120),
+  email: Email,
+  phone: optionalLine(40).regex(/\p{Nd}/u, 'Enter a phone number.'),
+  url: optionalLine(300)
+    .overwrite((typed) => typed.replace(/^(https?:\/\/)?/i, (scheme) => scheme.toLowerCase() || 'https://'))
+    .regex(/^https?:\/\/[^\s/@]+(\/\S*)?$/, NOT_A_WEBSITE)
+    .pipe(z.url({ hostname: /[^.]\.[^.]/, error: NOT_A_WEBSITE })),
+};
+
+/** Some of Rollbook's own text fields hold one sort of text. */
+export const FormattedField = FieldDefinition.safeExtend({ format: z.keyof(z.object(FORMATS)).optional() });
+export type FormattedField = z.infer<typeof FormattedField>;
+
+export const builtInField = (
+  id: string,
+  label: string,
+  settings?: Partial<FormattedField>,
+): FormattedField => ({
+  id,
+  label,
+  kind: 'text',
+  hint: '',
+  required: false,
+  options: [],
+  ...settings,
+});
+
 export const FieldValue = z.union([
   z.string().max(MAX_TEXT),
   z.number(),
@@ -66,10 +101,10 @@ const TypedNumber = z
   )
   .transform((typed) => Number(typed.replace(',', '.')));
 
-function schemaOf({ kind, options }: FieldDefinition, given: FieldValue): z.ZodType<FieldValue> {
+function schemaOf({ kind, options, format }: FormattedField, given: FieldValue): z.ZodType<FieldValue> {
   switch (kind) {
     case 'text':
-      return optionalLine(300);
+      return format ? FORMATS[format] : optionalLine(300);
     case 'longText':
       return prose(MAX_TEXT);
     case 'number':
@@ -88,7 +123,7 @@ function schemaOf({ kind, options }: FieldDefinition, given: FieldValue): z.ZodT
 }
 
 /** The value given for a field, unless it is blank. "No" and zero are answers. */
-function valueOf(values: FieldValues, { id }: FieldDefinition) {
+function valueOf(values: FieldValues, { id }: { id: string }) {
   const value = Object.hasOwn(values, id) ? values[id] : undefined;
   return String(value ?? '').trim() === '' ? undefined : value;
 }
@@ -109,7 +144,7 @@ export function checkValues(fields: FieldDefinition[], given: FieldValues) {
 
 /** A field's value as a person reads it. Empty where there is none. */
 export function valueInWords(
-  field: FieldDefinition,
+  field: Pick<FieldDefinition, 'id' | 'kind'>,
   values: FieldValues,
   formatDay: (day: string) => string,
 ): string {

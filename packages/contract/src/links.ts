@@ -5,4 +5,6 @@ export const communityPath = (slug: string, ...parts: string[]) =>
 /** The public page that an association links to from its website. */
 export const joinPath = (slug: string) => `/join/${slug}`;
 
+export const findMemberPath = (slug: string) => `/find/${slug}`;
+
 export const invitationPath = (slug: string, token: string) => `/invitation/${slug}/${token}`;

@@ -160,6 +160,6 @@ export const members = operations('members', {
     method: 'GET',
     path: '/c/:slug/categories',
     summary: "A community's categories of membership",
-    output: pageOf(Named.extend({ description: z.string() })),
+    output: pageOf(Named.extend({ description: z.string(), forOrganizations: z.boolean() })),
   },
 });

@@ -8,6 +8,14 @@ interface Options {
   form?: FormData | undefined;
 }
 
+/** The end of an address, with its `?`. A list repeats its name, and what is undefined is left out. */
+export function queryOf(values: [name: string, value: unknown][]) {
+  const pairs = values.flatMap(([name, value]) =>
+    [value ?? []].flat().map((one) => `${name}=${encodeURIComponent(one as string | number | boolean)}`),
+  );
+  return pairs.length === 0 ? '' : `?${pairs.join('&')}`;
+}
+
 /** Spells a call as HTTP: the path with its query, and what to pass to `fetch`. */
 export function toRequest(
   operation: Operation,
@@ -22,11 +30,8 @@ export function toRequest(
   });
 
   const inBody = inputTravelsIn(operation) === 'body';
-  const pairs = (inBody ? [] : [...values]).flatMap(([name, value]) =>
-    [value ?? []].flat().map((one) => `${name}=${encodeURIComponent(one as string | number | boolean)}`),
-  );
   return {
-    path: API_PREFIX + path + (pairs.length === 0 ? '' : `?${pairs.join('&')}`),
+    path: API_PREFIX + path + (inBody ? '' : queryOf([...values])),
     init: {
       method: operation.method,
       body: inBody ? JSON.stringify(Object.fromEntries(values)) : form,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** The parts of the product that an owner can switch off. */
 export const SECTIONS = {
   applications: { name: 'Applications', description: 'People apply online and staff approve them.' },
+  directory: { name: 'Directory', description: 'Members find each other by name, work and place.' },
   cards: { name: 'ID cards', description: 'Members carry a card that staff can scan.' },
 } as const;
 

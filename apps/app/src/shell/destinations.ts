@@ -8,8 +8,10 @@ import { memberFields } from '@rollbook/contract/member-fields';
 import { members } from '@rollbook/contract/members';
 import { numbering } from '@rollbook/contract/numbering';
 import type { Operation } from '@rollbook/contract/operation';
+import { directory } from '@rollbook/contract/profiles';
 import { team } from '@rollbook/contract/team';
 import Hash from 'lucide-react-native/icons/hash';
+import BookUser from 'lucide-react-native/icons/book-user';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -39,6 +41,13 @@ interface Entry {
 const FOR_MEMBERS: Entry[] = [
   { label: 'Home', tab: 'Home', icon: House, path: [], needs: home.visit },
   { label: 'ID Card', tab: 'Card', icon: IdCard, path: ['card'], needs: cards.get },
+  {
+    label: 'Directory',
+    hint: 'Find a colleague',
+    icon: BookUser,
+    path: ['directory'],
+    needs: directory.list,
+  },
   { label: 'My Page', tab: 'Me', icon: SquareUser, path: ['me'], needs: home.get },
 ];
 

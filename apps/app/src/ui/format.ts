@@ -27,5 +27,7 @@ export function formatSize(bytes: number) {
     : `${(kilobytes / 1024).toLocaleString(undefined, { maximumFractionDigits: 1 })} MB`;
 }
 
+export const formatWebsite = (url: string) => url.replace(/^https?:\/\/|\/$/g, '');
+
 /** The parts that are there, with a dot between them. */
 export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');

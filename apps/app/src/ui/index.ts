@@ -26,7 +26,15 @@ export { Badge, StatusPill, type Status } from './display/status-pill';
 export { Tabs } from './display/tabs';
 export { Timeline, type TimelineEntry } from './display/timeline';
 
-export { dotted, formatCount, formatDay, formatInstant, formatSize, formatWhen } from './format';
+export {
+  dotted,
+  formatCount,
+  formatDay,
+  formatInstant,
+  formatSize,
+  formatWebsite,
+  formatWhen,
+} from './format';
 
 export { Checkbox, CheckboxGroup, RadioGroup, Switch } from './forms/choices';
 export { ColorField } from './forms/color-field';
@@ -37,6 +45,7 @@ export { Form, type FormState } from './forms/form';
 export { Labelled, type ControlProps } from './forms/labelled';
 export { ReorderButtons } from './forms/reorder-buttons';
 export { SearchField } from './forms/search-field';
+export { Segmented } from './forms/segmented';
 export { FilterChip, labelledOptions, namedOptions, RemovableChip, Select } from './forms/select';
 export { TickBox } from './forms/tick-box';
 

@@ -3,6 +3,7 @@ import { DEMO_MARK } from '../../src/cli/serve';
 import type { Runtime } from '../../src/platform/runtime';
 import { seedApplications } from './applications';
 import { seedScans } from './cards';
+import { seedProfiles } from './profiles';
 import { seedRecords } from './records';
 import { seedRoll, type Demo } from './roll';
 import { seedTeam } from './team';
@@ -10,6 +11,7 @@ import { seedTeam } from './team';
 /** Each feature's sample data, from the lowest floor to the highest. */
 const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedRecords,
+  seedProfiles,
   seedScans,
   seedTeam,
   seedApplications,

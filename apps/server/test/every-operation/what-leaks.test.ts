@@ -29,7 +29,7 @@ test.each(cases)('what $operation.id gives away', async (entry) => {
 
 test('the marked values were within reach of those calls', () => {
   expect([...everShown].map(({ text }) => text.replace(/\d+zq$/, ''))).toEqual(
-    expect.arrayContaining(['email', 'note']),
+    expect.arrayContaining(['email', 'note', 'hidden', 'membersonly', 'public']),
   );
 });
 

@@ -2,7 +2,19 @@ import type { IdCard } from '@rollbook/contract/cards';
 import type { ReactNode } from 'react';
 import { describePerson, standingDetails, statusOf } from '@/features/members/words';
 import { useCommunity } from '@/platform/community';
-import { Avatar, Column, Details, Guilloche, InkCard, Microprint, Row, StatusPill, Text, Theme } from '@/ui';
+import {
+  Avatar,
+  Column,
+  Details,
+  formatWebsite,
+  Guilloche,
+  InkCard,
+  Microprint,
+  Row,
+  StatusPill,
+  Text,
+  Theme,
+} from '@/ui';
 import { QrCode } from '@/ui/display/qr-code';
 
 const CODE_SIZE = 225;
@@ -16,7 +28,7 @@ export function CardFace({ card, children }: { card: IdCard; children: ReactNode
         <Avatar name={name} picture={logo} />
         <Column grow>
           <Text weight="semibold">{name}</Text>
-          <Text variant="caption">Membership card</Text>
+          <Text variant="caption">{card.organization ? 'Organization card' : 'Membership card'}</Text>
         </Column>
       </Row>
       <Microprint text={name} />
@@ -32,6 +44,15 @@ export function CardFace({ card, children }: { card: IdCard; children: ReactNode
           </Column>
         </Row>
         <Details minWidth={72} items={standingDetails(card)} />
+        {card.organization && (
+          <Details
+            minWidth={72}
+            items={[
+              { label: 'Contact person', value: card.organization.contactPerson },
+              { label: 'Website', value: formatWebsite(card.organization.website) },
+            ]}
+          />
+        )}
       </Column>
       <Microprint text={`${card.name} ${card.number ?? ''}`} />
       <Theme ink={false}>

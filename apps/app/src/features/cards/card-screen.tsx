@@ -21,7 +21,7 @@ export function CardScreen() {
             <CardFace card={card}>
               <Freshness issuedAt={card.issuedAt} fetchedAt={query.fetchedAt} />
             </CardFace>
-            <PhotoButton hasPhoto={card.photo !== null} />
+            <PhotoButton hasPhoto={card.photo !== null} isLogo={card.organization !== null} />
           </>
         )}
       </QueryView>

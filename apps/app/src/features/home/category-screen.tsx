@@ -15,6 +15,7 @@ import {
   Banner,
   Button,
   ConfirmButton,
+  dotted,
   goBack,
   ListRow,
   NoAccess,
@@ -41,7 +42,7 @@ export function CategoryScreen() {
                 <ListRow
                   icon={Tag}
                   title={category.name}
-                  subtitle={category.description}
+                  subtitle={dotted(category.forOrganizations && 'For organizations', category.description)}
                   actions={
                     <SheetButton kind="quiet" label="Edit" title="Name and description">
                       {(close) => <EditCategoryForm category={category} close={close} />}

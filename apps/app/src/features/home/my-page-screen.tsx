@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { OwnRecordPanel } from '@/features/members/record/own-record-panel';
 import { LeaveButton } from '@/features/privacy/leave-button';
+import { ProfilePanel } from '@/features/profiles/profile-panel';
 import { refresh } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ListRow, NoAccess, RowsCard, Screen } from '@/ui';
@@ -19,6 +20,7 @@ export function MyPageScreen() {
       ) : (
         <NoAccess />
       )}
+      {membership && <ProfilePanel />}
       {membership && <OwnRecordPanel />}
       <RowsCard>
         <ListRow icon={KeyRound} title="Account" href="/account" />

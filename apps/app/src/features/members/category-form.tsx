@@ -3,7 +3,7 @@ import type { Args } from '@rollbook/contract/operation';
 import { router } from 'expo-router';
 import { useForm } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { Field, Form, type ControlProps, type FormState } from '@/ui';
+import { Field, Form, Switch, type ControlProps, type FormState } from '@/ui';
 
 export function NewCategoryForm({ close }: { close: () => void }) {
   const { path } = useCommunity();
@@ -29,7 +29,9 @@ export function EditCategoryForm({
 }
 
 interface CategoryFormProps {
-  form: FormState & { field: (name: 'name' | 'description') => Omit<ControlProps<string>, 'label'> };
+  form: FormState & { field: (name: 'name' | 'description') => Omit<ControlProps<string>, 'label'> } & {
+    field: (name: 'forOrganizations') => Omit<ControlProps<boolean>, 'label'>;
+  };
   submitLabel: string;
 }
 
@@ -43,6 +45,11 @@ function CategoryForm({ form, submitLabel }: CategoryFormProps) {
         optional
         hint="Who it is for. Applicants read this when they choose."
         {...form.field('description')}
+      />
+      <Switch
+        label="For organizations"
+        hint="Its members have a logo, a website and a contact person, and go by the organization's name."
+        {...form.field('forOrganizations')}
       />
     </Form>
   );

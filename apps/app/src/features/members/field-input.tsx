@@ -1,4 +1,4 @@
-import type { FieldDefinition, FieldValue } from '@rollbook/contract/fields';
+import type { FieldValue, FormattedField } from '@rollbook/contract/fields';
 import { CalendarDate } from '@rollbook/contract/schemas';
 import { CheckboxGroup, DateField, Field, RadioGroup, Select, type ControlProps } from '@/ui';
 
@@ -7,7 +7,7 @@ const NO_ANSWER = { label: 'No answer', value: '' };
 
 const toOptions = (labels: string[]) => labels.map((label) => ({ label, value: label }));
 
-type FieldInputProps = Omit<ControlProps<FieldValue>, 'label'> & { field: FieldDefinition };
+type FieldInputProps = Omit<ControlProps<FieldValue>, 'label'> & { field: FormattedField };
 
 /** The control for a field that a community defined. */
 export function FieldInput({ field, value, ...control }: FieldInputProps) {
@@ -17,7 +17,7 @@ export function FieldInput({ field, value, ...control }: FieldInputProps) {
   const oneOf = (labels: string[]) => [...toOptions(labels), ...(field.required ? [] : [NO_ANSWER])];
   switch (field.kind) {
     case 'text':
-      return <Field {...props} value={text} />;
+      return <Field {...props} kind={field.format} value={text} />;
     case 'longText':
       return <Field {...props} kind="multiline" value={text} />;
     case 'number':

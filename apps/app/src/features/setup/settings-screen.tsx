@@ -6,6 +6,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { ReachBanner } from '@/features/communities/reach-banner';
 import { RetentionPanel } from '@/features/privacy/retention-panel';
+import { PublicPagePanel } from '@/features/profiles/public-page-panel';
 import { useForm, useRead, useWrite, type PickedFile } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
 import {
@@ -64,6 +65,7 @@ export function SettingsScreen() {
                 />
               </RowsCard>
             </Section>
+            <PublicPagePanel />
             <RetentionPanel />
           </>
         )}

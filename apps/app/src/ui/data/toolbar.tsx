@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Column, Row } from '../basics/layout';
+import { ScreenSurroundings } from '../screens/screen';
 import { useWidth } from '../theme/theme';
 
 /** A search field and filter chips above a list. On a phone the chips scroll sideways beneath the field. */
 export function Toolbar({ search, children }: { search?: ReactNode; children: ReactNode }) {
+  const { isPane } = use(ScreenSurroundings);
   if (useWidth() !== 'narrow') {
     return (
       <Row wrap gap={8}>
-        {search ? <View style={{ width: 300 }}>{search}</View> : null}
+        {search ? <View style={{ width: isPane ? '100%' : 300 }}>{search}</View> : null}
         {children}
       </Row>
     );

@@ -157,6 +157,7 @@ test('a category is renamed freely, but not to the name of another', async () =>
     id,
     name: 'FELLOW',
     description: 'For seniors.',
+    forOrganizations: false,
   });
   const twins = await times(2, () => guild.owner.send(categories.create, { name: 'Student' }));
   expect(twins.map(({ status }) => status).sort()).toEqual([200, 400]);

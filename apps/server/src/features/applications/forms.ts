@@ -2,6 +2,7 @@ import { ApproverRole, type ApplicationForm, type applications } from '@rollbook
 import type { Input } from '@rollbook/contract/operation';
 import { found, wholeList, type Db, type Reader, type Tx } from '#platform';
 import { approversOf } from './approvers';
+import { askedOfOrganizations } from './organizations';
 
 /** For a category that nobody has designed yet. */
 export const DEFAULT_FORM: ApplicationForm = {
@@ -33,16 +34,21 @@ const selectCategories = (db: Db) =>
   db
     .selectFrom('categories')
     .leftJoin('applicationForms', 'applicationForms.categoryId', 'categories.id')
-    .select(['id', 'name', 'description', 'form']);
+    .select(['id', 'name', 'description', 'forOrganizations', 'form']);
 
 export async function categoriesWithForms({ db }: Reader) {
   const rows = await selectCategories(db).orderBy('id').execute();
   return rows.map(({ form, ...category }) => ({ ...category, ...(form ?? DEFAULT_FORM) }));
 }
 
-export async function formOfCategory({ db }: Reader, categoryId: string | null) {
-  const category = await selectCategories(db).where('id', '=', categoryId).executeTakeFirst();
-  return category && (category.form ?? DEFAULT_FORM);
+const findCategory = ({ db }: Reader, id: string | null) =>
+  selectCategories(db).where('id', '=', id).executeTakeFirst();
+
+/** As an applicant gets it. */
+export async function formOfCategory(ctx: Reader, categoryId: string | null) {
+  const category = await findCategory(ctx, categoryId);
+  const form = category?.form ?? DEFAULT_FORM;
+  return category && (category.forOrganizations ? askedOfOrganizations(form) : form);
 }
 
 export async function listForms(ctx: Reader) {
@@ -56,7 +62,7 @@ export async function listForms(ctx: Reader) {
 export async function saveForm(tx: Tx, { categoryId, ...changes }: Input<typeof applications.saveForm>) {
   // Two people who change different parts at once both keep their change.
   await tx.db.selectFrom('categories').select('id').where('id', '=', categoryId).forNoKeyUpdate().execute();
-  const form = { ...found(await formOfCategory(tx, categoryId)), ...changes };
+  const form = { ...(found(await findCategory(tx, categoryId)).form ?? DEFAULT_FORM), ...changes };
   await tx.db
     .insertInto('applicationForms')
     .values({ categoryId, form })

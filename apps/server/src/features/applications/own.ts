@@ -5,6 +5,7 @@ import { later, prepared, rowLimit, type Db, type Member, type Reader, type Sign
 import { mayApply } from './access';
 import { contentsOf, logOf } from './contents';
 import { categoriesWithForms } from './forms';
+import { askedOfOrganizations } from './organizations';
 import { presentProgress, toldToApplicant } from './present';
 
 const APPROVAL_IS_NEWS_FOR_DAYS = 30;
@@ -32,7 +33,9 @@ export async function getOwnApplication(ctx: Reader<SignedIn>): Promise<Output<t
       phone: record?.phone ?? '',
       address: record?.address ?? '',
     },
-    categories: categories.filter(({ open }) => open),
+    categories: categories
+      .filter(({ open }) => open)
+      .map((category) => (category.forOrganizations ? askedOfOrganizations(category) : category)),
     can: { apply: mayApply(record) },
     application: row
       ? {

@@ -1,5 +1,5 @@
-import { applications, queueTopic } from '@rollbook/contract/applications';
-import { DOCUMENTS } from '@rollbook/contract/files';
+import { applications, LOGO_SLOT, queueTopic } from '@rollbook/contract/applications';
+import { DOCUMENTS, PICTURES } from '@rollbook/contract/files';
 import { receiveFile } from '#features/files';
 import { designsCategories } from '#features/members';
 import { onRecord, read, signedIn, topic, write } from '#platform';
@@ -20,7 +20,11 @@ export const routes = [
   read(applications.mine, signedIn, getOwnApplication),
   write(applications.saveDetails, signedIn, saveDetails),
   write(applications.saveAnswers, onRecord, saveAnswers),
-  write(applications.attach, onRecord, { prepare: receiveFile({ kinds: DOCUMENTS }), run: attachDocument }),
+  write(applications.attach, onRecord, {
+    prepare: (ctx, { slotId }) =>
+      receiveFile(slotId === LOGO_SLOT ? { kinds: PICTURES, shape: 'logo' } : { kinds: DOCUMENTS })(ctx),
+    run: attachDocument,
+  }),
   write(applications.detach, onRecord, detachDocument),
   write(applications.turnTo, onRecord, turnToStep),
   write(applications.submit, onRecord, submitApplication),

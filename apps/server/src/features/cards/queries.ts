@@ -1,5 +1,6 @@
 import type { PageInput } from '@rollbook/contract/schemas';
 import { presentStanding, selectStandings, standingOf } from '#features/members';
+import { ownOrganization } from '#features/profiles';
 import { readPage, type Member, type Reader } from '#platform';
 import { checksCardsEverywhere } from './access';
 import { issueCode } from './code';
@@ -8,7 +9,12 @@ import type { ScanRow } from './tables';
 
 export async function getCard(ctx: Reader<Member>) {
   const { id } = ctx.actor.membership;
-  return { code: issueCode(ctx, id), issuedAt: ctx.now, ...(await standingOf(ctx, id)) };
+  return {
+    code: issueCode(ctx, id),
+    issuedAt: ctx.now,
+    organization: await ownOrganization(ctx),
+    ...(await standingOf(ctx, id)),
+  };
 }
 
 const peopleIn = ({ scannerId, membershipId }: ScanRow) =>

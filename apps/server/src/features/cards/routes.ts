@@ -1,6 +1,7 @@
 import { cards } from '@rollbook/contract/cards';
 import { PICTURES } from '@rollbook/contract/files';
 import { receiveFile } from '#features/files';
+import { actsForOrganization } from '#features/profiles';
 import { read, write } from '#platform';
 import { checksCards, holdsACard } from './access';
 import { scanCard } from './commands/scan-card';
@@ -10,7 +11,8 @@ import { describeScan, getCard, listScans } from './queries';
 export const routes = [
   read(cards.get, holdsACard, getCard),
   write(cards.setPhoto, holdsACard, {
-    prepare: receiveFile({ kinds: PICTURES, shape: 'portrait' }),
+    prepare: async (ctx) =>
+      receiveFile({ kinds: PICTURES, shape: (await actsForOrganization(ctx)) ? 'logo' : 'portrait' })(ctx),
     run: (tx, _, file) => setPhoto(tx, file),
   }),
   write(cards.removePhoto, holdsACard, (tx) => setPhoto(tx, null)),

@@ -10,6 +10,7 @@ export const deletingField = fact<{ field: MemberField; withValues: boolean }>('
 export const deletingCategory = fact<{ id: string; name: string; intoId?: string }>('deletingCategory');
 
 export const suspensionChanged = fact<{ membershipId: string; suspended: boolean }>('suspensionChanged');
+export const memberRenamed = fact<{ membershipId: string }>('memberRenamed');
 export const memberDeparted = fact<{ membershipId: string }>('memberDeparted');
 /** What was mailed to the old address may have reached the wrong person. */
 export const emailReplaced = fact<{ membershipId: string }>('emailReplaced');

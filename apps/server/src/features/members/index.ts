@@ -34,6 +34,7 @@ export {
   deletingField,
   emailReplaced,
   memberDeparted,
+  memberRenamed,
   suspensionChanged,
 } from './facts';
 export { createField, fieldsOf } from './fields/definitions';
@@ -46,8 +47,8 @@ export { isSelected } from './list/selection';
 export { loadActor } from './load-actor';
 export { personalData } from './personal-data';
 export { FORMER_MEMBER, presentPerson, presentStanding, selectPeople, selectStandings } from './present';
-export { getMember, listChapters, ownMemberships, standingOf } from './queries';
-export { searchFor, wordRowsOf, type Search } from './list/search';
+export { getMember, listCategories, listChapters, ownMemberships, standingOf } from './queries';
+export { prefixesIn, searchFor, wordRowsOf, type Search } from './list/search';
 export { sentDocuments } from './record/documents';
 export { createChapter } from './set-up/chapters';
 export { createCategory } from './set-up/create-category';

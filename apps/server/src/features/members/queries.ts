@@ -37,7 +37,11 @@ export async function ownMemberships(ctx: Context<SignedIn>) {
 
 export async function listCategories({ db }: Reader) {
   return wholeList(
-    await db.selectFrom('categories').select(['id', 'name', 'description']).orderBy('id').execute(),
+    await db
+      .selectFrom('categories')
+      .select(['id', 'name', 'description', 'forOrganizations'])
+      .orderBy('id')
+      .execute(),
   );
 }
 

@@ -9,7 +9,13 @@ export type MembershipRow = Selectable<Tables['memberships']>;
 
 declare module '#platform' {
   interface Tables {
-    categories: CommunityRow & { id: string; name: string; sortName: string; description: string };
+    categories: CommunityRow & {
+      id: string;
+      name: string;
+      sortName: string;
+      description: string;
+      forOrganizations: boolean;
+    };
     chapters: CommunityRow & { id: string; name: string; sortName: string };
     memberships: CommunityRow & {
       id: string;

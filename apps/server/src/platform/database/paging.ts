@@ -21,7 +21,7 @@ export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
 ): Promise<Page<Item>> {
   const keys = order.map((column) => (typeof column === 'string' ? sql.ref(column) : column));
   if (after) {
-    const position = sql.join(decode(after, keys.length));
+    const position = sql.join(decodeCursor(after, keys.length));
     query = query.where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${position})`);
   }
   for (const key of keys) query = query.orderBy(key, descending ? 'desc' : 'asc');
@@ -33,9 +33,7 @@ export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map((row) => (present ? present(row) : (row as Item))),
-    next: last
-      ? Buffer.from(JSON.stringify(keys.map((_, index) => last[`cursor${index}`]))).toString('base64url')
-      : null,
+    next: last ? encodeCursor(keys.map((_, index) => last[`cursor${index}`])) : null,
   };
 }
 
@@ -48,7 +46,9 @@ export const rowLimit = (rows: number) => sql.lit(rows);
 /** A text column as a plain value, which keeps the planner from using an index on it. */
 export const unindexed = (column: string) => sql<string>`(${sql.ref(column)} || '')`;
 
-function decode(cursor: string, length: number) {
+export const encodeCursor = (keys: unknown[]) => Buffer.from(JSON.stringify(keys)).toString('base64url');
+
+export function decodeCursor(cursor: string, length: number) {
   try {
     return Cursor.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {

@@ -1,5 +1,5 @@
-import { applications, type Application } from '@rollbook/contract/applications';
-import { DOCUMENTS } from '@rollbook/contract/files';
+import { applications, LOGO_SLOT, type Application } from '@rollbook/contract/applications';
+import { DOCUMENTS, PICTURES } from '@rollbook/contract/files';
 import { LIMITS } from '@rollbook/contract/limits';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
@@ -48,7 +48,9 @@ function DocumentPicker({ id: slotId, label, hint, required, file }: Application
       {...{ label, hint, error, file }}
       {...attaching}
       optional={!required}
-      onPick={() => pickFile(DOCUMENTS, (picked) => attach({ slotId, file: picked }))}
+      onPick={() =>
+        pickFile(slotId === LOGO_SLOT ? PICTURES : DOCUMENTS, (picked) => attach({ slotId, file: picked }))
+      }
       onOpen={() => file && open(file)}
       onRemove={() => detach({ slotId })}
     />

@@ -2,6 +2,7 @@ import { firstTerm } from '#features/dues';
 import { admitMember, lockMembership } from '#features/members';
 import { conflict, forbidden, found, type Member, type Tx } from '#platform';
 import { mayApply, mayDecide } from '../access';
+import { admitOrganization } from '../organizations';
 import { findApplication } from '../queue';
 import { recordEvent, updateApplication } from './save-application';
 
@@ -26,8 +27,9 @@ export const decide =
     if (!mayDecide(tx.actor, application))
       throw forbidden(`Only ${application.waitingFor} can decide this step.`);
 
-    const { status, categoryId } = await recordEvent(tx, application, decision, note);
+    const decided = await recordEvent(tx, application, decision, note);
     // Someone who came onto the roll another way in the meantime keeps the term they have.
-    if (status === 'approved' && mayApply(applicant))
-      await admitMember(tx, applicant.id, await firstTerm(tx, found(categoryId)));
+    if (decided.status !== 'approved' || !mayApply(applicant)) return;
+    await admitMember(tx, applicant.id, await firstTerm(tx, found(decided.categoryId)));
+    await admitOrganization(tx, decided);
   };

@@ -1,5 +1,6 @@
 import { memberTopics } from '@rollbook/contract/members';
 import { fold, found, newId, type Tx } from '#platform';
+import { memberRenamed } from '../facts';
 import { wordRowsOf } from '../list/search';
 import { NO_DAY } from '../status';
 import type { MembershipRow } from '../tables';
@@ -47,7 +48,10 @@ export async function updateMembership(tx: Tx, ids: string | string[], changes: 
     .where('id', 'in', [ids].flat())
     .returningAll()
     .execute();
-  for (const row of rows) await afterChange(tx, row, changes);
+  for (const row of rows) {
+    await afterChange(tx, row, changes);
+    if (changes.name) await memberRenamed.publish(tx, { membershipId: row.id });
+  }
 }
 
 /** Reads a record, and keeps others from changing it until the transaction ends. */

@@ -5,6 +5,7 @@ import {
   type memberFields,
 } from '@rollbook/contract/member-fields';
 import type { Input } from '@rollbook/contract/operation';
+import { BUILT_IN_FIELDS } from '@rollbook/contract/profiles';
 import { conflict, fold, found, invalid, prepared, type Db, type Reader, type Tx } from '#platform';
 import { lockCommunity } from '../commands/lock-community';
 import { changingField, deletingField } from '../facts';
@@ -60,6 +61,8 @@ async function lockFields(tx: Tx) {
 }
 
 function refuseNamesake(fields: MemberField[], { id, scope, label }: MemberField) {
+  const builtIn = BUILT_IN_FIELDS.find((other) => other.id === id || fold(other.label) === fold(label));
+  if (builtIn && scope === 'profile') throw invalid({ label: `Every profile already has ${builtIn.label}.` });
   if (fields.some((other) => other.id !== id && other.scope === scope && fold(other.label) === fold(label)))
     throw invalid({ label: `There is already a ${scope} field called ${label}.` });
 }

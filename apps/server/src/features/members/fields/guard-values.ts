@@ -1,10 +1,7 @@
-import { hasOptions, type FieldKind } from '@rollbook/contract/fields';
+import { hasOptions, holdsValuesOf } from '@rollbook/contract/fields';
 import { conflict, invalid, type Reader } from '#platform';
 import { changingField, deletingField } from '../facts';
 import { spellPeople } from '../words';
-
-/** The kind that can hold every value of another. */
-const WIDER: Partial<Record<FieldKind, FieldKind>> = { text: 'longText', choice: 'choices' };
 
 async function countHolders({ db }: Reader, fieldId: string, option?: string) {
   const { count } = await db
@@ -18,7 +15,7 @@ async function countHolders({ db }: Reader, fieldId: string, option?: string) {
 /** No change to a record field loses a value, or leaves one that the field could not hold. */
 export const recordValueGuards = [
   changingField.handle(async (tx, { before, after }) => {
-    if (![before.kind, WIDER[before.kind]].includes(after.kind)) {
+    if (!holdsValuesOf(after.kind, before.kind)) {
       const count = await countHolders(tx, before.id);
       if (count > 0)
         throw invalid({

@@ -46,19 +46,22 @@ export interface Search extends Criterion {
   hits: SelectQueryBuilder<Tables, 'memberWords', object>;
 }
 
+/** The words of a search, the longest first. */
+export const prefixesIn = (q = '') =>
+  searchWords(q)
+    .slice(0, MAX_SEARCH_WORDS)
+    .sort((a, b) => b.length - a.length);
+
 /** Finds the people who have, for each word typed, a word that starts with it. With no word typed there is no search. */
 export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search | undefined> {
-  const typed = searchWords(q)
-    .slice(0, MAX_SEARCH_WORDS)
-    .sort((a, b) => b.length - a.length)
-    .map((prefix) => {
-      const range = ctx.db
-        .selectFrom('memberWords')
-        .where('kind', '=', kind)
-        .where('word', '>=', prefix)
-        .where('word', '<', afterPrefix(prefix));
-      return { prefix, range, candidates: range.select('personId as id'), fewIs: FEW_MATCHES };
-    });
+  const typed = prefixesIn(q).map((prefix) => {
+    const range = ctx.db
+      .selectFrom('memberWords')
+      .where('kind', '=', kind)
+      .where('word', '>=', prefix)
+      .where('word', '<', afterPrefix(prefix));
+    return { prefix, range, candidates: range.select('personId as id'), fewIs: FEW_MATCHES };
+  });
   const lead = (typed.length > 1 && (await narrowest(ctx, typed))) || typed[0];
   if (!lead) return undefined;
 

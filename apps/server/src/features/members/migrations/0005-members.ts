@@ -6,6 +6,7 @@ export default migration('0005-members', async (schema) => {
     name: 'text',
     sortName: 'text',
     description: 'text',
+    forOrganizations: 'boolean',
   });
   await schema.index('categories', 'byName', ['sortName'], { unique: true });
   await schema.communityTable('chapters', { id: 'text', name: 'text', sortName: 'text' });
@@ -54,6 +55,8 @@ export default migration('0005-members', async (schema) => {
   await schema.index('memberships', 'bySuspension', ['suspended', 'id']);
   await schema.index('memberships', 'byCategory', ['categoryId', 'id']);
   await schema.index('memberships', 'byChapter', ['chapterId', 'id']);
+  await schema.index('memberships', 'byCategoryAndName', ['categoryId', 'sortName', 'id']);
+  await schema.index('memberships', 'byChapterAndName', ['chapterId', 'sortName', 'id', 'categoryId']);
   // Each sort's index carries what filters ask about, so that walking it reads no row that does not match.
   const filtered = ['id', 'stage', 'suspended', 'departure', 'categoryId', 'chapterId'];
   await schema.index('memberships', 'byName', ['sortName', ...filtered, 'expiresOn']);

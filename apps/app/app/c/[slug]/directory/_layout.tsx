@@ -1,0 +1,1 @@
+export { DirectoryLayout as default } from '@/features/profiles/directory-screen';

@@ -1,0 +1,1 @@
+export { DirectoryIndex as default } from '@/features/profiles/directory-screen';

@@ -1,0 +1,1 @@
+export { FindMemberScreen as default } from '@/features/profiles/find-member-screen';
