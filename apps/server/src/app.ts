@@ -14,6 +14,7 @@ import { privacyFeature } from '#features/privacy';
 import { directoryFeature, profilesFeature } from '#features/profiles';
 import { setupFeature } from '#features/setup';
 import { teamFeature } from '#features/team';
+import { verificationFeature } from '#features/verification';
 import { diskFileStore } from './adapters/disk';
 import { connectSmtp } from './adapters/smtp';
 import type { Clock } from './platform/clock';
@@ -32,6 +33,7 @@ export const features = [
   notificationsFeature,
   cardsFeature,
   teamFeature,
+  verificationFeature,
   privacyFeature,
   duesFeature,
   applicationsFeature,

@@ -4,6 +4,7 @@ import { ApplicationStatus } from './applications';
 import { Community } from './communities';
 import { Standing } from './members';
 import { operations } from './operation';
+import { VerificationStatus } from './verification';
 
 export const home = operations('home', {
   me: {
@@ -19,6 +20,7 @@ export const home = operations('home', {
     output: z.object({
       community: Community,
       membership: Standing.nullable(),
+      verification: VerificationStatus.nullable(),
       needsTwoStep: z.boolean().describe('My duties are on hold until I set up two-step sign-in.'),
       can: z.array(z.string()).describe('The ids of the operations whose access rule admits the caller.'),
     }),

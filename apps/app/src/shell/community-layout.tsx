@@ -5,6 +5,7 @@ import { inboxTopic, notifications } from '@rollbook/contract/notifications';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { DutiesOnHoldBanner } from '@/features/team/duties-on-hold-banner';
+import { VerificationBanner } from '@/features/verification/verification-banner';
 import { refresh, useLive } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
 import { rememberCommunity } from '@/platform/session/session';
@@ -45,6 +46,7 @@ function Navigation() {
         <>
           <AppBanners />
           <DutiesOnHoldBanner />
+          <VerificationBanner />
         </>
       ),
       hasNavigation: true,

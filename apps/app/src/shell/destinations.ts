@@ -10,6 +10,8 @@ import { numbering } from '@rollbook/contract/numbering';
 import type { Operation } from '@rollbook/contract/operation';
 import { directory } from '@rollbook/contract/profiles';
 import { team } from '@rollbook/contract/team';
+import { verification } from '@rollbook/contract/verification';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hash from 'lucide-react-native/icons/hash';
 import BookUser from 'lucide-react-native/icons/book-user';
 import House from 'lucide-react-native/icons/house';
@@ -67,6 +69,13 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: Users,
       path: ['members'],
       needs: members.list,
+    },
+    {
+      label: 'Verifications',
+      hint: "Review members' proofs",
+      icon: BadgeCheck,
+      path: ['verifications'],
+      needs: verification.list,
     },
     {
       label: 'Scanner',

@@ -41,7 +41,7 @@ export { ColorField } from './forms/color-field';
 export { DateField } from './forms/date-field';
 export { Field, IntegerField } from './forms/field';
 export { FilePicker } from './forms/file-picker';
-export { Form, type FormState } from './forms/form';
+export { Form, FormButtons, type FormState } from './forms/form';
 export { Labelled, type ControlProps } from './forms/labelled';
 export { ReorderButtons } from './forms/reorder-buttons';
 export { SearchField } from './forms/search-field';

@@ -7,6 +7,7 @@ import { seedProfiles } from './profiles';
 import { seedRecords } from './records';
 import { seedRoll, type Demo } from './roll';
 import { seedTeam } from './team';
+import { seedVerification } from './verification';
 
 /** Each feature's sample data, from the lowest floor to the highest. */
 const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
@@ -14,6 +15,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedProfiles,
   seedScans,
   seedTeam,
+  seedVerification,
   seedApplications,
 ];
 

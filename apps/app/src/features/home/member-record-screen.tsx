@@ -9,6 +9,7 @@ import { DetailsPanel } from '@/features/members/record/details-panel';
 import { DocumentsPanel } from '@/features/members/record/documents-panel';
 import { TermsPanel } from '@/features/members/record/terms-panel';
 import { SuspensionButton } from '@/features/members/suspension-button';
+import { VerificationPanel } from '@/features/verification/verification-panel';
 import { refresh, useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { QueryView, Row, Screen, Skeleton, WithAside } from '@/ui';
@@ -30,6 +31,7 @@ export function MemberRecordScreen() {
             <TermsPanel record={member} />
             <DocumentsPanel record={member} />
             {member.departure !== 'died' && <AccountPanel person={member} />}
+            <VerificationPanel id={id} />
             <NotesPanel id={id} />
             <Row wrap gap={8}>
               <SuspensionButton member={member} />

@@ -30,7 +30,6 @@ interface FormProps {
 }
 
 export function Form({ form, submitLabel, submitKind = 'primary', secondary, stacked, children }: FormProps) {
-  const inRow = useWidth() !== 'narrow' && !stacked;
   return (
     <Column role="form" gap={16}>
       {form.discardRestored && (
@@ -40,20 +39,35 @@ export function Form({ form, submitLabel, submitKind = 'primary', secondary, sta
       )}
       <CurrentForm value={form}>{children}</CurrentForm>
       {form.error ? <Banner tone="bad" text={form.error} /> : null}
-      <Column
-        gap={8}
-        align={inRow ? 'flex-start' : 'stretch'}
-        style={inRow && { flexDirection: 'row-reverse' }}
-      >
-        <Button
-          kind={submitKind}
-          label={submitLabel}
-          busy={form.busy}
-          disabledBecause={form.disabledBecause}
-          onPress={form.submit}
-        />
-        {secondary && <Button {...secondary} />}
-      </Column>
+      <FormButtons
+        primary={{
+          kind: submitKind,
+          label: submitLabel,
+          busy: form.busy,
+          disabledBecause: form.disabledBecause,
+          onPress: form.submit,
+        }}
+        {...{ secondary, stacked }}
+      />
+    </Column>
+  );
+}
+
+/** By themselves, for a step that sends nothing. */
+export function FormButtons({
+  primary,
+  secondary,
+  stacked,
+}: { primary: ButtonProps } & Pick<FormProps, 'secondary' | 'stacked'>) {
+  const inRow = useWidth() !== 'narrow' && !stacked;
+  return (
+    <Column
+      gap={8}
+      align={inRow ? 'flex-start' : 'stretch'}
+      style={inRow && { flexDirection: 'row-reverse' }}
+    >
+      <Button kind="primary" {...primary} />
+      {secondary && <Button {...secondary} />}
     </Column>
   );
 }

@@ -7,15 +7,8 @@ import {
 } from '@rollbook/contract/applications';
 import type { Input } from '@rollbook/contract/operation';
 import { expressionBuilder, type InferResult } from 'kysely';
-import {
-  keepsTheRoll,
-  narrowest,
-  presentPerson,
-  searchFor,
-  selectPeople,
-  type Search,
-} from '#features/members';
-import { found, reachOf, readPage, unindexed, type Member, type Reader, type Tables } from '#platform';
+import { fewWithinReach, keepsTheRoll, presentPerson, searchFor, selectPeople } from '#features/members';
+import { found, readPage, unindexed, type Member, type Reader, type Tables } from '#platform';
 import { mayDecide, visibleTo } from './access';
 import { contentsOf, logOf } from './contents';
 import { incompleteBefore, presentProgress, PROGRESS } from './present';
@@ -39,22 +32,13 @@ export async function listApplications(ctx: Reader<Member>, input: Input<typeof 
   const search = await searchFor(ctx, keepsTheRoll(ctx.actor) ? 'record' : 'name', input.q);
   let queue = selectQueue(ctx).where(matches(ctx, input));
   if (search) queue = queue.where(search.condition);
-  const few = await fewApplicants(ctx, search);
+  const few = await fewWithinReach(ctx, search);
   if (few) queue = queue.where('applications.membershipId', 'in', few);
   return readPage(queue, input, {
     order: [few ? unindexed('applications.queuedAt') : 'applications.queuedAt', 'applications.id'],
     descending: input.waiting !== 'true',
     present: (row) => presentEntry(ctx, row),
   });
-}
-
-/** Their ids, where the search and the actor's chapters leave so few that sorting them beats walking the queue. */
-async function fewApplicants(ctx: Reader<Member>, search: Search | undefined) {
-  if (search && (await narrowest(ctx, [search]))) return search.candidates;
-  const reach = reachOf(ctx.actor.membership, 'membership');
-  if (reach === 'everywhere' || reach.length === 0) return undefined;
-  const local = ctx.db.selectFrom('memberships').select('id').where('chapterId', 'in', reach);
-  return (await narrowest(ctx, [{ candidates: search ? local.where(search.condition) : local }]))?.candidates;
 }
 
 function matches(ctx: Reader<Member>, { status, step, categoryId, incomplete, waiting }: QueueFilter) {

@@ -1,6 +1,7 @@
 import { applicationNews } from '#features/applications';
 import { presentCommunity } from '#features/communities';
 import { ownMemberships, standingOf } from '#features/members';
+import { verificationOf } from '#features/verification';
 import type { Context, Member, Reader, SignedIn } from '#platform';
 
 export async function getMe(ctx: Context<SignedIn>) {
@@ -12,6 +13,7 @@ export async function visitCommunity(ctx: Reader) {
   return {
     community: presentCommunity(ctx.community),
     membership: membership && (await standingOf(ctx, membership.id)),
+    verification: membership && ((await verificationOf(ctx, membership.id))?.status ?? null),
     needsTwoStep: membership?.needsTwoStep ?? false,
     can: ctx.permittedOperations(),
   };

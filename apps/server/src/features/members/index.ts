@@ -25,9 +25,9 @@ export { admitMember } from './commands/admit-member';
 export { grantDuty } from './commands/grant-duty';
 export { keepAnOwner, lastingOwners } from './commands/keep-an-owner';
 export { recordDeparture } from './commands/record-departure';
-export { createMembership, lockMembership, updateMembership } from './commands/save-membership';
+export { createMembership, hintAbout, lockMembership, updateMembership } from './commands/save-membership';
 export { setPosition } from './commands/set-position';
-export { describeDuties, dutiesOf } from './duties';
+export { describeDuties, dutiesOf, holdersOf } from './duties';
 export {
   changingField,
   deletingCategory,
@@ -42,6 +42,7 @@ export { valueRowsOf } from './fields/values';
 export { lastDayOfGrace } from './grace';
 export { firstTerms } from './list/choices';
 export { narrowest, type Criterion } from './list/criteria';
+export { fewWithinReach } from './list/few-within-reach';
 export { filterCriteria } from './list/filter';
 export { isSelected } from './list/selection';
 export { loadActor } from './load-actor';

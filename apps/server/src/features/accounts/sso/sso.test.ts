@@ -93,6 +93,7 @@ describe('the trip', () => {
 
   test.runIf(onPostgres)('can end on another server than it began on', async () => {
     const second = await anotherServer({ environment: { ...server.environment, PUBLIC_URL: server.url } });
+    second.clock.set(server.runtime.context().now);
     const { tokens } = await second.visitor.call(sso.finish, await visitProvider(visitor, 'two@example.org'));
     expect((await holding(tokens).call(home.me)).user.email).toBe('two@example.org');
   });

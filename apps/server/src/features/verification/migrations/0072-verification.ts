@@ -1,0 +1,30 @@
+import { migration } from '#platform';
+
+export default migration('0072-verification', async (schema) => {
+  await schema.communityTable(
+    'verifications',
+    {
+      membershipId: 'text',
+      status: 'text',
+      at: 'text',
+      note: 'text',
+      verifiedAt: 'text?',
+      draftId: 'text?',
+      documentId: 'text?',
+    },
+    {
+      key: ['membershipId'],
+      belongsTo: { membershipId: 'memberships' },
+      references: { draftId: 'files', documentId: 'files' },
+    },
+  );
+  await schema.index('verifications', 'byStatus', ['status', 'at', 'membershipId']);
+  await schema.index('verifications', 'byDraft', ['draftId']);
+  await schema.index('verifications', 'byDocument', ['documentId']);
+
+  await schema.communityTable(
+    'verificationPolicy',
+    { instructions: 'text', everyMonths: 'integer?' },
+    { key: [] },
+  );
+});
