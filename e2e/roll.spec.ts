@@ -1,5 +1,5 @@
-import { memberFields } from '@rollbook/contract/member-fields';
-import { records } from '@rollbook/contract/records';
+import { memberFields } from '../packages/contract/src/member-fields';
+import { records } from '../packages/contract/src/records';
 import { nameOf } from '../apps/server/dev/names';
 import {
   button,

@@ -14,7 +14,7 @@ export async function insertRows<Name extends keyof Tables>(
       for (const values of chunks(batch, ROWS_A_STATEMENT))
         await db
           .insertInto(table)
-          .values(values as never)
+          .values(values)
           .execute();
     });
   }

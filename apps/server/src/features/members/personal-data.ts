@@ -34,7 +34,7 @@ const KEPT_ACTIONS = [
   'Account deleted',
 ];
 
-const ERASED_WHOLE = ['notes', 'recordValues', 'departures', 'rollColumns', 'bulkRuns'] as const;
+const ERASED_WHOLE = ['notes', 'departures', 'rollColumns', 'bulkRuns'] as const;
 
 export const recordData = personalData.provide({
   tables: [
@@ -43,6 +43,7 @@ export const recordData = personalData.provide({
     'terms',
     'duties',
     'activityLog',
+    'recordValues',
     'recordDocuments',
     'savedLists',
     ...ERASED_WHOLE,
@@ -75,6 +76,11 @@ export const recordData = personalData.provide({
     const { photoId } = await lockMembership(tx, id);
     await updateMembership(tx, id, { email: null, phone: null, address: null, photoId: null });
     await deleteFiles(tx, [photoId, ...(await attachedTo(tx, id)).map((file) => file.id)]);
+    await tx.db
+      .deleteFrom('recordValues')
+      .where('field', 'in', tx.db.selectFrom('fields').select('id'))
+      .where('membershipId', '=', id)
+      .execute();
     for (const table of ERASED_WHOLE) await tx.db.deleteFrom(table).where('membershipId', '=', id).execute();
     await tx.db
       .deleteFrom('activityLog')

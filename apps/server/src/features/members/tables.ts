@@ -67,8 +67,11 @@ declare module '#platform' {
       allWords: string;
     };
     fields: CommunityRow & Omit<MemberField, 'options'> & { options: Json<string[]>; position: number };
-    /** Filters compare the `key`. Several choices have a row each. */
-    recordValues: CommunityRow & { membershipId: string; fieldId: string; key: string; value: string };
+    /**
+     * Filters compare the `key`. Several choices have a row each. `field` is an id, but a column named as one is
+     * taken by SQLite's fixed statistics to match few rows.
+     */
+    recordValues: CommunityRow & { membershipId: string; field: string; key: string; value: string };
     recordDocuments: CommunityRow & { membershipId: string; fileId: string };
     /** What taking back a resignation or a death restores. */
     departures: CommunityRow & {

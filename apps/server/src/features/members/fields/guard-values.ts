@@ -3,11 +3,11 @@ import { conflict, invalid, type Reader } from '#platform';
 import { changingField, deletingField } from '../facts';
 import { spellPeople } from '../words';
 
-async function countHolders({ db }: Reader, fieldId: string, option?: string) {
+async function countHolders({ db }: Reader, field: string, option?: string) {
   const { count } = await db
     .selectFrom('recordValues')
     .select((eb) => eb.fn.count<number>('membershipId').distinct().as('count'))
-    .where((eb) => eb.and({ fieldId, key: option }))
+    .where((eb) => eb.and({ field, key: option }))
     .executeTakeFirstOrThrow();
   return count;
 }

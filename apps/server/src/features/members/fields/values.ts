@@ -5,7 +5,7 @@ import {
   type FieldValue,
   type FieldValues,
 } from '@rollbook/contract/fields';
-import { conflict, invalid, unindexed, type Reader, type Tx } from '#platform';
+import { conflict, invalid, type Reader, type Tx } from '#platform';
 import { changeOf, spellDay } from '../words';
 import { keyOf } from './keys';
 
@@ -17,13 +17,18 @@ export async function readValues({ db }: Reader, fields: FieldDefinition[], memb
     fields.length > 0 && membershipIds.length > 0
       ? await db
           .selectFrom('recordValues')
-          .select(['membershipId', 'fieldId', 'value'])
+          .select(['membershipId', 'field', 'value'])
+          .where(
+            'field',
+            'in',
+            fields.map(({ id }) => id),
+          )
           .where('membershipId', 'in', membershipIds)
           .execute()
       : [];
   const held = new Map<string, string[]>();
-  for (const { membershipId, fieldId, value } of rows)
-    held.set(membershipId + fieldId, [...(held.get(membershipId + fieldId) ?? []), value]);
+  for (const { membershipId, field, value } of rows)
+    held.set(membershipId + field, [...(held.get(membershipId + field) ?? []), value]);
   return (membershipId: string): FieldValues =>
     Object.fromEntries(
       fields.flatMap((field) => {
@@ -45,9 +50,7 @@ export const valueRowsOf = (
   { id, kind }: Pick<FieldDefinition, 'id' | 'kind'>,
   value?: FieldValue,
 ) =>
-  [value ?? []]
-    .flat()
-    .map((one) => ({ membershipId, fieldId: id, key: keyOf(kind, one), value: String(one) }));
+  [value ?? []].flat().map((one) => ({ membershipId, field: id, key: keyOf(kind, one), value: String(one) }));
 
 /** Values for some fields. One of those fields with no value is to be emptied. */
 interface Checked {
@@ -89,7 +92,7 @@ export async function saveValues(tx: Tx, membershipIds: string[], { fields, valu
     .deleteFrom('recordValues')
     .where('membershipId', 'in', ids)
     .where(
-      unindexed('fieldId'),
+      'field',
       'in',
       fields.map(({ id }) => id),
     )

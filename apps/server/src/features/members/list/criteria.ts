@@ -1,5 +1,7 @@
-import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
-import { rowLimit, type Reader, type Tables } from '#platform';
+import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { rowLimit, unindexed, type Reader, type Tables } from '#platform';
+
+const FEW = 300;
 
 /** One thing that a filter asks of a person. */
 export interface Criterion {
@@ -9,6 +11,8 @@ export interface Criterion {
   candidates?: SelectQueryBuilder<Tables, never, { id: string }>;
   /** The candidates are the matches, once each. */
   isExact?: boolean;
+  /** Its condition reads another table for each person, which is slow when asked of many. */
+  looksUp?: boolean;
   /** Below this many candidates, sorting them beats walking the roll in order until a page is full. */
   fewIs?: number;
 }
@@ -24,8 +28,8 @@ export async function narrowest<C extends Omit<Criterion, 'condition'>>(
   let best: { criterion: C; count: number } | undefined;
   for (const criterion of criteria) {
     if (!criterion.candidates) continue;
-    const limit = Math.min(criterion.fewIs ?? 300, best?.count ?? Infinity);
-    const some = criterion.candidates.limit(rowLimit(criterion.fewIs ?? 300)).as('some');
+    const limit = Math.min(criterion.fewIs ?? FEW, best?.count ?? Infinity);
+    const some = criterion.candidates.limit(rowLimit(criterion.fewIs ?? FEW)).as('some');
     const { count } = await db
       .selectFrom(some)
       .select(db.fn.countAll<number>().as('count'))
@@ -33,4 +37,18 @@ export async function narrowest<C extends Omit<Criterion, 'condition'>>(
     if (count < limit) best = { criterion, count };
   }
   return best?.criterion;
+}
+
+export type WithCandidates = Criterion & Required<Pick<Criterion, 'candidates'>>;
+
+/** For exact candidates that take a scan to find. If they are few, their ids stand in for it, so it runs only once. */
+export async function settledIfFew({ db }: Reader, criterion: WithCandidates): Promise<Criterion> {
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  const ids = (await criterion.candidates.limit(rowLimit(FEW)).execute()).map(({ id }) => id);
+  if (ids.length === FEW) return criterion;
+  if (ids.length === 0) return { condition: eb.lit(false) };
+  return {
+    condition: eb(unindexed('memberships.id'), 'in', ids),
+    candidates: db.selectFrom('memberships').select('id').where('id', 'in', ids),
+  };
 }

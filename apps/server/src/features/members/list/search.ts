@@ -75,6 +75,7 @@ export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search
     hits,
     candidates,
     isExact: true,
+    looksUp: true,
     fewIs: FEW_MATCHES,
     condition: eb.exists(candidates.where('personId', '=', eb.ref('memberships.id'))),
   };

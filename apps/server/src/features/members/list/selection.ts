@@ -1,14 +1,14 @@
 import type { MemberFilter, Selection } from '@rollbook/contract/members';
 import type { Duty } from '@rollbook/contract/roles';
 import { expressionBuilder } from 'kysely';
-import { reachOf, type Member, type Reader, type Tables } from '#platform';
+import { reachOf, unindexed, type Member, type Reader, type Tables } from '#platform';
 import { withinReach } from '../access';
 import { narrowest, type Criterion } from './criteria';
 import { criteriaOf, meetsAll } from './filter';
 import { searchFor } from './search';
 
 /** Counting reads every match, so looking candidates up beats walking the roll for longer than it does in a list. */
-const FEW_TO_COUNT = 6000;
+const FEW_TO_COUNT = 20_000;
 
 /** What limits the actor to their chapters, if anything does. */
 export function reachCriteria({ db, actor }: Reader<Member>, duty: Duty): Criterion[] {
@@ -47,13 +47,25 @@ async function criteriaOfSelection(
 }
 
 async function conditionOf(ctx: Reader, criteria: Criterion[]) {
-  const few = (await narrowest(ctx, criteria))?.candidates;
-  return few ? meetsAll(criteria).and('memberships.id', 'in', few) : meetsAll(criteria);
+  const lead = await narrowest(ctx, criteria);
+  const rest = meetsAll(criteria.filter((criterion) => criterion !== lead || !criterion.isExact));
+  return lead?.candidates ? rest.and('memberships.id', 'in', lead.candidates) : rest;
 }
 
 /** A condition on `memberships`: those of the selection over whom the actor holds the duty. */
 export const isSelected = async (ctx: Reader<Member>, selection: Selection, duty: Duty) =>
   conditionOf(ctx, await criteriaOfSelection(ctx, selection, duty));
+
+/** Asked of everyone, a look-up for each costs more than reading the candidates once. */
+function forCounting(criterion: Criterion): Criterion {
+  const { looksUp, candidates, condition } = criterion;
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  return {
+    ...criterion,
+    fewIs: FEW_TO_COUNT,
+    condition: looksUp && candidates ? eb(unindexed('memberships.id'), 'in', candidates) : condition,
+  };
+}
 
 export async function countSelected(ctx: Reader<Member>, selection: Selection, duty: Duty) {
   const { db } = ctx;
@@ -64,12 +76,7 @@ export async function countSelected(ctx: Reader<Member>, selection: Selection, d
     db
       .selectFrom('memberships')
       .select('id')
-      .where(
-        await conditionOf(
-          ctx,
-          criteria.map((criterion) => ({ ...criterion, fewIs: FEW_TO_COUNT })),
-        ),
-      );
+      .where(await conditionOf(ctx, criteria.map(forCounting)));
   const { count } = await db
     .selectFrom(matches.as('matches'))
     .select(db.fn.countAll<number>().as('count'))

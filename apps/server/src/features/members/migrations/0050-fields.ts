@@ -13,11 +13,11 @@ export default migration('0050-fields', async (schema) => {
   });
   await schema.communityTable(
     'recordValues',
-    { membershipId: 'text', fieldId: 'text', key: 'text', value: 'text' },
+    { membershipId: 'text', field: 'text', key: 'text', value: 'text' },
     {
-      key: ['membershipId', 'fieldId', 'key'],
-      belongsTo: { membershipId: 'memberships', fieldId: 'fields' },
+      key: ['field', 'membershipId', 'key'],
+      belongsTo: { membershipId: 'memberships', field: 'fields' },
     },
   );
-  await schema.index('recordValues', 'byKey', ['fieldId', 'key', 'membershipId']);
+  await schema.index('recordValues', 'byKey', ['field', 'key', 'membershipId']);
 });

@@ -16,26 +16,20 @@ import {
 import { bulkAction } from '../bulk/bulk-action';
 import { chooseChapter, moveToChapter } from '../commands/move-people';
 import { countSelected } from '../list/selection';
+import { listChapters } from '../queries';
 import { spellPeople } from '../words';
 import { claimName } from './claim-name';
 
-export async function listChapterSizes({ db }: Reader) {
-  const rows = await db
-    .selectFrom('chapters')
-    .select((eb) => [
-      'id',
-      'name',
-      eb
-        .selectFrom('memberships')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('chapterId', '=', 'chapters.id')
-        .$asScalar()
-        .$notNull()
-        .as('people'),
-    ])
-    .orderBy('sortName')
+export async function listChapterSizes(ctx: Reader) {
+  const sizes = await ctx.db
+    .selectFrom('memberships')
+    .select((eb) => ['chapterId', eb.fn.countAll<number>().as('people')])
+    .groupBy('chapterId')
     .execute();
-  return wholeList(rows);
+  const sizeOf = new Map(sizes.map(({ chapterId, people }) => [chapterId, people]));
+  return wholeList(
+    (await listChapters(ctx)).items.map((chapter) => ({ ...chapter, people: sizeOf.get(chapter.id) ?? 0 })),
+  );
 }
 
 export async function createChapter(tx: Tx, { name }: { name: string }) {
