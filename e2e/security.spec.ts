@@ -1,4 +1,3 @@
-import { accounts } from '@rollbook/contract/accounts';
 import { codeShown, turnOnTwoStep } from '../apps/server/test/signing-in';
 import {
   button,
@@ -21,10 +20,17 @@ async function atProvider(page, address) {
   await button(page, 'Continue').click();
 }
 
-test('a member changes their address and password, and ends a sign-in', async ({ server, guild, open }) => {
+test('a member changes their address and password, and ends a sign-in', async ({
+  server,
+  guild,
+  open,
+  request,
+}) => {
   const member = await guild.member({ name: 'Ada Quill' });
-  const credentials = { email: member.email, password: PASSWORD };
-  await server.visitor.call(accounts.signIn, credentials, { headers: { 'user-agent': 'okhttp/4.12.0' } });
+  await request.post(`${server.url}/api/v1/auth/sign-in`, {
+    data: { email: member.email, password: PASSWORD },
+    headers: { 'user-agent': 'okhttp/4.12.0' },
+  });
   const page = await open('/account', member);
   await see(page, 'This device');
   await checkpoint(page, 'security-account');

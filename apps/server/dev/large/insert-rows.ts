@@ -12,10 +12,7 @@ export async function insertRows<Name extends keyof Tables>(
   for (const batch of chunks(rows, ROWS_A_TRANSACTION)) {
     await ctx.transaction(async ({ db }) => {
       for (const values of chunks(batch, ROWS_A_STATEMENT))
-        await db
-          .insertInto(table)
-          .values(values)
-          .execute();
+        await db.insertInto(table).values(values).execute();
     });
   }
 }

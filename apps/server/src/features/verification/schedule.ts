@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { addToDay } from '@rollbook/contract/calendar';
 import type { VerificationPolicy } from '@rollbook/contract/verification';
 import { DateTime } from 'luxon';
@@ -5,7 +6,7 @@ import { job, recurringJob, rowLimit, unindexed, type Reader, type Tx } from '#p
 import { applyToAll } from './commands/ask-many';
 import { getPolicy } from './queries';
 
-const BATCH = 200;
+const AT_ONCE = { asked: 200, counted: 5000 };
 
 /** Members who can sign in and take part, and whose last round, or else their joining, is that many months ago. */
 function selectOverdue({ db, today, community }: Reader, months: number) {
@@ -22,20 +23,47 @@ function selectOverdue({ db, today, community }: Reader, months: number) {
     .where('userId', 'is not', null)
     .where('graceEndsOn', '>=', today)
     .where(unindexed('joinedOn'), '<=', lastDay)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('verifications')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('verifications')
             .select('status')
             .whereRef('membershipId', '=', 'memberships.id')
-            .where((eb) => eb('at', '>', itsEnd).or('status', 'not in', ['verified', 'withdrawn'])),
+            .where((round) => round('at', '>', itsEnd).or('status', 'not in', ['verified', 'withdrawn'])),
         ),
       ),
     );
 }
 
-export const previewPolicy = (ctx: Reader, { everyMonths }: { everyMonths: number }) =>
-  selectOverdue(ctx, everyMonths).select(ctx.db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+/** The overdue among the next so many people, and the last of those people's ids. Nothing at the end of the roll. */
+async function nextStretch(ctx: Reader, months: number, afterId: string, people: number) {
+  const ids = ctx.db
+    .selectFrom('memberships')
+    .select('id')
+    .where('id', '>', afterId)
+    .orderBy('id')
+    .limit(rowLimit(people));
+  const { lastId } = await ctx.db
+    .selectFrom(ids.as('stretch'))
+    .select(({ fn }) => fn.max<string | null>('id').as('lastId'))
+    .executeTakeFirstOrThrow();
+  if (!lastId) return undefined;
+  return { lastId, overdue: selectOverdue(ctx, months).where('id', '>', afterId).where('id', '<=', lastId) };
+}
+
+export async function previewPolicy(ctx: Reader, { everyMonths }: { everyMonths: number }) {
+  let count = 0;
+  let stretch;
+  while ((stretch = await nextStretch(ctx, everyMonths, stretch?.lastId ?? '', AT_ONCE.counted))) {
+    count += (
+      await stretch.overdue.select(ctx.db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()
+    ).count;
+    // SQLite's queries block, so other requests get their turn here.
+    await setImmediate();
+  }
+  return { count };
+}
 
 export async function setPolicy(tx: Tx, policy: VerificationPolicy) {
   await tx.db
@@ -53,25 +81,11 @@ export const askOverdue = job(
   (ctx, { afterId }: { afterId: string }): Promise<void> =>
     ctx.transaction(async (tx) => {
       const { everyMonths } = await getPolicy(tx);
-      const stretch = await tx.db
-        .selectFrom('memberships')
-        .select('id')
-        .where('id', '>', afterId)
-        .orderBy('id')
-        .limit(rowLimit(BATCH))
-        .execute();
-      const lastId = stretch.at(-1)?.id;
-      if (!everyMonths || !lastId) return;
-
-      const overdue = await selectOverdue(tx, everyMonths)
-        .selectAll()
-        .where('id', '>', afterId)
-        .where('id', '<=', lastId)
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute();
+      const stretch = everyMonths && (await nextStretch(tx, everyMonths, afterId, AT_ONCE.asked));
+      if (!stretch) return;
+      const overdue = await stretch.overdue.selectAll().orderBy('id').forNoKeyUpdate().execute();
       if (overdue.length > 0) await applyToAll(tx, 'ask', overdue);
-      await askOverdue.enqueue(tx, { afterId: lastId });
+      await askOverdue.enqueue(tx, { afterId: stretch.lastId });
     }),
 );
 
