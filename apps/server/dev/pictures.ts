@@ -30,6 +30,14 @@ export const drawLogo = (color: string) =>
     .png()
     .toBuffer();
 
+export const drawBridge = () =>
+  draw(`<rect width="100" height="100" fill="#f6dcb8"/><circle cx="78" cy="44" r="8" fill="#f0a35e"/>
+    <path d="M0 56q20-10 42 0t58-2v46H0z" fill="#7f9f94"/><rect y="66" width="100" height="34" fill="#3f7183"/>
+    <g fill="none" stroke="#1d2f3a"><path d="M0 60q50-5 100 0M38 72l4-47" stroke-width="1.6"/>
+    <path d="M8 59l34-33 46 33M18 58l23-27 34 27M28 58l13-22 21 21" stroke-width=".3"/></g>`)
+    .jpeg({ quality: 92 })
+    .toBuffer();
+
 /** A real one-page PDF with these lines of plain ASCII, the first as its title. */
 export function drawPdf(...lines: string[]): Buffer {
   const text = lines.map(

@@ -3,12 +3,16 @@ import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
 import { applicationsFeature } from '#features/applications';
 import { cardsFeature } from '#features/cards';
+import { chatFeature } from '#features/chat';
+import { commentsFeature } from '#features/comments';
 import { communitiesFeature, loadCommunity } from '#features/communities';
 import { duesFeature } from '#features/dues';
+import { feedFeature } from '#features/feed';
 import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
 import { invitationsFeature } from '#features/invitations';
 import { loadActor, membersFeature } from '#features/members';
+import { moderationFeature } from '#features/moderation';
 import { notificationsFeature } from '#features/notifications';
 import { privacyFeature } from '#features/privacy';
 import { directoryFeature, profilesFeature } from '#features/profiles';
@@ -35,8 +39,12 @@ export const features = [
   teamFeature,
   verificationFeature,
   privacyFeature,
+  moderationFeature,
+  commentsFeature,
+  chatFeature,
   duesFeature,
   applicationsFeature,
+  feedFeature,
   homeFeature,
   setupFeature,
 ];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { User } from './accounts';
 import { ApplicationStatus } from './applications';
 import { Community } from './communities';
+import { Post } from './feed';
 import { Standing } from './members';
 import { operations } from './operation';
 import { VerificationStatus } from './verification';
@@ -31,6 +32,7 @@ export const home = operations('home', {
     summary: 'Everything on my Home screen, in one request',
     output: z.object({
       membership: Standing,
+      posts: z.array(Post),
       application: z.object({ status: z.enum(['not_started', ...ApplicationStatus.options]) }).nullable(),
     }),
   },

@@ -12,6 +12,8 @@ interface Declaration {
   output?: z.ZodType<object>;
   /** `upload`: the body is one multipart part named `file`. `download`: the answer is bytes. */
   transfer?: 'upload' | 'download';
+  /** The app's outbox may send it again at any later time, so its idempotency keys are kept for ever. */
+  queued?: true;
 }
 
 export interface Operation extends Declaration {

@@ -5,6 +5,8 @@ export const SECTIONS = {
   applications: { name: 'Applications', description: 'People apply online and staff approve them.' },
   directory: { name: 'Directory', description: 'Members find each other by name, work and place.' },
   cards: { name: 'ID cards', description: 'Members carry a card that staff can scan.' },
+  feed: { name: 'Feed', description: 'Members post, vote and comment in spaces.' },
+  chat: { name: 'Chat', description: 'Members write to each other in private.' },
 } as const;
 
 export type Section = keyof typeof SECTIONS;

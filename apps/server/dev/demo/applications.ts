@@ -1,5 +1,4 @@
 import { DOCUMENTS } from '@rollbook/contract/files';
-import { startSignIn } from '#features/accounts';
 import { savePlan } from '#features/dues';
 import { storeFile } from '#features/files';
 import { fold, type Context, type Member } from '#platform';
@@ -10,13 +9,13 @@ import { saveDetails } from '../../src/features/applications/commands/save-detai
 import { submitApplication } from '../../src/features/applications/commands/submit-application';
 import { saveForm } from '../../src/features/applications/forms';
 import { getOwnApplication } from '../../src/features/applications/own';
-import { createContext } from '../../src/platform/create-context';
 import type { Runtime } from '../../src/platform/runtime';
 import { addUser } from '../builders';
 import { nameOf } from '../names';
 import { drawPdf, drawPortrait } from '../pictures';
 import { ANSWERS, CHARTERED_FORM, STUDENT_FORM } from './application-forms';
 import type { Demo } from './roll';
+import { visitsTo } from './visit';
 
 interface Story {
   daysAgo: number;
@@ -56,18 +55,7 @@ export async function seedApplications({ ctx, categories, people }: Demo, runtim
     await savePlan(tx, { categoryId: categories.student, period: academicYear });
   });
 
-  /** The community as this user met it, some days ago. */
-  async function visit(userId: string, daysAgo: number) {
-    const caller = await ctx.transaction(async (tx) => {
-      const { signInId } = await startSignIn(tx, userId);
-      const loaded = await runtime.loadActor(tx, signInId, tx.community.slug);
-      await tx.db.deleteFrom('signIns').where('id', '=', signInId).execute();
-      return loaded;
-    });
-    const clock = () => Math.round(runtime.clock() - daysAgo * 86_400_000);
-    return createContext({ ...runtime, clock }, caller?.actor ?? ctx.actor, ctx.community) as Context<Member>;
-  }
-
+  const visit = visitsTo(ctx, runtime);
   for (const [index, { daysAgo, category, decisions }] of STORIES.entries()) {
     const userId = index === 0 ? people.applicant.userId : await addApplicant(ctx, nameOf(300 + index));
     await start(await visit(userId, daysAgo), index);

@@ -6,6 +6,7 @@ import { seedScans } from './cards';
 import { seedProfiles } from './profiles';
 import { seedRecords } from './records';
 import { seedRoll, type Demo } from './roll';
+import { seedTalk } from './talk';
 import { seedTeam } from './team';
 import { seedVerification } from './verification';
 
@@ -17,6 +18,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedTeam,
   seedVerification,
   seedApplications,
+  seedTalk,
 ];
 
 /** Fills an empty database once, and refuses one that holds anything else. */

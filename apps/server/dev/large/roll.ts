@@ -6,13 +6,10 @@ import { FAMILY, GIVEN, HARD_NAMES } from '../names';
 import { drawPortrait } from '../pictures';
 import { insertRows } from './insert-rows';
 import { seededRandom, type Random } from './random';
+import { SYLLABLES } from './sentences';
 
 const LARGE_ROLL = 100_000;
 const OWNERS = 20;
-const SYLLABLES =
-  'al ber co dan el fer gu ha in jo ka len mor ni os par qui ros sa tor ul van wes yo zhu ström ová'.split(
-    ' ',
-  );
 
 export type Association = Awaited<ReturnType<typeof generateRoll>>;
 

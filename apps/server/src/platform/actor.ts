@@ -7,6 +7,8 @@ export interface Community extends CommunitySettings {
   slug: string;
   logoId: string | null;
   staffNeedTwoStep: boolean;
+  /** Changes whenever something that servers remember about the community does. */
+  revision: string;
 }
 
 export interface Membership {

@@ -3,7 +3,7 @@ import { todayIn } from './clock';
 import type { Context, Reader, Tx } from './context';
 import type { Db } from './database/database';
 import type { Run } from './database/engine';
-import type { Scope } from './database/scope';
+import { keyOfScope, type Scope } from './database/scope';
 import { admits, belongsToCommunity } from './http/route';
 import type { Runtime } from './runtime';
 import type { Slot } from './slots';
@@ -85,7 +85,7 @@ class OpenContext extends BaseContext implements Context {
 
   protected handle(scope: Scope) {
     const { database, readHandles } = this.moment.runtime;
-    const key = typeof scope === 'string' ? scope : scope.communityId;
+    const key = keyOfScope(scope);
     let db = readHandles.get(key);
     if (!db) readHandles.set(key, (db = database.handle(database.engine.read, scope)));
     return db;

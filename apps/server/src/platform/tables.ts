@@ -16,7 +16,7 @@ export interface PlatformTables {
     key: string;
     fingerprint: string;
     result: Json<object>;
-    createdAt: string;
+    keptUntil: string | null;
   };
   throttles: { key: string; hits: number; endsAt: string };
   jobs: {

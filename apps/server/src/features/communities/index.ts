@@ -14,3 +14,4 @@ export { requireTwoStep } from './commands/require-two-step';
 export { setLogo } from './commands/set-logo';
 export { presentCommunity } from './present';
 export { loadCommunity } from './queries';
+export { perRevision, revise } from './revision';

@@ -1,5 +1,6 @@
 import type { Document, Picture } from '@rollbook/contract/files';
 import { API_PREFIX } from '@rollbook/contract/operation';
+import { LRUCache } from 'lru-cache';
 import type { Reader } from '#platform';
 
 /** An address lasts one to two windows and is the same throughout one, so browsers can cache it. */
@@ -8,9 +9,16 @@ const PURPOSE = 'file address';
 
 const pathOf = (slug: string, id: string) => `${API_PREFIX}/c/${slug}/files/${id}`;
 
+/** Everyone reads the same newest posts, so their pictures are signed once. */
+const recentQueries = new LRUCache<string, string>({ max: 2000 });
+
 function signedQuery({ keys, now }: Reader, id: string) {
   const expires = (Math.floor(Date.parse(now) / 1000 / WINDOW_SECONDS) + 2) * WINDOW_SECONDS;
-  return `?expires=${expires}&signature=${keys.sign(PURPOSE, `${id}:${expires}`)}`;
+  const claim = `${id}:${expires}`;
+  let query = recentQueries.get(claim);
+  if (!query)
+    recentQueries.set(claim, (query = `?expires=${expires}&signature=${keys.sign(PURPOSE, claim)}`));
+  return query;
 }
 
 export const isSigned = (

@@ -1,5 +1,6 @@
 import { applicationNews } from '#features/applications';
 import { presentCommunity } from '#features/communities';
+import { listPosts } from '#features/feed';
 import { ownMemberships, standingOf } from '#features/members';
 import { verificationOf } from '#features/verification';
 import type { Context, Member, Reader, SignedIn } from '#platform';
@@ -22,6 +23,7 @@ export async function visitCommunity(ctx: Reader) {
 export async function getHome(ctx: Reader<Member>) {
   return {
     membership: await standingOf(ctx, ctx.actor.membership.id),
+    posts: (await listPosts(ctx, { limit: 3 })).items,
     application: await applicationNews(ctx),
   };
 }

@@ -13,4 +13,5 @@ export const notificationsFeature: Feature = {
   provides: [...reactions, notificationData],
 };
 
+export { markReadAbout } from './commands/mark-read';
 export { notify } from './commands/notify';

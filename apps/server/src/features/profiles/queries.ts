@@ -1,7 +1,7 @@
 import type { OwnProfile, Profile } from '@rollbook/contract/profiles';
-import { presentPerson, selectPeople, takesPart } from '#features/members';
+import { isCurrentOn, presentPerson, selectPeople, takesPart } from '#features/members';
 import { found, notFound, prepared, type Member, type Reader, type SignedIn } from '#platform';
-import { audienceOf, isCurrentOn } from './access';
+import { audienceOf } from './access';
 import { hasPublicPage, requirePublicPage } from './directory/settings';
 import { entriesOf, shownTo, valuesOf } from './entries';
 import type { Audience } from './tables';

@@ -1,6 +1,8 @@
+import { EVERYONE } from '@rollbook/contract/audience';
 import type { NewCommunity, NewOwner } from '@rollbook/contract/setup';
 import { confirmPassword, createUser, findUserByEmail, hashPassword, makeOperator } from '#features/accounts';
 import { createCommunity } from '#features/communities';
+import { createSpace } from '#features/feed';
 import { createCategory, createMembership, grantDuty, logActivity } from '#features/members';
 import { claimServerValue, type Context, type Tx } from '#platform';
 import { hasOwner } from './queries';
@@ -12,6 +14,7 @@ export async function foundCommunity(
 ) {
   const tx = outside.within(await createCommunity(outside, { name, slug, brandColor, timeZone, currency }));
   await createCategory(tx, { name: category });
+  await createSpace(tx, { name: 'General', description: '', audience: EVERYONE, staffPostsOnly: false });
   const id = await createMembership(tx, { userId: owner.id, name: owner.name, email: owner.email });
   await grantDuty(tx, id, { duty: 'owner' });
   await logActivity(tx, id, 'Set up the community');

@@ -4,12 +4,15 @@ import type { Tables } from '#platform';
 import type { Settings } from '../settings';
 import type { Engine, Run } from './engine';
 import { migrate, type Migration } from './migrate';
-import { scopedCompiler, type Scope } from './scope';
+import { keyOfScope, scopedCompiler, type Scope } from './scope';
 
 export type Db = Omit<
   Kysely<Tables>,
   'transaction' | 'startTransaction' | 'schema' | 'introspection' | 'destroy'
->;
+> & {
+  /** The same for handles that compile a query alike. */
+  scopeKey: string;
+};
 
 export interface Database {
   engine: Engine;
@@ -29,14 +32,17 @@ export async function openDatabase(
   let communityTables = new Set<string>();
   const Compiler = scopedCompiler(engine.Compiler, (name) => communityTables.has(name));
   const handle = (run: Run, scope: Scope) =>
-    new Kysely<Tables>({
-      dialect: {
-        createAdapter: () => engine.adapter,
-        createDriver: () => new RunDriver(run, log),
-        createQueryCompiler: () => new Compiler(scope),
-        createIntrospector: unsupported,
-      },
-    });
+    Object.assign(
+      new Kysely<Tables>({
+        dialect: {
+          createAdapter: () => engine.adapter,
+          createDriver: () => new RunDriver(run, log),
+          createQueryCompiler: () => new Compiler(scope),
+          createIntrospector: unsupported,
+        },
+      }),
+      { scopeKey: engine.name + keyOfScope(scope) },
+    );
 
   try {
     communityTables = await engine.transaction((run) =>

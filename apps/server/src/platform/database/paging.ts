@@ -3,6 +3,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool, type Strin
 import { z } from 'zod';
 import { invalid } from '../refusal';
 
+const ABOVE_EVERY_ID = '~';
 const Cursor = z.array(z.union([z.string().refine((key) => !key.includes('\0')), z.number()]));
 
 /** Reads one page by cursor. `order` names columns that are never null and together unique. */
@@ -35,6 +36,16 @@ export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
     items: rows.slice(0, limit).map((row) => (present ? present(row) : (row as Item))),
     next: last ? encodeCursor(keys.map((_, index) => last[`cursor${index}`])) : null,
   };
+}
+
+/** The same for a `prepared` query, which reads `limit` rows whose `key` is below `before`, from the highest down. */
+export async function readNewestFirst<Key extends string, Row extends Record<Key, string | number>>(
+  { limit, after }: PageInput,
+  key: Key,
+  read: (range: { before: string; limit: number }) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const rows = await read({ before: after || ABOVE_EVERY_ID, limit: limit + 1 });
+  return { items: rows.slice(0, limit), next: rows.length > limit ? String(rows[limit - 1]?.[key]) : null };
 }
 
 /** For a list that is short by nature, such as a community's categories. */

@@ -24,6 +24,8 @@ import { toSnakeCase } from './names';
 /** Whose rows a handle reaches: one community's, those of all, or only the tables that belong to none. */
 export type Scope = { communityId: string } | 'all communities' | 'no community';
 
+export const keyOfScope = (scope: Scope) => (typeof scope === 'string' ? scope : scope.communityId);
+
 const COMMUNITY_ID: ColumnNode = {
   kind: 'ColumnNode',
   column: { kind: 'IdentifierNode', name: 'communityId' },

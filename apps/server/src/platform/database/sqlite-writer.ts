@@ -22,7 +22,10 @@ export class SqliteWriter {
   readonly #queue: Waiting[] = [];
   #draining: Promise<void> | undefined;
 
-  constructor(connection: Sqlite.Database) {
+  constructor(
+    connection: Sqlite.Database,
+    private readonly onCommit: () => void,
+  ) {
     this.#connection = connection;
   }
 
@@ -73,6 +76,7 @@ export class SqliteWriter {
         announcements.push(await this.#inSavepoint(next));
       }
       this.#connection.exec('commit');
+      this.onCommit();
       for (const announce of announcements) announce();
     } catch (error) {
       for (const waiting of batch) waiting.reject(error);

@@ -40,7 +40,8 @@ export function openSqlite(folder: string): Engine {
   const reading = new Sqlite(path, { readonly: true });
   for (const connection of [writing, reading])
     connection.exec(`pragma cache_size = -${CACHE_KB}; pragma temp_store = memory`);
-  const writer = new SqliteWriter(writing);
+  const snapshot = sharedSnapshot(reading);
+  const writer = new SqliteWriter(writing, snapshot.end);
   const write = runnerFor(writing);
 
   return {
@@ -53,7 +54,7 @@ export function openSqlite(folder: string): Engine {
       from sqlite_schema t, pragma_table_info(t.name) c where t.type = 'table'`,
     migrationLockSql: 'select 1',
     afterMigrating: () => fixStatistics(writing),
-    read: runnerFor(reading),
+    read: snapshot.read,
     transaction: (work) => writer.transaction(() => work(write)),
     broadcast: () => Promise.resolve(),
     listen: () => Promise.resolve(),
@@ -77,6 +78,20 @@ export function claimFolder(folder: string): { release: () => void } {
       : error;
   }
   return { release: () => lock.close() };
+}
+
+/** Reads in one turn of the event loop share a snapshot, since taking one costs more than most reads. A commit ends it. */
+function sharedSnapshot(connection: Sqlite.Database) {
+  const run = runnerFor(connection);
+  const end = () => void (connection.inTransaction && connection.exec('commit'));
+  const read: Run = (sql, parameters) => {
+    if (connection.open && !connection.inTransaction) {
+      connection.exec('begin');
+      setImmediate(end);
+    }
+    return run(sql, parameters);
+  };
+  return { read, end };
 }
 
 const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));

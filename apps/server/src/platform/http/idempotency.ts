@@ -40,7 +40,12 @@ export function idempotencyOf<Result>(
     async claim(tx: Tx) {
       const claimed = await tx.db
         .insertInto('idempotencyKeys')
-        .values({ ...identity, fingerprint, result: {}, createdAt: tx.now })
+        .values({
+          ...identity,
+          fingerprint,
+          result: {},
+          keptUntil: operation.queued ? null : later(tx.now, { days: KEPT_DAYS }),
+        })
         .onConflict((existing) => existing.doNothing())
         .returning('key')
         .executeTakeFirst();
@@ -62,10 +67,7 @@ export const forgetOldKeys = recurringJob(
   { everyMinutes: 10 },
   async (ctx) => {
     await ctx.transaction(({ db, now }) =>
-      db
-        .deleteFrom('idempotencyKeys')
-        .where('createdAt', '<', later(now, { days: -KEPT_DAYS }))
-        .execute(),
+      db.deleteFrom('idempotencyKeys').where('keptUntil', '<', now).execute(),
     );
   },
 );

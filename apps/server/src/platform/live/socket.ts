@@ -1,7 +1,7 @@
 import { LIMITS } from '@rollbook/contract/limits';
 import { ClientFrame, type ServerFrame } from '@rollbook/contract/live';
 import type { WebSocket } from '@fastify/websocket';
-import type { Actor, Community } from '../actor';
+import type { Actor } from '../actor';
 import { ACCESS_TOKEN_SECONDS } from '../http/access-tokens';
 import type { Identify } from '../http/identify';
 import type { Runtime } from '../runtime';
@@ -18,14 +18,14 @@ export function serveSocket(runtime: Runtime, identify: Identify, socket: WebSoc
   const refuse = (reason: string) => socket.close(CLOSE_FOR_POLICY, reason);
   const isOpen = () => socket.readyState === socket.OPEN;
   let deadline = setTimeout(refuse, HELLO_WITHIN_MS, 'Say hello first');
-  let caller: { userId: string; actor: Actor; community: Community } | undefined;
+  let caller: { userId: string; actor: Actor; communityId: string } | undefined;
 
   async function greet(token: string, slug: string) {
     const { actor, community } = await identify(token, slug);
     if (!actor.user || !community || caller || !isOpen()) return refuse('Not admitted');
     if (byUser.get(actor.user.id).size >= LIMITS.socketsPerUser)
       return refuse(`At most ${LIMITS.socketsPerUser} sockets a user`);
-    caller = { userId: actor.user.id, actor, community };
+    caller = { userId: actor.user.id, actor, communityId: community.id };
     byUser.add(caller.userId, socket);
     clearTimeout(deadline);
     deadline = setTimeout(refuse, ACCESS_TOKEN_SECONDS * 1000, 'Connect again with a new token');
@@ -35,16 +35,18 @@ export function serveSocket(runtime: Runtime, identify: Identify, socket: WebSoc
     if (frame.type === 'hello') return greet(frame.token, frame.slug);
     if (!caller) return refuse('Say hello first');
 
-    const channel = channelOf(caller.community.id, frame.topic);
+    const channel = channelOf(caller.communityId, frame.topic);
     if (frame.type === 'unsubscribe') {
       channels.delete(channel);
       return byChannel.remove(channel, socket);
     }
     const [name, key = ''] = frame.topic.split(':');
     const topic = runtime.topics.find((known) => known.name === name);
+    // Read again, since its settings and spaces may have changed while the socket was open.
+    const community = await runtime.loadCommunity(runtime.context(), 'id', caller.communityId);
     const admitted =
       channels.size < LIMITS.topicsPerSocket &&
-      (await topic?.admits(runtime.context(caller.actor, caller.community), key));
+      (await topic?.admits(runtime.context(caller.actor, community), key));
     if (admitted && isOpen()) {
       channels.add(channel);
       byChannel.add(channel, socket);

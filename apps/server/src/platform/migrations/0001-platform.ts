@@ -5,10 +5,10 @@ export default migration('0001-platform', async (schema) => {
   await schema.globalTable('throttles', { key: 'text', hits: 'integer', endsAt: 'text' }, { key: ['key'] });
   await schema.globalTable(
     'idempotencyKeys',
-    { userId: 'text', key: 'text', fingerprint: 'text', result: 'json', createdAt: 'text' },
+    { userId: 'text', key: 'text', fingerprint: 'text', result: 'json', keptUntil: 'text?' },
     { key: ['userId', 'key'] },
   );
-  await schema.index('idempotencyKeys', 'byAge', ['createdAt']);
+  await schema.index('idempotencyKeys', 'byAge', ['keptUntil']);
   await schema.globalTable('jobs', {
     id: 'text',
     name: 'text',

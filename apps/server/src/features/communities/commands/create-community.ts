@@ -19,7 +19,14 @@ export async function createCommunity(
   checkCurrency(settings);
   const community = await db
     .insertInto('communities')
-    .values({ ...DEFAULTS, ...settings, id: newId(), sortName: fold(settings.name), createdAt: now })
+    .values({
+      ...DEFAULTS,
+      ...settings,
+      id: newId(),
+      revision: newId(),
+      sortName: fold(settings.name),
+      createdAt: now,
+    })
     .onConflict((existing) => existing.doNothing())
     .returningAll()
     .executeTakeFirst();

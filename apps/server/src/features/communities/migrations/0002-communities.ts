@@ -13,6 +13,7 @@ export default migration('0002-communities', async (schema) => {
     currency: 'text',
     listed: 'boolean',
     sectionsOff: 'json',
+    revision: 'text',
     createdAt: 'text',
   });
   await schema.index('communities', 'bySlug', ['slug'], { unique: true });

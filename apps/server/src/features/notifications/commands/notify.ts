@@ -1,7 +1,7 @@
 import { communityPath } from '@rollbook/contract/links';
 import { inboxTopic } from '@rollbook/contract/notifications';
 import { getsMessages } from '#features/members';
-import { newId, type Tx } from '#platform';
+import { newId, prepared, type Tx } from '#platform';
 import { mailNotification } from '../jobs';
 
 interface News {
@@ -16,23 +16,31 @@ interface News {
   byMail?: boolean;
 }
 
+const readReachable = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('memberships').select('id').where('id', 'in', ids).where(getsMessages),
+);
+
+type Rows = Record<'ids' | 'membershipIds', string[]> &
+  Record<'type' | 'title' | 'body' | 'deepLink' | 'at', string> & { aboutId: string | null };
+
+const insert = prepared((db, { ids, membershipIds, ...shared }: Rows) =>
+  db
+    .insertInto('notifications')
+    .values(
+      ids.map((id, index) => ({ ...shared, id, membershipId: membershipIds[index] ?? '', read: false })),
+    ),
+);
+
 /** The one way in which any feature tells a person, or a few people, something. */
 export async function notify(tx: Tx, to: string | string[], { path, byMail = false, ...news }: News) {
   const ids = [to].flat();
   if (ids.length === 0) return;
-  const readers = await tx.db
-    .selectFrom('memberships')
-    .select('id')
-    .where('id', 'in', ids)
-    .where(getsMessages)
-    .execute();
+  const readers = await readReachable(tx, { ids });
   const keys = readers.map(({ id }) => ({ membershipId: id, id: newId() }));
   if (keys.length === 0) return;
   const deepLink = communityPath(tx.community.slug, ...path);
-  await tx.db
-    .insertInto('notifications')
-    .values(keys.map((key) => ({ ...news, ...key, deepLink, read: false, at: tx.now })))
-    .execute();
+  const columns = { ids: keys.map(({ id }) => id), membershipIds: readers.map(({ id }) => id) };
+  await insert(tx, { ...news, ...columns, aboutId: news.aboutId ?? null, deepLink, at: tx.now });
   for (const { membershipId } of keys) tx.hint(inboxTopic(membershipId));
   if (byMail && (await tx.mail.isSetUp(tx))) for (const key of keys) await mailNotification.enqueue(tx, key);
 }

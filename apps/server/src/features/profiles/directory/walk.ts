@@ -1,8 +1,7 @@
 import { expressionBuilder, sql, type SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { selectPeople } from '#features/members';
+import { isCurrentOn, selectPeople } from '#features/members';
 import { prepared, rowLimit, unindexed, type Db, type Reader, type Tables } from '#platform';
-import { isCurrentOn } from '../access';
 import type { Audience } from '../tables';
 
 /** Every word from the one to the other, both included. */

@@ -1,0 +1,48 @@
+import { migration } from '#platform';
+
+export default migration('0083-chat', async (schema) => {
+  await schema.communityTable(
+    'conversations',
+    {
+      id: 'text',
+      pair: 'text',
+      accepted: 'boolean',
+      requestedBy: 'text?',
+      requestedAt: 'text?',
+      declinedAt: 'text?',
+      length: 'integer',
+    },
+    { references: { requestedBy: 'memberships' } },
+  );
+  await schema.index('conversations', 'byPair', ['pair'], { unique: true });
+
+  await schema.communityTable(
+    'messages',
+    {
+      id: 'text',
+      conversationId: 'text',
+      position: 'integer',
+      senderId: 'text',
+      withheld: 'boolean',
+      createdAt: 'text',
+      text: 'text?',
+    },
+    { belongsTo: { conversationId: 'conversations' }, references: { senderId: 'memberships' } },
+  );
+  await schema.index('messages', 'inOrder', ['conversationId', 'position'], { unique: true });
+
+  await schema.communityTable(
+    'conversationSides',
+    {
+      ownerId: 'text',
+      otherId: 'text',
+      conversationId: 'text',
+      box: 'text',
+      lastMessageId: 'text',
+      unread: 'integer',
+      readUpTo: 'integer',
+    },
+    { key: ['ownerId', 'otherId'], references: { ownerId: 'memberships', otherId: 'memberships' } },
+  );
+  await schema.index('conversationSides', 'latest', ['ownerId', 'box', 'lastMessageId']);
+});

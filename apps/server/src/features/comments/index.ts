@@ -1,0 +1,17 @@
+import type { Feature } from '#platform';
+import createComments from './migrations/0081-comments';
+import { provisions } from './provisions';
+import { routes, topics } from './routes';
+
+export const commentsFeature: Feature = {
+  migrations: [createComments],
+  routes,
+  topics,
+  provides: provisions,
+};
+
+export { dropThreads } from './commands/drop-comments';
+export { asPlainText, writingPresenter } from './present';
+export { COUNTED } from './tallies';
+export { tellMentioned } from './tell-readers';
+export { commentable } from './threads';

@@ -1,0 +1,18 @@
+import type { Feature } from '#platform';
+import { dropLooseImages, emptySpace } from './jobs';
+import createFeed from './migrations/0082-feed';
+import { provisions } from './provisions';
+import { routes, topics } from './routes';
+
+export const feedFeature: Feature = {
+  section: 'feed',
+  migrations: [createFeed],
+  routes,
+  topics,
+  jobs: [emptySpace, dropLooseImages],
+  provides: provisions,
+};
+
+export { createSpace } from './commands/save-space';
+export { listPosts } from './queries';
+export { wordsOf } from './search';

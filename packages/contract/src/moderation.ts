@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { Picture } from './files';
+import { Person } from './members';
+import { operations } from './operation';
+import { Id, Instant, pageOf, PageInput, prose } from './schemas';
+
+export const ReportKind = z.enum(['post', 'comment', 'message', 'person']);
+export type ReportKind = z.infer<typeof ReportKind>;
+
+const Decision = z.object({
+  remove: z.boolean().default(false),
+  muteDays: z.int().min(0).max(365).default(0),
+  reason: prose(1000).min(1),
+});
+export type Decision = z.infer<typeof Decision>;
+
+export const Report = z.object({
+  id: Id,
+  kind: ReportKind,
+  author: Person,
+  excerpt: z.string().describe('As it read when it was reported.'),
+  images: z.array(Picture),
+  link: z.string().nullable(),
+  reporter: z.string(),
+  reason: z.string(),
+  at: Instant,
+  decision: Decision.extend({ by: z.string(), at: Instant }).nullable(),
+  mutedUntil: Instant.nullable(),
+  can: z.object({ remove: z.boolean() }),
+});
+export type Report = z.infer<typeof Report>;
+
+export const ReportFilter = z.object({ status: z.enum(['open', 'decided']).default('open') });
+export const reportsTopic = 'reports';
+
+export const moderation = operations('moderation', {
+  people: {
+    method: 'GET',
+    path: '/c/:slug/people',
+    summary: 'People whom I can mention or write to, by name',
+    input: PageInput.extend({ q: z.string().max(200).default('') }),
+    output: pageOf(Person),
+  },
+  blocked: {
+    method: 'GET',
+    path: '/c/:slug/blocks',
+    summary: 'The people whom I have blocked',
+    output: pageOf(Person),
+  },
+  block: { method: 'PUT', path: '/c/:slug/blocks/:id', summary: 'Block a person; they are not told' },
+  unblock: { method: 'DELETE', path: '/c/:slug/blocks/:id', summary: 'Unblock a person' },
+  report: {
+    method: 'POST',
+    path: '/c/:slug/reports',
+    summary: 'Report a post, a comment, a message or a person',
+    input: z.object({ kind: ReportKind, targetId: Id, reason: prose(1000).min(1) }),
+  },
+  queue: {
+    method: 'GET',
+    path: '/c/:slug/reports',
+    summary: 'Open reports, oldest first, or decided ones, newest first',
+    input: PageInput.extend(ReportFilter.shape),
+    output: pageOf(Report),
+  },
+  decide: {
+    method: 'POST',
+    path: '/c/:slug/reports/:id/decision',
+    summary: 'Remove what was reported, mute its author, or with neither dismiss the report',
+    input: Decision,
+  },
+  unmute: { method: 'DELETE', path: '/c/:slug/mutes/:id', summary: "End a person's mute early" },
+});
