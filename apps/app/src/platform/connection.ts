@@ -43,3 +43,7 @@ export function watchConnection() {
 const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
 
 export const useIsOnline = () => useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+
+const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
+
+export const useIsInFront = () => useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());

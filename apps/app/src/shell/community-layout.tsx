@@ -1,3 +1,4 @@
+import { chat, chatTopic } from '@rollbook/contract/chat';
 import { SETTINGS_TOPIC } from '@rollbook/contract/communities';
 import { home } from '@rollbook/contract/home';
 import { memberTopics } from '@rollbook/contract/members';
@@ -33,6 +34,7 @@ function Navigation() {
   const isOwnAndShown = useIsFocused() && membership !== null;
   useLive(membership && memberTopics.member(membership.id), () => void refresh());
   useLive(membership && inboxTopic(membership.id), [notifications.unread, notifications.list]);
+  useLive(membership && chatTopic(membership.id), [chat.waiting]);
   useLive(SETTINGS_TOPIC, [home.visit, home.get]);
   useEffect(() => {
     if (isOwnAndShown) rememberCommunity(community.slug);

@@ -2,11 +2,14 @@ import { applications } from '@rollbook/contract/applications';
 import { cards } from '@rollbook/contract/cards';
 import { categories } from '@rollbook/contract/categories';
 import { chapters } from '@rollbook/contract/chapters';
+import { chat } from '@rollbook/contract/chat';
 import { communities } from '@rollbook/contract/communities';
+import { feed } from '@rollbook/contract/feed';
 import { home } from '@rollbook/contract/home';
 import { memberFields } from '@rollbook/contract/member-fields';
 import { members } from '@rollbook/contract/members';
 import { numbering } from '@rollbook/contract/numbering';
+import { moderation } from '@rollbook/contract/moderation';
 import type { Operation } from '@rollbook/contract/operation';
 import { directory } from '@rollbook/contract/profiles';
 import { team } from '@rollbook/contract/team';
@@ -14,11 +17,15 @@ import { verification } from '@rollbook/contract/verification';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hash from 'lucide-react-native/icons/hash';
 import BookUser from 'lucide-react-native/icons/book-user';
+import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
@@ -26,6 +33,7 @@ import SquareUser from 'lucide-react-native/icons/square-user';
 import Tags from 'lucide-react-native/icons/tags';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Users from 'lucide-react-native/icons/users';
+import { useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import type { Glyph } from '@/ui';
 
@@ -42,6 +50,8 @@ interface Entry {
 
 const FOR_MEMBERS: Entry[] = [
   { label: 'Home', tab: 'Home', icon: House, path: [], needs: home.visit },
+  { label: 'Feed', tab: 'Feed', icon: Newspaper, path: ['feed'], needs: feed.list },
+  { label: 'Chat', tab: 'Chat', icon: MessageCircle, path: ['conversations'], needs: chat.list },
   { label: 'ID Card', tab: 'Card', icon: IdCard, path: ['card'], needs: cards.get },
   {
     label: 'Directory',
@@ -83,6 +93,22 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: ScanLine,
       path: ['scanner'],
       needs: cards.scan,
+    },
+  ],
+  Community: [
+    {
+      label: 'Spaces',
+      hint: 'Where members post',
+      icon: MessagesSquare,
+      path: ['spaces'],
+      needs: feed.createSpace,
+    },
+    {
+      label: 'Reports',
+      hint: 'What members have reported',
+      icon: Flag,
+      path: ['reports'],
+      needs: moderation.queue,
     },
   ],
   'Set-up': [
@@ -133,15 +159,19 @@ const ADMIN_HUB: Record<string, Entry[]> = {
 
 export interface Destination extends Omit<Entry, 'path' | 'needs'> {
   href: string;
+  /** How many things wait there. */
+  count?: number;
 }
 
 /** Everywhere that navigation can take this user in this community. */
 export function useDestinations() {
   const { can, path } = useCommunity();
+  const { messages = 0, requests = 0 } = useRead(chat.waiting, {}, { enabled: can(chat.waiting) }).data ?? {};
+  const counts = { [chat.list.id]: messages + requests };
   const open = (entries: Entry[], ...base: string[]): Destination[] =>
     entries
       .filter(({ needs }) => can(needs))
-      .map((entry) => ({ ...entry, href: path(...base, ...entry.path) }));
+      .map((entry) => ({ ...entry, href: path(...base, ...entry.path), count: counts[entry.needs.id] }));
 
   const adminGroups = Object.entries(ADMIN_HUB)
     .map(([title, entries]) => ({ title, destinations: open(entries, 'admin') }))

@@ -4,7 +4,6 @@ import type { Destination } from './destinations';
 
 interface NavItemProps extends Destination {
   isCurrent: boolean;
-  count?: number;
 }
 
 /** A row of the sidebar, or an icon above its name in the rail and the tabs. */

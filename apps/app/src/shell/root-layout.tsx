@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { queryClient, restoreCache } from '@/platform/api/cache';
 import { watchConnection } from '@/platform/connection';
 import { watchForUpdates } from '@/platform/device/updates';
+import { useOutboxDelivery } from '@/platform/outbox';
 import { restoreSession } from '@/platform/session/session';
 import {
   Button,
@@ -29,6 +30,7 @@ export function RootLayout() {
   const hasFonts = useFontsReady();
   const isUnderInk = useWidth() === 'narrow';
   const setUpdate = useSetAtom(updateAtom);
+  useOutboxDelivery();
   useEffect(() => {
     watchConnection();
     watchForUpdates((apply) => setUpdate({ apply }));

@@ -8,10 +8,14 @@ export const formatDay = (day: string) => parseDay(day).toLocaleString(DateTime.
 export const formatInstant = (instant: string) =>
   DateTime.fromISO(instant).toLocaleString(DateTime.DATETIME_MED);
 
+export const formatDayOf = (instant: string) =>
+  DateTime.fromISO(instant).toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
+export const formatTime = (instant: string) => DateTime.fromISO(instant).toLocaleString(DateTime.TIME_SIMPLE);
+
 /** As short as its age allows: the time today, the day this year, and the whole date before that. */
 export function formatWhen(instant: string) {
   const then = DateTime.fromISO(instant);
-  if (then.hasSame(DateTime.now(), 'day')) return then.toLocaleString(DateTime.TIME_SIMPLE);
+  if (then.hasSame(DateTime.now(), 'day')) return formatTime(instant);
   return then.toLocaleString(
     then.hasSame(DateTime.now(), 'year') ? { day: 'numeric', month: 'short' } : DateTime.DATE_MED,
   );

@@ -1,9 +1,15 @@
 export { Button, IconButton } from './basics/button';
+export { CountButton } from './basics/count-button';
 export { Icon, type Glyph } from './basics/icon';
 export { Column, Columns, Divided, Divider, Row, WithAside } from './basics/layout';
 export { Text } from './basics/text';
 export { Touchable } from './basics/touchable';
 
+export { Bubble } from './conversation/bubble';
+export { History } from './conversation/history';
+export { MessageBar } from './conversation/message-bar';
+
+export { CardList } from './data/card-list';
 export { DataTable, type TableColumn } from './data/data-table';
 export { EmptyState } from './data/empty-state';
 export { PagedList } from './data/paged-list';
@@ -14,24 +20,29 @@ export { Toolbar } from './data/toolbar';
 export { Avatar } from './display/avatar';
 export { Banner } from './display/banner';
 export { Card, InkCard, RowsCard, Section } from './display/card';
-export { CopyButton, CopyLink } from './display/copy-link';
+export { CopyButton, CopyLink, copyText } from './display/copy-link';
 export { Details } from './display/details';
 export { Guilloche } from './display/guilloche';
 export { ListRow } from './display/list-row';
 export { Microprint } from './display/microprint';
 export { Picture } from './display/picture';
+export { PictureGrid } from './display/picture-grid';
 export { Progress, Stepper } from './display/progress';
 export { Signal } from './display/signal';
+export { ShareBar } from './display/share-bar';
 export { Badge, StatusPill, type Status } from './display/status-pill';
 export { Tabs } from './display/tabs';
 export { Timeline, type TimelineEntry } from './display/timeline';
+export { TextLink, withLinks } from './display/user-text';
 
 export {
   dotted,
   formatCount,
   formatDay,
+  formatDayOf,
   formatInstant,
   formatSize,
+  formatTime,
   formatWebsite,
   formatWhen,
 } from './format';
@@ -50,6 +61,7 @@ export { FilterChip, labelledOptions, namedOptions, RemovableChip, Select } from
 export { TickBox } from './forms/tick-box';
 
 export { Confirm, ConfirmButton } from './overlays/confirm';
+export { Menu, MenuButton, type MenuItem } from './overlays/menu';
 export { Sheet, SheetButton } from './overlays/sheet';
 export { toast, ToastHost } from './overlays/toast';
 

@@ -22,6 +22,7 @@ async function mockCameraPermission() {
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getItem: async (key) => mockDevice.storage.get(key) ?? null,
+  getAllKeys: async () => [...mockDevice.storage.keys()],
   setItem: async (key, value) => void mockDevice.storage.set(key, value),
   removeItem: async (key) => void mockDevice.storage.delete(key),
 }));
@@ -115,16 +116,25 @@ jest.mock('expo-file-system', () => {
       this.uri = uriOf(parts);
     }
     create() {}
+    delete() {
+      for (const uri of mockDevice.files.keys()) if (uri.startsWith(this.uri)) mockDevice.files.delete(uri);
+    }
   }
   class File extends Blob {
     constructor(...parts) {
       super([mockDevice.files.get(uriOf(parts)) ?? '']);
       this.uri = uriOf(parts);
     }
+    get exists() {
+      return mockDevice.files.has(this.uri);
+    }
+    async copy({ uri }) {
+      mockDevice.files.set(uri, mockDevice.files.get(this.uri));
+    }
     async move({ uri }) {
       mockDevice.files.set(uri, mockDevice.files.get(this.uri)).delete(this.uri);
       this.uri = uri;
     }
   }
-  return { Directory, File, Paths: { cache: 'file:///cache' } };
+  return { Directory, File, Paths: { cache: 'file:///cache', document: 'file:///documents' } };
 });

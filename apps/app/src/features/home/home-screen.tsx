@@ -3,15 +3,17 @@ import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { ApplicationBanner } from '@/features/applications/application-banner';
 import { InvitationToApply } from '@/features/applications/invitation-to-apply';
 import { ShowCardButton } from '@/features/cards/show-card-button';
+import { PostRows } from '@/features/feed/post-rows';
 import { useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useDestinations } from '@/shell/destinations';
-import { ListRow, QueryView, RowsCard, Screen, Skeleton, useWidth } from '@/ui';
+import { Button, ListRow, QueryView, RowsCard, Screen, Section, Skeleton, useWidth } from '@/ui';
 import { SetupPanel } from './setup-panel';
 import { StandingCard } from './standing-card';
 
 export function HomeScreen() {
-  const isKnown = useCommunity().membership !== null;
+  const { path, ...visit } = useCommunity();
+  const isKnown = visit.membership !== null;
   const query = useRead(home.get, {}, { enabled: isKnown });
   if (!isKnown) {
     return (
@@ -23,7 +25,7 @@ export function HomeScreen() {
   return (
     <Screen title="Home" onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<Skeleton blocks={[160, 104]} />}>
-        {({ membership, application }) => (
+        {({ membership, application, posts }) => (
           <>
             {application && <ApplicationBanner status={application.status} />}
             <ProveAddressBanner />
@@ -32,6 +34,14 @@ export function HomeScreen() {
             </StandingCard>
             <SetupPanel />
             <MoreDestinations />
+            {posts.length > 0 && (
+              <Section
+                title="Latest posts"
+                action={<Button kind="quiet" label="See all" href={path('feed')} />}
+              >
+                <PostRows posts={posts} />
+              </Section>
+            )}
           </>
         )}
       </QueryView>

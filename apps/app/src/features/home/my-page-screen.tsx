@@ -2,6 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { OwnRecordPanel } from '@/features/members/record/own-record-panel';
+import { BlockedPanel } from '@/features/moderation/blocked-panel';
 import { LeaveButton } from '@/features/privacy/leave-button';
 import { ProfilePanel } from '@/features/profiles/profile-panel';
 import { refresh } from '@/platform/api';
@@ -26,6 +27,7 @@ export function MyPageScreen() {
         <ListRow icon={KeyRound} title="Account" href="/account" />
         <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />
       </RowsCard>
+      <BlockedPanel />
       <LeaveButton />
     </Screen>
   );

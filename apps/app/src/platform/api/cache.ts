@@ -24,6 +24,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+// Drafts live in the cache's memory, so that signing out clears them, and never reach storage.
+queryClient.setQueryDefaults(['draft'], { gcTime: Infinity, structuralSharing: false });
+
 /** Whose data it is. No user or community ever reads another's cache. */
 export interface Viewpoint {
   userId: string | null;

@@ -1,6 +1,10 @@
 export { useLive } from '../live/use-live';
-export { refresh } from './cache';
+export { refresh, wasRefused } from './cache';
 export { call, type PickedFile } from './call';
+export { ApiError } from './http';
+export { patchCached } from './patch';
+export { useDraft } from './use-draft';
 export { useForm, type ApiForm } from './use-form';
-export { useList, useRead } from './use-read';
-export { useWrite } from './use-write';
+export { useInstantWrite } from './use-instant-write';
+export { useList, useRead, type LiveList } from './use-read';
+export { NEEDS_CONNECTION, useWrite } from './use-write';

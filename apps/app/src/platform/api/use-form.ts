@@ -20,9 +20,6 @@ import { ApiError } from './http';
 import { useWrite, type WriteOptions } from './use-write';
 import { useViewpoint } from './viewpoint';
 
-// Drafts live in the cache's memory, so that signing out clears them, and never reach storage.
-queryClient.setQueryDefaults(['draft'], { gcTime: 60 * 60_000 });
-
 interface FormOptions<Op extends Operation> extends WriteOptions<Op> {
   /** The starting values, with the path's parameters and any input that has no field. */
   initial: Partial<Args<Op>>;

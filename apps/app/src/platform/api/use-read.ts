@@ -2,9 +2,11 @@ import type { Args, Operation, Output } from '@rollbook/contract/operation';
 import type { Page } from '@rollbook/contract/schemas';
 import { useInfiniteQuery, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useRef } from 'react';
 import type { Loaded, LoadedList } from '@/ui';
-import { KEPT_MS, keyOf, wasRefused } from './cache';
+import { KEPT_MS, keyOf, queryClient, wasRefused } from './cache';
 import { call, type CallArgs } from './call';
+import { withFirstPage, type Pages } from './patch';
 import { useViewpoint } from './viewpoint';
 
 const PAGE_ROWS = 40;
@@ -36,27 +38,48 @@ export function useRead<Op extends Operation>(
   return { ...toLoaded(query.data, query), fetchedAt: query.dataUpdatedAt };
 }
 
-type ItemOf<Op extends Operation> = Output<Op> extends Page<infer Item> ? Item : never;
+type ItemOf<Op extends Operation> = Output<Op> extends Page<infer Item> ? Item & { id: string } : never;
 
 const allItems = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
+
+export interface LiveList<Item> extends LoadedList<Item> {
+  /** It has been fetched since the screen opened, and is not just the saved copy. */
+  isFresh: boolean;
+  /** For a list whose news is at its start: fetches the first page alone, however many are loaded. */
+  catchUp: () => Promise<void>;
+  /** Shows an item at the start until the next fetch. */
+  prepend: (item: Item) => void;
+}
 
 /** A list that comes in pages. */
 export function useList<Op extends Operation>(
   operation: Op,
   args: Args<Op>,
   options: ReadOptions = {},
-): LoadedList<ItemOf<Op>> {
+): LiveList<ItemOf<Op>> {
   const viewpoint = useViewpoint();
   const subject = JSON.stringify(keyOf(operation, viewpoint, { ...args, q: undefined }));
+  const queryKey = [...keyOf(operation, viewpoint, args), 'paged'];
+  const fetchPage = (after?: string | null) =>
+    call(operation, { limit: PAGE_ROWS, ...args, after } as CallArgs<Op>, viewpoint) as Promise<
+      Page<ItemOf<Op>>
+    >;
+  const catchingUp = useRef(Promise.resolve());
+
+  async function mergeFirstPage() {
+    // A fetch that is under way would land on top of the news, and hide it again.
+    await queryClient.refetchQueries(
+      { queryKey, exact: true, fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
+    const fresh = await fetchPage();
+    queryClient.setQueryData<Pages<ItemOf<Op>>>(queryKey, (loaded) => withFirstPage(loaded, fresh));
+  }
+
   const query = useInfiniteQuery({
     ...useSharedOptions(args, options),
-    queryKey: [...keyOf(operation, viewpoint, args), 'paged'],
-    queryFn: ({ pageParam }) =>
-      call(
-        operation,
-        { limit: PAGE_ROWS, ...args, after: pageParam ?? undefined } as CallArgs<Op>,
-        viewpoint,
-      ) as Promise<Page<ItemOf<Op>>>,
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: ({ next }) => next,
     select: allItems,
@@ -67,6 +90,19 @@ export function useList<Op extends Operation>(
   });
   return {
     ...toLoaded(query.isPlaceholderData && query.isPaused ? undefined : query.data, query),
+    isFresh: query.isFetchedAfterMount && !query.isPlaceholderData,
+    catchUp: () => (catchingUp.current = catchingUp.current.then(mergeFirstPage).catch(() => undefined)),
+    prepend: (item) =>
+      queryClient.setQueryData<Pages<ItemOf<Op>>>(
+        queryKey,
+        (loaded) =>
+          loaded && {
+            ...loaded,
+            pages: loaded.pages.map((page, index) =>
+              index ? page : { ...page, items: [item, ...page.items] },
+            ),
+          },
+      ),
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),

@@ -11,6 +11,8 @@ import { useViewpoint } from './viewpoint';
 /** A write is done once the screen shows it, but a slow fetch does not hold it up for longer than this. */
 const REFRESH_WAIT_MS = 1500;
 
+export const NEEDS_CONNECTION = 'This needs a connection.';
+
 export interface WriteOptions<Op extends Operation> {
   /** What to fetch again afterwards. Left out, everything on screen. */
   refreshes?: readonly Operation[];
@@ -60,5 +62,5 @@ export function useWrite<Op extends Operation>(
     void perform(args, attempt.current.key).finally(() => setBusy(false));
   }
 
-  return { run, busy, disabledBecause: useIsOnline() ? undefined : 'This needs a connection.' };
+  return { run, busy, disabledBecause: useIsOnline() ? undefined : NEEDS_CONNECTION };
 }

@@ -24,6 +24,7 @@ export class LiveSocket {
     const group = this.listeners.get(topic) ?? new Set();
     if (this.listeners.size === 0) this.restart(0);
     if (group.size === 0) this.send({ type: 'subscribe', topic });
+    else listener([]);
     this.listeners.set(topic, group.add(listener));
 
     return () => {

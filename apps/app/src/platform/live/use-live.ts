@@ -15,17 +15,18 @@ const sockets = new Map<string, LiveSocket>();
  * changed (none: anything may have).
  */
 export function useLive(
-  topic: string | null | undefined,
+  topics: string | string[] | null | undefined,
   onChange: readonly Operation[] | ((ids: string[]) => void),
 ) {
   const { userId, slug } = useViewpoint();
+  const spelled = [topics ?? []].flat().join(' ');
   const isFocused = useIsFocused();
   const changed = useEffectEvent((ids: string[]) =>
     typeof onChange === 'function' ? onChange(ids) : void refresh(onChange),
   );
 
   useEffect(() => {
-    if (!topic || !slug || !userId || !isFocused) return;
+    if (!spelled || !slug || !userId || !isFocused) return;
     const socket = sockets.get(slug) ?? new LiveSocket(slug);
     sockets.set(slug, socket);
 
@@ -35,12 +36,13 @@ export function useLive(
       const hints = waiting.splice(0);
       changed(hints.some((ids) => ids.length === 0) ? [] : [...new Set(hints.flat())]);
     }
-    const stop = socket.listen(topic, (ids) => {
+    function hear(ids: string[]) {
       if (waiting.push(ids) === 1) timer = setTimeout(deliver, Math.random() * SPREAD_MS);
-    });
+    }
+    const stops = spelled.split(' ').map((topic) => socket.listen(topic, hear));
     return () => {
-      stop();
+      for (const stop of stops) stop();
       clearTimeout(timer);
     };
-  }, [topic, slug, userId, isFocused]);
+  }, [spelled, slug, userId, isFocused]);
 }

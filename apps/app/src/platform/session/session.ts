@@ -22,6 +22,7 @@ let access: { token: string; endsAt: number } | undefined;
 let renewing: Promise<void> | undefined;
 
 export const useSession = () => useAtomValue(sessionAtom);
+export const currentUserId = () => store.get(sessionAtom).userId;
 export const useUserId = () => useSession().userId;
 
 /** What every operation that signs someone in must be told. */

@@ -28,7 +28,8 @@ interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
   color?: ColorName;
   weight?: Weight | 'mono';
-  align?: 'left' | 'center' | 'right';
+  /** `auto` is for what people write, which may run from right to left. */
+  align?: 'auto' | 'left' | 'center' | 'right';
   grow?: boolean;
   /** Makes it a heading of this level. */
   level?: 1 | 2 | 3;
@@ -57,7 +58,7 @@ export function Text({
         (variant ?? !inherits) && TYPE[variant ?? 'body'],
         (color ?? !inherits) && {
           color: colors[color ?? (variant === 'caption' ? 'muted' : 'text')],
-          textAlign: align,
+          textAlign: align === 'auto' ? undefined : align,
         },
         weight && faces[weight],
         grow && styles.grow,

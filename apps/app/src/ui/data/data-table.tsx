@@ -10,7 +10,8 @@ import { Touchable } from '../basics/touchable';
 import { TickBox, type TickBoxProps } from '../forms/tick-box';
 import { useColors, useWidth } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
-import { ListFrame, PagedList, VirtualRows, type PagedListProps } from './paged-list';
+import { ListFrame, PagedList, type PagedListProps } from './paged-list';
+import { VirtualRows } from './virtual-rows';
 
 export interface TableColumn<Item, Sort extends string = never> {
   title: string;

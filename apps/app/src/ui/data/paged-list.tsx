@@ -1,13 +1,9 @@
-import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Card } from '../display/card';
 import { useWidth } from '../theme/theme';
 import { QueryView, type LoadedList } from './query-view';
-import { Skeleton } from './skeleton';
-import type Rows from './virtual-rows';
-
-/** Loaded with the first long list, and not with Home. */
-export const VirtualRows = lazy(() => import('./virtual-rows')) as unknown as typeof Rows;
+import { VirtualRows } from './virtual-rows';
 
 export interface PagedListProps<Item> {
   list: LoadedList<Item>;
@@ -45,7 +41,7 @@ export function ListFrame({
   return (
     <Card grow padding={0} gap={0} style={useWidth() === 'narrow' && EDGE_TO_EDGE}>
       {list.data?.length ? (
-        <Suspense fallback={<Skeleton />}>{children}</Suspense>
+        children
       ) : (
         <ScrollView>
           <QueryView query={list}>{() => empty}</QueryView>

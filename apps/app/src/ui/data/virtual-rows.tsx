@@ -1,28 +1,48 @@
-import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../basics/layout';
+import { LongList, type LongListHandle } from './long-list';
 import type { PagedListProps } from './paged-list';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
-export default function VirtualRows<Item extends { id: string }>({
+interface VirtualRowsProps<Item> extends Omit<PagedListProps<Item>, 'empty'> {
+  header?: ReactElement;
+  footer?: ReactElement;
+  inset?: number;
+  /** What follows each row. */
+  after?: ReactElement;
+  /** When this changes, the list returns to its top. */
+  topKey?: string;
+}
+
+export function VirtualRows<Item extends { id: string }>({
   list,
   renderItem,
-}: Omit<PagedListProps<Item>, 'empty'>) {
+  header,
+  footer,
+  after = <Divider />,
+  topKey,
+  inset,
+}: VirtualRowsProps<Item>) {
+  const rows = useRef<LongListHandle>(null);
+  useEffect(() => void rows.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
   return (
-    <FlashList
+    <LongList
       {...usePullToRefresh(list.refetch)}
+      ref={(handle) => void (rows.current = handle)}
       data={list.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View>
           {renderItem(item)}
-          <Divider />
+          {after}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: inset }}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -18,10 +18,11 @@ export function CopyLink({ url }: { url: string }) {
   );
 }
 
+export async function copyText(what: string, text: string) {
+  if (await setStringAsync(text)) toast(`The ${what} is copied.`);
+  else toast(`The ${what} could not be copied. Select it and copy it yourself.`, 'bad');
+}
+
 export function CopyButton({ what, text }: { what: string; text: string }) {
-  async function copy() {
-    if (await setStringAsync(text)) toast(`The ${what} is copied.`);
-    else toast(`The ${what} could not be copied. Select it and copy it yourself.`, 'bad');
-  }
-  return <Button label={`Copy ${what}`} icon={Copy} onPress={() => void copy()} />;
+  return <Button label={`Copy ${what}`} icon={Copy} onPress={() => void copyText(what, text)} />;
 }

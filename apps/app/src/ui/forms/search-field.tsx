@@ -12,10 +12,12 @@ export function SearchField({
   label,
   value = '',
   onChange,
+  autoFocus,
 }: {
   label: string;
   value: string | undefined;
   onChange: (value: string) => void;
+  autoFocus?: boolean;
 }) {
   // While it has the focus it shows what is typed, which may be ahead of `value`.
   const [typed, setTyped] = useState<string>();
@@ -38,6 +40,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={useColors().muted}
+        autoFocus={autoFocus}
         inputMode="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../basics/button';
@@ -10,6 +10,7 @@ import { usePullToRefresh } from '../data/use-pull-to-refresh';
 import { Guilloche } from '../display/guilloche';
 import { Theme, useColors, useWidth } from '../theme/theme';
 import { MAX_WIDTH } from '../theme/tokens';
+import { Margins } from './margins';
 import { usePageTitle } from './page-title';
 
 interface Surroundings {
@@ -33,6 +34,8 @@ interface ScreenProps {
   back?: string;
   /** Buttons beside the title. */
   actions?: ReactNode;
+  /** A `MenuButton`, which stays beside the title at every width. */
+  menu?: ReactNode;
   width?: 'form' | 'reading' | 'page' | 'full';
   /** The content fills the height and scrolls itself, as a `PagedList` or a `DataTable` does. */
   fill?: boolean;
@@ -45,6 +48,7 @@ export function Screen({
   subtitle,
   back,
   actions,
+  menu,
   width = 'reading',
   fill,
   onRefresh,
@@ -56,28 +60,36 @@ export function Screen({
   const pull = usePullToRefresh(onRefresh);
   usePageTitle(`${title} · ${siteName}`);
 
+  const [room, setRoom] = useState(0);
+  const padding = isNarrow ? 16 : 24;
+  const maxWidth = width === 'full' ? undefined : MAX_WIDTH[width];
+  const margins = { side: Math.max(padding, (room - (maxWidth ?? room)) / 2), bottom: padding };
+
   const hasBar = isNarrow || !hasNavigation;
   const titleIsInBar = isNarrow && back !== undefined;
   const heading = (
     <Row gap={4} style={{ flexGrow: 1, flexShrink: 1 }}>
       {back ? <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(back)} /> : null}
-      <Text variant={titleIsInBar ? 'heading' : 'title'} level={1} numberOfLines={titleIsInBar ? 1 : 2}>
+      <Text
+        variant={titleIsInBar ? 'heading' : 'title'}
+        level={1}
+        numberOfLines={titleIsInBar ? 1 : 2}
+        style={{ flexGrow: 1 }}
+      >
         {title}
       </Text>
+      {menu}
     </Row>
   );
   const content = (
     <Column
       grow={fill}
-      padding={isNarrow ? 16 : 24}
+      padding={padding}
+      onLayout={({ nativeEvent }) => fill && setRoom(nativeEvent.layout.width)}
       align="center"
       style={!hasNavigation && { marginBottom: insets.bottom }}
     >
-      <Column
-        grow={fill}
-        gap={fill ? 16 : 24}
-        style={{ width: '100%', maxWidth: width === 'full' ? undefined : MAX_WIDTH[width] }}
-      >
+      <Column grow={fill} gap={fill ? 16 : 24} style={{ width: '100%', maxWidth }}>
         {!titleIsInBar || actions || subtitle ? (
           <Column gap={4}>
             <Row wrap gap={8}>
@@ -87,7 +99,7 @@ export function Screen({
             {subtitle ? <Text color="muted">{subtitle}</Text> : null}
           </Column>
         ) : null}
-        {children}
+        <Margins value={margins}>{children}</Margins>
       </Column>
     </Column>
   );

@@ -1,0 +1,1 @@
+export { ChatIndex as default } from '@/features/chat/chat-screen';

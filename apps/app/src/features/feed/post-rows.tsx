@@ -1,0 +1,23 @@
+import type { Post } from '@rollbook/contract/feed';
+import { withNames } from '@rollbook/contract/mentions';
+import { useCommunity } from '@/platform/community';
+import { Avatar, dotted, formatCount, formatWhen, ListRow, RowsCard, type Glyph } from '@/ui';
+
+/** Posts in brief, for Home and for those that are pinned. */
+export function PostRows({ posts, icon }: { posts: Post[]; icon?: Glyph }) {
+  const { path } = useCommunity();
+  return (
+    <RowsCard>
+      {posts.map(({ id, text, mentions, images, author, space, createdAt }) => (
+        <ListRow
+          key={id}
+          href={path('feed', id)}
+          icon={icon}
+          leading={<Avatar name={author.name} picture={author.photo} />}
+          title={withNames(text, mentions).replace(/\s+/g, ' ') || formatCount(images.length, 'image')}
+          subtitle={dotted(author.name, space.name, formatWhen(createdAt))}
+        />
+      ))}
+    </RowsCard>
+  );
+}

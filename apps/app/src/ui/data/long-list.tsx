@@ -1,0 +1,30 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+export interface LongListHandle {
+  scrollToOffset(to: { offset: number; animated: boolean }): void;
+}
+
+export interface LongListProps<Item> {
+  ref: Ref<never>;
+  data: Item[] | undefined;
+  keyExtractor: (item: Item) => string;
+  renderItem: (row: { item: Item }) => ReactElement;
+  ListHeaderComponent?: ReactElement;
+  ListFooterComponent?: ReactElement;
+  contentContainerStyle: { paddingHorizontal?: number };
+  refreshing: boolean;
+  onRefresh: () => void;
+  onEndReached: () => void;
+  onEndReachedThreshold: number;
+}
+
+export function LongList<Item>(props: LongListProps<Item>) {
+  return (
+    <FlashList
+      {...props}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

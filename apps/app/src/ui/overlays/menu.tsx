@@ -1,0 +1,68 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { IconButton } from '../basics/button';
+import type { Glyph } from '../basics/icon';
+import type { Action } from '../basics/touchable';
+import { RowsCard } from '../display/card';
+import { ListRow } from '../display/list-row';
+import { Sheet } from './sheet';
+
+export interface MenuItem extends Action {
+  label: string;
+  icon: Glyph;
+  /** A question or a form that takes the menu's place. */
+  opens?: (close: () => void) => ReactNode;
+}
+
+interface MenuProps {
+  title: string;
+  items: (MenuItem | false)[];
+}
+
+export function Menu({ title, items, onClose }: MenuProps & { onClose: () => void }) {
+  const [chosen, setChosen] = useState<MenuItem>();
+
+  function choose(item: MenuItem) {
+    if (item.opens) return setChosen(item);
+    onClose();
+    item.onPress?.();
+  }
+
+  return (
+    <Sheet title={chosen?.label ?? title} onClose={onClose}>
+      {chosen?.opens?.(onClose) ?? (
+        <RowsCard>
+          {items.map(
+            (item) =>
+              item && (
+                <ListRow
+                  key={item.label}
+                  title={item.label}
+                  icon={item.icon}
+                  href={item.href}
+                  onPress={() => choose(item)}
+                />
+              ),
+          )}
+        </RowsCard>
+      )}
+    </Sheet>
+  );
+}
+
+/** The menu is a child, so that a long list makes none until one is opened. */
+export function MenuButton({
+  label,
+  children,
+}: {
+  label: string;
+  children: (close: () => void) => ReactNode;
+}) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton label={label} icon={Ellipsis} color="muted" onPress={() => setOpen(true)} />
+      {isOpen && children(() => setOpen(false))}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { chat } from '@rollbook/contract/chat';
+import { button, checkpoint, dialog, expect, field, fill, link, notSee, see, test, text } from './support';
+
+async function say(page, words) {
+  await fill(page, { 'Write a message': words });
+  await field(page, 'Write a message').press('Enter');
+}
+
+test('check 8: a second message is blocked until the request is accepted, and then both chat freely', async ({
+  guild,
+  open,
+}) => {
+  const [a, b] = await Promise.all(['Ada Quill', 'Ben Ökri'].map((name) => guild.member({ name })));
+  const [ada, ben] = [await open('/c/guild/conversations', a), await open('/c/guild/conversations', b)];
+  await button(ada, 'New message').click();
+  await ada.getByRole('searchbox').fill('okri');
+  await text(ada, 'Ben Ökri').click();
+  await say(ada, 'May I ask about the pier?');
+  await see(ada, 'You can write again once they accept your request.');
+  await expect(field(ada, 'Write a message')).toHaveCount(0);
+  expect((await a.refusal(chat.send, { id: b.id, text: 'Are you there?' })).status).toBe(409);
+  await checkpoint(ada, 'chat-waiting');
+
+  await ben.getByRole('tab', { name: 'Requests 1' }).click();
+  await expect(link(ben, 'May I ask about the pier?')).toBeVisible();
+  await checkpoint(ben, 'chat-requests');
+  await link(ben, /Notifications 1/).click();
+  await link(ben, 'Would like to chat with you').click();
+  await button(ben, 'Accept').click();
+  await say(ben, 'Of course');
+  for (const words of ['Is it <b>sound</b>?', 'Or not?']) await say(ada, words);
+  await see(ada, 'Of course');
+  await see(ben, 'Is it <b>sound</b>?');
+  await see(ben, 'Or not?');
+  await expect(text(ada, /· Read$/)).toHaveCount(3);
+  await checkpoint(ada, 'chat');
+
+  await button(ben, 'Conversation options').click();
+  await text(dialog(ben), 'Block Ada Quill').click();
+  await button(ben, 'Block').click();
+  await see(ben, 'You have blocked this person.');
+  await say(ada, 'Hello?');
+  await see(ada, 'Not sent. This person cannot be reached');
+  await button(ben, 'Unblock').click();
+  await see(ben, 'no longer blocked');
+  await button(ada, 'Retry').click();
+  await see(ben, 'Hello?');
+});
+
+test('a long history pages upward, and what both wrote while the line was down arrives once, in order', async ({
+  guild,
+  open,
+}) => {
+  const [ada, ben] = [await guild.member(), await guild.member()];
+  await ada.call(chat.send, { id: ben.id, text: 'The very first' });
+  for (let n = 1; n <= 60; n++) await ben.call(chat.send, { id: ada.id, text: `Line ${n}` });
+  const page = await open(`/c/guild/directory/${ben.id}`, ada);
+  await link(page, 'Message').click();
+  await see(page, 'Line 59');
+
+  await page.context().setOffline(true);
+  for (const words of ['Gap one', 'Gap two']) await ben.call(chat.send, { id: ada.id, text: words });
+  for (const words of ['Gap three', 'Gap four']) await say(page, words);
+  await see(page, 'pending');
+  await page.context().setOffline(false);
+  await notSee(page, 'pending');
+  await expect(text(page, /^Gap/)).toHaveText(['Gap four', 'Gap three', 'Gap two', 'Gap one']);
+
+  await text(page, 'Gap one').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(text(page, 'The very first')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+});
