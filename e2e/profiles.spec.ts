@@ -1,6 +1,6 @@
-import { applications } from '@rollbook/contract/applications';
-import { memberFields } from '@rollbook/contract/member-fields';
-import { profiles } from '@rollbook/contract/profiles';
+import { applications } from '../packages/contract/src/applications';
+import { memberFields } from '../packages/contract/src/member-fields';
+import { profiles } from '../packages/contract/src/profiles';
 import { nameOf, HARD_NAMES } from '../apps/server/dev/names';
 import { drawLogo } from '../apps/server/dev/pictures';
 import { PROFILE_FIELDS } from '../apps/server/dev/sample-profiles';

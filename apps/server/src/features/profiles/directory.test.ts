@@ -5,7 +5,7 @@ import { directory, profiles } from '@rollbook/contract/profiles';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { updateMembership } from '#features/members';
-import { searchWords } from '#platform';
+import { encodeCursor, searchWords } from '#platform';
 import { testServer, times } from '#test';
 import { seededRandom } from '../../../dev/large/random';
 import { nameOf } from '../../../dev/names';
@@ -13,6 +13,8 @@ import { inventProfile, PROFILE_FIELDS } from '../../../dev/sample-profiles';
 import { updateProfile } from '.';
 
 const server = await testServer();
+/** Starts the way that only a large roll would choose by itself. */
+const ALONG_THE_CHAPTER = encodeCursor([-1, 0, '', '', '']);
 const names = async (viewer, filter, operation = directory.list) =>
   (await viewer.call(operation, filter)).items.map(({ name }) => name);
 
@@ -97,9 +99,10 @@ test('any search with any filters, at any page size, gives each match exactly on
     chapterId: maybe(chapterIds),
     categoryId: maybe(categoryIds),
     limit: fc.integer({ min: 1, max: 9 }),
+    start: maybe([ALONG_THE_CHAPTER]),
   });
   await fc.assert(
-    fc.asyncProperty(asked, async ({ typed, chosen, limit, ...groups }) => {
+    fc.asyncProperty(asked, async ({ typed, chosen, limit, start, ...groups }) => {
       const filter = {
         ...groups,
         limit,
@@ -107,7 +110,7 @@ test('any search with any filters, at any page size, gives each match exactly on
         choices: chosen.map((option) => `specialties:${option}`),
       };
       const found = [];
-      for (let after; after !== null;) {
+      for (let after = groups.chapterId && start; after !== null;) {
         const page = await viewer.call(directory.list, { ...filter, after });
         found.push(...page.items);
         after = page.next;
@@ -121,7 +124,7 @@ test('any search with any filters, at any page size, gives each match exactly on
       const idsOf = (list) => list.map(({ id }) => id).sort();
       expect(idsOf(found)).toEqual(idsOf(expected));
     }),
-    { numRuns: 60 },
+    { numRuns: 100 },
   );
 });
 
@@ -143,4 +146,19 @@ test('the public page is closed until an owner opens it, and closes with the sec
   expect(await answered()).toEqual([401, 401, 401]);
   expect((await ada.refusal(directory.list)).status).toBe(403);
   expect((await owner.call(profiles.get, { id: ada.id })).name).toBe(ada.name);
+});
+
+test('no cursor leads a visitor to someone who has not agreed', async () => {
+  const guild = await server.community();
+  await guild.owner.call(directory.saveSettings, { hasPublicPage: true });
+  const chapterId = await guild.chapter();
+  const ada = await guild.member({ name: 'Ada', chapterId });
+  await ada.call(profiles.update, { values: { location: 'Aden' }, visibility: { location: 'public' } });
+  for (const after of [
+    ALONG_THE_CHAPTER,
+    encodeCursor([9, 0, '', '', '']),
+    encodeCursor(['x', 'y', 1, 2, 3]),
+  ])
+    for (const filter of [{}, { q: 'ad' }, { q: 'ad', chapterId }])
+      expect(await names(guild.visitor, { ...filter, after }, directory.publicList)).toEqual([]);
 });

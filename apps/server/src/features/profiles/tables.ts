@@ -29,6 +29,8 @@ declare module '#platform' {
       personName: string;
       personId: string;
       wordBefore: string;
+      /** Those of the name. */
+      allWords: string;
     };
     directorySettings: CommunityRow & { hasPublicPage: boolean };
   }

@@ -35,12 +35,12 @@ export function listingRowsOf({ membershipId, personName, listed, onPublicPage, 
       .join(' · ');
 
   function wordRowsFor(kind: Audience) {
-    const shown = shownTo(kind, entries);
-    // Those who are signed in find a bare name in `memberWords`.
-    if (!listed || (kind === 'visitors' ? !onPublicPage : shown.length === 0)) return [];
-    const { typed, exact } = wordsOf(personName, shown);
+    if (!listed || (kind === 'visitors' && !onPublicPage)) return [];
+    // Those who are signed in find names in `memberWords`, which has the whole roll.
+    const { typed, exact } = wordsOf(kind === 'visitors' ? personName : '', shownTo(kind, entries));
     if (kind === 'visitors') exact.push(EVERYONE);
-    const person = { kind, personName: fold(personName), personId: membershipId };
+    const allWords = ` ${searchWords(personName).join(' ')}`;
+    const person = { kind, personName: fold(personName), personId: membershipId, allWords };
     return [
       ...typed.map((word, index) => ({ ...person, word, wordBefore: typed[index - 1] ?? '' })),
       ...exact.map((word) => ({ ...person, word, wordBefore: '' })),

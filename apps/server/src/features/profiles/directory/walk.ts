@@ -7,21 +7,32 @@ import type { Audience } from '../tables';
 /** Every word from the one to the other, both included. */
 export type Range = Record<'from' | 'to', string>;
 
-/** A walk along one index, in its order, until enough people have passed every test. */
-export interface Walk {
+/** Which index to walk, and which words those along it must have. */
+export interface Route {
   index: 'memberships' | 'memberWords' | 'profileWords';
-  audience: Audience;
   /** The part of an index of words that is walked. */
   lead?: Range | undefined;
-  /** The profile has a word in each of these. */
-  ranges: Range[];
-  /** Along `memberWords` the name matches all of these. Along `profileWords` it does not, since those were found before. */
-  namePrefixes: string[];
+  allInName?: Range[];
+  notAllInName?: Range[];
+  inNameOrProfile?: Range[];
+}
+const TESTS = ['allInName', 'notAllInName', 'inNameOrProfile'] as const;
+
+interface Walk extends Route {
+  audience: Audience;
   chapterId: string | undefined;
   categoryId: string | undefined;
   after: { word: string; name: string; id: string };
   limit: number;
 }
+
+export const selectRange = (db: Db, kind: Audience | 'name', { from, to }: Range) =>
+  db
+    .selectFrom(kind === 'name' ? 'memberWords' : 'profileWords')
+    .select('word')
+    .where('kind', '=', kind)
+    .where('word', '>=', from)
+    .where('word', '<=', to);
 
 const isPast = (columns: string[], position: string[]) =>
   sql<SqlBool>`(${sql.join(columns.map((column) => sql.ref(column)))}) > (${sql.join(position)})`;
@@ -29,16 +40,40 @@ const isPast = (columns: string[], position: string[]) =>
 /** It may depend on the shape of the walk alone. Every value comes from `arg`. */
 function selectWalk(db: Db, { index, audience, ...walk }: Walk, arg: (name: string) => string) {
   const eb = expressionBuilder<Tables, 'memberships'>();
+  const personId = sql.ref<string>(index === 'memberships' ? 'memberships.id' : 'hits.personId');
+  const hasWord = (kind: Audience | 'name', range: string) =>
+    eb.exists(
+      selectRange(db, kind, { from: arg(`${range}From`), to: arg(`${range}To`) }).where(
+        'personId',
+        '=',
+        personId,
+      ),
+    );
+  // SQLite plans a statement again each time a whole pattern is passed as a parameter.
+  const containing = (start: string, range: string) =>
+    sql<string>`(${sql.lit(`%${start}`)} || ${arg(`${range}From`)} || '%')`;
+  // Either way the index that is walked turns most people down by itself.
+  const inName = (range: string) =>
+    index === 'memberships'
+      ? eb(unindexed('memberships.sortName'), 'like', containing('', range)).and(hasWord('name', range))
+      : eb(sql.ref('hits.allWords'), 'like', containing(' ', range));
+  const rangesOf = (test: (typeof TESTS)[number]) => (walk[test] ?? []).map((_, n) => test + String(n));
   const inGroups = (['chapterId', 'categoryId'] as const)
     .filter((group) => walk[group])
     .map((group, place) => {
       const column = `memberships.${group}` as const;
       return eb(index === 'memberships' && place === 0 ? column : unindexed(column), '=', arg(group));
     });
+
   const people = selectPeople(db)
     .leftJoin('profiles', 'profiles.membershipId', 'memberships.id')
     .select(`${audience === 'members' ? 'membersSummary' : 'publicSummary'} as summary`)
-    .where(eb.and([isCurrentOn(arg('today')), ...inGroups]))
+    .where(eb.and(rangesOf('allInName').map(inName)))
+    .where(eb.and(walk.notAllInName ? [eb.not(eb.and(rangesOf('notAllInName').map(inName)))] : []))
+    .where(
+      eb.and(rangesOf('inNameOrProfile').map((range) => eb.or([inName(range), hasWord(audience, range)]))),
+    )
+    .where(eb.and([...inGroups, isCurrentOn(arg('today'))]))
     .where('listed', 'is distinct from', false)
     .limit(rowLimit(walk.limit));
   if (index === 'memberships') {
@@ -48,92 +83,44 @@ function selectWalk(db: Db, { index, audience, ...walk }: Walk, arg: (name: stri
       .orderBy('memberships.sortName')
       .orderBy('memberships.id');
   }
-
-  const personId = sql.ref<string>('hits.personId');
-  const nameMatches = eb.and(
-    walk.namePrefixes.map((_, n) => eb(sql.ref('allWords'), 'like', arg(`pattern${n}`))),
-  );
-  const tests = walk.ranges.map((_, n) =>
-    eb.exists(
-      selectRange(db, 'profileWords', audience, { from: arg(`from${n}`), to: arg(`to${n}`) }).where(
-        'personId',
-        '=',
-        personId,
-      ),
-    ),
-  );
-  if (index === 'memberWords') {
-    tests.push(nameMatches);
-  } else if (walk.namePrefixes.length > 0) {
-    const name = db
-      .selectFrom('memberWords')
-      .select('word')
-      .where('personId', '=', personId)
-      .where('kind', '=', 'name');
-    tests.push(eb.not(eb.exists(name.where(nameMatches))));
-  }
   return (
     people
       .innerJoin(`${index as 'profileWords'} as hits`, 'hits.personId', 'memberships.id')
       .select('hits.word')
-      .where(sql.ref('hits.kind'), '=', kindIn(index, audience))
+      .where(sql.ref('hits.kind'), '=', index === 'memberWords' ? 'name' : audience)
       .where(isPast(['hits.word', 'hits.personName', 'hits.personId'], [arg('word'), arg('name'), arg('id')]))
       .where('hits.word', '<=', arg('to'))
       // Someone with two words in the range is found under the first.
       .where('hits.wordBefore', '<', arg('from'))
-      .where(eb.and(tests))
       .orderBy('hits.word')
       .orderBy('hits.personName')
       .orderBy('hits.personId')
   );
 }
 
-type WordIndex = Exclude<Walk['index'], 'memberships'>;
-
-const kindIn = (index: WordIndex, audience: Audience) => (index === 'memberWords' ? 'name' : audience);
-
-const selectRange = (db: Db, index: WordIndex, audience: Audience, { from, to }: Range) =>
-  db
-    .selectFrom(index)
-    .select('word')
-    .where('kind', '=', kindIn(index, audience))
-    .where('word', '>=', from)
-    .where('word', '<=', to);
-
 const prepareWalk = (walk: Walk) =>
   prepared((db, args: Record<string, string>) => selectWalk(db, walk, (name) => args[name] as string));
 const walks = new LRUCache<string, ReturnType<typeof prepareWalk>>({ max: 200 });
 
-/** Building this query costs more than running it, so it is built once for each shape. */
+/** Walks one index, in its order, until enough people have passed. The query is built once for each shape. */
 export function readWalk(ctx: Reader, walk: Walk) {
-  const { index, audience, lead, ranges, namePrefixes, chapterId = '', categoryId = '', after, limit } = walk;
-  const shape = [index, audience, ranges.length, namePrefixes.length, !chapterId, !categoryId, limit].join();
+  const { index, audience, lead, chapterId = '', categoryId = '', after, limit } = walk;
+  const shape = [
+    index,
+    audience,
+    !chapterId,
+    !categoryId,
+    limit,
+    ...TESTS.map((test) => walk[test]?.length),
+  ].join();
   const read = walks.get(shape) ?? prepareWalk(walk);
   walks.set(shape, read);
 
   const args: Record<string, string> = { today: ctx.today, chapterId, categoryId, ...lead, ...after };
-  ranges.forEach(({ from, to }, n) => Object.assign(args, { [`from${n}`]: from, [`to${n}`]: to }));
-  namePrefixes.forEach((prefix, n) => (args[`pattern${n}`] = `% ${prefix}%`));
+  for (const test of TESTS)
+    walk[test]?.forEach(({ from, to }, n) => {
+      args[`${test}${n}From`] = from;
+      args[`${test}${n}To`] = to;
+    });
   return read(ctx, args);
-}
-
-const ENOUGH_TO_COMPARE = 1000;
-
-const counterOf = (index: WordIndex) =>
-  prepared((db, { audience, from, to }: Range & { audience: Audience }) =>
-    db
-      .selectFrom(
-        selectRange(db, index, audience, { from, to }).limit(rowLimit(ENOUGH_TO_COMPARE)).as('some'),
-      )
-      .select(db.fn.countAll<number>().as('count')),
-  );
-const counters = { memberWords: counterOf('memberWords'), profileWords: counterOf('profileWords') };
-
-/** The range with the fewest words, which is the shortest to walk. Of several long ones, the first. */
-export async function shortest(ctx: Reader, index: WordIndex, audience: Audience, ranges: Range[]) {
-  if (ranges.length < 2) return ranges[0];
-  const counts: number[] = [];
-  for (const range of ranges)
-    counts.push((await counters[index](ctx, { audience, ...range }))[0]?.count ?? 0);
-  return ranges[counts.indexOf(Math.min(...counts))];
 }

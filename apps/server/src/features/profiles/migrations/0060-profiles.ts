@@ -23,7 +23,14 @@ export default migration('0060-profiles', async (schema) => {
 
   await schema.communityTable(
     'profileWords',
-    { kind: 'text', word: 'text', personName: 'text', personId: 'text', wordBefore: 'text' },
+    {
+      kind: 'text',
+      word: 'text',
+      personName: 'text',
+      personId: 'text',
+      wordBefore: 'text',
+      allWords: 'text',
+    },
     { key: ['kind', 'word', 'personName', 'personId'], belongsTo: { personId: 'memberships' } },
   );
   await schema.index('profileWords', 'byPerson', ['personId', 'kind', 'word']);
