@@ -109,9 +109,15 @@ test('the directory is searched and filtered, and keeps both while people are op
     visibility: { email: 'members' },
   });
   const page = await open('/c/guild', await guild.member({ name: 'Abe North', chapterId }));
+  const office = await open(
+    `/c/guild/admin/members/${await guild.record({ name: 'Abby Shy' })}`,
+    guild.owner,
+  );
+  await flipSwitch(office, 'Listed in the directory');
   const isWide = page.viewportSize().width >= 1200;
   await link(page, 'Directory').click();
   await see(page, 'Amara Smith');
+  await notSee(page, 'Abby Shy');
   await checkpoint(page, 'directory');
 
   await field(page, SEARCH).pressSequentially('ABE');

@@ -129,6 +129,18 @@ export const directory = operations('directory', {
     summary: 'The public fields of someone on the public page',
     output: Profile,
   },
+  listing: {
+    method: 'GET',
+    path: '/c/:slug/members/:id/listing',
+    summary: 'Whether someone has opted out of the directory, for the office',
+    output: z.object({ listed: z.boolean(), can: z.object({ change: z.boolean() }) }),
+  },
+  setListing: {
+    method: 'PUT',
+    path: '/c/:slug/members/:id/listing',
+    summary: 'Opt a member who has no account out of the directory, or back in',
+    input: Listing.pick({ listed: true }),
+  },
   settings: {
     method: 'GET',
     path: '/c/:slug/directory-settings',

@@ -9,6 +9,7 @@ import { DetailsPanel } from '@/features/members/record/details-panel';
 import { DocumentsPanel } from '@/features/members/record/documents-panel';
 import { TermsPanel } from '@/features/members/record/terms-panel';
 import { SuspensionButton } from '@/features/members/suspension-button';
+import { ListingPanel } from '@/features/profiles/listing-panel';
 import { VerificationPanel } from '@/features/verification/verification-panel';
 import { refresh, useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
@@ -32,6 +33,7 @@ export function MemberRecordScreen() {
             <DocumentsPanel record={member} />
             {member.departure !== 'died' && <AccountPanel person={member} />}
             <VerificationPanel id={id} />
+            <ListingPanel id={id} />
             <NotesPanel id={id} />
             <Row wrap gap={8}>
               <SuspensionButton member={member} />

@@ -53,6 +53,16 @@ test('it lists those who are active or in grace and have not opted out, and open
   expect(onPublicPage).toEqual(['active', 'inGrace']);
 });
 
+test('the office opts out someone with no account, and nobody who has one', async () => {
+  const { owner, member, record } = await server.community();
+  const [id, ada] = [await record({ name: 'Olaf' }), await member()];
+  await ada.call(profiles.update, { listed: false });
+  expect((await owner.refusal(directory.setListing, { id: ada.id, listed: true })).code).toBe('conflict');
+  expect(await names(ada)).toEqual(['Olaf']);
+  await owner.call(directory.setListing, { id, listed: false });
+  expect(await names(ada)).toEqual([]);
+});
+
 test('a search ignores case and accents, puts names first, and follows a change of name', async () => {
   const guild = await server.community();
   const [zoe, ana] = await Promise.all(

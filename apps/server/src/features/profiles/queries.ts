@@ -9,7 +9,14 @@ import type { Audience } from './tables';
 const readSubject = prepared((db, { id, today }: { id: string; today: string }) =>
   selectPeople(db)
     .leftJoin('profiles', 'profiles.membershipId', 'memberships.id')
-    .select(['memberships.stage', 'memberships.suspended', 'forOrganizations', 'listed', 'onPublicPage'])
+    .select([
+      'userId',
+      'memberships.stage',
+      'memberships.suspended',
+      'forOrganizations',
+      'listed',
+      'onPublicPage',
+    ])
     .select(isCurrentOn(today).as('isCurrent'))
     .where('memberships.id', '=', id),
 );

@@ -1,8 +1,9 @@
 import { directory, profiles } from '@rollbook/contract/profiles';
-import { takesPart } from '#features/members';
+import { keepsTheRoll, takesPart } from '#features/members';
 import { anyone, isOwner, onRecord, read, signedIn, write } from '#platform';
 import { audienceOf } from './access';
 import { updateProfile } from './commands/update-profile';
+import { getListing, setListing } from './directory/on-behalf';
 import { listFilters, searchDirectory } from './directory/search';
 import { getSettings, requirePublicPage, saveSettings } from './directory/settings';
 import { getOwnProfile, getProfile, getPublicProfile, previewProfile } from './queries';
@@ -22,6 +23,8 @@ export const directoryRoutes = [
     return searchDirectory(ctx, 'visitors', input);
   }),
   read(directory.publicGet, anyone, getPublicProfile),
+  read(directory.listing, keepsTheRoll, getListing),
+  write(directory.setListing, keepsTheRoll, setListing),
   read(directory.settings, isOwner, getSettings),
   write(directory.saveSettings, isOwner, saveSettings),
 ];

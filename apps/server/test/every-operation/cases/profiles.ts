@@ -21,6 +21,12 @@ export const cases = [
   { operation: directory.publicList, allowed: EVERYONE },
   { operation: directory.publicGet, allowed: EVERYONE, input: idOf('member') },
   { operation: directory.publicGet, allowed: [], input: idOf('inGrace') },
+  { operation: directory.listing, allowed: ['owner', 'membership'], input: idOf('member') },
+  {
+    operation: directory.setListing,
+    allowed: ['owner', 'membership'],
+    input: async ({ guild }) => ({ id: await guild.record(), listed: false }),
+  },
   { operation: directory.settings, allowed: ['owner'] },
   { operation: directory.saveSettings, allowed: ['owner'], input: () => ({ hasPublicPage: true }) },
 ];
