@@ -30,7 +30,9 @@ export function PdfPages({ file }: { file: Document }) {
   useEffect(() => {
     const loading = startLoading(url);
     loading.then((task) => task.promise).then(setPdf, () => setPdf('failed'));
-    return () => void loading.then((task) => task.destroy()).catch(() => undefined);
+    // PDF.js's worker throws an error that nothing can catch if it is ended while it loads.
+    return () =>
+      void loading.then((task) => task.promise.finally(() => void task.destroy())).catch(() => undefined);
   }, [url]);
 
   return (
