@@ -1,6 +1,7 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { Picture } from './files';
+import { LIMITS } from './limits';
 import { operations } from './operation';
 import { Id, line, pageOf, PageInput, prose } from './schemas';
 import { Section } from './sections';
@@ -34,6 +35,11 @@ export const CommunitySettings = z.object({
     .regex(/^[A-Z]{3}$/, 'Choose a currency such as USD.'),
   listed: z.boolean().describe('Whether "Join a community" finds it.'),
   sectionsOff: z.array(Section).max(50),
+  staffFileMegabytes: z
+    .int()
+    .min(LIMITS.staffFileMegabytes.least)
+    .max(LIMITS.staffFileMegabytes.most)
+    .describe('The largest file that staff may publish.'),
 });
 export type CommunitySettings = z.infer<typeof CommunitySettings>;
 
@@ -48,6 +54,7 @@ export const Community = z.object({
   currency: z.string(),
   listed: z.boolean(),
   sectionsOff: z.array(Section),
+  staffFileMegabytes: z.number(),
 });
 export type Community = z.infer<typeof Community>;
 

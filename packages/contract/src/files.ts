@@ -17,15 +17,20 @@ export const OFFICE_DOCUMENTS: FileKinds = {
     ...DOCUMENTS.mimes,
     'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
     'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    'application/vnd.openxmlformats-officedocument.presentationml.presentation',
     'application/vnd.oasis.opendocument.text',
     'application/vnd.oasis.opendocument.spreadsheet',
+    'application/vnd.oasis.opendocument.presentation',
   ],
-  words: 'PDF, JPG, PNG, DOCX, XLSX, ODT or ODS',
+  words: 'PDF, JPG, PNG, DOCX, XLSX, PPTX, ODT, ODS or ODP',
 };
 export const PICTURES: FileKinds = {
   mimes: ['image/jpeg', 'image/png', 'image/webp'],
   words: 'JPG, PNG or WebP',
 };
+
+/** Only images, which the server has encoded afresh, and PDF. All else is saved, and cannot run. */
+export const showsInPlace = (mime: string) => mime.startsWith('image/') || mime === 'application/pdf';
 
 /** Addresses are paths on this server and expire; cache by `id`. */
 export const Picture = z.object({ id: Id, url: z.string(), thumbUrl: z.string() });

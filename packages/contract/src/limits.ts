@@ -5,6 +5,8 @@ export const LIMITS = {
   jsonDepth: 32,
   pageRows: 100,
   uploadBytes: 10 * MB,
+  /** What an owner may allow for the files that staff publish. */
+  staffFileMegabytes: { least: 10, most: 500 },
   imagePixels: 100_000_000,
   uploadQuotaBytes: 1024 * MB,
   /** Shared by everyone a community has not admitted. */
@@ -14,5 +16,8 @@ export const LIMITS = {
   socketsPerUser: 20,
   topicsPerSocket: 200,
 } as const;
+
+export const staffFileBytes = (community: { staffFileMegabytes: number }) =>
+  community.staffFileMegabytes * MB;
 
 export const fileTooLarge = (maxBytes: number) => `File too large (max ${Math.round(maxBytes / MB)} MB)`;

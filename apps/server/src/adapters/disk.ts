@@ -1,4 +1,4 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, openAsBlob } from 'node:fs';
 import { mkdir, open, rm, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -10,6 +10,7 @@ export function diskFileStore(root: string): FileStore {
   return {
     remove,
     read: async (key) => (await open(join(root, key))).createReadStream(),
+    openAsBlob: (key) => openAsBlob(join(root, key)),
 
     async put(key, bytes) {
       const path = join(root, key);

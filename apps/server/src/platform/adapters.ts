@@ -5,6 +5,8 @@ export interface FileStore {
   /** Resolves once the bytes would survive a power cut. A failure leaves nothing behind. */
   put(key: string, bytes: Readable | Buffer): Promise<void>;
   read(key: string): Promise<Readable>;
+  /** For reading parts of a large file. Nothing is fetched until it is asked for. */
+  openAsBlob(key: string): Promise<Blob>;
   remove(key: string): Promise<void>;
 }
 

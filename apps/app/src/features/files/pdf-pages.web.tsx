@@ -24,9 +24,14 @@ async function startLoading(url: string) {
 
 export function PdfPages({ file }: { file: Document }) {
   // The address is signed afresh now and then, and the file stays the same.
-  const [url] = useState(file.url);
+  const [url, setUrl] = useState(file.url);
   const [pdf, setPdf] = useState<PdfJs.PDFDocumentProxy | 'failed'>();
   const [page, setPage] = useState(1);
+  // A saved screen opens with an address that may have expired.
+  if (pdf === 'failed' && url !== file.url) {
+    setUrl(file.url);
+    setPdf(undefined);
+  }
   useEffect(() => {
     const loading = startLoading(url);
     loading.then((task) => task.promise).then(setPdf, () => setPdf('failed'));

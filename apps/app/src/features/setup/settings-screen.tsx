@@ -1,5 +1,6 @@
 import { communities, type CommunitySettings } from '@rollbook/contract/communities';
 import type { Picture } from '@rollbook/contract/files';
+import { LIMITS } from '@rollbook/contract/limits';
 import { Section as SectionName, SECTIONS } from '@rollbook/contract/sections';
 import { setup } from '@rollbook/contract/setup';
 import Mail from 'lucide-react-native/icons/mail';
@@ -15,6 +16,7 @@ import {
   CopyLink,
   Field,
   Form,
+  IntegerField,
   ListRow,
   QueryView,
   RowsCard,
@@ -76,6 +78,7 @@ export function SettingsScreen() {
 
 function SettingsForm({ settings, logo }: { settings: CommunitySettings; logo: Picture | null }) {
   const form = useForm(communities.update, { initial: settings, done: 'The settings are saved.' });
+  const { least, most } = LIMITS.staffFileMegabytes;
   const { value: off = [], onChange: setOff } = form.field('sectionsOff');
   return (
     <Form form={form} submitLabel="Save settings">
@@ -102,6 +105,15 @@ function SettingsForm({ settings, logo }: { settings: CommunitySettings; logo: P
           <Card>
             <SavedLogo />
             <ColorWithPreview form={form} logo={logo} />
+          </Card>
+        </Section>
+        <Section title="Files">
+          <Card>
+            <IntegerField
+              label="Largest library file, in MB"
+              hint={`From ${least} to ${most}. Images, and what members upload, stay at ${least} MB.`}
+              {...form.field('staffFileMegabytes')}
+            />
           </Card>
         </Section>
         <Section title="Sections">

@@ -8,6 +8,8 @@ export interface PickedFile {
   /** Where the device keeps it, for a preview. */
   uri: string;
   content: Blob;
+  /** Where more is allowed than for uploads in general. */
+  maxBytes?: number;
 }
 
 export type CallArgs<Op extends Operation> = Args<Op> &
@@ -32,8 +34,8 @@ export async function call<Op extends Operation>(
   }
 }
 
-function formWith({ name, content }: PickedFile) {
-  if (content.size > LIMITS.uploadBytes) throw new ApiError('too_large', fileTooLarge(LIMITS.uploadBytes));
+function formWith({ name, content, maxBytes = LIMITS.uploadBytes }: PickedFile) {
+  if (content.size > maxBytes) throw new ApiError('too_large', fileTooLarge(maxBytes));
   const form = new FormData();
   form.append('file', content, name);
   return form;

@@ -19,7 +19,7 @@ interface FilePickerProps extends Labelling {
   disabledBecause?: string;
   onPick: () => void;
   onOpen?: () => void;
-  onRemove: () => void;
+  onRemove?: () => void;
 }
 
 /** The place for one file: an invitation to choose it, and then the file itself. */

@@ -1,10 +1,11 @@
 import type { Feature } from '#platform';
 import createCommunities from './migrations/0002-communities';
 import addStaffTwoStep from './migrations/0071-staff-two-step';
+import addStaffFileLimit from './migrations/0091-staff-file-limit';
 import { routes, topics } from './routes';
 
 export const communitiesFeature: Feature = {
-  migrations: [createCommunities, addStaffTwoStep],
+  migrations: [createCommunities, addStaffTwoStep, addStaffFileLimit],
   routes,
   topics,
 };

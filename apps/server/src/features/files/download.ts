@@ -1,4 +1,4 @@
-import type { files } from '@rollbook/contract/files';
+import { showsInPlace, type files } from '@rollbook/contract/files';
 import type { Input } from '@rollbook/contract/operation';
 import contentDisposition from 'content-disposition';
 import { forbidden, found, type RequestContext } from '#platform';
@@ -24,15 +24,14 @@ export async function downloadFile(ctx: RequestContext, input: Input<typeof file
   return bytes;
 }
 
-/** Sets the headers of a download. Only images that we encoded and PDF show in place; all else is saved, and cannot run. */
+/** Sets the headers of a download. */
 export function describeDownload({ http }: RequestContext, { name, mime }: { name: string; mime: string }) {
-  const showsInPlace = isImage(mime) || mime === 'application/pdf';
   http.reply.headers({
     'content-type': mime,
     'content-disposition': contentDisposition(name, {
-      type: showsInPlace ? 'inline' : 'attachment',
+      type: showsInPlace(mime) ? 'inline' : 'attachment',
       fallback: name.replace(/[^\x20-\x7e]/g, '_'),
     }),
-    'content-security-policy': showsInPlace ? "frame-ancestors 'self'" : "sandbox; default-src 'none'",
+    'content-security-policy': showsInPlace(mime) ? "frame-ancestors 'self'" : "sandbox; default-src 'none'",
   });
 }

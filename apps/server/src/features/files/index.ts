@@ -13,5 +13,5 @@ export const filesFeature: Feature = {
 export { deleteFiles, disownFiles, recordFile } from './commands';
 export { describeDownload } from './download';
 export { presentDocument, presentPicture, presentPublicPicture } from './present';
-export { receiveFile } from './receive';
+export { receiveFile, receiveStaffFile } from './receive';
 export { storeFile, type StoredFile } from './store';

@@ -1,37 +1,48 @@
 import { unescape } from 'node:querystring';
-import { fileTooLarge, LIMITS } from '@rollbook/contract/limits';
+import { fileTooLarge, LIMITS, staffFileBytes } from '@rollbook/contract/limits';
 import { later, Refusal, type Actor, type Reader, type RequestContext } from '#platform';
-import { removeBytes, storeFile, type FileRules, type StoredFile } from './store';
+import { removeBytes, storeStream, type FileRules, type StoredFile } from './store';
 
 /** The `prepare` step of an upload. Should the write not commit, the file is taken out of the store again. */
-export const receiveFile =
-  (rules: FileRules) =>
-  async (ctx: RequestContext): Promise<StoredFile> => {
-    await checkQuota(ctx);
-    const { name, bytes } = await readUpload(ctx);
-    const file = await storeFile(ctx, name, bytes, rules);
-    ctx.http.undo.push(() => removeBytes(ctx, file.storagePath));
-    return file;
-  };
+export const receiveFile = (rules: FileRules) => (ctx: RequestContext) =>
+  receive(ctx, rules, LIMITS.uploadBytes);
 
-async function readUpload({ http: { request } }: RequestContext) {
-  const noFile = new Refusal('invalid', 'Send the file as multipart/form-data, in a part named "file".');
-  if (!request.isMultipart()) throw noFile;
-  try {
-    const part = await request.file({
-      limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 1000 },
-    });
-    const bytes = await part?.toBuffer();
-    // `toBuffer` misses a file that reaches the limit exactly where a chunk ends.
-    if (part?.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
-    // Browsers percent-encode the quotes in a file's name, and phones all of it.
-    if (part && bytes) return { name: unescape(part.filename), bytes };
-  } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? new Refusal('too_large', fileTooLarge(LIMITS.uploadBytes))
-      : new Refusal('invalid', 'The upload was cut off. Try again.');
+/** The same, up to the limit that an owner has set for what staff publish. */
+export const receiveStaffFile = (rules: FileRules) => (ctx: RequestContext) =>
+  receive(ctx, rules, staffFileBytes(ctx.community));
+
+async function receive(ctx: RequestContext, rules: FileRules, maxBytes: number): Promise<StoredFile> {
+  await checkQuota(ctx);
+  const { name, chunks } = await openUpload(ctx, maxBytes);
+  const file = await storeStream(ctx, name, chunks, rules).catch((error: unknown) => {
+    // A body left half read would stall the next request on its connection.
+    ctx.http.request.raw.unpipe().resume();
+    throw error;
+  });
+  ctx.http.undo.push(() => removeBytes(ctx, file.storagePath));
+  return file;
+}
+
+function refuseAsCutOff(): never {
+  throw new Refusal('invalid', 'The upload was cut off. Try again.');
+}
+
+async function openUpload({ http: { request } }: RequestContext, maxBytes: number) {
+  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1000 };
+  const part = request.isMultipart() && (await request.file({ limits }).catch(refuseAsCutOff));
+  if (!part) throw new Refusal('invalid', 'Send the file as multipart/form-data, in a part named "file".');
+  const { file, filename } = part;
+
+  async function* readChunks() {
+    try {
+      yield* file as AsyncIterable<Buffer>;
+    } catch {
+      if (!file.truncated) refuseAsCutOff();
+    }
+    if (file.truncated) throw new Refusal('too_large', fileTooLarge(maxBytes));
   }
-  throw noFile;
+  // Browsers percent-encode the quotes in a file's name, and phones all of it.
+  return { name: unescape(filename), chunks: readChunks() };
 }
 
 /** Anyone can make an account and apply, so those not yet admitted share one quota. */

@@ -1,4 +1,5 @@
 import { DEFAULT_BRAND_COLOR, type CommunitySettings } from '@rollbook/contract/communities';
+import { LIMITS } from '@rollbook/contract/limits';
 import { fold, invalid, newId, type Community, type Tx } from '#platform';
 import { checkCurrency } from './update-community';
 
@@ -10,6 +11,7 @@ const DEFAULTS = {
   listed: true,
   sectionsOff: [],
   staffNeedTwoStep: false,
+  staffFileMegabytes: LIMITS.staffFileMegabytes.least,
 };
 
 export async function createCommunity(
