@@ -11,6 +11,7 @@ import { feedFeature } from '#features/feed';
 import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
 import { invitationsFeature } from '#features/invitations';
+import { libraryFeature } from '#features/library';
 import { loadActor, membersFeature } from '#features/members';
 import { moderationFeature } from '#features/moderation';
 import { notificationsFeature } from '#features/notifications';
@@ -38,6 +39,7 @@ export const features = [
   cardsFeature,
   teamFeature,
   verificationFeature,
+  libraryFeature,
   privacyFeature,
   moderationFeature,
   commentsFeature,

@@ -7,6 +7,7 @@ export const SECTIONS = {
   cards: { name: 'ID cards', description: 'Members carry a card that staff can scan.' },
   feed: { name: 'Feed', description: 'Members post, vote and comment in spaces.' },
   chat: { name: 'Chat', description: 'Members write to each other in private.' },
+  library: { name: 'Library', description: 'Members read the documents that staff publish.' },
 } as const;
 
 export type Section = keyof typeof SECTIONS;

@@ -43,7 +43,7 @@ export function useCommunity() {
   return {
     ...visit,
     /** Whether the server's access rule for an operation admits this user. */
-    can: (operation: Operation) => visit.can.includes(operation.id),
+    can: (operation: Pick<Operation, 'id'>) => visit.can.includes(operation.id),
     path: (...parts: string[]) => communityPath(visit.community.slug, ...parts),
   };
 }

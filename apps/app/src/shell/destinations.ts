@@ -22,6 +22,7 @@ import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Library from 'lucide-react-native/icons/library';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -42,7 +43,7 @@ interface Entry {
   icon: Glyph;
   path: string[];
   /** It shows for those whom the server lets call this. */
-  needs: Operation;
+  needs: Pick<Operation, 'id'>;
   /** Its name among a phone's tabs. Without one, a phone reaches it from Home. */
   tab?: string;
   hint?: string;
@@ -59,6 +60,14 @@ const FOR_MEMBERS: Entry[] = [
     icon: BookUser,
     path: ['directory'],
     needs: directory.list,
+  },
+  {
+    label: 'Library',
+    hint: 'Bylaws, guidelines and minutes',
+    icon: Library,
+    path: ['library'],
+    // By its id, which keeps the contract out of the script that Home loads.
+    needs: { id: 'library.folders' },
   },
   { label: 'My Page', tab: 'Me', icon: SquareUser, path: ['me'], needs: home.get },
 ];

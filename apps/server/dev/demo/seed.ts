@@ -3,6 +3,7 @@ import { DEMO_MARK } from '../../src/cli/serve';
 import type { Runtime } from '../../src/platform/runtime';
 import { seedApplications } from './applications';
 import { seedScans } from './cards';
+import { seedLibrary } from './library';
 import { seedProfiles } from './profiles';
 import { seedRecords } from './records';
 import { seedRoll, type Demo } from './roll';
@@ -17,6 +18,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedScans,
   seedTeam,
   seedVerification,
+  seedLibrary,
   seedApplications,
   seedTalk,
 ];

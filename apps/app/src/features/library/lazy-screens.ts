@@ -1,0 +1,1 @@
+export { DocumentScreen, FolderScreen, LibraryScreen } from './screens';

@@ -1,0 +1,3 @@
+export { DocumentScreen } from './document-screen';
+export { FolderScreen } from './folder-screen';
+export { LibraryScreen } from './library-screen';

@@ -1,0 +1,9 @@
+import type { Feature } from '#platform';
+import createLibrary from './migrations/0090-library';
+import { routes, topics } from './routes';
+
+export const libraryFeature: Feature = { section: 'library', migrations: [createLibrary], routes, topics };
+
+export { editDocument, publishDocument } from './commands/save-document';
+export { createFolder } from './commands/save-folder';
+export { sortKey } from './sort-key';

@@ -1,0 +1,18 @@
+import type { Audience } from '@rollbook/contract/audience';
+import type { CommunityRow, Json } from '#platform';
+
+declare module '#platform' {
+  interface Tables {
+    libraryFolders: CommunityRow & { id: string; name: string; sortName: string; audience: Json<Audience> };
+    libraryDocuments: CommunityRow & {
+      id: string;
+      folderId: string;
+      fileId: string;
+      title: string;
+      sortTitle: string;
+      description: string;
+    };
+    /** Those of a document's title, description and file name. */
+    libraryWords: CommunityRow & { word: string; documentId: string };
+  }
+}
