@@ -1,22 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Args, Operation } from '@rollbook/contract/operation';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import {
-  get,
-  useForm as useHookForm,
-  useWatch,
-  type FieldError,
-  type FieldErrors,
-  type FieldPath,
-  type FieldPathValue,
-  type FieldValues,
-} from 'react-hook-form';
+import type { FieldError, FieldErrors, FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import type { FormState } from '@/ui';
 import { useLeaveWarning } from '../device/leave-warning';
 import { keyOf, queryClient } from './cache';
 import type { CallArgs } from './call';
 import { ApiError } from './http';
+import { useFormLibrary } from './use-form-library';
 import { useWrite, type WriteOptions } from './use-write';
 import { useViewpoint } from './viewpoint';
 
@@ -44,6 +35,7 @@ export function useForm<Op extends Operation & { input: z.ZodType }>(
   operation: Op,
   { initial, keepDraft = true, onDone, onError, ...options }: FormOptions<Op>,
 ): ApiForm<Args<Op>> {
+  const { get, useHookForm, useWatch, zodResolver } = useFormLibrary();
   const viewpoint = useViewpoint();
   const draftKey = ['draft', ...keyOf(operation, viewpoint, initial)];
   const [restored, setRestored] = useState(() => queryClient.getQueryData<FieldValues>(draftKey));

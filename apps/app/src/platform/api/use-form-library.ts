@@ -1,0 +1,3 @@
+import { formLibrary } from './form-library';
+
+export const useFormLibrary = () => formLibrary;
