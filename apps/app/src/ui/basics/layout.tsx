@@ -3,6 +3,7 @@ import { View, type ViewProps, type ViewStyle } from 'react-native';
 import type { ColorName } from '../theme/palette';
 import { useColors, useWidth } from '../theme/theme';
 import type { Space } from '../theme/tokens';
+import { styleFrom } from './style-from';
 
 export interface BoxProps extends ViewProps {
   gap?: Space;
@@ -14,6 +15,20 @@ export interface BoxProps extends ViewProps {
   background?: ColorName;
   grow?: boolean;
 }
+
+const spaced = styleFrom((gap?: Space, paddingHorizontal?: Space, paddingVertical?: Space) => ({
+  gap,
+  paddingHorizontal,
+  paddingVertical,
+}));
+const placed = styleFrom(
+  (alignItems: BoxProps['align'], justifyContent: BoxProps['justify'], grow?: boolean) => ({
+    alignItems,
+    justifyContent,
+    flex: grow ? 1 : undefined,
+  }),
+);
+const across = styleFrom((wrap?: boolean) => ({ flexDirection: 'row', flexWrap: wrap ? 'wrap' : undefined }));
 
 export function Column({
   gap,
@@ -28,26 +43,21 @@ export function Column({
   ...rest
 }: BoxProps) {
   const colors = useColors();
-  const box: ViewStyle = {
-    gap,
-    paddingHorizontal: paddingX,
-    paddingVertical: paddingY,
-    alignItems: align,
-    justifyContent: justify,
-    backgroundColor: background && colors[background],
-    flex: grow ? 1 : undefined,
-  };
-  return <View {...rest} style={[box, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        spaced(gap, paddingX, paddingY),
+        placed(align, justify, grow),
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
+    />
+  );
 }
 
 export function Row({ wrap, align = 'center', style, ...rest }: BoxProps & { wrap?: boolean }) {
-  return (
-    <Column
-      {...rest}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : undefined }, style]}
-    />
-  );
+  return <Column {...rest} align={align} style={[across(wrap), style]} />;
 }
 
 export function Divider() {

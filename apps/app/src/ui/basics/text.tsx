@@ -4,6 +4,7 @@ import { FONTS } from '../theme/fonts';
 import type { ColorName } from '../theme/palette';
 import { useColors } from '../theme/theme';
 import type { Weight } from '../theme/tokens';
+import { styleFrom } from './style-from';
 
 export const TYPE = StyleSheet.create({
   display: { ...FONTS.semibold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
@@ -22,6 +23,10 @@ const styles = StyleSheet.create({
   // A browser would otherwise let one long word, such as a link, push its neighbours out.
   grow: { flex: 1, minWidth: 0 },
 });
+const inked = styleFrom((color: string, align: TextProps['align']) => ({
+  color,
+  textAlign: align === 'auto' ? undefined : align,
+}));
 const IsNested = createContext(false);
 
 interface TextProps extends NativeTextProps {
@@ -56,10 +61,7 @@ export function Text({
       style={[
         styles.text,
         (variant ?? !inherits) && TYPE[variant ?? 'body'],
-        (color ?? !inherits) && {
-          color: colors[color ?? (variant === 'caption' ? 'muted' : 'text')],
-          textAlign: align === 'auto' ? undefined : align,
-        },
+        (color ?? !inherits) && inked(colors[color ?? (variant === 'caption' ? 'muted' : 'text')], align),
         weight && faces[weight],
         grow && styles.grow,
         style,

@@ -1,6 +1,7 @@
 import { Link } from 'expo-router';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/theme';
+import { styleFrom } from './style-from';
 
 export interface Action {
   /** Makes it a real link, which can be opened in a new tab. */
@@ -34,6 +35,11 @@ export function Touchable({ href, navigation = 'push', style, onPress, ...rest }
   );
 }
 
+const focusRing = styleFrom((outlineColor: string, solid?: boolean) => ({
+  outlineColor,
+  outlineOffset: solid ? 2 : -2,
+}));
+
 const TOGGLED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** `Link` cannot pass on a style that is a function, so the style travels as `look`. */
@@ -57,7 +63,7 @@ function Surface({
       {...rest}
       {...keys}
       style={({ pressed, hovered }) => [
-        { outlineColor: colors.accent, outlineOffset: solid ? 2 : -2 },
+        focusRing(colors.accent, solid),
         look,
         (hovered || pressed) && (solid ? { opacity: 0.94 } : { backgroundColor: colors.sunken }),
         pressed && { opacity: 0.75 },

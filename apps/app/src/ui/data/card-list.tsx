@@ -45,6 +45,7 @@ export function CardList<Item extends { id: string }>({
         }
         footer={state}
         inset={side}
+        rowsInView={3}
         after={<View style={{ height: GAP }} />}
       />
 

@@ -17,9 +17,11 @@ export interface LongListProps<Item> {
   onRefresh: () => void;
   onEndReached: () => void;
   onEndReachedThreshold: number;
+  /** About how many fill a screen. The web draws that many at first; a phone measures for itself. */
+  rowsInView?: number;
 }
 
-export function LongList<Item>(props: LongListProps<Item>) {
+export function LongList<Item>({ rowsInView, ...props }: LongListProps<Item>) {
   return (
     <FlashList
       {...props}

@@ -9,6 +9,7 @@ interface VirtualRowsProps<Item> extends Omit<PagedListProps<Item>, 'empty'> {
   header?: ReactElement;
   footer?: ReactElement;
   inset?: number;
+  rowsInView?: number;
   /** What follows each row. */
   after?: ReactElement;
   /** When this changes, the list returns to its top. */
@@ -23,14 +24,18 @@ export function VirtualRows<Item extends { id: string }>({
   after = <Divider />,
   topKey,
   inset,
+  rowsInView,
 }: VirtualRowsProps<Item>) {
   const rows = useRef<LongListHandle>(null);
-  useEffect(() => void rows.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
+  useEffect(() => {
+    rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topKey]);
   return (
     <LongList
       {...usePullToRefresh(list.refetch)}
       ref={(handle) => void (rows.current = handle)}
       data={list.data}
+      rowsInView={rowsInView}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View>

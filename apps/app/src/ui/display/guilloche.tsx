@@ -22,15 +22,19 @@ const ring = (middle: number, depth: number, petals: number) =>
   });
 
 const PATTERNS = {
-  rosette: { viewBox: '-4000 -4000 8000 8000', path: ring(3380, 500, 9) + ring(2400, 440, 6) },
+  rosette: { viewBox: '-4000 -4000 8000 8000', cut: () => ring(3380, 500, 9) + ring(2400, 440, 6) },
   band: {
     viewBox: '0 -500 8000 1000',
-    path: engrave(10, (x, phase) => [
-      (x / TURN) * 8000,
-      150 * Math.sin(2 * x) + (240 + 100 * Math.cos(3 * x)) * Math.sin(5 * x + phase),
-    ]),
+    cut: () =>
+      engrave(10, (x, phase) => [
+        (x / TURN) * 8000,
+        150 * Math.sin(2 * x) + (240 + 100 * Math.cos(3 * x)) * Math.sin(5 * x + phase),
+      ]),
   },
 };
+
+const paths: Partial<Record<keyof typeof PATTERNS, string>> = {};
+const pathOf = (pattern: keyof typeof PATTERNS) => (paths[pattern] ??= PATTERNS[pattern].cut());
 
 type Place = Pick<ViewStyle, 'top' | 'right' | 'bottom' | 'left' | 'width' | 'height'>;
 
@@ -40,12 +44,12 @@ export const Guilloche = memo(function Guilloche({
   opacity = 0.25,
   ...place
 }: Place & { pattern: keyof typeof PATTERNS; opacity?: number }) {
-  const { viewBox, path } = PATTERNS[pattern];
+  const { viewBox } = PATTERNS[pattern];
   return (
     <View aria-hidden style={{ position: 'absolute', pointerEvents: 'none', opacity, ...place }}>
       <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="none">
         <Path
-          d={path}
+          d={pathOf(pattern)}
           fill="none"
           stroke={useColors().accent}
           strokeWidth={0.7}
