@@ -1,3 +1,5 @@
+import { cards } from '@rollbook/contract/cards';
+import { home } from '@rollbook/contract/home';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useSetAtom } from 'jotai';
@@ -25,6 +27,9 @@ import { RollbookTopBar } from './top-bar';
 
 const OUTSIDE_COMMUNITIES = { siteName: 'Rollbook', topBar: <RollbookTopBar />, banners: <AppBanners /> };
 
+/** An update can take effect with no network, and the ID card must still open at the door. */
+const WAY_TO_THE_CARD = [home.me, home.visit, home.get, cards.get];
+
 export function RootLayout() {
   const [isRestored, setRestored] = useState(false);
   const hasFonts = useFontsReady();
@@ -34,7 +39,7 @@ export function RootLayout() {
   useEffect(() => {
     watchConnection();
     watchForUpdates((apply) => setUpdate({ apply }));
-    void Promise.allSettled([restoreSession(), restoreCache()]).then(() => setRestored(true));
+    void Promise.allSettled([restoreSession(), restoreCache(WAY_TO_THE_CARD)]).then(() => setRestored(true));
   }, [setUpdate]);
 
   if (!isRestored || !hasFonts) return null;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Operation } from '@rollbook/contract/operation';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { clearPictures } from '../device/pictures';
 import { BUILD } from '../device/updates';
@@ -10,6 +10,19 @@ import { failedWith } from './http';
 /** Timers overflow past 24 days. */
 export const KEPT_MS = 24 * 24 * 60 * 60 * 1000;
 const PAGES_SAVED = 2;
+const PAGES_KEPT_LIVE = 10;
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pageParams' in data;
+
+const firstPagesOf = (data: unknown) =>
+  isPaged(data) && data.pages.length > PAGES_SAVED
+    ? { pages: data.pages.slice(0, PAGES_SAVED), pageParams: data.pageParams.slice(0, PAGES_SAVED) }
+    : data;
+
+/** A list is fetched again page after page, so one that is scrolled far waits for its reader's own write or pull. */
+const isQuickToFetch = ({ state: { data } }: Pick<Query, 'state'>) =>
+  !isPaged(data) || data.pages.length <= PAGES_KEPT_LIVE;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -19,6 +32,8 @@ export const queryClient = new QueryClient({
       retry: (failures, error) =>
         failedWith(error, 'offline') || (failures < 1 && failedWith(error, 'internal')),
       retryDelay: 500,
+      refetchOnWindowFocus: isQuickToFetch,
+      refetchOnReconnect: isQuickToFetch,
     },
     mutations: { networkMode: 'always' },
   },
@@ -37,14 +52,22 @@ export const keyOf = (operation: Operation, { userId, slug }: Viewpoint, args: o
   [operation.id, userId, operation.path.includes(':slug') ? slug : null, args] as const;
 
 /** Fetches these operations again where they are on screen, and marks the rest as stale. Left out, it means all. */
-export async function refresh(operations?: readonly Operation[]) {
-  const predicate = ({ queryKey }: Query) => operations?.some(({ id }) => id === queryKey[0]) ?? true;
+export async function refresh(operations?: readonly Operation[], { unasked = false } = {}) {
+  const predicate = (query: Query) =>
+    (operations?.some(({ id }) => id === query.queryKey[0]) ?? true) && (!unasked || isQuickToFetch(query));
   // A first fetch cannot be restarted, and may have been answered before the change.
   await queryClient.refetchQueries({
     predicate: (query) => predicate(query) && !query.state.data,
     fetchStatus: 'fetching',
   });
   await queryClient.invalidateQueries({ predicate });
+}
+
+/** For a list that has closed. It opens at its top next time, and must not wait for every page that it once had. */
+export function shortenList(queryHash: string) {
+  const query = queryClient.getQueryCache().get(queryHash);
+  if (query && !query.isActive() && !isQuickToFetch(query))
+    queryClient.setQueryData(query.queryKey, firstPagesOf, { updatedAt: query.state.dataUpdatedAt });
 }
 
 export const wasRefused = (error: unknown) => failedWith(error, 'forbidden', 'not_found');
@@ -54,23 +77,28 @@ const persister = createAsyncStoragePersister({
   key: 'rollbook.cache',
   throttleTime: 500,
   retry: removeOldestQuery,
-  serialize: (client) =>
-    JSON.stringify(client, (key, value: unknown) =>
-      (key === 'pages' || key === 'pageParams') && Array.isArray(value)
-        ? (value as unknown[]).slice(0, PAGES_SAVED)
-        : value,
-    ),
 });
 
+/** Another build may have saved other shapes. Of its answers only the `lasting` stay, where they still fit. */
+async function readSaved(lasting: Operation[]) {
+  const saved = await persister.restoreClient();
+  if (!saved || !BUILD || saved.buster === BUILD) return saved;
+  const queries = saved.clientState.queries.filter(
+    ({ queryKey, state }) =>
+      lasting.find(({ id }) => id === queryKey[0])?.output?.safeParse(state.data).success,
+  );
+  return { ...saved, buster: BUILD, clientState: { queries, mutations: [] } };
+}
+
 /** Loads what earlier visits saved, and goes on saving. */
-export async function restoreCache() {
+export async function restoreCache(lasting: Operation[]) {
   const [, restored] = persistQueryClient({
     queryClient,
-    persister,
+    persister: { ...persister, restoreClient: () => readSaved(lasting) },
     maxAge: Infinity,
-    // Another build may expect other shapes.
     buster: BUILD,
     dehydrateOptions: {
+      serializeData: firstPagesOf,
       shouldDehydrateQuery: ({ state, gcTime }) =>
         state.data !== undefined && gcTime === KEPT_MS && !wasRefused(state.error),
     },

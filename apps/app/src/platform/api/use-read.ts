@@ -1,10 +1,16 @@
 import type { Args, Operation, Output } from '@rollbook/contract/operation';
 import type { Page } from '@rollbook/contract/schemas';
-import { useInfiniteQuery, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import {
+  hashKey,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { Loaded, LoadedList } from '@/ui';
-import { KEPT_MS, keyOf, queryClient, wasRefused } from './cache';
+import { KEPT_MS, keyOf, queryClient, shortenList, wasRefused } from './cache';
 import { call, type CallArgs } from './call';
 import { withFirstPage, type Pages } from './patch';
 import { useViewpoint } from './viewpoint';
@@ -65,6 +71,8 @@ export function useList<Op extends Operation>(
       Page<ItemOf<Op>>
     >;
   const catchingUp = useRef(Promise.resolve());
+  const queryHash = hashKey(queryKey);
+  useEffect(() => () => shortenList(queryHash), [queryHash]);
 
   async function mergeFirstPage() {
     // A fetch that is under way would land on top of the news, and hide it again.

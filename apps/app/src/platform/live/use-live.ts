@@ -22,7 +22,7 @@ export function useLive(
   const spelled = [topics ?? []].flat().join(' ');
   const isFocused = useIsFocused();
   const changed = useEffectEvent((ids: string[]) =>
-    typeof onChange === 'function' ? onChange(ids) : void refresh(onChange),
+    typeof onChange === 'function' ? onChange(ids) : void refresh(onChange, { unasked: true }),
   );
 
   useEffect(() => {
