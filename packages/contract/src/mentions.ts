@@ -8,7 +8,7 @@ export const MENTION = /<@([0-9a-f-]{36})>/g;
 export const mentionOf = (id: string) => `<@${id}>`;
 
 export const mentionedIn = (text: string) =>
-  [...new Set(text.match(MENTION))].map((mention) => mention.slice(2, -1));
+  text.includes('<@') ? [...new Set(text.match(MENTION))].map((mention) => mention.slice(2, -1)) : [];
 
 /** The text as a person reads it. */
 export const withNames = (text: string, people: Named[]) =>

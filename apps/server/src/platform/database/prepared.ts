@@ -30,13 +30,8 @@ export function prepared<Args extends Arguments, Row>(build: (db: Db, args: Args
   const compiled = new LRUCache<string, CompiledQuery<Row>>({ max: MAX_SHAPES });
 
   return async ({ db }: Pick<Reader, 'db'>, args: Args): Promise<Row[]> => {
-    const shape = [
-      db.scopeKey,
-      args.limit,
-      ...Object.values(args)
-        .filter(Array.isArray)
-        .map(({ length }) => length),
-    ].join();
+    let shape = `${db.scopeKey} ${String(args.limit)}`;
+    for (const value of Object.values(args)) if (Array.isArray(value)) shape += ` ${value.length}`;
     let query = compiled.get(shape);
     if (!query)
       compiled.set(

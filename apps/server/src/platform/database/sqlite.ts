@@ -5,7 +5,7 @@ import { SqliteAdapter, SqliteQueryCompiler, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '../refusal';
 import { encodeJson, type Engine, type Run } from './engine';
-import { toCamelCase } from './names';
+import { rowMaker } from './rows';
 import { fixStatistics } from './sqlite-statistics';
 import { isBusy, SqliteWriter } from './sqlite-writer';
 
@@ -33,7 +33,7 @@ export function openSqlite(folder: string): Engine {
     'journal_mode = WAL',
     'synchronous = FULL',
     'foreign_keys = ON',
-    'busy_timeout = 0',
+    'busy_timeout = 0', 'wal_autocheckpoint = 8000',
   ]) {
     writing.pragma(pragma);
   }
@@ -110,19 +110,6 @@ function prepare(connection: Sqlite.Database, sql: string): (parameters: unknown
     return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
   }
 
-  const columns = statement
-    .raw()
-    .columns()
-    .map(({ name, type }) => ({ key: toCamelCase(name), decode: decoders[type ?? ''] }));
-  // Copying a blank row gives every row one shape, which V8 fills and reads several times faster.
-  const blank: Record<string, unknown> = Object.fromEntries(columns.map(({ key }) => [key, null]));
-  const toRow = (values: unknown[]) => {
-    const row = { ...blank };
-    columns.forEach(({ key, decode }, index) => {
-      const value = values[index];
-      if (value !== null) row[key] = decode ? decode(value) : value;
-    });
-    return row;
-  };
+  const toRow = rowMaker(statement.raw().columns().map(({ name, type }) => ({ name, decode: decoders[type ?? ''] })));
   return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
 }

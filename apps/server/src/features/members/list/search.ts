@@ -1,5 +1,5 @@
 import type { PageInput } from '@rollbook/contract/schemas';
-import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import { expressionBuilder, sql, type SelectQueryBuilder } from 'kysely';
 import { afterPrefix, readPage, rowLimit, searchWords, type Reader, type Tables } from '#platform';
 import { narrowest, type Criterion } from './criteria';
 import type { MembershipRow } from '../tables';
@@ -68,7 +68,7 @@ export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search
   // Someone with two words in the range is found under the first.
   let hits = lead.range.where('wordBefore', '<', lead.prefix);
   for (const { prefix } of typed)
-    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', `% ${prefix}%`);
+    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', sql<string>`('% ' || ${prefix} || '%')`);
   const candidates = hits.select('personId as id');
   const eb = expressionBuilder<Tables, 'memberships'>();
   return {
