@@ -27,7 +27,11 @@ const selectPosts = (db: Db, viewerId: string) =>
       join.onRef('reactions.targetId', '=', 'posts.id').on('reactorId', '=', viewerId),
     )
     .leftJoin('pollVotes', (join) =>
-      join.on('pollVotes.postId', '=', (eb) => eb.case().when('poll', 'is not', null).then(eb.ref('posts.id')).end()).on('voterId', '=', viewerId),
+      join
+        .on('pollVotes.postId', '=', (eb) =>
+          eb.case().when('poll', 'is not', null).then(eb.ref('posts.id')).end(),
+        )
+        .on('voterId', '=', viewerId),
     )
     .select([
       'posts.id',

@@ -33,7 +33,8 @@ export function openSqlite(folder: string): Engine {
     'journal_mode = WAL',
     'synchronous = FULL',
     'foreign_keys = ON',
-    'busy_timeout = 0', 'wal_autocheckpoint = 8000',
+    'busy_timeout = 0',
+    'wal_autocheckpoint = 8000',
   ]) {
     writing.pragma(pragma);
   }
@@ -110,6 +111,11 @@ function prepare(connection: Sqlite.Database, sql: string): (parameters: unknown
     return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
   }
 
-  const toRow = rowMaker(statement.raw().columns().map(({ name, type }) => ({ name, decode: decoders[type ?? ''] })));
+  const toRow = rowMaker(
+    statement
+      .raw()
+      .columns()
+      .map(({ name, type }) => ({ name, decode: decoders[type ?? ''] })),
+  );
   return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
 }

@@ -2,7 +2,7 @@ import { addToDay } from '@rollbook/contract/calendar';
 import { NO_CHAPTER, type MemberFilter } from '@rollbook/contract/members';
 import type { MemberStatus } from '@rollbook/contract/roles';
 import { expressionBuilder, type ComparisonOperator } from 'kysely';
-import { slot, unindexed, type Reader, type Tables } from '#platform';
+import { unindexed, type Reader, type Tables } from '#platform';
 import { FOR_LIFE, hasStatusOn, NO_DAY } from '../status';
 import type { Criterion } from './criteria';
 import { fieldCriteria } from './field-criteria';
@@ -12,9 +12,6 @@ type Comparison = [
   operator: ComparisonOperator,
   value: string,
 ];
-
-/** Where a higher feature judges the keys that it has added to `MemberFilter`. */
-export const filterCriteria = slot<(ctx: Reader, filter: MemberFilter) => Criterion[]>('filterCriteria');
 
 /** What a filter asks besides its search. */
 export async function criteriaOf(ctx: Reader, filter: MemberFilter): Promise<Criterion[]> {
@@ -31,7 +28,7 @@ export async function criteriaOf(ctx: Reader, filter: MemberFilter): Promise<Cri
     criteria.push(compares(ctx, from, to));
   }
   if (fields) criteria.push(...(await fieldCriteria(ctx, fields)));
-  return [...criteria, ...ctx.provided(filterCriteria).flatMap((more) => more(ctx, filter))];
+  return criteria;
 }
 
 /** The days that both the filter's dates and its `expiresWithin` allow. */

@@ -68,7 +68,8 @@ export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search
   // Someone with two words in the range is found under the first.
   let hits = lead.range.where('wordBefore', '<', lead.prefix);
   for (const { prefix } of typed)
-    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', sql<string>`('% ' || ${prefix} || '%')`);
+    if (prefix !== lead.prefix)
+      hits = hits.where('allWords', 'like', sql<string>`('% ' || ${prefix} || '%')`);
   const candidates = hits.select('personId as id');
   const eb = expressionBuilder<Tables, 'memberships'>();
   return {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { PASSWORD, testServer } from '#test';
 import { EVERYONE, SIGNED_IN } from './personas';
 import { buildWorld, cases, inputFor } from './world';
@@ -19,12 +19,39 @@ function leaksIn(world, persona, content) {
     .map(({ text }) => `${text} reached ${persona}`);
 }
 
-test.each(cases)('what $operation.id gives away', async (entry) => {
-  const world = entry.damages ? await buildWorld(server) : shared;
-  for (const persona of EVERYONE) {
-    const { body } = await world[persona].send(entry.operation, await inputFor(entry, world, persona));
-    expect(leaksIn(world, persona, body)).toEqual([]);
-  }
+const verdictOf = ({ status, body }) =>
+  status < 400 ? 'allowed' : [401, 403, 404].includes(status) ? 'refused' : JSON.stringify(body);
+const byPersona = (valueOf) => Object.fromEntries(EVERYONE.map((persona) => [persona, valueOf(persona)]));
+
+test('every operation has a case', () => {
+  const idsOf = (list) => [...new Set(list.map(({ operation }) => operation.id))].sort();
+  expect(idsOf(cases)).toEqual(idsOf(server.runtime.routes));
+});
+
+describe.each(cases)('$operation.id', (entry) => {
+  const { operation, allowed } = entry;
+  const answers = {};
+  let world;
+  beforeAll(async () => {
+    world = entry.damages ? await buildWorld(server) : shared;
+    for (const persona of EVERYONE)
+      answers[persona] = await world[persona].send(operation, await inputFor(entry, world, persona));
+  });
+
+  test('who may call it', async () => {
+    expect(byPersona((persona) => verdictOf(answers[persona]))).toEqual(
+      byPersona((persona) => (allowed.includes(persona) ? 'allowed' : 'refused')),
+    );
+    if (!/^\/c\/:slug\/.*:/.test(operation.path)) return;
+    const atHome = await world.rival.owner.send(operation, await inputFor(entry, world, allowed[0]));
+    expect(verdictOf(atHome), "another community's owner, at their own address, with this one's ids").toBe(
+      'refused',
+    );
+  });
+
+  test('what leaks', () => {
+    expect(EVERYONE.flatMap((persona) => leaksIn(world, persona, answers[persona].body))).toEqual([]);
+  });
 });
 
 test('the marked values were within reach of those calls', () => {
