@@ -1,5 +1,18 @@
 import { chat } from '@rollbook/contract/chat';
-import { button, checkpoint, dialog, expect, field, fill, link, notSee, see, test, text } from './support';
+import {
+  button,
+  checkpoint,
+  dialog,
+  expect,
+  field,
+  fill,
+  link,
+  notSee,
+  see,
+  signIn,
+  test,
+  text,
+} from './support';
 
 async function say(page, words) {
   await fill(page, { 'Write a message': words });
@@ -71,4 +84,33 @@ test('a long history pages upward, and what both wrote while the line was down a
     await page.mouse.wheel(0, -1500);
     await expect(text(page, 'The very first')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });
+});
+
+test('a forced sign-out keeps the queue for its writer, and never sends it as anyone else', async ({
+  server,
+  guild,
+  open,
+}) => {
+  const [ada, ben] = [await guild.faculty(), await guild.faculty()];
+  const path = `/c/guild/conversations/${guild.owner.id}`;
+  const page = await open(path, ada);
+  await see(page, 'Say hello');
+  await page.context().setOffline(true);
+  await say(page, 'From Ada');
+  await see(page, 'pending');
+  await server.runtime
+    .context()
+    .transaction(({ db }) => db.deleteFrom('signIns').where('userId', '=', ada.userId).execute());
+  await page.context().setOffline(false);
+
+  await signIn(page, ben);
+  await see(page, 'Say hello');
+  await page.goto('/account');
+  await button(page, 'Sign out').click();
+  expect((await guild.owner.call(chat.waiting)).requests).toBe(0);
+
+  await signIn(page, ada);
+  await expect
+    .poll(async () => (await guild.owner.call(chat.list, { box: 'requests' })).items)
+    .toMatchObject([{ id: ada.id, last: { text: 'From Ada' } }]);
 });

@@ -29,12 +29,12 @@ export type Pages<Item> = InfiniteData<Page<Item>, string | null>;
 
 /** Joins a fresh first page to the pages already loaded. Where the two do not meet, only the fresh one is kept. */
 export function withFirstPage<Item extends { id: string }>(
-  loaded: Pages<Item> | undefined,
+  loaded: Pages<Item>,
   fresh: Page<Item>,
 ): Pages<Item> {
   const isSeam = ({ id }: Item) => id === fresh.items.at(-1)?.id;
-  const at = loaded?.pages.findIndex(({ items }) => items.some(isSeam)) ?? -1;
-  const met = loaded?.pages[at];
+  const at = loaded.pages.findIndex(({ items }) => items.some(isSeam));
+  const met = loaded.pages[at];
   if (!met || !fresh.next) return { pages: [fresh], pageParams: [null] };
 
   const first = {

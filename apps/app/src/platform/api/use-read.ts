@@ -81,7 +81,7 @@ export function useList<Op extends Operation>(
       { cancelRefetch: false },
     );
     const fresh = await fetchPage();
-    queryClient.setQueryData<Pages<ItemOf<Op>>>(queryKey, (loaded) => withFirstPage(loaded, fresh));
+    queryClient.setQueryData<Pages<ItemOf<Op>>>(queryKey, (loaded) => loaded && withFirstPage(loaded, fresh));
   }
 
   const query = useInfiniteQuery({

@@ -23,3 +23,6 @@ export function keptFile(kept: Kept): Promise<PickedFile | undefined> {
 }
 
 export const forgetFile = ({ key }: Kept) => Promise.resolve().then(() => folderOf(key).delete());
+
+export const forgetAllFiles = () =>
+  Promise.resolve().then(() => new Directory(Paths.document, 'outbox').delete());

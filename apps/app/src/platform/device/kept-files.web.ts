@@ -1,4 +1,4 @@
-import { del, get, set } from 'idb-keyval';
+import { clear, del, get, set } from 'idb-keyval';
 import type * as Native from './kept-files';
 
 export const keepFile: typeof Native.keepFile = (key, { content }) => set(key, content);
@@ -9,3 +9,5 @@ export const keptFile: typeof Native.keptFile = async ({ key, name }) => {
 };
 
 export const forgetFile: typeof Native.forgetFile = ({ key }) => del(key);
+
+export const forgetAllFiles: typeof Native.forgetAllFiles = clear;

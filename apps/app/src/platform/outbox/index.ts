@@ -6,7 +6,7 @@ import { ApiError } from '../api/http';
 import type { LiveList } from '../api/use-read';
 import { useViewpoint } from '../api/viewpoint';
 import { useIsOnline } from '../connection';
-import { keptFile } from '../device/kept-files';
+import { forgetAllFiles, keptFile } from '../device/kept-files';
 import { randomId } from '../random-id';
 import { currentUserId, useSession, useUserId } from '../session/session';
 import { Outbox, type Address, type Letter, type OutboxItem } from './outbox';
@@ -56,6 +56,12 @@ function sendWaiting() {
     });
 }
 
+async function forgetUser(userId: string) {
+  const others = await outbox.discard((item) => item.userId === userId);
+  // The images of drafts that were never posted belong to no item.
+  if (others.length === 0) await forgetAllFiles().catch(() => undefined);
+}
+
 /** Sends at the start, on signing in, and whenever the connection returns. Only signing out on purpose empties it. */
 export function useOutboxDelivery() {
   const { userId, leftOnPurpose } = useSession();
@@ -63,7 +69,7 @@ export function useOutboxDelivery() {
   const lastUserId = useRef(userId);
   useEffect(() => {
     const leaver = leftOnPurpose && lastUserId.current;
-    if (leaver) void outbox.discard((item) => item.userId === leaver);
+    if (leaver) void forgetUser(leaver);
     lastUserId.current = userId;
     sendWaiting();
   }, [userId, leftOnPurpose, isOnline]);

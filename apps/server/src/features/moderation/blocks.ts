@@ -15,7 +15,7 @@ type PersonId = string | Expression<string>;
 
 /** A condition: the first has not blocked the second. */
 export function hasNotBlocked(blocker: PersonId, blocked: PersonId) {
-  const eb = expressionBuilder<Tables, never>();
+  const eb = expressionBuilder<Tables>();
   return eb(
     isExpression(blocked) ? blocked : eb.val(blocked),
     'not in',

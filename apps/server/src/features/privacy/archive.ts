@@ -1,4 +1,4 @@
-import type { PassThrough } from 'node:stream';
+import { PassThrough } from 'node:stream';
 import { privacy } from '@rollbook/contract/privacy';
 import { toRequest } from '@rollbook/contract/request';
 import { ZipFile } from 'yazl';
@@ -27,7 +27,7 @@ export async function downloadArchive(ctx: RequestContext, { ticket }: { ticket:
   if (!signIn) throw forbidden('This link has expired. Ask for your data again.');
 
   const zip = new ZipFile();
-  const output = zip.outputStream as PassThrough;
+  const output = zip.outputStream.pipe(new PassThrough());
   zip.on('error', (error: Error) => output.destroy(error));
   zip.addBuffer(Buffer.from(JSON.stringify(await gatherData(ctx, signIn.userId), null, 2)), 'data.json');
 

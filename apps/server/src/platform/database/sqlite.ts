@@ -84,7 +84,9 @@ export function claimFolder(folder: string): { release: () => void } {
 /** Reads in one turn of the event loop share a snapshot, since taking one costs more than most reads. A commit ends it. */
 function sharedSnapshot(connection: Sqlite.Database) {
   const run = runnerFor(connection);
-  const end = () => void (connection.inTransaction && connection.exec('commit'));
+  function end() {
+    if (connection.inTransaction) connection.exec('commit');
+  }
   const read: Run = (sql, parameters) => {
     if (connection.open && !connection.inTransaction) {
       connection.exec('begin');

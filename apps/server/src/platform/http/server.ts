@@ -15,6 +15,8 @@ import { serveWebApp } from './web-app';
 
 /** Long enough for a full-sized upload over a poor connection. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+/** Proxies close a socket that has been quiet for a minute. */
+const HEARTBEAT_MS = 45_000;
 
 export async function createHttpServer(runtime: Runtime, webRoot: string) {
   const { settings, log } = runtime;
@@ -40,6 +42,10 @@ export async function createHttpServer(runtime: Runtime, webRoot: string) {
   const identify = identifier(runtime);
   server.get('/healthz', (_, reply) => reply.header('cache-control', 'no-store').send({ ok: true }));
   server.get(LIVE_PATH, { websocket: true }, (socket) => serveSocket(runtime, identify, socket));
+  const heartbeat = setInterval(() => {
+    for (const socket of server.websocketServer.clients) socket.ping();
+  }, HEARTBEAT_MS).unref();
+  server.addHook('onClose', () => clearInterval(heartbeat));
   serveApi(server, runtime, identify);
   await server.register(serveWebApp, { root: webRoot, https: settings.PUBLIC_URL.startsWith('https:') });
   return server;
