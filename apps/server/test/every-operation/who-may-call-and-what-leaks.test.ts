@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { PASSWORD, testServer } from '#test';
 import { EVERYONE, SIGNED_IN } from './personas';
 import { buildWorld, cases, inputFor } from './world';
@@ -28,30 +28,24 @@ test('every operation has a case', () => {
   expect(idsOf(cases)).toEqual(idsOf(server.runtime.routes));
 });
 
-describe.each(cases)('$operation.id', (entry) => {
+test.each(cases)('who may call $operation.id, and what it gives away', async (entry) => {
   const { operation, allowed } = entry;
+  const world = entry.damages ? await buildWorld(server) : shared;
   const answers = {};
-  let world;
-  beforeAll(async () => {
-    world = entry.damages ? await buildWorld(server) : shared;
-    for (const persona of EVERYONE)
-      answers[persona] = await world[persona].send(operation, await inputFor(entry, world, persona));
-  });
+  for (const persona of EVERYONE)
+    answers[persona] = await world[persona].send(operation, await inputFor(entry, world, persona));
 
-  test('who may call it', async () => {
-    expect(byPersona((persona) => verdictOf(answers[persona]))).toEqual(
-      byPersona((persona) => (allowed.includes(persona) ? 'allowed' : 'refused')),
-    );
-    if (!/^\/c\/:slug\/.*:/.test(operation.path)) return;
+  expect
+    .soft(byPersona((persona) => verdictOf(answers[persona])))
+    .toEqual(byPersona((persona) => (allowed.includes(persona) ? 'allowed' : 'refused')));
+  expect.soft(EVERYONE.flatMap((persona) => leaksIn(world, persona, answers[persona].body))).toEqual([]);
+
+  if (/^\/c\/:slug\/.*:/.test(operation.path)) {
     const atHome = await world.rival.owner.send(operation, await inputFor(entry, world, allowed[0]));
     expect(verdictOf(atHome), "another community's owner, at their own address, with this one's ids").toBe(
       'refused',
     );
-  });
-
-  test('what leaks', () => {
-    expect(EVERYONE.flatMap((persona) => leaksIn(world, persona, answers[persona].body))).toEqual([]);
-  });
+  }
 });
 
 test('the marked values were within reach of those calls', () => {

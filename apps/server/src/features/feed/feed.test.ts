@@ -1,3 +1,5 @@
+import { categories } from '@rollbook/contract/categories';
+import { chapters } from '@rollbook/contract/chapters';
 import { comments } from '@rollbook/contract/comments';
 import { communities } from '@rollbook/contract/communities';
 import { feed, feedTopics } from '@rollbook/contract/feed';
@@ -68,6 +70,18 @@ describe('spaces', () => {
       expect(
         (await outsider.listen(feedTopics.space(closed), `thread:post/${target.id}`)).frames,
       ).toMatchObject([{ type: 'refused' }, { type: 'refused' }]);
+    }
+  });
+
+  test('a chapter or a category that one is for cannot be deleted or merged away', async () => {
+    const [chapterId, categoryId] = [await guild.chapter('North'), await guild.category('Student')];
+    await addSpace({ name: 'Campus', audience: { chapterIds: [chapterId], categoryIds: [categoryId] } });
+    for (const [feature, id, intoId] of [
+      [chapters, chapterId, await guild.chapter()],
+      [categories, categoryId, guild.categoryId],
+    ]) {
+      for (const operation of [feature.remove, feature.merge])
+        await expect(guild.owner.call(operation, { id, intoId })).rejects.toThrow('The space Campus is for');
     }
   });
 

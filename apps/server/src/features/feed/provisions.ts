@@ -1,11 +1,14 @@
 import { asPlainText, commentable } from '#features/comments';
 import { deleteFiles } from '#features/files';
-import { personalData } from '#features/members';
+import { personalData, withAudiences } from '#features/members';
 import { reportable } from '#features/moderation';
 import { dropPosts } from './commands/drop-posts';
 import { openPost, threadOf } from './queries';
+import { allSpaces } from './spaces';
 
 export const provisions = [
+  withAudiences.provide({ noun: 'space', list: (ctx) => allSpaces(ctx, {}) }),
+
   commentable.provide({
     kind: 'post',
     open: (ctx, id) => openPost(ctx, id).then(({ post, space }) => threadOf(post, space)),

@@ -49,6 +49,7 @@ export { FORMER_MEMBER, presentPerson, presentStanding, selectPeople, selectStan
 export { getMember, listCategories, listChapters, ownMemberships, standingOf } from './queries';
 export { prefixesIn, readFound, searchFor, wordRowsOf } from './list/search';
 export { sentDocuments } from './record/documents';
+export { withAudiences } from './set-up/audiences';
 export { createChapter } from './set-up/chapters';
 export { createCategory } from './set-up/create-category';
 export { getsMessages, statusOn } from './status';

@@ -19,6 +19,7 @@ import { countSelected } from '../list/selection';
 import { listChapters } from '../queries';
 import { spellPeople } from '../words';
 import { claimName } from './claim-name';
+import { checkInNoAudience } from './audiences';
 
 export async function listChapterSizes(ctx: Reader) {
   const sizes = await ctx.db
@@ -56,7 +57,7 @@ export async function renameChapter(tx: Tx, { id, name }: Named) {
 }
 
 export async function deleteChapter(tx: Tx<Member>, { id }: { id: string }) {
-  const name = await lockWithoutDuties(tx, id);
+  const name = await lockForDeleting(tx, id);
   const people = await countSelected(tx, { filter: { chapterId: id } }, 'membership');
   if (people > 0) throw conflict(`${name} has ${spellPeople(people)} in it. Move them first.`);
   await tx.db.deleteFrom('chapters').where('id', '=', id).execute();
@@ -71,17 +72,19 @@ export const mergingChapter = bulkAction<Merger>('merge a chapter', {
 });
 
 export async function mergeChapter(tx: Tx<Member>, { id, intoId }: Merger) {
-  const name = await lockWithoutDuties(tx, id);
+  const name = await lockForDeleting(tx, id);
   if (intoId === id) throw invalid({ intoId: 'Choose another chapter.' });
   await chooseChapter(tx, intoId, 'intoId');
   return mergingChapter.start(tx, `Empty and delete ${name}`, { filter: { chapterId: id } }, { id, intoId });
 }
 
 /** A duty is never moved along with the people: its holder would gain a say over others. */
-async function lockWithoutDuties({ db }: Tx, id: string) {
+async function lockForDeleting(tx: Tx, id: string) {
+  const { db } = tx;
   const { name } = found(
     await db.selectFrom('chapters').select('name').where('id', '=', id).forUpdate().executeTakeFirst(),
   );
+  await checkInNoAudience(tx, { id, name });
   const officer = await db
     .selectFrom('memberships')
     .select('name')

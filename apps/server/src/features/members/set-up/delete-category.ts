@@ -4,12 +4,14 @@ import { conflict, found, invalid, rowLimit, unindexed, type Member, type Tx } f
 import { bulkAction } from '../bulk/bulk-action';
 import { chooseCategory, moveToCategory } from '../commands/move-people';
 import { deletingCategory } from '../facts';
+import { checkInNoAudience } from './audiences';
 
 const lockCategory = async ({ db }: Tx, id: string) =>
   found(await db.selectFrom('categories').select('name').where('id', '=', id).forUpdate().executeTakeFirst());
 
 export async function deleteCategory(tx: Tx, { id, intoId }: { id: string; intoId?: string }) {
   const { name } = await lockCategory(tx, id);
+  await checkInNoAudience(tx, { id, name });
   if (intoId)
     await tx.db.updateTable('terms').set({ categoryId: intoId }).where('categoryId', '=', id).execute();
   for (const table of ['memberships', 'terms'] as const) {
@@ -44,6 +46,7 @@ export const mergingCategory = bulkAction<Merger>('merge a category', {
 
 export async function mergeCategory(tx: Tx<Member>, { id, intoId }: Merger) {
   const { name } = await lockCategory(tx, id);
+  await checkInNoAudience(tx, { id, name });
   if (intoId === id) throw invalid({ intoId: 'Choose another category.' });
   await chooseCategory(tx, intoId, 'intoId');
   return mergingCategory.start(
