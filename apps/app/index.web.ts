@@ -7,11 +7,14 @@ import './app/(signed-in)/index';
 import './app/c/[slug]/_layout';
 import './app/c/[slug]/index';
 import 'expo-router/entry';
+import { queryClient } from './src/platform/api/cache';
 import { loadFormLibrary } from './src/platform/api/use-form-library.web';
 
 const HOME_FIRST_MS = 1500;
 
-setTimeout(() => {
+const waiting = setInterval(() => {
+  if (queryClient.isFetching()) return;
+  clearInterval(waiting);
   void Promise.allSettled([
     loadFormLibrary(),
     import('./app/c/[slug]/feed/index'),
