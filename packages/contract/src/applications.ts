@@ -101,7 +101,7 @@ export const Review = Application.extend({
     .object({ email: z.string().nullable(), phone: z.string().nullable(), address: z.string().nullable() })
     .nullable()
     .describe('Only for staff with the membership duty.'),
-  can: z.object({ decide: z.boolean() }),
+  can: z.object({ decide: z.boolean(), reject: z.boolean() }),
 });
 export type Review = z.infer<typeof Review>;
 

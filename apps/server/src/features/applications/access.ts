@@ -18,5 +18,12 @@ export function visibleTo(actor: Member) {
 export const mayDecide = ({ membership }: Member, { waitingFor }: Pick<ApplicationRow, 'waitingFor'>) =>
   waitingFor === membership.role;
 
+/** A request for information may never be answered, so the step's approvers can close it, and so can staff. */
+export const mayReject = (actor: Member, application: ApplicationRow) =>
+  application.status === 'info_requested'
+    ? keepsTheRoll(actor) ||
+      application.steps[(application.currentStep ?? 1) - 1]?.approverRole === actor.membership.role
+    : mayDecide(actor, application);
+
 export const mayApply = (record: { stage: string; departure: string | null } | undefined) =>
   record?.departure ? record.departure !== 'died' : record?.stage !== 'admitted';

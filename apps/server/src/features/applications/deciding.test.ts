@@ -103,6 +103,28 @@ test('a request for information opens the application for changes, and returns t
   expect(await newsOf(faculty)).toContain('Ada King has replied');
 });
 
+test.each(['staff', 'faculty'])(
+  '%s can reject an application whose request goes unanswered',
+  async (role) => {
+    const { ada, id, ...team } = await story();
+    await team.staff.call(approve, { id, step: 1 });
+    await team.faculty.call(requestInfo, { id, step: 2, note: 'Send a reference.' });
+    expect((await team[role].call(applications.get, { id })).can).toEqual({ decide: false, reject: true });
+    await team[role].call(reject, { id, step: 2, note: 'We heard nothing.' });
+    expect((await ownApplication(ada)).status).toBe('rejected');
+    expect((await ada.refusal(applications.reply, { note: 'Here it is.' })).code).toBe('conflict');
+  },
+);
+
+test('faculty cannot reject while a staff step waits for information', async () => {
+  const { staff, faculty, id } = await story(TWO_STEPS.toReversed());
+  await faculty.call(approve, { id, step: 1 });
+  await staff.call(requestInfo, { id, step: 2, note: 'Send a reference.' });
+  expect((await faculty.refusal(reject, { id, step: 2, note: 'No.' })).message).toBe(
+    'Only staff can decide this step.',
+  );
+});
+
 test('someone rejected is told why, and applies again from their earlier answers', async () => {
   const { staff, categoryId, ada, id } = await story();
   await staff.call(reject, { id, step: 1, note: 'Too early.' });

@@ -9,7 +9,7 @@ const HAPPENS_WHILE: Record<LogEntry['event'], ApplicationStatus[]> = {
   submitted: ['draft'],
   replied: ['info_requested'],
   approved: UNDER_REVIEW,
-  rejected: UNDER_REVIEW,
+  rejected: [...UNDER_REVIEW, 'info_requested'],
   info_requested: UNDER_REVIEW,
 };
 

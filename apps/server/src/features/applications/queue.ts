@@ -9,7 +9,7 @@ import type { Input } from '@rollbook/contract/operation';
 import { expressionBuilder, type InferResult } from 'kysely';
 import { fewWithinReach, keepsTheRoll, presentPerson, searchFor, selectPeople } from '#features/members';
 import { found, readPage, unindexed, type Member, type Reader, type Tables } from '#platform';
-import { mayDecide, visibleTo } from './access';
+import { mayDecide, mayReject, visibleTo } from './access';
 import { contentsOf, logOf } from './contents';
 import { incompleteBefore, presentProgress, PROGRESS } from './present';
 
@@ -73,6 +73,6 @@ export async function getApplication(ctx: Reader<Member>, { id }: { id: string }
     ...(await contentsOf(ctx, row)),
     log: await logOf(ctx, id),
     contact: keepsTheRoll(ctx.actor) ? row : null,
-    can: { decide: mayDecide(ctx.actor, row) },
+    can: { decide: mayDecide(ctx.actor, row), reject: mayReject(ctx.actor, row) },
   };
 }

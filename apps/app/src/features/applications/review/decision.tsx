@@ -8,6 +8,7 @@ import { describeStep } from '../words';
 const DECISIONS = [
   {
     operation: applications.approve,
+    needs: 'decide',
     label: 'Approve',
     kind: 'primary',
     note: { label: 'Note', optional: true, hint: 'For the approval log. The applicant does not see it.' },
@@ -15,6 +16,7 @@ const DECISIONS = [
   },
   {
     operation: applications.requestInfo,
+    needs: 'decide',
     label: 'Request information',
     kind: 'secondary',
     note: {
@@ -25,6 +27,7 @@ const DECISIONS = [
   },
   {
     operation: applications.reject,
+    needs: 'reject',
     label: 'Reject',
     kind: 'danger',
     note: { label: 'Reason', hint: 'The applicant is sent this, and may apply again.' },
@@ -38,14 +41,18 @@ export function Decision({ application }: { application: Review }) {
   // The sheet outlives the buttons, so that whoever was overtaken by another approver is told so.
   const [choice, setChoice] = useState<Choice>();
   const { steps, currentStep, can } = application;
+  const options = DECISIONS.filter(({ needs }) => can[needs]);
   useStartReview(application);
   return (
     <>
-      {can.decide ? (
+      {options.length > 0 ? (
         <Section title="Your decision">
           <Card gap={8}>
             <Text weight="medium">{describeStep(application)}</Text>
-            {DECISIONS.map((option) => (
+            {application.status === 'info_requested' && (
+              <Text color="muted">Waiting for the applicant. If no reply comes, reject it to close it.</Text>
+            )}
+            {options.map((option) => (
               <Button
                 key={option.label}
                 kind={option.kind}

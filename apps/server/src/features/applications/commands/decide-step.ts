@@ -1,7 +1,8 @@
 import { firstTerm } from '#features/dues';
 import { admitMember, lockMembership } from '#features/members';
 import { conflict, forbidden, found, type Member, type Tx } from '#platform';
-import { mayApply, mayDecide } from '../access';
+import { mayApply, mayDecide, mayReject } from '../access';
+import { move } from '../moves';
 import { admitOrganization } from '../organizations';
 import { findApplication } from '../queue';
 import { recordEvent, updateApplication } from './save-application';
@@ -22,10 +23,11 @@ export const decide =
   (decision: 'approved' | 'rejected' | 'info_requested') =>
   async (tx: Tx<Member>, { id, step, note }: { id: string; step: number; note: string }) => {
     const { applicant, application } = await lockApplication(tx, id);
-    if (application.currentStep !== step || !application.waitingFor)
+    if (application.currentStep !== step || !move(application, decision))
       throw conflict('This step is not waiting for a decision. Someone else may just have made it.');
-    if (!mayDecide(tx.actor, application))
-      throw forbidden(`Only ${application.waitingFor} can decide this step.`);
+    const may = decision === 'rejected' ? mayReject : mayDecide;
+    if (!may(tx.actor, application))
+      throw forbidden(`Only ${application.steps[step - 1]?.approverRole} can decide this step.`);
 
     const decided = await recordEvent(tx, application, decision, note);
     // Someone who came onto the roll another way in the meantime keeps the term they have.
