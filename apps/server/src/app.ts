@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
 import { applicationsFeature } from '#features/applications';
-import { cardsFeature } from '#features/cards';
+import { cardsFeature, photoFeature } from '#features/cards';
 import { chatFeature } from '#features/chat';
 import { commentsFeature } from '#features/comments';
 import { communitiesFeature, loadCommunity } from '#features/communities';
@@ -37,6 +37,7 @@ export const features = [
   directoryFeature,
   notificationsFeature,
   cardsFeature,
+  photoFeature,
   teamFeature,
   verificationFeature,
   libraryFeature,

@@ -47,7 +47,7 @@ function PhotoChoices({ hasPhoto, isLogo, close }: PhotoButtonProps & { close: (
           <ConfirmButton
             kind="danger"
             label={`Remove ${noun}`}
-            question={{ title: `Remove your ${noun}?`, text: 'Your card will show your initials instead.' }}
+            question={{ title: `Remove your ${noun}?`, text: 'Your initials will show instead.' }}
             {...removing}
             onPress={() => remove({})}
           />

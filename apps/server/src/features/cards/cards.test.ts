@@ -142,9 +142,12 @@ test('a photo shows on the card and at the door, and one that is replaced or rem
   expect(await statusOf(second.photo)).toBe(404);
 });
 
-test('with the section off there is no card and no scanner', async () => {
+test('with the section off there is no card and no scanner, but a photo can still be set', async () => {
   const plain = await server.community();
   await plain.owner.call(communities.update, { sectionsOff: ['cards'] });
-  expect((await (await plain.member()).refusal(cards.get)).status).toBe(403);
+  const member = await plain.member();
+  await member.call(cards.setPhoto, { file: photo });
+  expect((await plain.owner.call(members.get, { id: member.id })).photo).toHaveProperty('url');
+  expect((await member.refusal(cards.get)).status).toBe(403);
   expect((await plain.owner.refusal(cards.scan, { number: '1' })).status).toBe(403);
 });
