@@ -4,6 +4,7 @@ import { Duty } from '@rollbook/contract/roles';
 import type { team } from '@rollbook/contract/team';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useRead } from '@/platform/api';
 import {
   Button,
@@ -20,7 +21,7 @@ import {
   Select,
   type ControlProps,
 } from '@/ui';
-import { DUTIES } from './words';
+import { DUTIES, IDLE_DUTIES } from './words';
 
 type Position = Omit<Args<typeof team.appoint>, 'id'>;
 type Grant = NonNullable<Position['duties']>[number];
@@ -37,6 +38,9 @@ interface PositionFieldsProps {
 
 export function PositionFields({ role, duties: { value, onChange: setGrants, error } }: PositionFieldsProps) {
   const grants = value ?? [];
+  const [offered] = useState(() =>
+    Duty.options.filter((duty) => !IDLE_DUTIES.includes(duty) || grants.some((held) => held.duty === duty)),
+  );
 
   function changeRole(next: Position['role']) {
     role.onChange(next);
@@ -49,7 +53,7 @@ export function PositionFields({ role, duties: { value, onChange: setGrants, err
       {role.value === 'staff' && (
         <Labelled label="Duties" error={error}>
           <RowsCard>
-            {Duty.options.map((duty) => (
+            {offered.map((duty) => (
               <DutyChoice
                 key={duty}
                 duty={duty}

@@ -8,10 +8,13 @@ export const DUTIES: Record<Duty, { label: string; hint: string }> = {
   finance: { label: 'Finance', hint: 'Bills, receipts and refunds' },
   events: { label: 'Events', hint: 'Events and their registrations' },
   learning: { label: 'Learning', hint: 'Courses and credits' },
-  communications: { label: 'Communications', hint: 'Announcements to members' },
+  communications: { label: 'Communications', hint: 'Spaces, and what is published to members' },
   moderation: { label: 'Moderation', hint: 'Reported posts and messages' },
   door: { label: 'Door', hint: 'Scanning ID cards' },
 };
+
+/** These open no screen, so they are shown only for someone who holds them. */
+export const IDLE_DUTIES: Duty[] = ['finance', 'events', 'learning'];
 
 export const describeDuties = ({ duties }: Teammate) =>
   dotted(
