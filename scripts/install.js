@@ -5,6 +5,7 @@ import { statSync } from 'node:fs';
 const installed = statSync('node_modules/.package-lock.json', { throwIfNoEntry: false });
 
 if (!installed || installed.mtimeMs < statSync('package-lock.json').mtimeMs) {
+  console.error('Installing what Rollbook needs. The first time, this takes a few minutes.');
   // npm's words go to standard error, so that they never mix with a command's own output.
   execSync(`npm ${installed ? 'install --no-save' : 'ci'} --include=dev`, { stdio: ['ignore', 2, 2] });
 }
