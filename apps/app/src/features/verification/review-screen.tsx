@@ -33,7 +33,8 @@ export function ReviewScreen() {
       <QueryView query={useRead(verification.get, { id })} skeleton={<Skeleton blocks={[160, 280]} />}>
         {(review) => (
           <WithAside
-            aside={
+            head={<Member id={id} />}
+            action={
               <StatusCard id={id} {...review}>
                 {review.can.decide && review.document && (
                   <Decision id={id} documentId={review.document.id} onDone={() => goBack(queue)} />
@@ -41,7 +42,6 @@ export function ReviewScreen() {
               </StatusCard>
             }
           >
-            <Member id={id} />
             {review.document && (
               <Section title={review.verification?.status === 'submitted' ? 'Proof' : 'The last proof sent'}>
                 <DocumentViewer file={review.document} />

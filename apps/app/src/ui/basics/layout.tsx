@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, useState, type ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import type { ColorName } from '../theme/palette';
 import { useColors, useWidth } from '../theme/theme';
@@ -94,15 +94,28 @@ export function Columns({
   );
 }
 
+interface WithAsideProps {
+  head?: ReactNode;
+  /** Opens the aside when wide. Otherwise it follows `head`, so that long content does not bury it. */
+  action?: ReactNode;
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
 /** A main column with a narrower one that stands beside it when wide, and after it otherwise. */
-export function WithAside({ aside, children }: { aside: ReactNode; children: ReactNode }) {
+export function WithAside({ head, action, aside, children }: WithAsideProps) {
   const beside = useWidth() === 'wide';
+  // It stays put as a tablet turns, since moving it would lose what was typed in its sheet.
+  const [isActionAside] = useState(beside);
   return (
     <Column gap={24} style={beside && { flexDirection: 'row' }}>
       <Column gap={24} grow={beside}>
+        {head}
+        {!isActionAside && action}
         {children}
       </Column>
       <Column gap={24} style={beside && { width: 340 }}>
+        {isActionAside && action}
         {aside}
       </Column>
     </Column>

@@ -38,9 +38,10 @@ export function ReviewScreen() {
       <QueryView query={query} skeleton={<Skeleton blocks={[160, 280]} />}>
         {(application) => (
           <WithAside
+            head={<Applicant application={application} />}
+            action={<Decision application={application} />}
             aside={
               <>
-                <Decision application={application} />
                 {application.submittedAt ? (
                   <Section title="Approval log">
                     <ApprovalTimeline application={application} />
@@ -50,7 +51,6 @@ export function ReviewScreen() {
               </>
             }
           >
-            <Applicant application={application} />
             <Section title="Answers">
               <Answers application={application} />
             </Section>
