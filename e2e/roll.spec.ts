@@ -130,13 +130,19 @@ test('a person is added by hand past two likely mistakes, and their record is ke
   await fill(page, { 'Full name': 'Zoe Angstrom', Number: '00001', Licence: 'L-204' });
   await checkpoint(page, 'add-person');
   await button(page, 'Add member').click();
-  await see(page, 'Zoë Ångström is already on record');
-  await button(page, 'This is someone else: add them').scrollIntoViewIfNeeded();
+  await button(dialog(page), 'Close').click();
+  // Sending the form again is not a confirmation.
+  await page.getByRole('textbox', { name: 'Full name' }).press('Enter');
+  await link(dialog(page), 'Zoë Ångström').click();
+  await see(page, 'Member record');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goBack();
+  await see(dialog(page), 'Zoë Ångström is already on record');
   await checkpoint(page, 'add-lookalike');
   await button(page, 'This is someone else: add them').click();
   await see(page, 'Zoë Ångström already has this number. The next free one is 00002.');
   await fill(page, { Number: '' });
-  await button(page, 'This is someone else: add them').click();
+  await button(page, 'Add member').click();
   await see(page, 'Added by hand');
   await see(page, 'L-204');
 

@@ -1,12 +1,13 @@
 import { records } from '@rollbook/contract/records';
 import { roll, type RollChoices } from '@rollbook/contract/roll';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useRead } from '@/platform/api';
 import { failedWith } from '@/platform/api/http';
 import { useCommunity } from '@/platform/community';
 import {
   Avatar,
+  Button,
   Card,
   dotted,
   Field,
@@ -16,8 +17,9 @@ import {
   RadioGroup,
   RowsCard,
   Screen,
-  Section,
+  Sheet,
   StatusPill,
+  Text,
 } from '@/ui';
 import { ChapterSelect } from '../chapter-select';
 import { FieldInput } from '../field-input';
@@ -44,6 +46,8 @@ export function AddPersonScreen() {
 function AddPersonForm({ choices }: { choices: RollChoices }) {
   const { path } = useCommunity();
   const [doubted, setDoubted] = useState<{ name: string; email?: string }>();
+  const [isSomeoneElse, setSomeoneElse] = useState(false);
+  const isShown = useIsFocused();
   const form = useForm(records.add, {
     initial: {
       admission: usualAdmission(choices),
@@ -51,7 +55,9 @@ function AddPersonForm({ choices }: { choices: RollChoices }) {
     },
     onDone: ({ id }) => router.replace(path('admin', 'members', id)),
     onError(error): void {
-      if (failedWith(error, 'conflict')) setDoubted({ name, email });
+      if (!failedWith(error, 'conflict') || isDoubted) return;
+      setDoubted({ name, email });
+      setSomeoneElse(false);
     },
   });
   const { name, email, admission } = form.values;
@@ -61,16 +67,16 @@ function AddPersonForm({ choices }: { choices: RollChoices }) {
     save: false,
   });
   const lookalikes = (isDoubted && found.data?.items) || [];
-  const isWarned = lookalikes.length > 0;
-  function submit() {
-    form.field('isSomeoneElse').onChange(isWarned);
+  function submit(isConfirmed: boolean) {
+    setSomeoneElse(isConfirmed);
+    form.field('isSomeoneElse').onChange(isConfirmed);
     form.submit();
   }
 
   return (
     <Form
-      form={{ ...form, submit }}
-      submitLabel={isWarned ? 'This is someone else: add them' : admission ? 'Add member' : 'Add guest'}
+      form={{ ...form, submit: () => submit(isDoubted && isSomeoneElse) }}
+      submitLabel={admission ? 'Add member' : 'Add guest'}
     >
       <Card>
         <Field label="Full name" kind="name" autoComplete="off" autoFocus {...form.field('name')} />
@@ -103,8 +109,9 @@ function AddPersonForm({ choices }: { choices: RollChoices }) {
           ))}
         </Card>
       )}
-      {isWarned && (
-        <Section title="Already on record">
+      {lookalikes.length > 0 && !isSomeoneElse && isShown && (
+        <Sheet title="Already on record" onClose={() => setDoubted(undefined)}>
+          <Text>{form.error}</Text>
           <RowsCard>
             {lookalikes.map((person) => (
               <ListRow
@@ -117,7 +124,8 @@ function AddPersonForm({ choices }: { choices: RollChoices }) {
               />
             ))}
           </RowsCard>
-        </Section>
+          <Button label="This is someone else: add them" onPress={() => submit(true)} />
+        </Sheet>
       )}
     </Form>
   );
