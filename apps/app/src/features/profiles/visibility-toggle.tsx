@@ -18,8 +18,8 @@ export function VisibilityToggle({ label, ...control }: ControlProps<Visibility>
 export function VisibilityKey() {
   return (
     <Text variant="small" color="muted">
-      Public is for anyone who is signed in. Members only is for active members. Hidden is for you alone: not
-      even the office sees it.
+      Public is for anyone who is signed in, and for the public page if you choose to be on it. Members only
+      is for active members. Hidden is for you alone: not even the office sees it.
     </Text>
   );
 }
