@@ -95,7 +95,7 @@ test('check 4: staff and then faculty approve, and Home reads Approved', async (
   const ada = await guild.applicant({ name: 'Ada King' });
   await draftApplication(ada, await designCategory(guild, CHARTERED_FORM, 'Chartered'), { answers: ANSWERS });
   const office = await open('/c/guild/admin/applications?waiting=true', await guild.staff('membership'));
-  const faculty = await open('/c/guild/admin', await guild.faculty());
+  const faculty = await open('/c/guild', await guild.faculty());
   await see(office, 'Nothing is waiting for you');
 
   const page = await open('/c/guild', ada);
@@ -137,14 +137,22 @@ test('check 4: staff and then faculty approve, and Home reads Approved', async (
   await see(office, 'Waiting for faculty');
   await expect(button(office, 'Approve')).toHaveCount(0);
 
-  await link(faculty, 'Applications').click();
+  await see(faculty, 'Waiting for your decision');
+  await checkpoint(faculty, 'home-waiting');
   await link(faculty, 'Ada King').click();
+  await expect(button(faculty, 'Approve')).toBeInViewport();
   await see(faculty, 'Rang the registrar.');
   await decide(faculty, 'Approve');
   await see(page, /^Approved$/);
   await see(page, /^Active$/);
   await checkpoint(page, 'home-approved');
   await see(office, 'Professional review: approved');
+  await faculty.goBack();
+  await expect(faculty.getByRole('heading', { name: 'Home' })).toBeVisible();
+  await notSee(faculty, 'Waiting for your decision');
+  await link(page, 'View application').click();
+  await see(page, 'What you sent');
+  await see(page, 'Show my card');
 });
 
 test('staff work the queue: they ask for more, then reject, and the applicant starts again', async ({

@@ -1,7 +1,9 @@
+import { applications } from '@rollbook/contract/applications';
 import { home } from '@rollbook/contract/home';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { ApplicationBanner } from '@/features/applications/application-banner';
 import { InvitationToApply } from '@/features/applications/invitation-to-apply';
+import { WaitingPanel } from '@/features/applications/review/waiting-panel';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { PostRows } from '@/features/feed/post-rows';
 import { useRead } from '@/platform/api';
@@ -32,6 +34,7 @@ export function HomeScreen() {
             <StandingCard standing={membership}>
               <ShowCardButton />
             </StandingCard>
+            {visit.can(applications.list) && <WaitingPanel />}
             <SetupPanel />
             <MoreDestinations />
             {posts.length > 0 && (

@@ -6,6 +6,7 @@ import {
 } from '@rollbook/contract/applications';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileText from 'lucide-react-native/icons/file-text';
+import { ShowCardButton } from '@/features/cards/show-card-button';
 import { open } from '@/features/files/document-actions';
 import { useRead, useWrite } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
@@ -63,6 +64,7 @@ function Sent({ own, application }: { own: OwnApplication; application: Applicat
         {status === 'rejected' && own.can.apply && (
           <Button kind="primary" label="Apply again" {...starting} onPress={() => start(own.details)} />
         )}
+        {status === 'approved' && <ShowCardButton />}
       </StatusBanner>
       {wantsReply && <Reply details={own.details} application={application} />}
       <Section title="Timeline">
