@@ -62,12 +62,18 @@ export async function planSearch(
 
   const index = lead ? 'memberWords' : 'memberships';
   const restIsInProfiles = counts.some(({ inProfiles }, at) => at !== leadAt && inProfiles > 0);
+  const { inNames = 1, inProfiles = 1 } = counts[leadAt] ?? {};
   return {
     leadAt,
     routes: [
-      { index, lead, allInName: typed, inNameOrProfile: chosen },
-      restIsInProfiles && { index, notAllInName: typed, ...rest },
-      lead !== undefined && { index: 'profileWords', notAllInName: [lead], ...rest },
+      counts.every((count) => count.inNames > 0) && {
+        index,
+        lead,
+        allInName: typed,
+        inNameOrProfile: chosen,
+      },
+      restIsInProfiles && inNames > 0 && { index, notAllInName: typed, ...rest },
+      lead !== undefined && inProfiles > 0 && { index: 'profileWords', notAllInName: [lead], ...rest },
     ],
   };
 }
