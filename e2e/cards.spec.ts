@@ -156,11 +156,16 @@ test('with the camera refused, the door is told how to allow it and types number
 
 test('an open card gets a new code each minute', async ({ server, guild, open }) => {
   const page = await open('/c/guild', await guild.member());
+  const underWay = new Set();
+  page.on('request', (request) => underWay.add(request));
+  for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => underWay.delete(request));
   await page.clock.install();
   await link(page, 'Show my card').click();
   const drawing = () => qrCode(page).locator('path').getAttribute('d');
   for (let minute = 0; minute < 3; minute++) {
     const before = await drawing();
+    // A jump of the clock would time out any request that is under way.
+    await expect.poll(() => underWay.size).toBe(0);
     server.clock.advance({ minutes: 1 });
     await page.clock.fastForward('01:00');
     await expect.poll(drawing).not.toBe(before);

@@ -9,7 +9,7 @@ import { ensureChromium } from './chromium';
 interface Report {
   numPassedTests?: number;
   numFailedTests?: number;
-  stats?: { expected: number; unexpected: number };
+  stats?: { expected: number; flaky: number; unexpected: number };
 }
 
 const folder = mkdtempSync(join(tmpdir(), 'rollbook-reports-'));
@@ -30,7 +30,7 @@ for (const command of COMMANDS) {
     env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath },
   });
   const report = (existsSync(reportPath) ? JSON.parse(readFileSync(reportPath, 'utf8')) : {}) as Report;
-  total.passed += report.numPassedTests ?? report.stats?.expected ?? 0;
+  total.passed += report.numPassedTests ?? (report.stats ? report.stats.expected + report.stats.flaky : 0);
   // A runner that broke before it could fail a test is a failure too.
   total.failed += Math.max(report.numFailedTests ?? report.stats?.unexpected ?? 0, status === 0 ? 0 : 1);
 }

@@ -31,13 +31,11 @@ const putInBox = prepared((db, side: Omit<NewRow<'conversationSides'>, 'readUpTo
     .insertInto('conversationSides')
     .values({ ...side, readUpTo: 0 })
     .onConflict((existing) =>
-      existing
-        .columns(['communityId', 'ownerId', 'otherId'])
-        .doUpdateSet((eb) => ({
-          box: side.box,
-          lastMessageId: side.lastMessageId,
-          unread: eb('conversationSides.unread', '+', side.unread),
-        })),
+      existing.columns(['communityId', 'ownerId', 'otherId']).doUpdateSet((eb) => ({
+        box: side.box,
+        lastMessageId: side.lastMessageId,
+        unread: eb('conversationSides.unread', '+', side.unread),
+      })),
     ),
 );
 
