@@ -5,6 +5,7 @@ import { mentionOf } from '@rollbook/contract/mentions';
 import { createSpace } from '#features/feed';
 import { storeFile } from '#features/files';
 import { later, type Member, type Tx } from '#platform';
+import { markRead } from '../../src/features/chat/commands/mark-read';
 import { sendMessage } from '../../src/features/chat/commands/send-message';
 import { react } from '../../src/features/comments/commands/react';
 import { addComment } from '../../src/features/comments/commands/write-comment';
@@ -70,6 +71,7 @@ export async function seedTalk({ ctx, people, chapters }: Demo, runtime: Runtime
     'My cousin sells very reasonable used vans. Tell him I sent you.',
   );
   await as('faculty', fileReport, { kind: 'post', targetId: advert.id, reason: 'This is an advertisement.' });
+  await post('staff', news, 'The minutes of the last council meeting are now in the library.');
 
   const options = ['Drone survey', 'Rope access', 'Under-bridge unit', 'Scaffold'];
   const poll = await post(
@@ -113,14 +115,20 @@ export async function seedTalk({ ctx, people, chapters }: Demo, runtime: Runtime
     text: '0.31 m/s² with forty people in step, so well inside the limit.',
   });
 
-  await as('member', sendMessage, {
-    id: people.faculty.id,
-    text: 'Would you look over my abstract for the spring conference?',
-  });
-  await as('faculty', sendMessage, {
-    id: people.member.id,
-    text: 'Gladly. Send it before Friday and I will read it on the train.',
-  });
+  const exchange = [
+    'Would you look over my abstract for the spring conference?',
+    'Gladly. Is it about Mill Reach?',
+    'Yes: the dampers, and what the footfall test taught us.',
+    'Put the first design in too. People learn most from the one that did not work.',
+    'Painful, but fair.',
+    'Send it before Friday and I will read it on the train.',
+  ];
+  for (const [position, text] of exchange.entries()) {
+    const [from, to] =
+      position % 2 === 0 ? (['member', 'faculty'] as const) : (['faculty', 'member'] as const);
+    if (position > 0) await as(from, markRead, { id: people[to].id, position });
+    await as(from, sendMessage, { id: people[to].id, text });
+  }
   await as('owner', sendMessage, {
     id: people.member.id,
     text: 'Congratulations on Mill Reach. Have you thought of standing for the council?',
