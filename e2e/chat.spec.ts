@@ -39,7 +39,9 @@ test('check 8: a second message is blocked until the request is accepted, and th
   await checkpoint(ben, 'chat-requests');
   await link(ben, /Notifications 1/).click();
   await link(ben, 'Would like to chat with you').click();
+  await see(ben, 'Full Member');
   await button(ben, 'Accept').click();
+  if (ben.viewportSize().width >= 1200) await expect(field(ben, 'Write a message')).toBeFocused();
   await say(ben, 'Of course');
   for (const words of ['Is it <b>sound</b>?', 'Or not?']) await say(ada, words);
   await see(ada, 'Of course');
@@ -48,10 +50,13 @@ test('check 8: a second message is blocked until the request is accepted, and th
   await expect(text(ada, /· Read$/)).toHaveCount(3);
   await checkpoint(ada, 'chat');
 
+  await fill(ben, { 'Write a message': 'Half a thought' });
   await button(ben, 'Conversation options').click();
   await text(dialog(ben), 'Block Ada Quill').click();
   await button(ben, 'Block').click();
   await see(ben, 'You have blocked this person.');
+  await expect(field(ben, 'Write a message')).toHaveValue('Half a thought');
+  await expect(button(ben, 'Send')).toBeDisabled();
   await say(ada, 'Hello?');
   await see(ada, 'Not sent. This person cannot be reached');
   await button(ben, 'Unblock').click();

@@ -51,6 +51,8 @@ test('staff open a space; a member posts with a mention, an image and a poll; an
   const ben = await open('/c/guild/feed', await guild.member({ name: 'Ben Ökri' }));
   await see(ben, 'مرحبا <script>alert(1)</script>');
   await link(ada, 'New post').click();
+  await fill(ada, { [SAY]: 'A line\n'.repeat(12) });
+  await expect.poll(async () => (await field(ada, SAY).boundingBox()).height).toBeGreaterThan(240);
   await fill(ada, { [SAY]: 'See https://example.org/pier. What say you, @okr' });
   await text(ada, 'Ben Ökri').click();
   await button(ada, 'Back').click();

@@ -6,6 +6,7 @@ export { Text } from './basics/text';
 export { Touchable } from './basics/touchable';
 
 export { Bubble } from './conversation/bubble';
+export { GrowingField } from './conversation/growing-field';
 export { History } from './conversation/history';
 export { MessageBar } from './conversation/message-bar';
 

@@ -2,13 +2,14 @@ import { chat, chatTopic, type Conversation, type Message } from '@rollbook/cont
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import SquareUser from 'lucide-react-native/icons/square-user';
 import { useEffect, useState } from 'react';
+import { describePerson } from '@/features/members/words';
 import { UnblockButton } from '@/features/moderation/blocked-panel';
 import { blockItem, reportItem } from '@/features/moderation/menu-items';
 import { call, refresh, useDraft, useList, useLive, useRead, useWrite, type LiveList } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsInFront, useIsOnline } from '@/platform/connection';
 import { discard, useOutbox } from '@/platform/outbox';
-import { Banner, Button, Menu, MenuButton, MessageBar, QueryView, Row, Screen } from '@/ui';
+import { Banner, Button, Menu, MenuButton, MessageBar, QueryView, Row, Screen, useWidth } from '@/ui';
 import { MessageHistory } from './message-history';
 import type { UnsentNote } from './words';
 
@@ -22,7 +23,8 @@ export function ConversationScreen() {
   });
   useReadMark(id, query.data?.unread ? messages.data?.[0]?.position : undefined);
 
-  const { person, blocked } = query.data ?? {};
+  const { person, blocked, can } = query.data ?? {};
+  const whoIsAsking = person && can?.answer ? describePerson(person) : undefined;
   const menu = person && (
     <MenuButton label="Conversation options">
       {(close) => (
@@ -39,7 +41,13 @@ export function ConversationScreen() {
     </MenuButton>
   );
   return (
-    <Screen title={person?.name ?? 'Chat'} fill back={path('conversations')} menu={menu}>
+    <Screen
+      title={person?.name ?? 'Chat'}
+      subtitle={whoIsAsking}
+      fill
+      back={path('conversations')}
+      menu={menu}
+    >
       <QueryView query={query}>
         {(conversation) => <Exchange key={id} conversation={conversation} messages={messages} />}
       </QueryView>
@@ -61,6 +69,8 @@ function Exchange({ conversation, messages }: { conversation: Conversation; mess
   const outbox = useOutbox<UnsentNote>(chat.send, messages);
   const [text, setText] = useDraft(`message to ${id}`, '');
   const [error, setError] = useState<string>();
+  // On a smaller screen, focus would raise a keyboard over what there is to read.
+  const isDesktop = useWidth() === 'wide';
 
   function send() {
     const problem = chat.send.input.safeParse({ text }).error?.issues[0]?.message;
@@ -91,7 +101,14 @@ function Exchange({ conversation, messages }: { conversation: Conversation; mess
         </Banner>
       ) : null}
       {!(cannotWrite ?? can.answer) || text ? (
-        <MessageBar label="Write a message" value={text} error={error} onChange={setText} onSend={send} />
+        <MessageBar
+          label="Write a message"
+          autoFocus={isDesktop}
+          value={text}
+          error={error}
+          onChange={setText}
+          onSend={cannotWrite ? undefined : send}
+        />
       ) : null}
     </>
   );

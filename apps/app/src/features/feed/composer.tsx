@@ -6,7 +6,7 @@ import { ApiError, NEEDS_CONNECTION, useDraft } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { useLeaveWarning } from '@/platform/device/leave-warning';
-import { Button, Field, Form, goBack, namedOptions, Row, Select } from '@/ui';
+import { Button, Form, goBack, GrowingField, namedOptions, Row, Select } from '@/ui';
 import { problemsWith, type PostDraft } from './draft';
 import { AddImageButton, ImagesEditor } from './images-editor';
 import { newPoll, PollEditor } from './poll-editor';
@@ -70,9 +70,9 @@ export function Composer({ name, initial, spaces, pollIsFrozen, onSubmit }: Comp
           onChange={(spaceId) => change({ spaceId })}
         />
       )}
-      <Field
+      <GrowingField
         label="What would you like to say?"
-        kind="multiline"
+        size="post"
         autoFocus
         hint="Type @ and a name to mention someone."
         error={problems.text}

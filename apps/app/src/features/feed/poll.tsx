@@ -1,6 +1,6 @@
 import { feed, type Post } from '@rollbook/contract/feed';
 import { patchCached, useInstantWrite } from '@/platform/api';
-import { Column, dotted, formatCount, formatInstant, ShareBar, Text } from '@/ui';
+import { Column, dotted, formatCount, formatWhen, ShareBar, Text } from '@/ui';
 
 type PollState = NonNullable<Post['poll']>;
 
@@ -41,7 +41,7 @@ export function Poll({ post: { id, can }, poll }: { post: Post; poll: PollState 
         {dotted(
           formatCount(total, 'vote'),
           'Anonymous',
-          poll.closed ? 'Closed' : `Closes ${formatInstant(poll.closesAt)}`,
+          poll.closed ? 'Closed' : `Closes ${formatWhen(poll.closesAt)}`,
         )}
       </Text>
     </Column>

@@ -31,7 +31,7 @@ export function ShareBar({ label, share, checked, onPress }: ShareBarProps) {
       />
       <Row gap={12} paddingX={12} paddingY={8} style={{ minHeight: TAP_TARGET }}>
         {(onPress ?? checked) && <Mark role="radio" checked={checked} />}
-        <Text grow weight={checked ? 'semibold' : 'regular'}>
+        <Text grow align="auto" weight={checked ? 'semibold' : 'regular'}>
           {label}
         </Text>
         {share !== undefined && <Text variant="small" weight="mono">{`${percent}%`}</Text>}
