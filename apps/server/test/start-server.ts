@@ -65,7 +65,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
       return smtp.received.filter(({ to }) => to === address);
     },
     async codeSentTo(address) {
-      return /\d{6}/.exec((await this.mailTo(address)).at(-1).subject)[0];
+      return (await this.mailTo(address)).flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1);
     },
     async close() {
       await stop();
