@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type * as PdfJs from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useIsOnline } from '@/platform/connection';
 import { Banner, Column, IconButton, Row, Skeleton, Text } from '@/ui';
 
 /** `scripts/web-assets.ts` puts PDF.js here, outside the bundle, so that only those who read a PDF fetch it. */
@@ -23,6 +24,17 @@ async function startLoading(url: string) {
 }
 
 export function PdfPages({ file }: { file: Document }) {
+  const isOnline = useIsOnline();
+  const [hasBeenOnline, setHasBeenOnline] = useState(isOnline);
+  if (isOnline && !hasBeenOnline) setHasBeenOnline(true);
+  return hasBeenOnline ? (
+    <LoadedPages file={file} />
+  ) : (
+    <Banner tone="neutral" text="This PDF will show once you are back online." />
+  );
+}
+
+function LoadedPages({ file }: { file: Document }) {
   // The address is signed afresh now and then, and the file stays the same.
   const [url, setUrl] = useState(file.url);
   const [pdf, setPdf] = useState<PdfJs.PDFDocumentProxy | 'failed'>();
@@ -46,7 +58,7 @@ export function PdfPages({ file }: { file: Document }) {
       {pdf === 'failed' && (
         <Banner
           tone="warn"
-          text="This PDF cannot be shown here. It may have a password. Open or download it."
+          text="This PDF cannot be shown here. It may have a password, or the connection was lost. Open or download it."
         />
       )}
       {typeof pdf === 'object' && (

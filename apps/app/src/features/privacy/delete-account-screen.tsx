@@ -42,7 +42,10 @@ function Consequences({ communities }: Preview) {
       <Section title="What goes">
         <Card gap={8}>
           <Text>You are signed out everywhere, and every membership ends today. This cannot be undone.</Text>
-          <Text>Your contact details, profile, photo, documents, answers and notifications are erased.</Text>
+          <Text>
+            Your contact details, profile, photo, documents, answers, chat messages and notifications are
+            erased.
+          </Text>
         </Card>
       </Section>
       {communities.length > 0 && (
@@ -51,13 +54,13 @@ function Consequences({ communities }: Preview) {
             {communities.map(({ slug, name, keptYears }) => (
               <Text key={slug}>
                 <Text weight="semibold">{name}</Text>
-                {' keeps your number, terms, credits and suspensions. '}
+                {' keeps your number, terms and suspensions. '}
                 {keptYears > 0
                   ? `Its office sees your name on them for ${formatCount(keptYears, 'year')}.`
                   : 'Your name is taken off them.'}
               </Text>
             ))}
-            <Text>Any bills stay in the books. Anything you posted reads “Former member”.</Text>
+            <Text>Your posts and comments stay, without their images, and read “Former member”.</Text>
           </Card>
         </Section>
       )}

@@ -4,7 +4,7 @@ import { hintAbout, logActivities } from '#features/members';
 import { notify } from '#features/notifications';
 import type { Tx } from '#platform';
 
-const ON_HOLD = 'Until you submit, you can read and pay, but not post, chat, register or enrol.';
+const ON_HOLD = 'Until you submit, you can read, but not post or chat.';
 
 const WORDS: Record<VerificationStatus, { logged: string; title?: string; body?: string }> = {
   pending: {
