@@ -17,6 +17,9 @@ const SORTED_BY = {
   expiry: 'memberships.expiresOn',
 } as const;
 
+/** A search that finds more than this is met soon enough by walking the roll in order. */
+const QUICK_TO_SORT = 30_000;
+
 export async function listMembers(ctx: Reader<Member>, input: Input<typeof members.list>) {
   const { items, next } = await readMatches(ctx, input);
   const valuesOf = await readValues(
@@ -37,7 +40,9 @@ async function readMatches(ctx: Reader<Member>, input: Input<typeof members.list
   });
   const search = await searchFor(ctx, 'record', input.q);
   const criteria = await criteriaOf(ctx, input);
-  if (search && (!input.sort || input.sort === 'name')) {
+  const sortsItself =
+    input.sort === 'name' && search && (await narrowest(ctx, [{ ...search, fewIs: QUICK_TO_SORT }]));
+  if (search && (!input.sort || sortsItself)) {
     const byName = input.sort && (input.direction ?? 'asc');
     return readFound(roll.where(meetsAll(criteria)), input, { search, byName, present });
   }
