@@ -22,10 +22,13 @@ const history = async (reader, { id }) =>
 const makeContacts = () => say(ada, ben).then(() => ben.call(chat.accept, { id: ada.id }));
 
 test.runIf(onPostgres)('a message sent to one server shows live on the other', async () => {
-  const { hints } = await ben.on(twin).listen(chatTopic(ben.id));
-  await say(ada, ben);
-  await expect.poll(hints).toMatchObject([{ ids: [ada.id] }]);
-  expect(await history(ben.on(twin), ada)).toEqual(['Hello']);
+  // Made where they listen: news of a new record would otherwise arrive late, and close the socket.
+  const theirs = await twin.community();
+  const [sender, reader] = await times(2, () => theirs.member());
+  const { hints } = await reader.listen(chatTopic(reader.id));
+  await say(sender.on(server), reader);
+  await expect.poll(hints).toMatchObject([{ ids: [sender.id] }]);
+  expect(await history(reader, sender)).toEqual(['Hello']);
 });
 
 test('one message goes as a request, however many are sent at once; after acceptance both chat freely', async () => {

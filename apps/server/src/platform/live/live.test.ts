@@ -40,13 +40,11 @@ test('a socket is closed for having no token, for too large a frame, and for bei
 });
 
 test.runIf(onPostgres)('a change on one server reaches the sockets of another', async () => {
-  const clerk = await guild.staff('membership');
-  await server.runtime.hub.flush();
-  const [{ hints }, { closed }] = [
-    await guild.owner.on(twin).listen('roll'),
-    await clerk.on(twin).listen('roll'),
-  ];
-  await guild.owner.call(members.suspend, { id: clerk.id });
+  const { owner, staff } = await twin.community();
+  const clerk = await staff('membership');
+  await twin.runtime.hub.flush();
+  const [{ hints }, { closed }] = [await owner.listen('roll'), await clerk.listen('roll')];
+  await owner.on(server).call(members.suspend, { id: clerk.id });
   await closed;
   await expect.poll(hints).toContainEqual({ type: 'hint', topic: 'roll', ids: [clerk.id] });
 });
