@@ -1,3 +1,4 @@
+import { DEFAULT_BRAND_COLOR } from '@rollbook/contract/communities';
 import escapeHtml from 'escape-html';
 import type { Message } from './adapters';
 
@@ -13,7 +14,7 @@ interface Letter {
 /** An e-mail with a text part and an HTML part that say the same. */
 export function letter({
   to,
-  from = { name: 'Rollbook', brandColor: '#1f4e79' },
+  from = { name: 'Rollbook', brandColor: DEFAULT_BRAND_COLOR },
   subject,
   paragraphs,
   link,

@@ -28,5 +28,8 @@ export const fold = (text: string) =>
 /** The distinct words that text is found by. Chinese has no spaces, so each character is a word. */
 export const searchWords = (text: string) => [...new Set(fold(text).match(WORD))];
 
+/** A search looks for no more words than this. */
+export const MAX_SEARCH_WORDS = 8;
+
 /** Sorts after every word that starts with `prefix`, so that a prefix search is a range of an index. */
 export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;

@@ -1,8 +1,6 @@
 import { MENTION } from '@rollbook/contract/mentions';
-import { afterPrefix, prepared, searchWords, type Db, type Tx } from '#platform';
+import { afterPrefix, MAX_SEARCH_WORDS, prepared, searchWords, type Db, type Tx } from '#platform';
 import type { PostRow } from './tables';
-
-const MAX_SEARCH_WORDS = 8;
 
 /** The commonest English words are left out: they are in nearly every post, and find nothing in particular. */
 export const wordsOf = (text: string) =>

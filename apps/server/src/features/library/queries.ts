@@ -5,6 +5,7 @@ import type { InferResult } from 'kysely';
 import { presentDocument } from '#features/files';
 import {
   afterPrefix,
+  MAX_SEARCH_WORDS,
   found,
   readPage,
   searchWords,
@@ -15,8 +16,6 @@ import {
   type Reader,
 } from '#platform';
 import { openFolder, readableFolders } from './folders';
-
-const MAX_SEARCH_WORDS = 8;
 
 const selectDocuments = (db: Db) =>
   db

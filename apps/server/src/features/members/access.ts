@@ -34,9 +34,8 @@ export function withinReach({ membership }: Member, duty: Duty) {
 }
 
 /** Nobody suspends or reinstates themselves, and only an owner does so to other staff. */
-export const maySuspend = ({ membership }: Member, person: { id: string; role: string }) =>
-  person.id !== membership.id &&
-  (person.role !== 'staff' || membership.duties.some(({ duty }) => duty === 'owner'));
+export const maySuspend = (actor: Member, person: { id: string; role: string }) =>
+  person.id !== actor.membership.id && (person.role !== 'staff' || isOwner(actor));
 
 /** What the actor may do to a record within their reach. Only an owner decides on their own standing. */
 export function permissionsOver(actor: Member, person: MembershipRow) {

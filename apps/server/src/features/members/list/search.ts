@@ -1,10 +1,17 @@
 import type { PageInput } from '@rollbook/contract/schemas';
 import { expressionBuilder, sql, type SelectQueryBuilder } from 'kysely';
-import { afterPrefix, readPage, rowLimit, searchWords, type Reader, type Tables } from '#platform';
+import {
+  afterPrefix,
+  MAX_SEARCH_WORDS,
+  readPage,
+  rowLimit,
+  searchWords,
+  type Reader,
+  type Tables,
+} from '#platform';
 import { narrowest, type Criterion } from './criteria';
 import type { MembershipRow } from '../tables';
 
-const MAX_SEARCH_WORDS = 8;
 const FEW_MATCHES = 1500;
 
 /** Anyone may find a person by `name`. The office finds them by their `record`: name, number and address. */
