@@ -53,7 +53,7 @@ async function writeServiceWorker() {
     ],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api\/|healthz)/],
+    navigateFallbackDenylist: [/^\/(api\/|pay\/|healthz)/],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

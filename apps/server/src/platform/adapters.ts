@@ -17,6 +17,7 @@ export interface Message {
   subject: string;
   text: string;
   html?: string;
+  attachments?: { filename: string; content: Buffer }[];
 }
 
 export interface MessageChannel {

@@ -1,5 +1,6 @@
 import type { Section } from '@rollbook/contract/sections';
 import type { Migration } from './database/migrate';
+import type { PlainRoute } from './http/plain-route';
 import type { Route } from './http/route';
 import type { AnyJob } from './jobs/job';
 import type { Topic } from './live/topic';
@@ -11,6 +12,7 @@ export interface Feature {
   section?: Section;
   migrations?: Migration[];
   routes?: Route[];
+  plainRoutes?: PlainRoute[];
   jobs?: AnyJob[];
   topics?: Topic[];
   /** Handlers of facts, and values for the slots of lower features. */

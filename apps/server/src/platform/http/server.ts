@@ -11,6 +11,7 @@ import type { Runtime } from '../runtime';
 import { answerError } from './answer-error';
 import { serveApi } from './api';
 import { identifier } from './identify';
+import { servePlainRoutes } from './plain-route';
 import { serveWebApp } from './web-app';
 
 /** Long enough for a full-sized upload over a poor connection. */
@@ -47,6 +48,7 @@ export async function createHttpServer(runtime: Runtime, webRoot: string) {
   }, HEARTBEAT_MS).unref();
   server.addHook('onClose', () => clearInterval(heartbeat));
   serveApi(server, runtime, identify);
+  await server.register((scope) => servePlainRoutes(scope, runtime, identify));
   await server.register(serveWebApp, { root: webRoot, https: settings.PUBLIC_URL.startsWith('https:') });
   return server;
 }
