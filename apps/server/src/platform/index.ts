@@ -25,6 +25,8 @@ export { letter } from './letter';
 export { topic } from './live/topic';
 export { page } from './page';
 export * from './refusal';
+export { toRichText } from './rich-text/parse';
+export { richTextToHtml, richTextToPlain } from './rich-text/render';
 export * from './server-values';
 export { fact, slot } from './slots';
 export type { CommunityRow, Json } from './tables';
