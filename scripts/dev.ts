@@ -28,7 +28,8 @@ await Fastify()
     upstream: '',
     websocket: true,
     replyOptions: {
-      getUpstream: ({ url }) => `http://127.0.0.1:${/^\/(api|healthz)/.test(url) ? serverPort : metroPort}`,
+      getUpstream: ({ url }) =>
+        `http://127.0.0.1:${/^\/(api|pay\/|healthz)/.test(url) ? serverPort : metroPort}`,
     },
   })
   .listen({ port, host: process.env.HOST ?? '127.0.0.1' });

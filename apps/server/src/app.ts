@@ -15,6 +15,7 @@ import { libraryFeature } from '#features/library';
 import { loadActor, membersFeature } from '#features/members';
 import { moderationFeature } from '#features/moderation';
 import { notificationsFeature } from '#features/notifications';
+import { paymentsFeature } from '#features/payments';
 import { privacyFeature } from '#features/privacy';
 import { directoryFeature, profilesFeature } from '#features/profiles';
 import { setupFeature } from '#features/setup';
@@ -40,6 +41,7 @@ export const features = [
   photoFeature,
   teamFeature,
   verificationFeature,
+  paymentsFeature,
   libraryFeature,
   privacyFeature,
   moderationFeature,
@@ -52,10 +54,19 @@ export const features = [
   setupFeature,
 ];
 
+const GATEWAYS = { stripe: () => import('./adapters/stripe'), razorpay: () => import('./adapters/razorpay') };
+
 const STANDARD_ERROR = 2;
 
+interface Surroundings {
+  clock?: Clock;
+  log?: Logger;
+  /** No setting reaches this, so a real server's keys go to the real gateways alone. */
+  gatewayOrigins?: Record<keyof typeof GATEWAYS, string>;
+}
+
 /** The one place where features, adapters and the platform meet. */
-export function openApp(settings: Settings, options: { clock?: Clock; log?: Logger } = {}) {
+export function openApp(settings: Settings, options: Surroundings = {}) {
   return openRuntime({
     settings,
     clock: options.clock ?? Date.now,
@@ -67,6 +78,8 @@ export function openApp(settings: Settings, options: { clock?: Clock; log?: Logg
       fileStore: diskFileStore(join(settings.ROLLBOOK_DATA, 'files')),
       connectMail: connectSmtp,
       openId: () => import('./adapters/oidc'),
+      connectGateway: async (keys) =>
+        (await GATEWAYS[keys.name]()).connect(keys, options.gatewayOrigins?.[keys.name]),
     },
   });
 }

@@ -40,6 +40,7 @@ export const CommunitySettings = z.object({
     .min(LIMITS.staffFileMegabytes.least)
     .max(LIMITS.staffFileMegabytes.most)
     .describe('The largest file that staff may publish.'),
+  sellsDigitalInApps: z.boolean().describe('Whether the phone apps sell courses and online events.'),
 });
 export type CommunitySettings = z.infer<typeof CommunitySettings>;
 
@@ -55,6 +56,7 @@ export const Community = z.object({
   listed: z.boolean(),
   sectionsOff: z.array(Section),
   staffFileMegabytes: z.number(),
+  sellsDigitalInApps: z.boolean(),
 });
 export type Community = z.infer<typeof Community>;
 

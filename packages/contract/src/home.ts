@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { User } from './accounts';
 import { ApplicationStatus } from './applications';
 import { Community } from './communities';
+import { Renewal } from './dues';
 import { Post } from './feed';
 import { Standing } from './members';
 import { operations } from './operation';
@@ -32,6 +33,11 @@ export const home = operations('home', {
     summary: 'Everything on my Home screen, in one request',
     output: z.object({
       membership: Standing,
+      renewal: Renewal.nullable(),
+      debt: z
+        .object({ bills: z.number(), owed: z.number(), oldestId: z.string(), isOverdue: z.boolean() })
+        .nullable()
+        .describe('My unpaid bills, apart from that of `renewal`.'),
       posts: z.array(Post),
       application: z.object({ status: z.enum(['not_started', ...ApplicationStatus.options]) }).nullable(),
     }),

@@ -2,6 +2,9 @@
 export const communityPath = (slug: string, ...parts: string[]) =>
   ['/c', ...[slug, ...parts].map(encodeURIComponent)].join('/');
 
+/** Opens a screen in the phone app. */
+export const appLink = (path: string) => `rollbook:/${path}`;
+
 /** The public page that an association links to from its website. */
 export const joinPath = (slug: string) => `/join/${slug}`;
 

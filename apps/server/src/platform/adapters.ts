@@ -1,5 +1,7 @@
 import type { Readable } from 'node:stream';
+import type { GatewayKeys } from '@rollbook/contract/books';
 import type { IdentityProvider } from './identity-providers';
+import type { PaymentGateway } from './payment-gateway';
 
 export interface FileStore {
   /** Resolves once the bytes would survive a power cut. A failure leaves nothing behind. */
@@ -55,6 +57,7 @@ export interface OpenId {
 
 /** The outside world, as features see it. */
 export interface Adapters {
+  connectGateway: (keys: GatewayKeys) => Promise<PaymentGateway>;
   openId: () => Promise<OpenId>;
   fileStore: FileStore;
   connectMail: (server: MailServer) => MessageChannel;

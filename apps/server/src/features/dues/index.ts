@@ -1,13 +1,17 @@
-import { firstTerms } from '#features/members';
 import type { Feature } from '#platform';
 import createPlans from './migrations/0010-plans';
-import { everyFirstTerm } from './plans';
+import createRenewals from './migrations/0103-renewals';
+import { provisions } from './provisions';
 import { routes } from './routes';
+import { runRenewals, startRenewalRuns } from './run/run';
 
 export const duesFeature: Feature = {
-  migrations: [createPlans],
+  migrations: [createPlans, createRenewals],
   routes,
-  provides: [firstTerms.provide(everyFirstTerm)],
+  jobs: [runRenewals, startRenewalRuns],
+  provides: provisions,
 };
 
-export { firstTerm, savePlan } from './plans';
+export { join } from './commands/join';
+export { savePlan } from './plans';
+export { moneyNews, openTermsOf } from './renewal';

@@ -1,45 +1,46 @@
-import type { dues, Period } from '@rollbook/contract/dues';
+import { DEFAULT_PLAN, type dues, type Plan } from '@rollbook/contract/dues';
 import type { Input } from '@rollbook/contract/operation';
-import { found, wholeList, type Db, type Reader, type Tx } from '#platform';
+import { found, type Reader, type Tx } from '#platform';
 import { termOf } from './term-dates';
 
-const DEFAULT_PERIOD: Period = { kind: 'rolling', months: 12 };
+export type CategoryPlan = Plan & { categoryId: string; category: string };
 
-const selectPlans = (db: Db) =>
-  db
+export async function plansOf({ db }: Reader): Promise<CategoryPlan[]> {
+  const rows = await db
     .selectFrom('categories')
     .leftJoin('plans', 'plans.categoryId', 'categories.id')
-    .select(['id as categoryId', 'period']);
-
-const withDefaults = ({ categoryId, period }: { categoryId: string; period: Period | null }) => ({
-  categoryId,
-  period: period ?? DEFAULT_PERIOD,
-});
-
-export async function listPlans({ db }: Reader) {
-  return wholeList((await selectPlans(db).orderBy('id').execute()).map(withDefaults));
+    .select(['id as categoryId', 'name as category', 'period', 'pricing'])
+    .orderBy('id')
+    .execute();
+  return rows.map(({ period, pricing, ...category }) => ({
+    ...DEFAULT_PLAN,
+    ...(period && { period }),
+    ...pricing,
+    ...category,
+  }));
 }
 
-async function planOf({ db }: Reader, categoryId: string) {
-  return withDefaults(found(await selectPlans(db).where('id', '=', categoryId).executeTakeFirst()));
-}
+export const planIn = (plans: CategoryPlan[], id: string | null) =>
+  found(plans.find(({ categoryId }) => categoryId === id));
 
-/** The term of someone who joins a category today. */
-export async function firstTerm(ctx: Reader, categoryId: string) {
-  return { categoryId, ...termOf((await planOf(ctx, categoryId)).period, ctx.today) };
-}
+export const planOf = async (ctx: Reader, categoryId: string | null) =>
+  planIn(await plansOf(ctx), categoryId);
 
 export const everyFirstTerm = async (ctx: Reader) =>
-  (await listPlans(ctx)).items.map(({ categoryId, period }) => ({
-    categoryId,
-    ...termOf(period, ctx.today),
-  }));
+  (await plansOf(ctx)).map(({ categoryId, period }) => ({ categoryId, ...termOf(period, ctx.today) }));
 
-export async function savePlan(tx: Tx, { categoryId, period }: Input<typeof dues.savePlan>) {
-  await planOf(tx, categoryId);
+export async function savePlan(tx: Tx, changes: Input<typeof dues.savePlan>) {
+  const {
+    categoryId,
+    category: _name,
+    period,
+    ...pricing
+  } = { ...(await planOf(tx, changes.categoryId)), ...changes };
   await tx.db
     .insertInto('plans')
-    .values({ categoryId, period })
-    .onConflict((existing) => existing.columns(['communityId', 'categoryId']).doUpdateSet({ period }))
+    .values({ categoryId, period, pricing })
+    .onConflict((existing) =>
+      existing.columns(['communityId', 'categoryId']).doUpdateSet({ period, pricing }),
+    )
     .execute();
 }

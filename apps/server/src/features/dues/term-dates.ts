@@ -5,11 +5,18 @@ import { lastDayOfGrace } from '#features/members';
 const dayAfter = (day: string) => addToDay(day, { days: 1 });
 
 /** The term of someone who joins on a day or, where they have a term that ends on `currentEnd`, renews on it. */
-export function termOf(period: Period, on: string, currentEnd?: string | null): TermDates {
+export function termOf(period: Period, on: string, currentEnd?: string | null, graceEnd?: string): TermDates {
   if (!currentEnd) return termOnJoining(period, on);
   const firstFreeDay = dayAfter(currentEnd);
-  const term = termOnJoining(period, on <= lastDayOfGrace(currentEnd) ? firstFreeDay : on);
+  const term = termOnJoining(period, on <= (graceEnd ?? lastDayOfGrace(currentEnd)) ? firstFreeDay : on);
   return term.startsOn < firstFreeDay ? { ...term, startsOn: firstFreeDay } : term;
+}
+
+/** How many months of a fixed term are left on a day, counting the one that it falls in. */
+export function monthsLeft({ months, anchor }: Extract<Period, { kind: 'fixed' }>, on: string) {
+  let monthsPassed = 0;
+  while (lastDayOf(latest(anchor, on), monthsPassed + 1) < on) monthsPassed++;
+  return months - (monthsPassed % months);
 }
 
 function termOnJoining(period: Period, on: string): TermDates {

@@ -1,5 +1,6 @@
 import { applicationNews } from '#features/applications';
 import { presentCommunity } from '#features/communities';
+import { moneyNews } from '#features/dues';
 import { listPosts } from '#features/feed';
 import { ownMemberships, standingOf } from '#features/members';
 import { verificationOf } from '#features/verification';
@@ -21,8 +22,10 @@ export async function visitCommunity(ctx: Reader) {
 }
 
 export async function getHome(ctx: Reader<Member>) {
+  const membership = await standingOf(ctx, ctx.actor.membership.id);
   return {
-    membership: await standingOf(ctx, ctx.actor.membership.id),
+    membership,
+    ...(await moneyNews(ctx, membership)),
     posts: (await listPosts(ctx, { limit: 3 })).items,
     application: await applicationNews(ctx),
   };

@@ -11,6 +11,7 @@ export const deletingCategory = fact<{ id: string; name: string; intoId?: string
 
 export const suspensionChanged = fact<{ membershipId: string; suspended: boolean }>('suspensionChanged');
 export const memberRenamed = fact<{ membershipId: string }>('memberRenamed');
+export const memberMoved = fact<{ membershipIds: string[]; chapterId: string | null }>('memberMoved');
 export const memberDeparted = fact<{ membershipId: string }>('memberDeparted');
 /** What was mailed to the old address may have reached the wrong person. */
 export const emailReplaced = fact<{ membershipId: string }>('emailReplaced');

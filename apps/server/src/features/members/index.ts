@@ -27,6 +27,7 @@ export { keepAnOwner, lastingOwners } from './commands/keep-an-owner';
 export { recordDeparture } from './commands/record-departure';
 export { createMembership, hintAbout, lockMembership, updateMembership } from './commands/save-membership';
 export { setPosition } from './commands/set-position';
+export { addTerm, monthsOfGrace, removeTerm, termsOf } from './commands/terms';
 export { describeDuties, dutiesOf, holdersOf } from './duties';
 export {
   changingField,
@@ -34,6 +35,7 @@ export {
   deletingField,
   emailReplaced,
   memberDeparted,
+  memberMoved,
   memberRenamed,
   suspensionChanged,
 } from './facts';
@@ -42,7 +44,8 @@ export { valueRowsOf } from './fields/values';
 export { lastDayOfGrace } from './grace';
 export { firstTerms } from './list/choices';
 export { fewWithinReach } from './list/few-within-reach';
-export { loadActor } from './load-actor';
+export { countSelected } from './list/selection';
+export { loadActor, loadMember } from './load-actor';
 export { isCurrentOn, nameOf, namesOf, takesPartOn } from './participants';
 export { personalData } from './personal-data';
 export { FORMER_MEMBER, presentPerson, presentStanding, selectPeople, selectStandings } from './present';
@@ -52,5 +55,6 @@ export { sentDocuments } from './record/documents';
 export { withAudiences } from './set-up/audiences';
 export { createChapter } from './set-up/chapters';
 export { createCategory } from './set-up/create-category';
-export { getsMessages, statusOn } from './status';
+export { dayOrNull, FOR_LIFE, getsMessages, NO_DAY, statusOn } from './status';
 export type { MembershipRow } from './tables';
+export { spellDay } from './words';

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Page, PageInput } from '@rollbook/contract/schemas';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
 import { z } from 'zod';
@@ -65,4 +66,15 @@ export function decodeCursor(cursor: string, length: number) {
   } catch {
     throw invalid({ after: 'This is not a position in this list.' });
   }
+}
+
+/** All the pages of a list. SQLite's queries block, so other requests get their turn between them. */
+export async function* everyPage<Item>(pageAfter: (after: string | undefined) => Promise<Page<Item>>) {
+  let after: string | undefined;
+  do {
+    const { items, next } = await pageAfter(after);
+    yield items;
+    after = next ?? undefined;
+    await setImmediate();
+  } while (after);
 }

@@ -23,19 +23,19 @@ export function job<Payload extends object>(
   options: JobOptions,
   run: (ctx: Context, payload: Payload) => Promise<void>,
 ) {
-  return {
-    name,
-    run,
-    async enqueue(tx: Tx, payload: Payload, runAt = tx.now) {
-      const lane = options.urgent ? 'urgent' : 'normal';
-      const forCommunity = options.global ? null : tx.community.id;
-      await tx.db
-        .insertInto('jobs')
-        .values({ id: newId(), name, lane, forCommunity, payload, runAt, attempts: 0 })
-        .execute();
-      tx.wakeWorker();
-    },
-  };
+  async function enqueueAll(tx: Tx, payloads: Payload[], runAt = tx.now) {
+    const lane = options.urgent ? 'urgent' : 'normal';
+    const forCommunity = options.global ? null : tx.community.id;
+    await tx.db
+      .insertInto('jobs')
+      .values(
+        payloads.map((payload) => ({ id: newId(), name, lane, forCommunity, payload, runAt, attempts: 0 })),
+      )
+      .execute();
+    tx.wakeWorker();
+  }
+  const enqueue = (tx: Tx, payload: Payload, runAt?: string) => enqueueAll(tx, [payload], runAt);
+  return { name, run, enqueue, enqueueAll };
 }
 
 /** Runs on one server at a time, outside any community. */

@@ -1,5 +1,5 @@
-import { firstTerm } from '#features/dues';
-import { admitMember, lockMembership } from '#features/members';
+import { join } from '#features/dues';
+import { lockMembership } from '#features/members';
 import { conflict, forbidden, found, type Member, type Tx } from '#platform';
 import { mayApply, mayDecide, mayReject } from '../access';
 import { move } from '../moves';
@@ -32,6 +32,6 @@ export const decide =
     const decided = await recordEvent(tx, application, decision, note);
     // Someone who came onto the roll another way in the meantime keeps the term they have.
     if (decided.status !== 'approved' || !mayApply(applicant)) return;
-    await admitMember(tx, applicant.id, await firstTerm(tx, found(decided.categoryId)));
+    await join(tx, applicant, found(decided.categoryId));
     await admitOrganization(tx, decided);
   };

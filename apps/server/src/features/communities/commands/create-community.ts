@@ -11,6 +11,7 @@ const DEFAULTS = {
   listed: true,
   sectionsOff: [],
   staffNeedTwoStep: false,
+  sellsDigitalInApps: false,
   staffFileMegabytes: LIMITS.staffFileMegabytes.least,
 };
 

@@ -1,18 +1,10 @@
 import { addToDay } from '@rollbook/contract/calendar';
-import { newId, type Tx } from '#platform';
+import type { Tx } from '#platform';
 import { logActivity } from '../activity-log';
 import { nextNumber } from '../set-up/numbering';
 import { NO_DAY } from '../status';
 import { lockMembership, updateMembership } from './save-membership';
-import { endingOn, followTerms } from './terms';
-
-interface Term {
-  categoryId: string;
-  startsOn: string;
-  /** Null for life. */
-  endsOn: string | null;
-  graceMonths?: number;
-}
+import { addTerm, type Term } from './terms';
 
 /** Puts someone on the roll with a number and a term. Someone who returns keeps their number and "member since". */
 export async function admitMember(tx: Tx, id: string, term: Term, admittedOn = tx.today) {
@@ -29,12 +21,4 @@ export async function admitMember(tx: Tx, id: string, term: Term, admittedOn = t
   const startsOn = term.startsOn > member.expiresOn ? term.startsOn : addToDay(member.expiresOn, { days: 1 });
   await addTerm(tx, id, { ...term, startsOn });
   await logActivity(tx, id, 'Admitted', { detail: `Number ${number}` });
-}
-
-async function addTerm(tx: Tx, membershipId: string, { categoryId, startsOn, endsOn, graceMonths }: Term) {
-  await tx.db
-    .insertInto('terms')
-    .values({ id: newId(), membershipId, categoryId, startsOn, ...endingOn(endsOn, graceMonths) })
-    .execute();
-  await followTerms(tx, membershipId);
 }

@@ -1,6 +1,6 @@
 import { memberTopics } from '@rollbook/contract/members';
 import { fold, found, newId, type Tx } from '#platform';
-import { memberRenamed } from '../facts';
+import { memberMoved, memberRenamed } from '../facts';
 import { wordRowsOf } from '../list/search';
 import { NO_DAY } from '../status';
 import type { MembershipRow } from '../tables';
@@ -52,6 +52,8 @@ export async function updateMembership(tx: Tx, ids: string | string[], changes: 
     await afterChange(tx, row, changes);
     if (changes.name) await memberRenamed.publish(tx, { membershipId: row.id });
   }
+  const { chapterId } = changes;
+  if (chapterId !== undefined) await memberMoved.publish(tx, { membershipIds: [ids].flat(), chapterId });
 }
 
 /** Reads a record, and keeps others from changing it until the transaction ends. */

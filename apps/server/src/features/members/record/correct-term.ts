@@ -16,7 +16,7 @@ export async function correctTerm(
   await lockRecord(tx, id, 'changeStanding');
   const terms = await termsOf(tx, id);
   const before = found(terms.find((term) => term.id === termId));
-  const after = { startsOn, ...endingOn(endsOn) };
+  const after = { startsOn, ...(await endingOn(tx, before.categoryId, endsOn)) };
   const others = terms.filter((term) => term !== before);
 
   const clash = others.find((term) => term.startsOn <= after.endsOn && startsOn <= term.endsOn);

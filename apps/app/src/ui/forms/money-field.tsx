@@ -1,0 +1,57 @@
+import { decimalsOf, formatMoney, parseAmount, toDecimal } from '@rollbook/contract/money';
+import { useState } from 'react';
+import { Field } from './field';
+import type { Labelling } from './labelled';
+
+interface NumberProps extends Labelling {
+  value: number | null | undefined;
+  /** Null while it is empty, and `NaN`, which no schema accepts, while it cannot be read. */
+  onChange: (value: number | null) => void;
+}
+
+/** Keeps what was typed for as long as it stands for the value. */
+function useTyped(
+  { value = null, onChange }: NumberProps,
+  write: (value: number) => string,
+  read: (text: string) => number,
+) {
+  const [typed, setTyped] = useState<{ text: string; value: number | null }>();
+  const written = value === null || Number.isNaN(value) ? '' : write(value);
+  function change(text: string) {
+    const next = text.trim() ? read(text) : null;
+    setTyped({ text, value: next });
+    onChange(next);
+  }
+  return { value: typed && Object.is(typed.value, value) ? typed.text : written, onChange: change };
+}
+
+/** An amount in minor units, typed as people write money. */
+export function MoneyField({ currency, ...props }: NumberProps & { currency: string }) {
+  const typed = useTyped(
+    props,
+    (amount) => toDecimal(amount, currency),
+    (text) => {
+      const reading = parseAmount(text, currency);
+      return 'amount' in reading ? reading.amount : NaN;
+    },
+  );
+  const reading = parseAmount(typed.value, currency);
+  const problem = Number.isNaN(props.value) && 'problem' in reading ? reading.problem : undefined;
+  // A separator before three digits is easy to mean otherwise, so the field says how it reads it.
+  const isWorthEchoing = props.value && decimalsOf(currency) < 3 && /[.,]\d{3}/.test(typed.value);
+  return (
+    <Field
+      {...props}
+      {...typed}
+      kind="decimal"
+      label={`${props.label} (${currency})`}
+      hint={isWorthEchoing ? `That is ${formatMoney(props.value ?? 0, currency)}.` : props.hint}
+      error={props.error && (problem ?? props.error)}
+    />
+  );
+}
+
+export function PercentField(props: NumberProps) {
+  const typed = useTyped(props, String, (text) => Number(text.replace(',', '.').replace('%', '')));
+  return <Field {...props} {...typed} kind="decimal" label={`${props.label} (%)`} />;
+}

@@ -1,0 +1,115 @@
+import { addToDay } from '@rollbook/contract/calendar';
+import { sumOf, withTax, type Tax } from '@rollbook/contract/money';
+import type { Purpose } from '@rollbook/contract/payments';
+import { logActivities } from '#features/members';
+import { found, newId, type Tx } from '#platform';
+import { lockBooks } from '../books';
+import { NEVER, openingPosition } from '../position';
+import type { BillRow, Letterhead } from '../tables';
+import { hintAboutBills, tellPayers } from '../tell';
+import { spellMoney } from '../words';
+
+const DAYS_TO_PAY = 14;
+
+export interface BillDraft {
+  membershipId: string;
+  purpose: Purpose;
+  subjectId?: string;
+  /** A course or an online event, which the phone apps may not be allowed to sell. */
+  isDigital?: boolean;
+  /** Together above zero. The first names the bill. */
+  lines: { description: string; price: number }[];
+  /** Left out, the community's usual tax. */
+  tax?: Tax;
+  dueOn?: string;
+  /** The days that it pays for. */
+  covers?: { startsOn: string; endsOn: string | null };
+}
+
+export const raiseBill = async (tx: Tx, draft: BillDraft) => found((await raiseBills(tx, [draft]))[0]);
+
+/** Numbers, stores and sends up to a few hundred bills, and gives them in the order of their drafts. */
+export async function raiseBills(tx: Tx, drafts: BillDraft[], mailAt = tx.now): Promise<BillRow[]> {
+  if (drafts.length === 0) return [];
+  const { db, today, community } = tx;
+  const books = await lockBooks(tx);
+  const letterheadId = await keepLetterhead(tx, { ...books, name: community.name });
+  const people = await db
+    .selectFrom('memberships')
+    .select(['id', 'name', 'address', 'chapterId'])
+    .where(
+      'id',
+      'in',
+      drafts.map(({ membershipId }) => membershipId),
+    )
+    .execute();
+  const payers = new Map(people.map((person) => [person.id, person]));
+  const usuallyDueOn = addToDay(today, { days: DAYS_TO_PAY });
+
+  const bills = drafts.map(({ tax = books.tax, covers, ...draft }, index) => {
+    const payer = found(payers.get(draft.membershipId));
+    const lines = draft.lines.map(({ description, price }) => ({
+      description,
+      taxPercent: tax.percent,
+      ...withTax(price, tax),
+    }));
+    return {
+      id: newId(),
+      number: books.lastBill + index + 1,
+      membershipId: payer.id,
+      payerName: payer.name,
+      payerAddress: payer.address,
+      chapterId: payer.chapterId,
+      letterheadId,
+      purpose: draft.purpose,
+      subjectId: draft.subjectId ?? null,
+      isDigital: draft.isDigital ?? false,
+      title: found(lines[0]).description + (lines.length > 1 ? ` and ${lines.length - 1} more` : ''),
+      lines,
+      currency: community.currency,
+      coversFrom: covers?.startsOn ?? null,
+      coversTo: covers?.endsOn ?? null,
+      issuedOn: today,
+      dueOn: draft.dueOn ?? usuallyDueOn,
+      ...openingPosition(sumOf(lines, 'total'), sumOf(lines, 'tax')),
+      isOverpaid: false,
+      lastEntryOn: today,
+      clearSince: NEVER,
+      remindedAt: null,
+    };
+  });
+
+  await db
+    .updateTable('books')
+    .set({ lastBill: books.lastBill + bills.length })
+    .execute();
+  await db.insertInto('bills').values(bills).execute();
+  const opening = { kind: 'bill', on: today, actorId: tx.actor.membership?.id ?? null } as const;
+  await db
+    .insertInto('entries')
+    .values(bills.map(({ id, total, tax }) => ({ ...opening, id, billId: id, amount: total, tax })))
+    .execute();
+  await logActivities(
+    tx,
+    'Billed',
+    bills.map((bill) => ({
+      membershipId: bill.membershipId,
+      detail: `Bill ${bill.number}, ${spellMoney(bill.total, bill)}`,
+    })),
+  );
+  const rows = bills.map((bill) => ({ ...bill, communityId: community.id }));
+  hintAboutBills(tx, rows);
+  await tellPayers(tx, 'bill', rows, mailAt);
+  return rows;
+}
+
+async function keepLetterhead({ db, keys }: Tx, { name, address, taxName, taxNumber }: Letterhead) {
+  const details = { name, address, taxName, taxNumber };
+  const id = keys.sign('letterhead', JSON.stringify(details));
+  await db
+    .insertInto('letterheads')
+    .values({ id, details })
+    .onConflict((same) => same.doNothing())
+    .execute();
+  return id;
+}

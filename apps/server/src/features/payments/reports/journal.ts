@@ -1,0 +1,116 @@
+import type { books, MoneySettings } from '@rollbook/contract/books';
+import { parseDay } from '@rollbook/contract/calendar';
+import { toDecimal } from '@rollbook/contract/money';
+import type { Input } from '@rollbook/contract/operation';
+import { ENTRY_NAMES } from '@rollbook/contract/payments';
+import { LRUCache } from 'lru-cache';
+import { describeDownload } from '#features/files';
+import { logActivity, spellDay } from '#features/members';
+import {
+  everyPage,
+  readPage,
+  toCsv,
+  type Cell,
+  type Member,
+  type Reader,
+  type RequestContext,
+} from '#platform';
+import { getBooks } from '../books';
+import { postingsOf } from './postings';
+
+type Request = Input<typeof books.journal>;
+
+interface Line {
+  journal: string;
+  narration: string;
+  on: string;
+  account: MoneySettings['accounts']['tax'];
+  description: string;
+  name: string;
+  amount: number;
+  currency: string;
+}
+
+const money = (amount: number, currency: string): Cell => ({ decimal: toDecimal(amount, currency) });
+
+/** The one spelling that Xero reads alike in every country. */
+const xeroDays = new LRUCache<string, string>({
+  max: 100,
+  memoMethod: (day) => parseDay(day).toFormat('d MMM y', { locale: 'en' }),
+});
+
+const FORMATS = {
+  quickbooks: {
+    header: ['Journal No.', 'Journal Date', 'Account Name', 'Description', 'Debits', 'Credits', 'Name'],
+    cells: ({ journal, on, account, narration, description, amount, currency, name }: Line) => [
+      journal,
+      on,
+      account.name,
+      `${narration}: ${description}`,
+      amount > 0 ? money(amount, currency) : null,
+      amount < 0 ? money(-amount, currency) : null,
+      name,
+    ],
+  },
+  xero: {
+    header: ['*Narration', '*Date', 'Description', '*AccountCode', '*TaxRate', '*Amount'],
+    cells: (line: Line, { xeroTaxRate }: MoneySettings) => [
+      line.narration,
+      xeroDays.memo(line.on),
+      line.description,
+      line.account.code,
+      xeroTaxRate,
+      money(line.amount, line.currency),
+    ],
+  },
+};
+
+async function* rowsOf(ctx: Reader, { from, to, format }: Request, settings: MoneySettings) {
+  const { header, cells } = FORMATS[format];
+  const entries = ctx.db
+    .selectFrom('entries')
+    .innerJoin('bills', 'bills.id', 'entries.billId')
+    .select(['entries.id', 'kind', 'amount', 'entries.tax', 'on', 'method'])
+    .select(['number', 'payerName', 'purpose', 'title', 'currency', 'coversFrom', 'coversTo'])
+    .where('on', '<=', to);
+  const pageAfter = (after: string | undefined) =>
+    readPage(
+      after ? entries : entries.where('on', '>=', from),
+      { limit: 500, after },
+      { order: ['on', 'entries.id'] },
+    );
+
+  yield [[...header, 'Service From', 'Service To']];
+  for await (const page of everyPage(pageAfter))
+    yield page.flatMap((entry) =>
+      postingsOf(entry, settings.basis)
+        .filter(([, amount]) => amount !== 0)
+        .map(([account, amount]) => {
+          const line = {
+            journal: `${entry.number}-${entry.id.slice(-8)}`,
+            narration:
+              entry.kind === 'bill'
+                ? `Bill ${entry.number}`
+                : `${ENTRY_NAMES[entry.kind]}, bill ${entry.number}`,
+            on: entry.on,
+            account: settings.accounts[account],
+            description: `${entry.payerName}, ${entry.title}`,
+            // QuickBooks wants a name on what is owed, and refuses elsewhere any name that it does not know.
+            name: account === 'receivable' ? entry.payerName : '',
+            amount,
+            currency: entry.currency,
+          };
+          return [...cells(line, settings), entry.coversFrom, entry.coversTo];
+        }),
+    );
+}
+
+export async function downloadJournal(ctx: RequestContext<Member>, request: Request) {
+  const detail = `${spellDay(request.from)} to ${spellDay(request.to)}`;
+  await ctx.transaction((tx) => logActivity(tx, tx.actor.membership.id, 'Exported the journal', { detail }));
+  describeDownload(ctx, {
+    name: `Journal ${request.from} to ${request.to}.csv`,
+    mime: 'text/csv; charset=utf-8',
+  });
+  return toCsv(rowsOf(ctx, request, await getBooks(ctx)));
+}

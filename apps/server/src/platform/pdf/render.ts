@@ -1,0 +1,12 @@
+import type { Sheet } from './sheet';
+
+interface Options extends Pick<PDFKit.PDFDocumentOptions, 'size' | 'layout' | 'autoFirstPage'> {
+  title: string;
+}
+
+/** The libraries and fonts are large, so they are loaded by the first document. */
+export async function renderPdf({ title, ...page }: Options, draw: (sheet: Sheet) => unknown) {
+  const sheet = new (await import('./sheet')).Sheet({ ...page, info: { Title: title } });
+  await draw(sheet);
+  return sheet.finish();
+}
