@@ -1,5 +1,6 @@
 import { Duration } from 'luxon';
 import { pino } from 'pino';
+import { startGateways } from '../dev/stand-ins/gateways';
 import { startIdentityProvider } from '../dev/stand-ins/identity-provider';
 import { startSmtp } from '../dev/stand-ins/smtp';
 import { WEB_ROOT } from '../dev/web-root';
@@ -34,6 +35,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
     ...given,
   };
   const clock = testClock(now);
+  const gateways = await startGateways(clock.read);
   const logs = [];
   const write = (line) => {
     logs.push(line);
@@ -42,6 +44,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
 
   const runtime = await openApp(readSettings(environment), {
     clock: clock.read,
+    gatewayOrigins: gateways.origins,
     log: pino({ level: 'trace' }, { write }),
   });
   const { port, worker, stop } = await serve(runtime, WEB_ROOT);
@@ -56,6 +59,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
     clock,
     logs,
     smtp,
+    gateways,
     identityProvider,
     worker,
     runJobs: () => worker.drain(),
@@ -70,6 +74,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
     async close() {
       await stop();
       await runtime.close();
+      await gateways.close();
       identityProvider.close();
       await Promise.all([smtp.close(), installation.remove()]);
     },

@@ -1,6 +1,7 @@
 import type { applications } from '@rollbook/contract/applications';
 import type { home } from '@rollbook/contract/home';
 import type { Output } from '@rollbook/contract/operation';
+import { awaitsPayment } from '#features/dues';
 import { later, prepared, rowLimit, type Db, type Member, type Reader, type SignedIn } from '#platform';
 import { mayApply } from './access';
 import { contentsOf, logOf } from './contents';
@@ -36,7 +37,7 @@ export async function getOwnApplication(ctx: Reader<SignedIn>): Promise<Output<t
     categories: categories
       .filter(({ open }) => open)
       .map((category) => (category.forOrganizations ? askedOfOrganizations(category) : category)),
-    can: { apply: mayApply(record) },
+    can: { apply: mayApply(record) && !(record && (await awaitsPayment(ctx, record.id))) },
     application: row
       ? {
           ...row,

@@ -14,4 +14,4 @@ export const duesFeature: Feature = {
 
 export { join } from './commands/join';
 export { savePlan } from './plans';
-export { moneyNews, openTermsOf } from './renewal';
+export { awaitsPayment, moneyNews } from './renewal';

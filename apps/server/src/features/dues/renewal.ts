@@ -25,6 +25,9 @@ const readOpenTerms = prepared((db, { membershipId }: { membershipId: string }) 
 
 export const openTermsOf = (ctx: Reader, membershipId: string) => readOpenTerms(ctx, { membershipId });
 
+export const awaitsPayment = async (ctx: Reader, membershipId: string) =>
+  (await openTermsOf(ctx, membershipId)).some(({ activates }) => activates);
+
 /** Someone's next term: the one they are billed for, or else the one they would get by renewing today. */
 export async function renewalOf(
   ctx: Reader,

@@ -1,5 +1,6 @@
 import { FORM_STEP, type applications } from '@rollbook/contract/applications';
 import type { Input } from '@rollbook/contract/operation';
+import { awaitsPayment } from '#features/dues';
 import { createMembership, lockMembership, logActivity, updateMembership } from '#features/members';
 import { conflict, forbidden, newId, type SignedIn, type Tx } from '#platform';
 import { mayApply } from '../access';
@@ -15,6 +16,8 @@ export async function saveDetails(
 ) {
   const record = await lockMembership(tx, tx.actor.membership?.id ?? (await joinAsApplicant(tx, name)));
   if (!mayApply(record)) throw forbidden(`You are already on the roll of ${tx.community.name}.`);
+  if (await awaitsPayment(tx, record.id))
+    throw conflict('Your application is approved. Pay its bill to join.');
 
   const latest = await latestApplication(tx, record.id);
   const application =
