@@ -6,6 +6,7 @@ import { cardsFeature, photoFeature } from '#features/cards';
 import { chatFeature } from '#features/chat';
 import { commentsFeature } from '#features/comments';
 import { communitiesFeature, loadCommunity } from '#features/communities';
+import { coursesFeature } from '#features/courses';
 import { duesFeature } from '#features/dues';
 import { feedFeature } from '#features/feed';
 import { filesFeature } from '#features/files';
@@ -21,7 +22,9 @@ import { directoryFeature, profilesFeature } from '#features/profiles';
 import { setupFeature } from '#features/setup';
 import { teamFeature } from '#features/team';
 import { verificationFeature } from '#features/verification';
+import { videosFeature } from '#features/videos';
 import { diskFileStore } from './adapters/disk';
+import { findFfmpeg } from './adapters/ffmpeg';
 import { connectSmtp } from './adapters/smtp';
 import type { Clock } from './platform/clock';
 import { openRuntime } from './platform/runtime';
@@ -47,9 +50,11 @@ export const features = [
   moderationFeature,
   commentsFeature,
   chatFeature,
+  coursesFeature,
   duesFeature,
   applicationsFeature,
   feedFeature,
+  videosFeature,
   homeFeature,
   setupFeature,
 ];
@@ -76,6 +81,7 @@ export function openApp(settings: Settings, options: Surroundings = {}) {
     loadCommunity,
     adapters: {
       fileStore: diskFileStore(join(settings.ROLLBOOK_DATA, 'files')),
+      videoConverter: findFfmpeg,
       connectMail: connectSmtp,
       openId: () => import('./adapters/oidc'),
       connectGateway: async (keys) =>

@@ -3,7 +3,19 @@ import { LIVE_PATH } from '@rollbook/contract/live';
 import { toRequest } from '@rollbook/contract/request';
 import { WebSocket } from 'ws';
 
-/** Calls the API over HTTP as one person. For an upload, pass `file: { name, bytes }` among the arguments. */
+const asTus = ({ offset, bytes }) => ({
+  body: bytes,
+  headers: {
+    'content-type': 'application/offset+octet-stream',
+    'tus-resumable': '1.0.0',
+    'upload-offset': offset,
+  },
+});
+
+/**
+ * Calls the API over HTTP as one person. For an upload, pass `file: { name, bytes }` among the arguments, and for a piece
+ * of a resumable one, `chunk: { offset, bytes }`.
+ */
 export function clientOf(url, identity = {}) {
   const client = {
     ...identity,
@@ -14,7 +26,7 @@ export function clientOf(url, identity = {}) {
     /** The same person, calling another server. */
     on: (server) => clientOf(server.url, identity),
 
-    async send(operation, { file, ...args } = {}, { headers, idempotencyKey } = {}) {
+    async send(operation, { file, chunk, ...args } = {}, { headers, idempotencyKey } = {}) {
       const form = file && new FormData();
       form?.append('file', new Blob([file.bytes]), file.name);
       const { path, init } = toRequest(operation, args, {
@@ -23,9 +35,11 @@ export function clientOf(url, identity = {}) {
         idempotencyKey,
         form,
       });
+      const piece = chunk && asTus(chunk);
       const response = await fetch(url + path, {
         ...init,
-        headers: { ...init.headers, ...headers },
+        ...piece,
+        headers: { ...init.headers, ...piece?.headers, ...headers },
         redirect: 'manual',
       });
       const bytes = Buffer.from(await response.arrayBuffer());

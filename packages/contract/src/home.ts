@@ -5,6 +5,7 @@ import { Community } from './communities';
 import { Renewal } from './dues';
 import { Post } from './feed';
 import { Standing } from './members';
+import { LearningNews } from './next-step';
 import { operations } from './operation';
 import { VerificationStatus } from './verification';
 
@@ -39,6 +40,7 @@ export const home = operations('home', {
         .nullable()
         .describe('My unpaid bills, apart from that of `renewal`.'),
       posts: z.array(Post),
+      learning: LearningNews,
       application: z.object({ status: z.enum(['not_started', ...ApplicationStatus.options]) }).nullable(),
     }),
   },

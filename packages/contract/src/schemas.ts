@@ -21,6 +21,11 @@ function bound(origin: string, relation: string, limit: number | bigint) {
 
 export const Id = z.string().min(1).max(64);
 export const Instant = z.iso.datetime({ precision: 3, error: 'Enter a date and time.' });
+/** An instant as a caller may write it: with any offset, and to any precision. */
+export const Moment = z.iso
+  .datetime({ offset: true, error: 'Enter a date and time.', abort: true })
+  .refine((instant) => instant >= '1900' && instant < '3000', 'Enter a date between 1900 and 2999.')
+  .transform((instant) => new Date(instant).toISOString());
 export const CalendarDate = z.iso.date('Enter a date.');
 export const PlausibleDay = CalendarDate.refine(
   (day) => day >= '1900' && day < '3000',

@@ -7,6 +7,8 @@ export const SECTIONS = {
   cards: { name: 'ID cards', description: 'Members carry a card that staff can scan.' },
   feed: { name: 'Feed', description: 'Members post, vote and comment in spaces.' },
   chat: { name: 'Chat', description: 'Members write to each other in private.' },
+  courses: { name: 'Courses', description: 'Members enrol, learn and join live classes.' },
+  videos: { name: 'Videos', description: 'Members watch and discuss the videos that staff publish.' },
   library: { name: 'Library', description: 'Members read the documents that staff publish.' },
 } as const;
 

@@ -3,22 +3,42 @@ import { mkdir, open, rm, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@rollbook/contract/limits';
+import type { DataStore } from '@tus/server';
 import { Refusal, type FileStore } from '#platform';
 
 export function diskFileStore(root: string): FileStore {
-  const remove = (key: string) => rm(join(root, key), { force: true });
+  const pathOf = (key: string) => join(root, key);
+  /** tus keeps what it knows of an upload beside it. */
+  const forgetUpload = (key: string) => rm(`${pathOf(key)}.json`, { force: true });
+
+  let tusStore: Promise<DataStore> | undefined;
+  const uploads = () =>
+    (tusStore ??= import('@tus/file-store').then((tus) => new tus.FileStore({ directory: root })));
+
+  async function remove(key: string) {
+    await Promise.all([rm(pathOf(key), { force: true }), forgetUpload(key)]);
+  }
+
+  /** Gives the outermost folder that it had to make. */
+  async function makeRoom(key: string, sizeBytes = 0) {
+    const firstNewFolder = await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 });
+    const { bavail, bsize } = await statfs(root);
+    if (bavail * bsize - sizeBytes < LIMITS.diskReserveBytes) {
+      throw new Refusal('storage_full', "The server's disk is nearly full, so it takes no more files.");
+    }
+    return firstNewFolder;
+  }
+
   return {
     remove,
-    read: async (key) => (await open(join(root, key))).createReadStream(),
-    openAsBlob: (key) => openAsBlob(join(root, key)),
+    uploads,
+    read: async (key, range) => (await open(pathOf(key))).createReadStream(range),
+    openAsBlob: (key) => openAsBlob(pathOf(key)),
+    locate: (key) => Promise.resolve(pathOf(key)),
 
     async put(key, bytes) {
-      const path = join(root, key);
-      const firstNewFolder = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      const { bavail, bsize } = await statfs(root);
-      if (bavail * bsize < LIMITS.diskReserveBytes) {
-        throw new Refusal('storage_full', "The server's disk is nearly full, so it takes no more files.");
-      }
+      const path = pathOf(key);
+      const firstNewFolder = await makeRoom(key);
       try {
         await pipeline(Buffer.isBuffer(bytes) ? [bytes] : bytes, createWriteStream(path, { flush: true }));
         await syncFolders(dirname(path), dirname(firstNewFolder ?? path));
@@ -26,6 +46,19 @@ export function diskFileStore(root: string): FileStore {
         await remove(key);
         throw error;
       }
+    },
+
+    async beginUpload(id, size) {
+      await makeRoom(id, size);
+      const { Upload } = await import('@tus/server');
+      await (await uploads()).create(new Upload({ id, size, offset: 0 }));
+    },
+
+    async sealUpload(key) {
+      const file = await open(pathOf(key), 'r+');
+      await file.sync().finally(() => file.close());
+      await forgetUpload(key);
+      await syncFolders(dirname(pathOf(key)), dirname(root));
     },
   };
 }

@@ -1,15 +1,33 @@
 import type { Readable } from 'node:stream';
 import type { GatewayKeys } from '@rollbook/contract/books';
+import type { DataStore } from '@tus/server';
 import type { IdentityProvider } from './identity-providers';
 import type { PaymentGateway } from './payment-gateway';
 
 export interface FileStore {
   /** Resolves once the bytes would survive a power cut. A failure leaves nothing behind. */
   put(key: string, bytes: Readable | Buffer): Promise<void>;
-  read(key: string): Promise<Readable>;
+  /** `end` is the last byte wanted. */
+  read(key: string, range?: { start: number; end: number }): Promise<Readable>;
   /** For reading parts of a large file. Nothing is fetched until it is asked for. */
   openAsBlob(key: string): Promise<Blob>;
+  /** Also an upload that was never sealed. */
   remove(key: string): Promise<void>;
+  /** A path, or a signed address, at which another program can read it. */
+  locate(key: string): Promise<string>;
+  /** Makes room for a resumable upload, which tus then fills through `uploads`, with the key as its id. */
+  beginUpload(key: string, sizeBytes: number): Promise<void>;
+  uploads(): Promise<DataStore>;
+  /** Makes a complete upload a file like any that was `put`. */
+  sealUpload(key: string): Promise<void>;
+}
+
+/** A source is what `FileStore.locate` gives. Both throw for one that is no video. */
+export interface VideoConverter {
+  /** One frame, as a JPEG. */
+  frameAt(source: string, seconds: number): Promise<Buffer>;
+  /** Writes an H.264 MP4 to a local path. */
+  convert(source: string, target: string, signal: AbortSignal): Promise<void>;
 }
 
 export interface Message {
@@ -60,5 +78,7 @@ export interface Adapters {
   connectGateway: (keys: GatewayKeys) => Promise<PaymentGateway>;
   openId: () => Promise<OpenId>;
   fileStore: FileStore;
+  /** Null where none is installed. */
+  videoConverter: () => Promise<VideoConverter | null>;
   connectMail: (server: MailServer) => MessageChannel;
 }

@@ -32,6 +32,8 @@ export interface Reader<A extends Actor = Actor> {
 /** Outside any transaction: the place for hashing, files and the network. */
 export interface Context<A extends Actor = Actor> extends Reader<A> {
   readonly adapters: Adapters;
+  /** Aborts when the server is told to stop. A stop waits for the jobs in hand, so a long one watches this. */
+  readonly stopping: AbortSignal;
   /** `work` may run again after a deadlock, so it changes nothing but the database. */
   transaction<T>(work: (tx: Tx<A>) => Promise<T>): Promise<T>;
   within(community: Community): Context;

@@ -82,6 +82,9 @@ class OpenContext extends BaseContext implements Context {
   get adapters() {
     return this.moment.runtime.adapters;
   }
+  get stopping() {
+    return this.moment.runtime.stopping.signal;
+  }
 
   protected handle(scope: Scope) {
     const { database, readHandles } = this.moment.runtime;

@@ -49,6 +49,7 @@ export interface Runtime extends Wiring {
   topics: Topic[];
   provisions: Provision[];
   events: EventEmitter<{ jobDue: [] }>;
+  stopping: AbortController;
   /** Handles for reading are kept, and with them their prepared queries. */
   readHandles: LRUCache<string, Db>;
   context(actor?: Actor, community?: Community | null): Context;
@@ -78,6 +79,7 @@ export async function openRuntime(wiring: Wiring): Promise<Runtime> {
     topics: features.flatMap(({ topics = [] }) => topics),
     provisions: features.flatMap(({ provides = [] }) => provides),
     events: new EventEmitter(),
+    stopping: new AbortController(),
     readHandles: new LRUCache({ max: 500 }),
     context: (actor = NOBODY, community = null) => createContext(runtime, actor, community),
     async close() {

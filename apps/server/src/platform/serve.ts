@@ -22,6 +22,7 @@ export async function serve(runtime: Runtime, webRoot: string) {
 
   async function stop() {
     const impatience = setTimeout(() => http.server.closeAllConnections(), STOP_GRACE_MS);
+    runtime.stopping.abort();
     await Promise.all([http.close(), worker.stop()]);
     clearTimeout(impatience);
     folder?.release();

@@ -12,11 +12,13 @@ export async function downloadFile(ctx: RequestContext, input: Input<typeof file
   if (!file.isPublic && !isSigned(ctx, input))
     throw forbidden('This link has expired. Open the file again from its page.');
 
-  const wantsThumb = input.variant === 'thumb' && isImage(file.mime);
+  // This address is bound to no viewer, so of a video it gives only the poster.
+  const isVideo = file.mime.startsWith('video/');
+  const wantsThumb = isVideo || (input.variant === 'thumb' && isImage(file.mime));
   const bytes = await ctx.adapters.fileStore.read(
     wantsThumb ? thumbPath(file.storagePath) : file.storagePath,
   );
-  describeDownload(ctx, file);
+  describeDownload(ctx, isVideo ? { name: 'poster.jpg', mime: 'image/jpeg' } : file);
   ctx.http.reply.header(
     'cache-control',
     file.isPublic ? 'public, max-age=31536000, immutable' : 'private, max-age=900',

@@ -3,11 +3,14 @@ import { anyone, read, type Feature } from '#platform';
 import { removeStoredFiles } from './commands';
 import { downloadFile } from './download';
 import createFiles from './migrations/0004-files';
+import createVideoFiles from './migrations/0140-video-files';
+import { dropIfLoose, prepareVideo } from './video/jobs';
+import { videoRoutes } from './video/routes';
 
 export const filesFeature: Feature = {
-  migrations: [createFiles],
-  routes: [read(files.download, anyone, downloadFile)],
-  jobs: [removeStoredFiles],
+  migrations: [createFiles, createVideoFiles],
+  routes: [read(files.download, anyone, downloadFile), ...videoRoutes],
+  jobs: [removeStoredFiles, prepareVideo, dropIfLoose],
 };
 
 export { deleteFiles, disownFiles, recordFile } from './commands';
@@ -15,3 +18,7 @@ export { describeDownload } from './download';
 export { presentDocument, presentPicture, presentPublicPicture } from './present';
 export { receiveFile, receiveStaffFile } from './receive';
 export { storeFile, type StoredFile } from './store';
+export { videoUses } from './video/access';
+export { videoWatched } from './video/playback';
+export { presentVideo, videosById } from './video/present';
+export { claimVideo } from './video/upload';

@@ -95,7 +95,7 @@ async function storeLargeFile(
   }
 }
 
-function newPlace({ community }: Context) {
+export function newPlace({ community }: Context) {
   const id = newId();
   return { id, storagePath: `${community.id}/${id.slice(-2)}/${id}` };
 }
@@ -117,7 +117,7 @@ async function judge(detecting: Promise<{ mime: string } | undefined>, kinds: Fi
   return mime;
 }
 
-const tidyName = (name: string) =>
+export const tidyName = (name: string) =>
   name
     .replace(/\p{Cc}/gu, '')
     .trim()

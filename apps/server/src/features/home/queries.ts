@@ -1,6 +1,7 @@
 import { applicationNews } from '#features/applications';
 import { presentCommunity } from '#features/communities';
 import { moneyNews } from '#features/dues';
+import { learningNews } from '#features/courses';
 import { listPosts } from '#features/feed';
 import { ownMemberships, standingOf } from '#features/members';
 import { verificationOf } from '#features/verification';
@@ -28,5 +29,6 @@ export async function getHome(ctx: Reader<Member>) {
     ...(await moneyNews(ctx, membership)),
     posts: (await listPosts(ctx, { limit: 3 })).items,
     application: await applicationNews(ctx),
+    learning: await learningNews(ctx),
   };
 }

@@ -7,6 +7,7 @@ import type { Runtime } from '../runtime';
 import type { Identify } from './identify';
 import { checkStorable, readInput } from './input';
 import { describeApi } from './openapi';
+import { tokenForPass } from './passes';
 import { admits, type Route } from './route';
 
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
@@ -30,7 +31,9 @@ export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Id
 
   async function admit(route: Route, request: FastifyRequest): Promise<Context> {
     checkStorable(request.params);
-    const token = request.headers.authorization?.match(/^bearer +(.+)/i)?.[1];
+    const token =
+      request.headers.authorization?.match(/^bearer +(.+)/i)?.[1] ??
+      (route.operation.takesPass && tokenForPass(runtime.context(), request.url));
     const { actor, community } = await identify(token, (request.params as { slug?: string }).slug);
     if (!admits(route, actor, community)) throw refusalFor(actor);
     return runtime.context({ userAgent: request.headers['user-agent'], ...actor }, community);

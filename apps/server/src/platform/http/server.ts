@@ -30,6 +30,8 @@ export async function createHttpServer(runtime: Runtime, webRoot: string) {
   server.setErrorHandler((error, _, reply) => answerError(error, reply, log));
   // Another site's form can post plain text here, but not JSON.
   server.removeContentTypeParser('text/plain');
+  // A piece of a resumable upload is left unread, for its route to stream.
+  server.addContentTypeParser('application/offset+octet-stream', (_request, _body, done) => done(null));
 
   await server.register(cookie);
   await server.register(multipart);

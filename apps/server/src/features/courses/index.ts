@@ -1,0 +1,27 @@
+import type { Feature } from '#platform';
+import { rechecking } from './commands/check-completion';
+import { cancelUnpaidFees, followBills } from './commands/fees';
+import createCourses from './migrations/0141-courses';
+import { sendNotice } from './notices';
+import { provisions } from './provisions';
+import { routes, topics } from './routes';
+
+export const coursesFeature: Feature = {
+  section: 'courses',
+  migrations: [createCourses],
+  routes,
+  topics,
+  jobs: [rechecking, sendNotice, cancelUnpaidFees],
+  provides: [...provisions, ...followBills],
+};
+
+export { learningNews } from './news';
+
+// What the features above build on.
+export { ENROLLED, mayTeach, runsLearning } from './access';
+export { openToBuild } from './builder/change';
+export { checkCompletion, lockEnrolment, recheckCourse } from './commands/check-completion';
+export { coursework, type Task } from './coursework';
+export { courseCompleted, courseCopied, deletingCourse } from './facts';
+export { isTaughtBy } from './faculty';
+export { checkNotArchived, openCourse, openToLearn, openToRead, openToTeach, teachersOf } from './open';

@@ -1,0 +1,102 @@
+import { createReadStream, openAsBlob } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { job, later, type Context, type VideoConverter } from '#platform';
+import { deleteFiles, removeStoredFiles } from '../commands';
+import { newPlace, removeBytes, thumbPath } from '../store';
+import { findVideo } from './access';
+import { playableSeconds } from './inspect';
+
+/** A conversion can take an hour, so a server does one at a time and keeps its other hands for other jobs. */
+let isConverting = false;
+
+export const prepareVideo = job('convert a video and make its poster', {}, convertAndIllustrate);
+
+async function convertAndIllustrate(ctx: Context, { id }: { id: string }): Promise<void> {
+  const [video, converter] = await Promise.all([findVideo(ctx, id), ctx.adapters.videoConverter()]);
+  const tryLater = () =>
+    ctx.transaction((tx) => prepareVideo.enqueue(tx, { id }, later(tx.now, { seconds: 30 })));
+  if (video?.state === 'converting') {
+    if (isConverting) return tryLater();
+    try {
+      isConverting = true;
+      if (!converter) throw new Error('ffmpeg is no longer installed');
+      await convert(ctx, converter, video);
+    } catch (error) {
+      if (ctx.stopping.aborted) return await tryLater();
+      ctx.log.warn({ err: error }, 'A video could not be converted');
+      await ctx.transaction(({ db }) =>
+        db.updateTable('videoFiles').set({ state: 'failed' }).where('id', '=', id).execute(),
+      );
+    } finally {
+      isConverting = false;
+    }
+  }
+  if (converter) await makePoster(ctx, converter, id);
+}
+
+async function convert(
+  ctx: Context,
+  converter: VideoConverter,
+  original: { id: string; storagePath: string },
+) {
+  const { id } = original;
+  const { fileStore } = ctx.adapters;
+  const scratch = join(ctx.settings.ROLLBOOK_DATA, 'converting', id);
+  await mkdir(dirname(scratch), { recursive: true, mode: 0o700 });
+  try {
+    await converter.convert(await fileStore.locate(original.storagePath), scratch, ctx.stopping);
+    const converted = await openAsBlob(scratch);
+    const durationSec = await playableSeconds(converted);
+    if (!durationSec) throw new Error('The converted video does not play');
+
+    const { storagePath } = newPlace(ctx);
+    await fileStore.put(storagePath, createReadStream(scratch));
+    await ctx.transaction(async (tx) => {
+      const stillWanted = await tx.db
+        .updateTable('files')
+        .set({ storagePath, sizeBytes: converted.size })
+        .where('id', '=', id)
+        .returning('id')
+        .executeTakeFirst();
+      await tx.db
+        .updateTable('videoFiles')
+        .set({ state: 'ready', durationSec })
+        .where('id', '=', id)
+        .execute();
+      await removeStoredFiles.enqueue(tx, {
+        storagePaths: [stillWanted ? original.storagePath : storagePath],
+      });
+    });
+  } finally {
+    await rm(scratch, { force: true });
+  }
+}
+
+async function makePoster(ctx: Context, converter: VideoConverter, id: string) {
+  const video = await findVideo(ctx, id);
+  if (video?.state !== 'ready') return;
+  const { fileStore } = ctx.adapters;
+  // The first frames are often black.
+  const frame = await converter.frameAt(
+    await fileStore.locate(video.storagePath),
+    Math.floor(video.durationSec / 10),
+  );
+  await fileStore.put(thumbPath(video.storagePath), frame);
+  const stillWanted = await ctx.transaction(({ db }) =>
+    db
+      .updateTable('videoFiles')
+      .set({ hasPoster: true })
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+  if (!stillWanted) await removeBytes(ctx, video.storagePath);
+}
+
+export const dropIfLoose = job('drop a video that was never used', {}, (ctx, { id }: { id: string }) =>
+  ctx.transaction(async (tx) => {
+    await tx.db.selectFrom('files').select('id').where('id', '=', id).forUpdate().execute();
+    if ((await findVideo(tx, id))?.usedAs === null) await deleteFiles(tx, [id]);
+  }),
+);
