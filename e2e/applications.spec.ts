@@ -222,7 +222,7 @@ test('staff design a category, and delete one only while it is unused', async ({
   await fill(page, { Name: 'Fellow', Description: 'For senior surveyors.' });
   await save();
 
-  await button(page, 'Change the term').click();
+  await page.getByRole('button', { name: 'Change the plan' }).click();
   await field(page, 'Fixed').click();
   await field(page, 'Roll late joiners over').click();
   await field(page, 'Late from: month').selectOption('September');
@@ -233,7 +233,7 @@ test('staff design a category, and delete one only while it is unused', async ({
   await see(page, '1 Jan 2029 to 31 Dec 2029');
   await checkpoint(page, 'term');
   await save();
-  await button(page, 'Change the term').click();
+  await page.getByRole('button', { name: 'Change the plan' }).click();
   await field(page, 'Roll late joiners over').click();
   await save();
   await notSee(page, 'rolls over');

@@ -54,6 +54,14 @@ export const MoneySettings = z.object({
 });
 export type MoneySettings = z.infer<typeof MoneySettings>;
 
+export const BookSettings = MoneySettings.extend({
+  today: CalendarDate,
+  closedThrough: CalendarDate.nullable(),
+  gateway: z.object({ name: GatewayName, keyEnding: z.string() }).nullable(),
+  webhookUrls: z.record(GatewayName, z.string()),
+});
+export type BookSettings = z.infer<typeof BookSettings>;
+
 const Period = z
   .object({ from: PlausibleDay, to: PlausibleDay })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The period ends before it starts.' });
@@ -66,12 +74,7 @@ export const books = operations('books', {
     method: 'GET',
     path: '/c/:slug/books',
     summary: 'The settings for bills, the journal and the gateway. Keys are never shown',
-    output: MoneySettings.extend({
-      today: CalendarDate,
-      closedThrough: CalendarDate.nullable(),
-      gateway: z.object({ name: GatewayName, keyEnding: z.string() }).nullable(),
-      webhookUrls: z.record(GatewayName, z.string()),
-    }),
+    output: BookSettings,
   },
   saveSettings: {
     method: 'PATCH',

@@ -45,6 +45,9 @@ export const Plan = z.object({
 });
 export type Plan = z.infer<typeof Plan>;
 
+export const CategoryPlan = Plan.extend({ categoryId: Id, category: z.string() });
+export type CategoryPlan = z.infer<typeof CategoryPlan>;
+
 export const DEFAULT_PLAN: Plan = {
   period: { kind: 'rolling', months: 12 },
   price: null,
@@ -70,7 +73,7 @@ export const dues = operations('dues', {
     method: 'GET',
     path: '/c/:slug/plans',
     summary: "Each category's plan",
-    output: pageOf(Plan.extend({ categoryId: Id, category: z.string() })),
+    output: pageOf(CategoryPlan),
   },
   savePlan: {
     method: 'PUT',

@@ -1,5 +1,6 @@
 import { home } from '@rollbook/contract/home';
 import { communityPath } from '@rollbook/contract/links';
+import { formatMoney } from '@rollbook/contract/money';
 import type { Operation, Output } from '@rollbook/contract/operation';
 import { useLocalSearchParams } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
@@ -44,6 +45,7 @@ export function useCommunity() {
     ...visit,
     /** Whether the server's access rule for an operation admits this user. */
     can: (operation: Pick<Operation, 'id'>) => visit.can.includes(operation.id),
+    money: (amount: number) => formatMoney(amount, visit.community.currency),
     path: (...parts: string[]) => communityPath(visit.community.slug, ...parts),
   };
 }

@@ -21,12 +21,15 @@ import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Landmark from 'lucide-react-native/icons/landmark';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import Receipt from 'lucide-react-native/icons/receipt-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
@@ -34,6 +37,7 @@ import SquareUser from 'lucide-react-native/icons/square-user';
 import Tags from 'lucide-react-native/icons/tags';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import type { Glyph } from '@/ui';
@@ -69,6 +73,13 @@ const FOR_MEMBERS: Entry[] = [
     // By its id, which keeps the contract out of the script that Home loads.
     needs: { id: 'library.folders' },
   },
+  {
+    label: 'Payments',
+    hint: 'Dues, bills and receipts',
+    icon: Wallet,
+    path: ['payments'],
+    needs: { id: 'payments.mine' },
+  },
   { label: 'My Page', tab: 'Me', icon: SquareUser, path: ['me'], needs: home.get },
 ];
 
@@ -102,6 +113,29 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: ScanLine,
       path: ['scanner'],
       needs: cards.scan,
+    },
+  ],
+  Money: [
+    {
+      label: 'All payments',
+      hint: 'Bills, reminders and refunds',
+      icon: Receipt,
+      path: ['payments'],
+      needs: { id: 'payments.record' },
+    },
+    {
+      label: 'Renewals',
+      hint: 'Plans, and the run that bills them',
+      icon: RefreshCw,
+      path: ['renewals'],
+      needs: { id: 'dues.run' },
+    },
+    {
+      label: 'Books',
+      hint: 'Debts, receipts, the journal and cards',
+      icon: Landmark,
+      path: ['books'],
+      needs: { id: 'books.settings' },
     },
   ],
   Community: [

@@ -31,6 +31,14 @@ export function StatusBanner({
   children?: ReactNode;
 }) {
   const stamp = status === 'not_started' ? undefined : STATUSES[status];
+  const { membership, path } = useCommunity();
+  if (status === 'approved' && membership?.status === 'applicant') {
+    return (
+      <Banner tone="good" title="Approved" text="Your membership begins once its first bill is paid.">
+        <Button label="See my payments" href={path('payments')} />
+      </Banner>
+    );
+  }
   return (
     <Banner tone={stamp?.tone} title={NEWS[status].title ?? stamp?.label} text={text ?? NEWS[status].text}>
       {children}

@@ -63,7 +63,7 @@ export function CategoriesScreen() {
 }
 
 function CategoryRow({ id, name, description }: { id: string; name: string; description: string }) {
-  const { path, can } = useCommunity();
+  const { path, can, money } = useCommunity();
   const isOwn = ({ categoryId }: { categoryId: string }) => categoryId === id;
   const plan = useRead(dues.plans, {}).data?.items.find(isOwn);
   const form = useRead(applications.forms, {}, { enabled: can(applications.forms) }).data?.items.find(isOwn);
@@ -75,7 +75,11 @@ function CategoryRow({ id, name, description }: { id: string; name: string; desc
       trailing={form?.open === false && <StatusPill label="Closed" tone="neutral" />}
     >
       <Text variant="small" color="muted">
-        {dotted(plan && describePeriod(plan.period), form && formatCount(form.steps.length, 'approval step'))}
+        {dotted(
+          plan?.price ? money(plan.price) : null,
+          plan && describePeriod(plan.period),
+          form && formatCount(form.steps.length, 'approval step'),
+        )}
       </Text>
     </ListRow>
   );

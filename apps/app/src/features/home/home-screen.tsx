@@ -5,7 +5,9 @@ import { ApplicationBanner } from '@/features/applications/application-banner';
 import { InvitationToApply } from '@/features/applications/invitation-to-apply';
 import { WaitingPanel } from '@/features/applications/review/waiting-panel';
 import { ShowCardButton } from '@/features/cards/show-card-button';
+import { RenewalBanner } from '@/features/dues/renewal-banner';
 import { PostRows } from '@/features/feed/post-rows';
+import { DebtBanner } from '@/features/payments/debt-banner';
 import { useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useDestinations } from '@/shell/destinations';
@@ -27,9 +29,11 @@ export function HomeScreen() {
   return (
     <Screen title="Home" onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<Skeleton blocks={[160, 104]} />}>
-        {({ membership, application, posts }) => (
+        {({ membership, application, renewal, debt, posts }) => (
           <>
             {application && <ApplicationBanner status={application.status} />}
+            {renewal && <RenewalBanner renewal={renewal} />}
+            {debt && <DebtBanner {...debt} />}
             <ProveAddressBanner />
             <StandingCard standing={membership}>
               <ShowCardButton />

@@ -1,6 +1,7 @@
 import { members, memberTopics } from '@rollbook/contract/members';
 import { records } from '@rollbook/contract/records';
 import { useLocalSearchParams } from 'expo-router';
+import { BillsPanel } from '@/features/dues/bills-panel';
 import { AccountPanel } from '@/features/invitations/account-panel';
 import { ActivityPanel } from '@/features/members/activity-panel';
 import { NotesPanel } from '@/features/members/notes-panel';
@@ -30,6 +31,7 @@ export function MemberRecordScreen() {
             <DepartureBanner record={member} />
             <DetailsPanel record={member} />
             <TermsPanel record={member} />
+            <BillsPanel person={member} />
             <DocumentsPanel record={member} />
             {member.departure !== 'died' && <AccountPanel person={member} />}
             <VerificationPanel id={id} />

@@ -2,6 +2,7 @@ import { members } from '@rollbook/contract/members';
 import { InviteAction } from '@/features/invitations/invite-action';
 import { RecordActions } from '@/features/members/bulk/record-actions';
 import { RollScreen } from '@/features/members/list/roll-screen';
+import { BillAction } from '@/features/payments/office/bill-action';
 import { VerificationAction } from '@/features/verification/verification-action';
 import { useCommunity } from '@/platform/community';
 import { NoAccess, Screen } from '@/ui';
@@ -14,6 +15,7 @@ export function MembersScreen() {
           <RecordActions {...selected} />
           <InviteAction {...selected} />
           <VerificationAction {...selected} />
+          <BillAction {...selected} />
         </>
       )}
     />

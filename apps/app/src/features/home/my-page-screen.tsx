@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { OwnRecordPanel } from '@/features/members/record/own-record-panel';
 import { BlockedPanel } from '@/features/moderation/blocked-panel';
@@ -11,7 +12,7 @@ import { ListRow, NoAccess, RowsCard, Screen } from '@/ui';
 import { StandingCard } from './standing-card';
 
 export function MyPageScreen() {
-  const { membership } = useCommunity();
+  const { membership, path } = useCommunity();
   return (
     <Screen title="My Page" onRefresh={refresh}>
       {membership ? (
@@ -24,6 +25,7 @@ export function MyPageScreen() {
       {membership && <ProfilePanel />}
       {membership && <OwnRecordPanel />}
       <RowsCard>
+        {membership && <ListRow icon={Wallet} title="Payments" href={path('payments')} />}
         <ListRow icon={KeyRound} title="Account" href="/account" />
         <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />
       </RowsCard>

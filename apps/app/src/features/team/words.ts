@@ -14,7 +14,7 @@ export const DUTIES: Record<Duty, { label: string; hint: string }> = {
 };
 
 /** These open no screen, so they are shown only for someone who holds them. */
-export const IDLE_DUTIES: Duty[] = ['finance', 'events'];
+export const IDLE_DUTIES: Duty[] = ['events'];
 
 export const describeDuties = ({ duties }: Teammate) =>
   dotted(

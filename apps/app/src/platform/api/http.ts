@@ -4,7 +4,7 @@ import { toRequest } from '@rollbook/contract/request';
 import { reportUnreachable } from '../connection';
 import { serverUrl } from '../server-url';
 
-const TIMEOUT_MS = { usual: 20_000, upload: 600_000 };
+const TIMEOUT_MS = { usual: 20_000, transfer: 600_000 };
 
 export class ApiError extends Error {
   constructor(
@@ -28,7 +28,10 @@ export async function send<Op extends Operation>(
 ): Promise<Output<Op>> {
   const { path, init } = toRequest(operation, args, options);
   const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), options.form ? TIMEOUT_MS.upload : TIMEOUT_MS.usual);
+  const timer = setTimeout(
+    () => patience.abort(),
+    operation.transfer ? TIMEOUT_MS.transfer : TIMEOUT_MS.usual,
+  );
 
   let answer: { ok: boolean; body: unknown };
   try {

@@ -3,6 +3,7 @@ export { refresh, wasRefused } from './cache';
 export { call, type PickedFile } from './call';
 export { ApiError } from './http';
 export { patchCached } from './patch';
+export { useDownload } from './use-download';
 export { useDraft } from './use-draft';
 export { useForm, type ApiForm } from './use-form';
 export { useInstantWrite } from './use-instant-write';

@@ -13,8 +13,18 @@ export async function openDocument({ url }: Linked) {
 
 /** The share sheet is where a phone saves a file, or hands it to another app. */
 export async function saveDocument({ url, name, mime }: Linked) {
+  const { uri } = await File.downloadFileAsync(serverUrl(url), placeFor(name));
+  await shareAsync(uri, { mimeType: mime });
+}
+
+export async function saveBytes(bytes: ArrayBuffer, name: string) {
+  const file = placeFor(name);
+  file.write(new Uint8Array(bytes));
+  await shareAsync(file.uri);
+}
+
+function placeFor(name: string) {
   const folder = new Directory(Paths.cache, randomUUID());
   folder.create();
-  const { uri } = await File.downloadFileAsync(serverUrl(url), new File(folder, name.replaceAll('/', '_')));
-  await shareAsync(uri, { mimeType: mime });
+  return new File(folder, name.replaceAll('/', '_'));
 }

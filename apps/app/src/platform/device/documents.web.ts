@@ -7,3 +7,10 @@ export const openDocument: typeof Native.openDocument = ({ url }) => follow({ hr
 
 export const saveDocument: typeof Native.saveDocument = ({ url, name }) =>
   follow({ href: url, download: name });
+
+export const saveBytes: typeof Native.saveBytes = async (bytes, name) => {
+  const href = URL.createObjectURL(new Blob([bytes]));
+  await follow({ href, download: name });
+  // Safari reads it only once the user has agreed to the download.
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+};

@@ -18,6 +18,8 @@ export interface TableColumn<Item, Sort extends string = never> {
   /** The least it needs. Spare room is shared out in proportion. */
   width: number;
   sort?: Sort;
+  /** Figures line up on the right. */
+  isFigure?: boolean;
   cell: (item: Item) => ReactNode;
 }
 
@@ -96,7 +98,7 @@ function Header<Item, Sort extends string>({
   const direction =
     sort && sorting?.by === sort ? (sorting.descending ? 'descending' : 'ascending') : undefined;
   const name = (
-    <Row gap={4} style={styles.cell}>
+    <Row gap={4} style={[styles.cell, column.isFigure && styles.figure]}>
       <Text variant="caption" color={direction ? 'text' : 'muted'} numberOfLines={1}>
         {title}
       </Text>
@@ -141,7 +143,7 @@ function TableRow<Item>({
       {columns.map((column, index) => {
         const value = column.cell(item);
         const content = (
-          <Row gap={12} style={styles.cell}>
+          <Row gap={12} style={[styles.cell, column.isFigure && styles.figure]}>
             {typeof value === 'string' ? (
               <Text variant="small" numberOfLines={1}>
                 {value}
@@ -163,6 +165,7 @@ function TableRow<Item>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  figure: { justifyContent: 'flex-end' },
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { minHeight: TAP_TARGET, paddingHorizontal: 12, paddingVertical: 6 },
 });

@@ -6,19 +6,19 @@ import type { Labelling } from './labelled';
 interface NumberProps extends Labelling {
   value: number | null | undefined;
   /** Null while it is empty, and `NaN`, which no schema accepts, while it cannot be read. */
-  onChange: (value: number | null) => void;
+  onChange(this: void, value: number | null | undefined): void;
 }
 
 /** Keeps what was typed for as long as it stands for the value. */
 function useTyped(
   { value = null, onChange }: NumberProps,
   write: (value: number) => string,
-  read: (text: string) => number,
+  read: (text: string) => number | null,
 ) {
   const [typed, setTyped] = useState<{ text: string; value: number | null }>();
   const written = value === null || Number.isNaN(value) ? '' : write(value);
   function change(text: string) {
-    const next = text.trim() ? read(text) : null;
+    const next = read(text);
     setTyped({ text, value: next });
     onChange(next);
   }
@@ -32,7 +32,7 @@ export function MoneyField({ currency, ...props }: NumberProps & { currency: str
     (amount) => toDecimal(amount, currency),
     (text) => {
       const reading = parseAmount(text, currency);
-      return 'amount' in reading ? reading.amount : NaN;
+      return 'amount' in reading ? reading.amount : text.trim() ? NaN : null;
     },
   );
   const reading = parseAmount(typed.value, currency);
@@ -51,7 +51,12 @@ export function MoneyField({ currency, ...props }: NumberProps & { currency: str
   );
 }
 
+/** Empty, it is 0. */
 export function PercentField(props: NumberProps) {
-  const typed = useTyped(props, String, (text) => Number(text.replace(',', '.').replace('%', '')));
+  const typed = useTyped(
+    props,
+    (percent) => String(percent || ''),
+    (text) => Number(text.replace(',', '.').replace('%', '')),
+  );
   return <Field {...props} {...typed} kind="decimal" label={`${props.label} (%)`} />;
 }

@@ -1,9 +1,7 @@
-import { DEFAULT_PLAN, type dues, type Plan } from '@rollbook/contract/dues';
+import { DEFAULT_PLAN, type CategoryPlan, type dues } from '@rollbook/contract/dues';
 import type { Input } from '@rollbook/contract/operation';
 import { found, type Reader, type Tx } from '#platform';
 import { termOf } from './term-dates';
-
-export type CategoryPlan = Plan & { categoryId: string; category: string };
 
 export async function plansOf({ db }: Reader): Promise<CategoryPlan[]> {
   const rows = await db

@@ -1,16 +1,14 @@
-import type { MemberFilter, Selection } from '@rollbook/contract/members';
 import type { Named } from '@rollbook/contract/schemas';
 import { useState } from 'react';
-import { spellView } from './use-roll-view';
 
 /** Who is ticked. "All" means all who match, loaded or not. Another filter starts afresh. */
-export function useSelection(filter: MemberFilter, matching = 0) {
-  const nobody = { of: spellView(filter), all: false, flipped: [] as string[] };
+export function useSelection<Filter>(filter: Filter, matching = 0) {
+  const nobody = { of: JSON.stringify(filter), all: false, flipped: [] as string[] };
   const [state, setState] = useState(nobody);
   if (state.of !== nobody.of) setState(nobody);
 
   const { all, flipped } = state;
-  const selection: Selection = all ? { filter, except: flipped } : { ids: flipped };
+  const selection = all ? { filter, except: flipped } : { ids: flipped };
   const count = all ? matching - flipped.length : flipped.length;
   const isWhole = all && flipped.length === 0;
   return {

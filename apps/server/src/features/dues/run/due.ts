@@ -1,8 +1,7 @@
 import { addToDay } from '@rollbook/contract/calendar';
-import { MAX_GRACE_MONTHS } from '@rollbook/contract/dues';
+import { MAX_GRACE_MONTHS, type CategoryPlan } from '@rollbook/contract/dues';
 import { unindexed, type Reader } from '#platform';
 import { BILLED_DAYS_AHEAD } from '../calendar';
-import type { CategoryPlan } from '../plans';
 
 // Who is due for each step on a day. The run and its rehearsal both read these.
 

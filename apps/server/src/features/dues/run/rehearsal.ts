@@ -1,8 +1,8 @@
-import type { dues } from '@rollbook/contract/dues';
+import type { CategoryPlan, dues } from '@rollbook/contract/dues';
 import { sumOf } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import { readPage, type Reader } from '#platform';
-import { planIn, plansOf, type CategoryPlan } from '../plans';
+import { planIn, plansOf } from '../plans';
 import { priceOfRenewal } from '../quote';
 import type { Renewer } from '../renewal';
 import { selectLapsing, selectUnbilled, selectUnreminded } from './due';

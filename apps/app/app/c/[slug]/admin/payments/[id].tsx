@@ -1,0 +1,1 @@
+export { OfficeBillScreen as default } from '@/features/payments/office/bill-screen';

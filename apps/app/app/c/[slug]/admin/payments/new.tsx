@@ -1,0 +1,1 @@
+export { NewBillScreen as default } from '@/features/payments/office/new-bill-screen';

@@ -1,0 +1,162 @@
+import { dues, RunStep } from '@rollbook/contract/dues';
+import { BILLS_TOPIC } from '@rollbook/contract/payments';
+import { CalendarDate } from '@rollbook/contract/schemas';
+import { z } from 'zod';
+import { formatPeople } from '@/features/members/words';
+import { refresh, useList, useLive, useRead, useWrite } from '@/platform/api';
+import { useBackTo, useCommunity } from '@/platform/community';
+import { useAddressState } from '@/platform/use-address-state';
+import {
+  Banner,
+  Button,
+  Card,
+  Columns,
+  ConfirmButton,
+  DayChip,
+  dotted,
+  Figure,
+  formatDay,
+  formatInstant,
+  labelledOptions,
+  ListRow,
+  QueryView,
+  RowsCard,
+  Screen,
+  Section,
+  ShowMore,
+  Tabs,
+  Text,
+} from '@/ui';
+import { PlanRow } from './plan-panel';
+
+const STEPS: Record<RunStep, { label: string; nobody: string }> = {
+  billed: { label: 'Billed', nobody: 'Nobody would be billed. Only plans with a price are billed.' },
+  reminded: { label: 'Reminded', nobody: 'Nobody would be reminded.' },
+  lapsed: { label: 'Lapsed', nobody: 'Nobody’s grace would have run out by then.' },
+};
+
+const View = z.object({ on: CalendarDate.optional(), step: RunStep.default('billed') });
+
+const WHAT_IT_DOES =
+  'It bills 30 days before a term ends, and reminds 7 days before, on the day and 14 days after.';
+
+export function RenewalsScreen() {
+  const [{ on, step }, change] = useAddressState(View);
+  const plans = useRead(dues.plans, {}).data?.items ?? [];
+  useLive(BILLS_TOPIC, [dues.run, dues.rehearse, dues.rehearsed]);
+  return (
+    <Screen title="Renewals" width="page" back={useBackTo('admin')} onRefresh={refresh}>
+      <QueryView query={useRead(dues.run, {})}>
+        {(run) => (
+          <>
+            <RunSwitch {...run} />
+            {plans.length > 0 && (
+              <Section title="Plans">
+                <RowsCard>
+                  {plans.map((plan) => (
+                    <PlanRow key={plan.categoryId} plan={plan} isNamed />
+                  ))}
+                </RowsCard>
+              </Section>
+            )}
+            <Section title="Rehearsal">
+              <Card>
+                <DayChip
+                  label="If it next ran on"
+                  value={on ?? run.today}
+                  onChange={(day) => change({ on: day })}
+                />
+                <Totals on={on ?? run.today} />
+              </Card>
+              <Tabs tabs={labelledOptions(STEPS)} value={step} onChange={(next) => change({ step: next })} />
+              <People on={on ?? run.today} step={step} />
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function RunSwitch({ isOn, finishedAt, today }: { isOn: boolean; finishedAt: string | null; today: string }) {
+  const { money } = useCommunity();
+  const billed = useRead(dues.rehearse, { on: today }, { save: false }).data?.billed;
+  const { run, ...state } = useWrite(dues.switchRun);
+  return isOn ? (
+    <Banner
+      tone="good"
+      title="The renewal run is on"
+      text={`${WHAT_IT_DOES}${finishedAt ? ` It last ran ${formatInstant(finishedAt)}.` : ''}`}
+    >
+      <Button label="Switch off" {...state} onPress={() => run({ isOn: false })} />
+    </Banner>
+  ) : (
+    <Banner
+      tone="warn"
+      title="The renewal run is off"
+      text={`${WHAT_IT_DOES} Look at the rehearsal below first.`}
+    >
+      {billed && (
+        <ConfirmButton
+          kind="primary"
+          label="Switch on"
+          question={{
+            title: 'Switch on the renewal run?',
+            text: `It bills ${formatPeople(billed.people)} now, for ${money(billed.amount)} in all, and others as their time comes.`,
+          }}
+          {...state}
+          onPress={() => run({ isOn: true })}
+        />
+      )}
+    </Banner>
+  );
+}
+
+function Totals({ on }: { on: string }) {
+  const { money } = useCommunity();
+  const totals = useRead(dues.rehearse, { on }, { save: false }).data;
+  return (
+    <Columns minWidth={130}>
+      {RunStep.options.map((step) => (
+        <Figure
+          key={step}
+          label={STEPS[step].label}
+          value={totals ? formatPeople(totals[step].people) : '…'}
+          note={totals ? money(totals[step].amount) : '…'}
+        />
+      ))}
+    </Columns>
+  );
+}
+
+function People({ on, step }: { on: string; step: RunStep }) {
+  const { money, path, can } = useCommunity();
+  const list = useList(dues.rehearsed, { on, step }, { save: false });
+  return (
+    <>
+      <QueryView
+        query={list}
+        empty={
+          <Card>
+            <Text color="muted">{STEPS[step].nobody}</Text>
+          </Card>
+        }
+      >
+        {(people) => (
+          <RowsCard>
+            {people.map(({ id, name, number, category, expiresOn, amount }) => (
+              <ListRow
+                key={id}
+                href={can({ id: 'records.get' }) ? path('admin', 'members', id) : undefined}
+                title={name}
+                subtitle={dotted(number, category, `last day ${formatDay(expiresOn)}`)}
+                trailing={<Text variant="small">{amount > 0 ? money(amount) : ''}</Text>}
+              />
+            ))}
+          </RowsCard>
+        )}
+      </QueryView>
+      <ShowMore list={list} />
+    </>
+  );
+}
