@@ -4,6 +4,7 @@ import type { Runtime } from '../../src/platform/runtime';
 import { seedApplications } from './applications';
 import { seedScans } from './cards';
 import { seedLibrary } from './library';
+import { seedMoney } from './money';
 import { seedProfiles } from './profiles';
 import { seedRecords } from './records';
 import { seedRoll, type Demo } from './roll';
@@ -18,6 +19,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedScans,
   seedTeam,
   seedVerification,
+  seedMoney,
   seedLibrary,
   seedApplications,
   seedTalk,

@@ -5,8 +5,12 @@ import type { Runtime } from '../platform/runtime';
 import { readSettings } from '../platform/settings';
 
 /** Opens the installation that the environment names, for as long as `work` takes. */
-export async function withApp(work: (runtime: Runtime) => Promise<void>, environment = process.env) {
-  const runtime = await openApp(readSettings(environment));
+export async function withApp(
+  work: (runtime: Runtime) => Promise<void>,
+  environment = process.env,
+  surroundings?: Parameters<typeof openApp>[1],
+) {
+  const runtime = await openApp(readSettings(environment), surroundings);
   await work(runtime).finally(() => runtime.close());
 }
 

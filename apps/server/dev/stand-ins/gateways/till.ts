@@ -34,6 +34,12 @@ export interface Voice {
   headersFor: (body: string, secret: string, seconds: number) => Record<string, string>;
 }
 
+export const keysFor = (label: string) => ({
+  keyId: `rzp_test_${label}`,
+  secretKey: `sk_test_${label}`,
+  webhookSecret: `whsec_${label}`,
+});
+
 export const madeUpId = (prefix: string) => `${prefix}_${randomBytes(7).toString('hex')}`;
 
 /** What both stand-in gateways know, and the levers by which a payer, a bank or a bad day changes it. */
@@ -57,12 +63,7 @@ export class Till {
   }
 
   openAccount(name: GatewayKeys['name'], label: string, webhookUrls: string[]) {
-    const keys = {
-      keyId: `rzp_test_${label}`,
-      secretKey: `sk_test_${label}`,
-      webhookSecret: `whsec_${label}`,
-    };
-    const account = { name, ...keys, webhookUrls };
+    const account = { name, ...keysFor(label), webhookUrls };
     this.accounts.push(account);
     return account;
   }

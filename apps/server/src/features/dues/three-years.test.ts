@@ -15,6 +15,7 @@ import { join } from './commands/join';
 import { runRenewals } from './run/run';
 
 const [MEMBERS, STEPS, DAYS_A_STEP] = [500, 100, 11];
+const LEAST_CARD_CHARGE = 100;
 
 const server = await testServer({ mail: false, now: '2027-01-10T09:00:00Z' });
 server.runtime.log.level = 'error';
@@ -38,6 +39,7 @@ async function learnOfNewBills() {
 }
 
 async function payByCard(bill) {
+  if (owed(bill) < LEAST_CARD_CHARGE) return payByCheque(bill, owed(bill));
   const checkout = await checkOut(server, payUrlOf(guild.context(), bill.id));
   expect(checkout.amount).toBe(owed(bill));
   if (random.chance(0.15)) return;

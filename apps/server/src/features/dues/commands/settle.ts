@@ -60,5 +60,9 @@ export async function forgetTerm(tx: Tx, { id }: BillRow) {
 
 export async function cancelBilledTerms(tx: Tx, membershipId: string, reason: string) {
   await lockBooks(tx);
-  for (const { billId } of await openTermsOf(tx, membershipId)) await cancelBill(tx, billId, reason);
+  for (const { billId } of await openTermsOf(tx, membershipId)) {
+    await cancelBill(tx, billId, reason);
+    // With the row gone, the run bills them afresh should they turn out to stay.
+    await tx.db.deleteFrom('billedTerms').where('billId', '=', billId).execute();
+  }
 }

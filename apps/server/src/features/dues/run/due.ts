@@ -32,7 +32,7 @@ export function selectUnbilled(ctx: Reader, plans: CategoryPlan[], on: string) {
 }
 
 export const selectUnreminded = ({ db }: Reader, on: string) =>
-  db.selectFrom('billedTerms').where('remindOn', '<=', on);
+  db.selectFrom('billedTerms').where('remindOn', '<=', on).where(unindexed('cancelOn'), '>', on);
 
 /** Those whose first day out of grace lies between today and that day. */
 export function selectLapsing(ctx: Reader, on: string) {
