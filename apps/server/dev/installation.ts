@@ -22,6 +22,7 @@ export async function temporaryInstallation(postgresUrl: string | undefined) {
     Object.assign(environment, { DATABASE_URL: url.href, ROLLBOOK_SECRET: randomBytes(32).toString('hex') });
   }
   return {
+    folder,
     environment,
     remove: async () => {
       if (postgresUrl) await runOn(postgresUrl, `drop schema ${schema} cascade`);

@@ -1,4 +1,4 @@
-import { createCommunity } from '#features/communities';
+import { createCommunity, loadCommunity } from '#features/communities';
 import { createCategory, createChapter, grantDuty, wordRowsOf } from '#features/members';
 import { fold, type Context } from '#platform';
 import { passwordHash } from '../builders';
@@ -8,25 +8,33 @@ import { insertRows } from './insert-rows';
 import { seededRandom, type Random } from './random';
 import { SYLLABLES } from './sentences';
 
+const COMMUNITY = { name: 'Large Association', slug: 'large' };
 const LARGE_ROLL = 100_000;
 const OWNERS = 20;
 
-export type Association = Awaited<ReturnType<typeof generateRoll>>;
+type Tools = Awaited<ReturnType<typeof toolsFor>>;
+export type Association = Tools & Roll;
+
+/** The part of an association that is plain data. */
+export type Roll = Awaited<ReturnType<typeof generateRoll>>;
 
 /** A feature's rows. Counts are for the large association, and go through `scaled`. */
 export type Part = (association: Association) => Promise<void>;
 
-/** The community and its people. A `scale` of 1 is the large association, and 0.01 the small one. */
-export async function generateRoll(outside: Context, { scale, seed }: { scale: number; seed: number }) {
-  const random = seededRandom(seed);
-  const scaled = (count: number) => Math.max(1, Math.round(count * scale));
+/** A `scale` of 1 is the large association, and 0.01 the small one. */
+export async function toolsFor(outside: Context, { scale, seed }: { scale: number; seed: number }) {
   const ctx = outside.within(
-    await outside.transaction((tx) => createCommunity(tx, { name: 'Large Association', slug: 'large' })),
+    (await loadCommunity(outside, 'slug', COMMUNITY.slug)) ??
+      (await outside.transaction((tx) => createCommunity(tx, COMMUNITY))),
   );
+  const scaled = (count: number) => Math.max(1, Math.round(count * scale));
   /** The instant, and the day, that many days from now. */
   const instantIn = (days: number) => new Date(Date.parse(ctx.now) + days * 86_400_000).toISOString();
   const dayIn = (days: number) => instantIn(days).slice(0, 10);
+  return { ctx, random: seededRandom(seed), scaled, instantIn, dayIn };
+}
 
+export async function generateRoll({ ctx, random, scaled, instantIn, dayIn }: Tools) {
   const named = (count: number, word: string, create: typeof createChapter) =>
     Promise.all(
       Array.from(
@@ -131,7 +139,7 @@ export async function generateRoll(outside: Context, { scale, seed }: { scale: n
   const active = people
     .slice(OWNERS)
     .filter(({ suspended, expiresOn }) => !suspended && expiresOn >= ctx.today);
-  return { ctx, random, scaled, instantIn, dayIn, categoryIds, chapterIds, people, owners, active };
+  return { categoryIds, chapterIds, people, owners, active };
 }
 
 function inventName(random: Random) {

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { searchWords, signAccessToken } from '#platform';
 import { clientOf, testServer } from '#test';
-import { generateRoll } from '../../../../dev/large/roll';
+import { generateRoll, toolsFor } from '../../../../dev/large/roll';
 import { statusOn } from '../status';
 
 const server = await testServer();
@@ -21,10 +21,8 @@ async function everyPage(caller, args) {
 }
 
 test('any filter and sort, page by page, gives what a plain reading of the roll gives', async () => {
-  const { ctx, people, owners, categoryIds, chapterIds } = await generateRoll(server.runtime.context(), {
-    scale: 0.016,
-    seed: 5,
-  });
+  const tools = await toolsFor(server.runtime.context(), { scale: 0.016, seed: 5 });
+  const { ctx, people, owners, categoryIds, chapterIds } = { ...tools, ...(await generateRoll(tools)) };
   const owner = clientOf(server.url, {
     slug: ctx.community.slug,
     token: () => signAccessToken(ctx, owners[0].userId),
