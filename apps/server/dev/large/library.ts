@@ -1,5 +1,4 @@
-import { createFolder, sortKey } from '#features/library';
-import { searchWords } from '#platform';
+import { createFolder } from '#features/library';
 import { insertRows } from './insert-rows';
 import type { Part } from './roll';
 import { inventSentence } from './sentences';
@@ -26,7 +25,6 @@ export const generateLibrary: Part = async ({ ctx, random, scaled, instantIn, ch
       fileId: id,
       folderId: random.popular(folderIds),
       title,
-      sortTitle: sortKey(title),
       description,
     };
   });
@@ -43,11 +41,4 @@ export const generateLibrary: Part = async ({ ctx, random, scaled, instantIn, ch
     documents.map(({ id, title }) => ({ ...file, id, name: title, storagePath: id })),
   );
   await insertRows(ctx, 'libraryDocuments', documents);
-  await insertRows(
-    ctx,
-    'libraryWords',
-    documents.flatMap(({ id, title, description }) =>
-      searchWords(`${title} ${description}`).map((word) => ({ word, documentId: id })),
-    ),
-  );
 };

@@ -1,6 +1,6 @@
 import { BUILT_IN_FIELDS } from '@rollbook/contract/profiles';
 import { createField } from '#features/members';
-import { defaultVisibility, entryRowsOf, listingRowsOf, saveDirectorySettings } from '#features/profiles';
+import { defaultVisibility, entryRowsOf, listingOf, saveDirectorySettings } from '#features/profiles';
 import { inventProfile, PROFILE_FIELDS } from '../sample-profiles';
 import { insertRows } from './insert-rows';
 import type { Part } from './roll';
@@ -13,7 +13,7 @@ export const generateProfiles: Part = async ({ ctx, random, people }) => {
   });
   const made = people
     .filter(() => random.chance(0.5))
-    .map(({ id, name }) => {
+    .map(({ id }) => {
       const { values, visibility, ...listing } = inventProfile(random);
       const entries = [...BUILT_IN_FIELDS, ...PROFILE_FIELDS].map((field) => ({
         field,
@@ -22,7 +22,7 @@ export const generateProfiles: Part = async ({ ctx, random, people }) => {
       }));
       return {
         values: entryRowsOf(id, entries),
-        ...listingRowsOf({ membershipId: id, personName: name, entries, ...listing }),
+        profile: listingOf({ membershipId: id, entries, ...listing }),
       };
     });
   await insertRows(
@@ -34,10 +34,5 @@ export const generateProfiles: Part = async ({ ctx, random, people }) => {
     ctx,
     'profileValues',
     made.flatMap(({ values }) => values),
-  );
-  await insertRows(
-    ctx,
-    'profileWords',
-    made.flatMap(({ words }) => words),
   );
 };

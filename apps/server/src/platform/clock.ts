@@ -10,6 +10,15 @@ type ExactDuration = Pick<DurationLikeObject, 'days' | 'hours' | 'minutes' | 'se
 export const later = (instant: string, duration: ExactDuration) =>
   new Date(Date.parse(instant) + Duration.fromObject(duration).toMillis()).toISOString();
 
+// Requests that are served together begin in the same millisecond.
+let last = { milliseconds: NaN, instant: '' };
+
+export function instantAt(milliseconds: number) {
+  if (milliseconds !== last.milliseconds)
+    last = { milliseconds, instant: new Date(milliseconds).toISOString() };
+  return last.instant;
+}
+
 // Zone look-ups are slow, every request needs one, and no date changes within a minute.
 const days = new LRUCache<string, string>({ max: 1000 });
 

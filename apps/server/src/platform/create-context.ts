@@ -1,9 +1,9 @@
 import type { Actor, Community } from './actor';
-import { todayIn } from './clock';
+import { instantAt, todayIn } from './clock';
 import type { Context, Reader, Tx } from './context';
 import type { Db } from './database/database';
 import type { Run } from './database/engine';
-import { keyOfScope, type Scope } from './database/scope';
+import type { Scope } from './database/scope';
 import { admits, belongsToCommunity } from './http/route';
 import type { Runtime } from './runtime';
 import type { Slot } from './slots';
@@ -16,10 +16,11 @@ interface Moment {
 }
 
 export const createContext = (runtime: Runtime, actor: Actor, community: Community | null): Context =>
-  new OpenContext({ runtime, actor, community, now: new Date(runtime.clock()).toISOString() });
+  new OpenContext({ runtime, actor, community, now: instantAt(runtime.clock()) });
 
 abstract class BaseContext implements Reader {
   #db: Db | undefined;
+  #today: string | undefined;
 
   constructor(protected readonly moment: Moment) {}
 
@@ -43,7 +44,7 @@ abstract class BaseContext implements Reader {
     return this.moment.now;
   }
   get today() {
-    return todayIn(this.community.timeZone, this.now);
+    return (this.#today ??= todayIn(this.community.timeZone, this.now));
   }
   get settings() {
     return this.moment.runtime.settings;
@@ -87,11 +88,8 @@ class OpenContext extends BaseContext implements Context {
   }
 
   protected handle(scope: Scope) {
-    const { database, readHandles } = this.moment.runtime;
-    const key = keyOfScope(scope);
-    let db = readHandles.get(key);
-    if (!db) readHandles.set(key, (db = database.handle(database.engine.read, scope)));
-    return db;
+    const { database } = this.moment.runtime;
+    return database.handle(database.engine.read, scope);
   }
 
   async transaction<T>(work: (tx: Tx) => Promise<T>) {

@@ -7,6 +7,9 @@ export interface Tables extends PlatformTables {}
 export * from './access';
 export type * from './actor';
 export type * from './adapters';
+export { catalogue } from './catalogue/catalogue';
+export { match, type Match } from './catalogue/match';
+export type { Entry, Hit } from './catalogue/segment';
 export { later, todayIn } from './clock';
 export type * from './context';
 export { toCsv, type Cell } from './csv';

@@ -1,12 +1,11 @@
 import { EventEmitter } from 'node:events';
-import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Actor, Community } from './actor';
 import type { Adapters } from './adapters';
 import type { Clock } from './clock';
 import type { Context, Reader } from './context';
 import { createContext } from './create-context';
-import { openDatabase, type Database, type Db } from './database/database';
+import { openDatabase, type Database } from './database/database';
 import type { Feature } from './feature';
 import { forgetOldKeys } from './http/idempotency';
 import type { Route } from './http/route';
@@ -50,8 +49,6 @@ export interface Runtime extends Wiring {
   provisions: Provision[];
   events: EventEmitter<{ jobDue: [] }>;
   stopping: AbortController;
-  /** Handles for reading are kept, and with them their prepared queries. */
-  readHandles: LRUCache<string, Db>;
   context(actor?: Actor, community?: Community | null): Context;
   close(): Promise<void>;
 }
@@ -80,7 +77,6 @@ export async function openRuntime(wiring: Wiring): Promise<Runtime> {
     provisions: features.flatMap(({ provides = [] }) => provides),
     events: new EventEmitter(),
     stopping: new AbortController(),
-    readHandles: new LRUCache({ max: 500 }),
     context: (actor = NOBODY, community = null) => createContext(runtime, actor, community),
     async close() {
       await runtime.hub.flush();

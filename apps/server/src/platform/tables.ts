@@ -18,6 +18,8 @@ export interface PlatformTables {
     result: Json<object>;
     keptUntil: string | null;
   };
+  /** The latest changes to the tables that catalogues follow. */
+  changeLog: CommunityRow & { serial: number; tableName: string; id: string };
   throttles: { key: string; hits: number; endsAt: string };
   jobs: {
     id: string;

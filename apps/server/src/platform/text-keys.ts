@@ -31,5 +31,11 @@ export const searchWords = (text: string) => [...new Set(fold(text).match(WORD))
 /** A search looks for no more words than this. */
 export const MAX_SEARCH_WORDS = 8;
 
+/** The words of a search, the longest first. */
+export const prefixesIn = (q = '') =>
+  searchWords(q)
+    .slice(0, MAX_SEARCH_WORDS)
+    .sort((a, b) => b.length - a.length);
+
 /** Sorts after every word that starts with `prefix`, so that a prefix search is a range of an index. */
 export const afterPrefix = (prefix: string) => `${prefix}\u{10FFFF}`;

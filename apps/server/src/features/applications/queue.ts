@@ -6,9 +6,18 @@ import {
   type Review,
 } from '@rollbook/contract/applications';
 import type { Input } from '@rollbook/contract/operation';
-import { expressionBuilder, type InferResult } from 'kysely';
-import { fewWithinReach, keepsTheRoll, presentPerson, searchFor, selectPeople } from '#features/members';
-import { found, readPage, unindexed, type Member, type Reader, type Tables } from '#platform';
+import type { InferResult } from 'kysely';
+import { isWithinReach, keepsTheRoll, personFields, presentPerson, selectPeople } from '#features/members';
+import {
+  catalogue,
+  found,
+  match,
+  prefixesIn,
+  searchWords,
+  type Context,
+  type Member,
+  type Reader,
+} from '#platform';
 import { mayDecide, mayReject, visibleTo } from './access';
 import { contentsOf, logOf } from './contents';
 import { incompleteBefore, presentProgress, PROGRESS } from './present';
@@ -27,31 +36,51 @@ const presentEntry = (ctx: Reader, row: InferResult<ReturnType<typeof selectQueu
   incomplete: row.status === 'draft' && row.createdAt < incompleteBefore(ctx),
 });
 
-export async function listApplications(ctx: Reader<Member>, input: Input<typeof applications.list>) {
-  // A record's words include its e-mail address, which faculty may not learn.
-  const search = await searchFor(ctx, keepsTheRoll(ctx.actor) ? 'record' : 'name', input.q);
-  let queue = selectQueue(ctx).where(matches(ctx, input));
-  if (search) queue = queue.where(search.condition);
-  const few = await fewWithinReach(ctx, search);
-  if (few) queue = queue.where('applications.membershipId', 'in', few);
-  return readPage(queue, input, {
-    order: [few ? unindexed('applications.queuedAt') : 'applications.queuedAt', 'applications.id'],
-    descending: input.waiting !== 'true',
-    present: (row) => presentEntry(ctx, row),
-  });
-}
+const queue = catalogue({
+  table: 'applications',
+  follows: { applications: 'id', memberships: 'membershipId' },
+  usualOrder: 'queuedAt',
+  async read(db, ids) {
+    const rows = await db
+      .selectFrom('applications')
+      .innerJoin('memberships', 'memberships.id', 'membershipId')
+      .select(['applications.id', 'membershipId', 'applications.categoryId', 'queuedAt', 'status'])
+      .select(['currentStep', 'waitingFor', 'reachedFaculty', 'name', 'number', 'email', 'chapterId'])
+      .where('applications.id', 'in', ids)
+      .execute();
+    return rows.map(({ number, email, ...row }) => ({
+      ...row,
+      ...personFields({ ...row, number, email }),
+      name: searchWords(row.name),
+    }));
+  },
+});
 
-function matches(ctx: Reader<Member>, { status, step, categoryId, incomplete, waiting }: QueueFilter) {
-  const eb = expressionBuilder<Tables, 'applications'>();
-  const equal = eb.and({
-    status,
-    currentStep: step,
-    'applications.categoryId': categoryId,
-    waitingFor: waiting === 'true' ? ApproverRole.parse(ctx.actor.membership.role) : undefined,
+export const listApplications = (ctx: Context<Member>, input: Input<typeof applications.list>) =>
+  queue.page(ctx, input, {
+    matching: matchOf(ctx, input),
+    descending: input.waiting !== 'true',
+    read: async (ids) =>
+      (await selectQueue(ctx).where('applications.id', 'in', ids).execute()).map((row) =>
+        presentEntry(ctx, row),
+      ),
   });
-  return incomplete === 'true'
-    ? equal.and('status', '=', 'draft').and('queuedAt', '<', incompleteBefore(ctx))
-    : equal;
+
+function matchOf(ctx: Reader<Member>, { q, status, step, categoryId, incomplete, waiting }: QueueFilter) {
+  const { membership } = ctx.actor;
+  const reach = isWithinReach(ctx.actor, 'membership');
+  const isOffice = keepsTheRoll(ctx.actor);
+  const waitingFor = waiting === 'true' ? ApproverRole.parse(membership.role) : undefined;
+  return match.all(
+    // A record's words include its e-mail address, which faculty may not learn.
+    match.words(isOffice ? 'record' : 'name', prefixesIn(q)),
+    match.each({ status, currentStep: step, categoryId, waitingFor }),
+    incomplete === 'true' &&
+      match.all(match.is('status', 'draft'), match.not(match.between('queuedAt', incompleteBefore(ctx)))),
+    // These two are `visibleTo`.
+    match.not(match.is('membershipId', membership.id)),
+    isOffice ? reach : match.each({ reachedFaculty: true }),
+  );
 }
 
 /** Loads and authorizes in one step. */

@@ -17,5 +17,5 @@ export { setLogo } from './commands/set-logo';
 export { currencyChanging } from './facts';
 export { logoForPrint } from './logo-for-print';
 export { presentCommunity } from './present';
-export { loadCommunity } from './queries';
+export { inEachCommunity, loadCommunity } from './queries';
 export { perRevision, revise } from './revision';

@@ -1,6 +1,6 @@
 import type { communities } from '@rollbook/contract/communities';
 import type { Input } from '@rollbook/contract/operation';
-import { prepared, readPage, searchWords, type Community, type Reader } from '#platform';
+import { found, prepared, readPage, searchWords, type Community, type Context, type Reader } from '#platform';
 import { presentCommunity } from './present';
 
 const communityBy = (column: 'id' | 'slug') =>
@@ -15,6 +15,21 @@ export async function loadCommunity(
   value: string,
 ): Promise<Community | null> {
   return (await lookUp[by](ctx, { value }))[0] ?? null;
+}
+
+/** For a job that has read rows across communities: works on each in its own. */
+export async function inEachCommunity<Row extends { communityId: string }>(
+  outside: Context,
+  rows: Row[],
+  work: (ctx: Context, row: Row) => Promise<void>,
+) {
+  const loaded = new Map<string, Community>();
+  for (const row of rows) {
+    const community =
+      loaded.get(row.communityId) ?? found(await loadCommunity(outside, 'id', row.communityId));
+    loaded.set(community.id, community);
+    await work(outside.within(community), row);
+  }
 }
 
 export function searchCommunities({ db }: Reader, input: Input<typeof communities.search>) {

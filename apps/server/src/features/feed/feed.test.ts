@@ -12,6 +12,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { later } from '#platform';
 import { drawPortrait, PASSWORD, tablesHolding, testServer, times } from '#test';
+import { fileWords } from './search';
 
 const server = await testServer();
 let guild, ada, ben, spaceId;
@@ -124,16 +125,21 @@ describe('posts', () => {
     expect(await textsSeenBy(ben, { spaceId })).toEqual(['Post 4', 'Post 2']);
   });
 
-  test('search ignores case and accents, needs every word, and follows an edit', async () => {
-    const { id } = await post(ada, { text: 'The Crêpe stall by the bridge' });
-    await post(ben, { text: 'A bridge too far' });
-    expect(await textsSeenBy(ben, { q: 'the BRID crepe' })).toEqual(['The Crêpe stall by the bridge']);
-    await ada.call(feed.edit, { id, text: 'The waffle stall' });
-    expect([await textsSeenBy(ben, { q: 'crepe' }), await textsSeenBy(ben, { q: 'waffle' })]).toEqual([
-      [],
-      ['The waffle stall'],
-    ]);
-  });
+  test.each(['filed', 'unfiled'])(
+    'search needs every word, in any case, and follows an edit: %s',
+    async (words) => {
+      const { id } = await post(ada, { text: 'The Crêpe stall by the bridge' });
+      await post(ben, { text: 'A bridge too far' });
+      if (words === 'filed') await fileWords.run(server.runtime.context());
+      expect(await textsSeenBy(ben, { q: 'br' })).toEqual([]);
+      expect(await textsSeenBy(ben, { q: 'the BRID crepe' })).toEqual(['The Crêpe stall by the bridge']);
+      await ada.call(feed.edit, { id, text: 'The waffle stall' });
+      expect([await textsSeenBy(ben, { q: 'crepe' }), await textsSeenBy(ben, { q: 'waffle' })]).toEqual([
+        [],
+        ['The waffle stall'],
+      ]);
+    },
+  );
 
   test.each([
     ['no text', { text: ' ' }, 'text'],

@@ -3,13 +3,14 @@ import { dropLooseImages, emptySpace } from './jobs';
 import createFeed from './migrations/0082-feed';
 import { provisions } from './provisions';
 import { routes, topics } from './routes';
+import { fileWords } from './search';
 
 export const feedFeature: Feature = {
   section: 'feed',
   migrations: [createFeed],
   routes,
   topics,
-  jobs: [emptySpace, dropLooseImages],
+  jobs: [emptySpace, dropLooseImages, fileWords],
   provides: provisions,
 };
 

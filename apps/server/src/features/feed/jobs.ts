@@ -1,6 +1,6 @@
-import { loadCommunity } from '#features/communities';
+import { inEachCommunity } from '#features/communities';
 import { deleteFiles } from '#features/files';
-import { found, job, later, recurringJob, rowLimit, type Tx } from '#platform';
+import { job, later, recurringJob, rowLimit, type Tx } from '#platform';
 import { dropPosts } from './commands/drop-posts';
 
 const POSTS_A_BATCH = 50;
@@ -35,15 +35,15 @@ export const dropLooseImages = recurringJob(
       .selectAll()
       .where('uploadedAt', '<', later(ctx.now, { days: -7 }))
       .execute();
-    for (const { communityId, fileId } of old) {
-      await ctx.within(found(await loadCommunity(ctx, 'id', communityId))).transaction(async (tx) => {
+    await inEachCommunity(ctx, old, (within, { fileId }) =>
+      within.transaction(async (tx) => {
         const stillLoose = await tx.db
           .deleteFrom('looseImages')
           .where('fileId', '=', fileId)
           .returning('fileId')
           .executeTakeFirst();
         await deleteFiles(tx, [stillLoose?.fileId]);
-      });
-    }
+      }),
+    );
   },
 );

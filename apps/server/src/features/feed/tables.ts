@@ -28,6 +28,8 @@ declare module '#platform' {
       createdAt: string;
     };
     postWords: CommunityRow & { word: string; postId: string };
+    /** Each word has a space on both sides. */
+    unfiledWords: CommunityRow & { postId: string; words: string };
     pollVotes: CommunityRow & { postId: string; voterId: string; option: number };
     /** Uploaded, and not yet part of a post. */
     looseImages: CommunityRow & { fileId: string; authorId: string; uploadedAt: string };

@@ -18,4 +18,3 @@ export const libraryFeature: Feature = {
 
 export { editDocument, publishDocument } from './commands/save-document';
 export { createFolder } from './commands/save-folder';
-export { sortKey } from './sort-key';

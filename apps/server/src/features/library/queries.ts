@@ -1,70 +1,66 @@
 import type { library, LibraryDocument } from '@rollbook/contract/library';
 import type { Input } from '@rollbook/contract/operation';
 import type { Named } from '@rollbook/contract/schemas';
-import type { InferResult } from 'kysely';
 import { presentDocument } from '#features/files';
 import {
-  afterPrefix,
-  MAX_SEARCH_WORDS,
+  catalogue,
   found,
-  readPage,
+  match,
+  prefixesIn,
+  prepared,
   searchWords,
-  unindexed,
-  wholeList,
-  type Db,
+  type Context,
   type Member,
   type Reader,
 } from '#platform';
 import { openFolder, readableFolders } from './folders';
+import { sortKey } from './sort-key';
 
-const selectDocuments = (db: Db) =>
+const readDocuments = prepared((db, { ids }: { ids: string[] }) =>
   db
     .selectFrom('libraryDocuments')
     .innerJoin('files', 'files.id', 'libraryDocuments.fileId')
     .select(['libraryDocuments.id', 'folderId', 'title', 'description'])
-    .select(['fileId', 'name', 'mime', 'sizeBytes', 'uploadedAt']);
+    .select(['fileId', 'name', 'mime', 'sizeBytes', 'uploadedAt'])
+    .where('libraryDocuments.id', 'in', ids),
+);
+type DocumentRow = Awaited<ReturnType<typeof readDocuments>>[number];
 
-export const findDocument = async ({ db }: Reader, id: string) =>
-  found(await selectDocuments(db).where('libraryDocuments.id', '=', id).executeTakeFirst());
+const documents = catalogue({
+  table: 'libraryDocuments',
+  follows: { libraryDocuments: 'id' },
+  usualOrder: 'title',
+  read: async (db, ids) =>
+    (await readDocuments({ db }, { ids })).map(({ id, folderId, title, description, name }) => ({
+      id,
+      folderId,
+      title: sortKey(title),
+      words: searchWords(`${title} ${description} ${name}`),
+    })),
+});
+
+export const findDocument = async (ctx: Reader, id: string) =>
+  found((await readDocuments(ctx, { ids: [id] }))[0]);
 
 export const getDocument = async (ctx: Reader<Member>, { id }: { id: string }) =>
-  present(ctx, await findDocument(ctx, id), await readableFolders(ctx));
+  found(present(ctx, await findDocument(ctx, id), await readableFolders(ctx)));
 
-export async function listDocuments(
-  ctx: Reader<Member>,
-  { folderId, q = '', ...page }: Input<typeof library.list>,
-) {
-  const folders = folderId ? [await openFolder(ctx, folderId)] : await readableFolders(ctx);
-  const words = searchWords(q).slice(0, MAX_SEARCH_WORDS);
-  if (folders.length === 0) return wholeList<LibraryDocument>([]);
-
-  // A search starts from its words, and not from every document of the folders.
-  let matches = selectDocuments(ctx.db).where(
-    words.length > 0 ? unindexed('folderId') : 'folderId',
-    'in',
-    folders.map(({ id }) => id),
-  );
-  for (const prefix of words) {
-    const withWord = ctx.db
-      .selectFrom('libraryWords')
-      .select('documentId')
-      .where('word', '>=', prefix)
-      .where('word', '<', afterPrefix(prefix));
-    matches = matches.where('libraryDocuments.id', 'in', withWord);
-  }
-  return readPage(matches, page, {
-    order: ['sortTitle', 'libraryDocuments.id'],
-    present: (row) => present(ctx, row, folders),
+export async function listDocuments(ctx: Context<Member>, input: Input<typeof library.list>) {
+  const folders = input.folderId ? [await openFolder(ctx, input.folderId)] : await readableFolders(ctx);
+  const inFolders = match.any(...folders.map(({ id }) => match.is('folderId', id)));
+  return documents.page(ctx, input, {
+    matching: match.all(match.words('words', prefixesIn(input.q)), inFolders),
+    read: async (ids) =>
+      (await readDocuments(ctx, { ids }))
+        .map((row) => present(ctx, row, folders))
+        .filter((document) => document !== undefined),
   });
 }
 
-/** A document that is in none of `folders` is refused. */
-const present = (
-  ctx: Reader,
-  row: InferResult<ReturnType<typeof selectDocuments>>[number],
-  folders: Named[],
-): LibraryDocument => ({
-  ...row,
-  folder: found(folders.find(({ id }) => id === row.folderId)),
-  file: presentDocument(ctx, { ...row, id: row.fileId }),
-});
+/** Nothing for a document that is in none of `folders`. */
+function present(ctx: Reader, row: DocumentRow, folders: Named[]): LibraryDocument | undefined {
+  const { id, title, description, uploadedAt, name, mime, sizeBytes } = row;
+  const folder = folders.find(({ id }) => id === row.folderId);
+  const file = presentDocument(ctx, { id: row.fileId, name, mime, sizeBytes });
+  return folder && { id, title, description, uploadedAt, folder, file };
+}

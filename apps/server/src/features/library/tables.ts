@@ -9,10 +9,7 @@ declare module '#platform' {
       folderId: string;
       fileId: string;
       title: string;
-      sortTitle: string;
       description: string;
     };
-    /** Those of a document's title, description and file name. */
-    libraryWords: CommunityRow & { word: string; documentId: string };
   }
 }

@@ -42,15 +42,15 @@ export {
 export { createField, fieldsOf } from './fields/definitions';
 export { valueRowsOf } from './fields/values';
 export { lastDayOfGrace } from './grace';
+export { isWithinReach, personFields } from './list/catalogue';
 export { firstTerms } from './list/choices';
-export { fewWithinReach } from './list/few-within-reach';
 export { countSelected } from './list/selection';
 export { loadActor, loadMember } from './load-actor';
 export { isCurrentOn, nameOf, namesOf, takesPartOn } from './participants';
 export { personalData } from './personal-data';
 export { FORMER_MEMBER, presentPerson, presentStanding, selectPeople, selectStandings } from './present';
 export { getMember, listCategories, listChapters, ownMemberships, standingOf } from './queries';
-export { prefixesIn, readFound, searchFor, wordRowsOf } from './list/search';
+export { readFound, searchFor, wordRowsOf } from './list/search';
 export { sentDocuments } from './record/documents';
 export { withAudiences } from './set-up/audiences';
 export { createChapter } from './set-up/chapters';

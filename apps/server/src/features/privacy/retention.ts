@@ -1,6 +1,6 @@
-import { loadCommunity } from '#features/communities';
+import { inEachCommunity } from '#features/communities';
 import { FORMER_MEMBER, updateMembership } from '#features/members';
-import { found, recurringJob, type Reader, type Tx } from '#platform';
+import { recurringJob, type Reader, type Tx } from '#platform';
 
 const DEFAULT_YEARS = 6;
 
@@ -25,11 +25,11 @@ export const forgetNames = recurringJob(
       .selectAll()
       .where('keptUntil', '<=', ctx.now)
       .execute();
-    for (const { communityId, membershipId } of due) {
-      await ctx.within(found(await loadCommunity(ctx, 'id', communityId))).transaction(async (tx) => {
+    await inEachCommunity(ctx, due, (within, { membershipId }) =>
+      within.transaction(async (tx) => {
         await updateMembership(tx, membershipId, { name: FORMER_MEMBER });
         await tx.db.deleteFrom('keptRecords').where('membershipId', '=', membershipId).execute();
-      });
-    }
+      }),
+    );
   },
 );

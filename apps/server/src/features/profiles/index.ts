@@ -15,7 +15,7 @@ export const profilesFeature: Feature = {
 export const directoryFeature: Feature = { section: 'directory', routes: directoryRoutes };
 
 export { updateProfile } from './commands/update-profile';
-export { listingRowsOf } from './directory/listing';
+export { listingOf } from './directory/listing';
 export { saveSettings as saveDirectorySettings } from './directory/settings';
 export { defaultVisibility, entryRowsOf } from './entries';
 export { actsForOrganization, becomeOrganization, ownOrganization } from './organizations';

@@ -1,8 +1,10 @@
 import { personalData } from '#features/members';
 import { loadSubject } from './queries';
 
+const TABLES = ['profiles', 'profileValues'] as const;
+
 export const profileData = personalData.provide({
-  tables: ['profiles', 'profileValues', 'profileWords'],
+  tables: [...TABLES],
 
   async export(ctx, id) {
     const { listed, onPublicPage, entries } = await loadSubject(ctx, id);
@@ -13,8 +15,6 @@ export const profileData = personalData.provide({
   },
 
   async erase({ db }, id) {
-    await db.deleteFrom('profileWords').where('personId', '=', id).execute();
-    for (const table of ['profiles', 'profileValues'] as const)
-      await db.deleteFrom(table).where('membershipId', '=', id).execute();
+    for (const table of TABLES) await db.deleteFrom(table).where('membershipId', '=', id).execute();
   },
 });

@@ -1,5 +1,5 @@
 import { holdsValuesOf } from '@rollbook/contract/fields';
-import { changingField, deletingField, lockMembership, memberRenamed } from '#features/members';
+import { changingField, deletingField, lockMembership } from '#features/members';
 import { conflict, invalid, job, rowLimit, type Tx } from '#platform';
 import { saveListing } from './directory/listing';
 import { loadSubject } from './queries';
@@ -36,8 +36,6 @@ const isInUse = ({ db }: Tx, fieldId: string) =>
     .executeTakeFirst();
 
 export const reactions = [
-  memberRenamed.handle(relist),
-
   changingField.handle(async (tx, { before, after }) => {
     if (
       before.scope === 'profile' &&

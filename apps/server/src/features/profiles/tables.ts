@@ -7,13 +7,15 @@ export type Audience = 'members' | 'public' | 'visitors';
 
 declare module '#platform' {
   interface Tables {
-    /** Someone who never saved a profile has no row, and is listed. The summaries follow from the values. */
+    /** Someone who never saved a profile has no row, and is listed. Summaries and words follow from the values. */
     profiles: CommunityRow & {
       membershipId: string;
       listed: boolean;
       onPublicPage: boolean;
       membersSummary: string;
       publicSummary: string;
+      membersWords: Json<string[]>;
+      publicWords: Json<string[]>;
     };
     profileValues: CommunityRow & {
       membershipId: string;
@@ -21,16 +23,6 @@ declare module '#platform' {
       visibility: Visibility;
       /** Several choices, or the one value of any other kind. Null where only the toggle was moved. */
       parts: Json<Exclude<FieldValue, string[]>[] | null>;
-    };
-    /** Like `memberWords`, with a set of words for each audience, made only from what that audience may see. */
-    profileWords: CommunityRow & {
-      kind: Audience;
-      word: string;
-      personName: string;
-      personId: string;
-      wordBefore: string;
-      /** Those of the name. */
-      allWords: string;
     };
     directorySettings: CommunityRow & { hasPublicPage: boolean };
   }

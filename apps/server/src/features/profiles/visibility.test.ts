@@ -95,7 +95,7 @@ test('values that a viewer may not see change nothing in their answers: not the 
       values: { location: 'Swansea' },
       visibility: { location: 'public' },
     });
-  const asked = [{}, { q: 's' }, { q: 'sw' }, { q: 'sw sam' }, { choices: 'languages:Urdu' }];
+  const asked = [{}, { q: 's' }, { q: 'sw' }, { q: 'swab' }, { q: 'sw sam' }, { choices: 'languages:Urdu' }];
   const answers = () =>
     Promise.all([
       ...asked.map((filter) => guild.owner.call(directory.list, { ...filter, limit: 2 })),
@@ -107,7 +107,7 @@ test('values that a viewer may not see change nothing in their answers: not the 
     values: { headline: 'Swabber', address: 'Swa Lane', languages: ['Urdu'] },
   });
   expect(await answers()).toEqual(before);
-  expect((await idsFound(people[0], { q: 'sw' }))[0]).toBe(people[3].id);
+  expect(await idsFound(people[0], { q: 'swab' })).toEqual([people[3].id]);
 });
 
 test('fields start as members only, and contact details as hidden and empty', async () => {

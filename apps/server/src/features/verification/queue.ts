@@ -1,31 +1,56 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { verification, VerificationReview } from '@rollbook/contract/verification';
-import { fewWithinReach, presentStanding, searchFor, selectStandings, withinReach } from '#features/members';
-import { found, readPage, unindexed, type Member, type Reader } from '#platform';
+import {
+  isWithinReach,
+  personFields,
+  presentStanding,
+  selectStandings,
+  withinReach,
+} from '#features/members';
+import { catalogue, found, match, prefixesIn, type Context, type Member, type Reader } from '#platform';
 import { permissions } from './access';
 import { documentWith, verificationOf } from './queries';
 
-export async function listVerifications(ctx: Reader<Member>, input: Input<typeof verification.list>) {
-  const search = await searchFor(ctx, 'record', input.q);
-  const few = await fewWithinReach(ctx, search);
-  let queue = selectStandings(ctx.db)
+const rounds = catalogue({
+  table: 'memberships',
+  follows: { memberships: 'id', verifications: 'id' },
+  usualOrder: 'at',
+  async read(db, ids) {
+    const rows = await db
+      .selectFrom('memberships')
+      .innerJoin('verifications', 'verifications.membershipId', 'memberships.id')
+      .select(['id', 'name', 'number', 'email', 'chapterId', 'status', 'at'])
+      .where('id', 'in', ids)
+      .execute();
+    return rows.map((row) => ({ id: row.id, status: row.status, at: row.at, ...personFields(row) }));
+  },
+});
+
+export const listVerifications = (ctx: Context<Member>, input: Input<typeof verification.list>) =>
+  rounds.page(ctx, input, {
+    matching: match.all(
+      match.words('record', prefixesIn(input.q)),
+      match.is('status', input.status),
+      match.not(match.is('id', ctx.actor.membership.id)),
+      isWithinReach(ctx.actor, 'membership'),
+    ),
+    descending: input.status !== 'submitted',
+    read: (ids) => readRounds(ctx, ids),
+  });
+
+async function readRounds(ctx: Reader<Member>, ids: string[]) {
+  const rows = await selectStandings(ctx.db)
     .innerJoin('verifications', 'verifications.membershipId', 'memberships.id')
     .select(['status', 'at'])
-    .where(few ? unindexed('status') : 'status', '=', input.status)
-    .where('membershipId', '!=', ctx.actor.membership.id)
-    .where(withinReach(ctx.actor, 'membership'));
-  if (search) queue = queue.where(search.condition);
-  if (few) queue = queue.where('membershipId', 'in', few);
-  return readPage(queue, input, {
-    order: ['at', 'verifications.membershipId'],
-    descending: input.status !== 'submitted',
-    present: (row) => ({
-      id: row.membershipId,
-      status: row.status,
-      at: row.at,
-      member: presentStanding(ctx, row),
-    }),
-  });
+    .where('memberships.id', 'in', ids)
+    .where(withinReach(ctx.actor, 'membership'))
+    .execute();
+  return rows.map((row) => ({
+    id: row.membershipId,
+    status: row.status,
+    at: row.at,
+    member: presentStanding(ctx, row),
+  }));
 }
 
 /** Someone outside the actor's chapters is not there. */

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { addToDay } from '@rollbook/contract/calendar';
 import type { VerificationPolicy } from '@rollbook/contract/verification';
 import { DateTime } from 'luxon';
-import { job, recurringJob, rowLimit, unindexed, type Reader, type Tx } from '#platform';
+import { job, recurringJob, rowLimit, type Reader, type Tx } from '#platform';
 import { applyToAll } from './commands/ask-many';
 import { getPolicy } from './queries';
 
@@ -17,12 +17,12 @@ function selectOverdue({ db, today, community }: Reader, months: number) {
     .toISOString();
   return db
     .selectFrom('memberships')
-    .where(unindexed('stage'), '=', 'admitted')
+    .where('stage', '=', 'admitted')
     .where('suspended', '!=', true)
     .where('departure', 'is', null)
     .where('userId', 'is not', null)
     .where('graceEndsOn', '>=', today)
-    .where(unindexed('joinedOn'), '<=', lastDay)
+    .where('joinedOn', '<=', lastDay)
     .where((eb) =>
       eb.not(
         eb.exists(
@@ -41,6 +41,7 @@ async function nextStretch(ctx: Reader, months: number, afterId: string, people:
   const ids = ctx.db
     .selectFrom('memberships')
     .select('id')
+    .where('stage', '=', 'admitted')
     .where('id', '>', afterId)
     .orderBy('id')
     .limit(rowLimit(people));

@@ -1,4 +1,5 @@
 import { DummyDriver, Kysely, type DatabaseConnection, type QueryResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import type { Tables } from '#platform';
 import type { Settings } from '../settings';
@@ -12,6 +13,8 @@ export type Db = Omit<
 > & {
   /** The same for handles that compile a query alike. */
   scopeKey: string;
+  /** For statements that this handle has compiled. */
+  run: Run;
 };
 
 export interface Database {
@@ -31,18 +34,29 @@ export async function openDatabase(
 
   let communityTables = new Set<string>();
   const Compiler = scopedCompiler(engine.Compiler, (name) => communityTables.has(name));
-  const handle = (run: Run, scope: Scope) =>
-    Object.assign(
-      new Kysely<Tables>({
-        dialect: {
-          createAdapter: () => engine.adapter,
-          createDriver: () => new RunDriver(run, log),
-          createQueryCompiler: () => new Compiler(scope),
-          createIntrospector: unsupported,
-        },
-      }),
-      { scopeKey: engine.name + keyOfScope(scope) },
-    );
+  const handles = new WeakMap<Run, LRUCache<string, Kysely<Tables> & Db>>();
+
+  function handle(run: Run, scope: Scope) {
+    const known = handles.get(run) ?? new LRUCache({ maxSize: 500, sizeCalculation: () => 1 });
+    const scopeKey = keyOfScope(scope);
+    let db = known.get(scopeKey);
+    if (!db) handles.set(run, known.set(scopeKey, (db = newHandle(run, scope))));
+    return db;
+  }
+
+  function newHandle(runQuietly: Run, scope: Scope) {
+    const run: Run = (sql, parameters) => {
+      log.trace({ sql }, 'query');
+      return runQuietly(sql, parameters);
+    };
+    const dialect = {
+      createAdapter: () => engine.adapter,
+      createDriver: () => new RunDriver(run),
+      createQueryCompiler: () => new Compiler(scope),
+      createIntrospector: unsupported,
+    };
+    return Object.assign(new Kysely<Tables>({ dialect }), { run, scopeKey: engine.name + keyOfScope(scope) });
+  }
 
   try {
     communityTables = await engine.transaction((run) =>
@@ -63,14 +77,11 @@ function unsupported(): never {
 class RunDriver extends DummyDriver {
   readonly #connection: DatabaseConnection;
 
-  constructor(run: Run, log: Logger) {
+  constructor(run: Run) {
     super();
     this.#connection = {
       streamQuery: unsupported,
-      executeQuery({ sql, parameters }) {
-        log.trace({ sql }, 'query');
-        return run(sql, parameters) as Promise<QueryResult<never>>;
-      },
+      executeQuery: ({ sql, parameters }) => run(sql, parameters) as Promise<QueryResult<never>>,
     };
   }
 

@@ -17,6 +17,8 @@ export interface Engine {
   columnsSql: string;
   /** Keeps a second process from migrating at the same time. */
   migrationLockSql: string;
+  /** Makes the triggers that add a table's changes to the change log. */
+  logChangesSql: (table: string, idColumn: string) => string[];
   /** Called inside the migrations' transaction, once they have changed anything. */
   afterMigrating?: () => void;
   read: Run;

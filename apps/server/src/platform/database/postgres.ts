@@ -2,6 +2,7 @@ import { PostgresAdapter, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { Refusal } from '../refusal';
+import { postgresTriggers } from './change-log';
 import { encodeJson, type Engine, type Run } from './engine';
 import { toCamelCase } from './names';
 import { PostgresChannel } from './postgres-channel';
@@ -50,6 +51,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     tableOptions: { usual: '', mostlyKey: '' },
     columnsSql: `select table_name, column_name, data_type as type
       from information_schema.columns where table_schema = current_schema()`,
+    logChangesSql: postgresTriggers,
     migrationLockSql: `select pg_advisory_xact_lock(hashtext('rollbook migrations'))`,
     read: runnerFor(pool),
     transaction,

@@ -5,8 +5,10 @@ import type { Db } from './database';
 
 type Value = string | number | boolean | null;
 type Arguments = Record<string, Value | Value[]>;
+type Statement = Pick<CompiledQuery, 'sql' | 'parameters'>;
 
-const MAX_SHAPES = 500;
+const MAX_SCOPES = 500;
+const MAX_SHAPES = 120;
 
 /** Stands where a value will go. */
 class StandIn {
@@ -27,18 +29,20 @@ function standInFor([name, value]: [string, Value | Value[]]) {
  * is built once for each.
  */
 export function prepared<Args extends Arguments, Row>(build: (db: Db, args: Args) => Compilable<Row>) {
-  const compiled = new LRUCache<string, CompiledQuery<Row>>({ max: MAX_SHAPES });
+  const scopes = new LRUCache<string, Map<string, Statement>>({ max: MAX_SCOPES });
 
   return async ({ db }: Pick<Reader, 'db'>, args: Args): Promise<Row[]> => {
-    let shape = `${db.scopeKey} ${String(args.limit)}`;
+    let shapes = scopes.get(db.scopeKey);
+    if (!shapes || shapes.size > MAX_SHAPES) scopes.set(db.scopeKey, (shapes = new Map<string, Statement>()));
+    let shape = String(args.limit ?? '');
     for (const value of Object.values(args)) if (Array.isArray(value)) shape += ` ${value.length}`;
-    let query = compiled.get(shape);
-    if (!query)
-      compiled.set(
-        shape,
-        (query = build(db, Object.fromEntries(Object.entries(args).map(standInFor)) as Args).compile()),
-      );
+    let query = shapes.get(shape);
+    if (!query) {
+      const standIns = Object.fromEntries(Object.entries(args).map(standInFor)) as Args;
+      const { sql, parameters } = build(db, standIns).compile();
+      shapes.set(shape, (query = { sql, parameters }));
+    }
     const parameters = query.parameters.map((value) => (value instanceof StandIn ? value.pick(args) : value));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await db.run(query.sql, parameters)).rows as Row[];
   };
 }

@@ -8,6 +8,8 @@ type Column = ColumnKind | `${ColumnKind}?`;
 interface TableOptions<Name extends string> {
   /** Defaults to `id`. */
   key?: Name[];
+  /** Rows are short and read by their key, so are best stored in its order. Assumed where the key is most of the row. */
+  readByKey?: boolean;
   /** Column to the table whose `id` it holds. That row cannot be deleted while this one points at it. */
   references?: Partial<Record<Name, string>>;
   /** The same, but this row is deleted with that one. */
@@ -65,6 +67,11 @@ export class Schema {
       .execute();
   }
 
+  /** Lets a catalogue follow the table. A change is logged under the row's `idColumn`, which must never change. */
+  async logChanges(table: string, idColumn = 'id') {
+    for (const statement of this.engine.logChangesSql(table, idColumn)) await this.run(sql.raw(statement));
+  }
+
   async run(statement: RawBuilder<unknown>) {
     await statement.execute(this.db);
   }
@@ -72,7 +79,7 @@ export class Schema {
   async #create(
     name: string,
     columns: Record<string, Column>,
-    { key = ['id'], references, belongsTo }: TableOptions<string>,
+    { key = ['id'], references, belongsTo, readByKey }: TableOptions<string>,
   ) {
     let table: CreateTableBuilder<string, string> = this.db.schema.createTable(name);
     for (const [column, kind] of Object.entries(columns)) table = table.addColumn(column, this.#typeOf(kind));
@@ -86,7 +93,7 @@ export class Schema {
         (link) => link.onDelete(belongsTo?.[column] ? 'cascade' : 'no action'),
       );
     }
-    const isMostlyKey = this.#keyIn(name, key).length * 2 > Object.keys(columns).length;
+    const isMostlyKey = readByKey ?? this.#keyIn(name, key).length * 2 > Object.keys(columns).length;
     await table.modifyEnd(sql.raw(this.engine.tableOptions[isMostlyKey ? 'mostlyKey' : 'usual'])).execute();
   }
 

@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteQueryCompiler, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '../refusal';
+import { sqliteTriggers } from './change-log';
 import { encodeJson, type Engine, type Run } from './engine';
 import { rowMaker } from './rows';
 import { fixStatistics } from './sqlite-statistics';
@@ -53,6 +54,7 @@ export function openSqlite(folder: string): Engine {
     tableOptions: { usual: 'strict', mostlyKey: 'strict, without rowid' },
     columnsSql: `select t.name as table_name, c.name as column_name, c.type
       from sqlite_schema t, pragma_table_info(t.name) c where t.type = 'table'`,
+    logChangesSql: sqliteTriggers,
     migrationLockSql: 'select 1',
     afterMigrating: () => fixStatistics(writing),
     read: snapshot.read,
@@ -100,17 +102,19 @@ function sharedSnapshot(connection: Sqlite.Database) {
 const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
 
 function runnerFor(connection: Sqlite.Database): Run {
-  const statements = new LRUCache({ max: 1000, memoMethod: (sql: string) => prepare(connection, sql) });
+  const statements = new LRUCache<string, ReturnType<typeof prepare>>({ max: 1000 });
   return (sql, parameters) =>
     new Promise((resolve) => {
-      resolve(statements.memo(sql)(parameters.map(encode)));
+      let statement = statements.get(sql);
+      if (!statement) statements.set(sql, (statement = prepare(connection, sql)));
+      resolve(statement(parameters.map(encode)));
     });
 }
 
 function prepare(connection: Sqlite.Database, sql: string): (parameters: unknown[]) => QueryResult<unknown> {
-  const statement = connection.prepare<[unknown[]], unknown[]>(sql);
+  const statement = connection.prepare<unknown[], unknown[]>(sql);
   if (!statement.reader) {
-    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) });
   }
 
   const toRow = rowMaker(
@@ -119,5 +123,5 @@ function prepare(connection: Sqlite.Database, sql: string): (parameters: unknown
       .columns()
       .map(({ name, type }) => ({ name, decode: decoders[type ?? ''] })),
   );
-  return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
+  return (parameters) => ({ rows: statement.all(...parameters).map(toRow) });
 }

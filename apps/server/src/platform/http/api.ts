@@ -1,5 +1,7 @@
-import { API_PREFIX } from '@rollbook/contract/operation';
+import { setImmediate } from 'node:timers/promises';
+import { API_PREFIX, type Operation } from '@rollbook/contract/operation';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { forbidden, unauthenticated } from '../refusal';
@@ -19,6 +21,14 @@ function refusalFor({ user, membership }: Actor) {
     return forbidden('Your duties are on hold until you set up two-step sign-in, under Account.');
   return user ? forbidden() : unauthenticated();
 }
+
+let turn: Promise<unknown> | undefined;
+
+/**
+ * Requests that arrive in one turn of the event loop wait for each other, and then take each step together. The code
+ * and the pages that a step needs are then in the processor's cache for all but the first of them.
+ */
+const restOfTurn = () => (turn ??= setImmediate().then(() => (turn = undefined)));
 
 export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Identify) {
   let document: string | undefined;
@@ -43,6 +53,8 @@ export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Id
   for (const route of runtime.routes) {
     const { operation } = route;
     const isAnonymousWrite = operation.method !== 'GET' && route.rule({ user: null, membership: null });
+    // Compiled when first needed, which keeps the start quick.
+    let output: Operation['output'];
     server.route({
       method: operation.method,
       url: API_PREFIX + operation.path,
@@ -50,6 +62,7 @@ export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Id
       // Before the body is read, so that those refused cannot make the server read anything.
       async onRequest(request, reply) {
         reply.headers(API_HEADERS);
+        await restOfTurn();
         request.setDecorator('caller', await admit(route, request));
       },
       async handler(request, reply) {
@@ -58,8 +71,10 @@ export function serveApi(server: FastifyInstance, runtime: Runtime, identify: Id
         });
         const answer = await route.handle(ctx, readInput(operation, request));
         runtime.log.debug({ operation: operation.id }, 'request');
+        if (operation.transfer === 'download') return answer;
+        output ??= operation.output && z.compile(operation.output);
         // Parsing drops whatever the contract does not name.
-        return operation.transfer === 'download' ? answer : (operation.output?.parse(answer) ?? {});
+        return output?.parse(answer) ?? {};
       },
     });
   }

@@ -23,7 +23,7 @@ export default migration('0003-accounts', async (schema) => {
       userAgent: 'text',
       createdAt: 'text',
     },
-    { belongsTo: { userId: 'users' } },
+    { belongsTo: { userId: 'users' }, readByKey: true },
   );
   await schema.index('signIns', 'byUser', ['userId']);
 

@@ -28,12 +28,8 @@ export default migration('0011-applications', async (schema) => {
     { belongsTo: { membershipId: 'memberships' }, references: { categoryId: 'categories' } },
   );
   await schema.index('applications', 'byMember', ['membershipId', 'id']);
-  // The queue's order under each filter. They carry the other filters too, so that no row is read in vain.
-  const filtered = ['status', 'currentStep', 'waitingFor', 'categoryId'];
-  const queue = ['queuedAt', 'id', 'membershipId', 'reachedFaculty', ...filtered];
-  await schema.index('applications', 'queue', queue);
-  for (const column of filtered)
-    await schema.index('applications', `${column}Queue`, [...new Set([column, ...queue])]);
+  await schema.index('applications', 'byCategory', ['categoryId', 'status']);
+  await schema.logChanges('applications');
 
   const ofApplication = { applicationId: 'applications' };
   await schema.communityTable(

@@ -42,7 +42,11 @@ export default migration('0083-chat', async (schema) => {
       unread: 'integer',
       readUpTo: 'integer',
     },
-    { key: ['ownerId', 'otherId'], references: { ownerId: 'memberships', otherId: 'memberships' } },
+    {
+      key: ['ownerId', 'otherId'],
+      references: { ownerId: 'memberships', otherId: 'memberships' },
+      readByKey: true,
+    },
   );
   await schema.index('conversationSides', 'latest', ['ownerId', 'box', 'lastMessageId']);
 });

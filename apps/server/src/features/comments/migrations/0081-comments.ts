@@ -35,6 +35,6 @@ export default migration('0081-comments', async (schema) => {
       celebrate: 'integer',
       support: 'integer',
     },
-    { key: ['targetId'] },
+    { key: ['targetId'], readByKey: true },
   );
 });

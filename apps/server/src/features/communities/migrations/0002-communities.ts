@@ -17,4 +17,9 @@ export default migration('0002-communities', async (schema) => {
     createdAt: 'text',
   });
   await schema.index('communities', 'bySlug', ['slug'], { unique: true });
+  await schema.communityTable(
+    'changeLog',
+    { serial: 'integer', tableName: 'text', id: 'text' },
+    { key: ['serial'], readByKey: true },
+  );
 });

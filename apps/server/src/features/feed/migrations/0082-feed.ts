@@ -30,6 +30,7 @@ export default migration('0082-feed', async (schema) => {
 
   // No foreign key, which would need a second index as large as the table: a post's text says which rows are its.
   await schema.communityTable('postWords', { word: 'text', postId: 'text' }, { key: ['word', 'postId'] });
+  await schema.communityTable('unfiledWords', { postId: 'text', words: 'text' }, { key: ['postId'] });
 
   await schema.communityTable(
     'pollVotes',

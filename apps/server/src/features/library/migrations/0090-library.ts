@@ -9,15 +9,10 @@ export default migration('0090-library', async (schema) => {
   });
   await schema.communityTable(
     'libraryDocuments',
-    { id: 'text', folderId: 'text', fileId: 'text', title: 'text', sortTitle: 'text', description: 'text' },
+    { id: 'text', folderId: 'text', fileId: 'text', title: 'text', description: 'text' },
     { references: { folderId: 'libraryFolders', fileId: 'files' } },
   );
-  await schema.index('libraryDocuments', 'byFolder', ['folderId', 'sortTitle', 'id']);
+  await schema.index('libraryDocuments', 'byFolder', ['folderId']);
   await schema.index('libraryDocuments', 'byFile', ['fileId']);
-  await schema.communityTable(
-    'libraryWords',
-    { word: 'text', documentId: 'text' },
-    { key: ['word', 'documentId'], belongsTo: { documentId: 'libraryDocuments' } },
-  );
-  await schema.index('libraryWords', 'byDocument', ['documentId']);
+  await schema.logChanges('libraryDocuments');
 });

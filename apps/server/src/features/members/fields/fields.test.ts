@@ -6,6 +6,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testServer } from '#test';
 import { addField, countOf, edit, namesMatching } from '../../../../test/roll';
+import { countSelected } from '../list/selection';
+import { loadMember } from '../load-actor';
 import { keyOf } from './keys';
 
 const server = await testServer();
@@ -59,9 +61,11 @@ test.each([
   [{ expiresWithin: 29 }, []],
   [{ expiresWithin: -3 }, ['Bo']],
   [{ expiresWithin: 30, expiresTo: guild.context().today }, []],
-])('%j lists and counts %j', async (filter, names) => {
+])('%j lists, counts and selects %j', async (filter, names) => {
   expect(await namesMatching(owner, filter)).toEqual(names);
   expect(await countOf(owner, filter)).toBe(names.length);
+  const asOwner = guild.context().as(await loadMember(guild.context(), owner.id));
+  expect(await countSelected(asOwner, { filter }, 'membership')).toBe(names.length);
 });
 
 test.each(['hobby:filled:yes', 'years:from:many', 'years:contains:1', 'insured:is:maybe', 'firm'])(

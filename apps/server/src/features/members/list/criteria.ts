@@ -1,5 +1,5 @@
-import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { rowLimit, unindexed, type Reader, type Tables } from '#platform';
+import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
+import { rowLimit, type Match, type Reader, type Tables } from '#platform';
 
 const FEW = 300;
 
@@ -15,6 +15,11 @@ export interface Criterion {
   looksUp?: boolean;
   /** Below this many candidates, sorting them beats walking the roll in order until a page is full. */
   fewIs?: number;
+}
+
+/** Lists are read from the catalogue, which needs the same thing said its way. Whatever acts on people asks the database. */
+export interface FilterCriterion extends Criterion {
+  matching: Match;
 }
 
 /**
@@ -37,18 +42,4 @@ export async function narrowest<C extends Omit<Criterion, 'condition'>>(
     if (count < limit) best = { criterion, count };
   }
   return best?.criterion;
-}
-
-export type WithCandidates = Criterion & Required<Pick<Criterion, 'candidates'>>;
-
-/** For exact candidates that take a scan to find. If they are few, their ids stand in for it, so it runs only once. */
-export async function settledIfFew({ db }: Reader, criterion: WithCandidates): Promise<Criterion> {
-  const eb = expressionBuilder<Tables, 'memberships'>();
-  const ids = (await criterion.candidates.limit(rowLimit(FEW)).execute()).map(({ id }) => id);
-  if (ids.length === FEW) return criterion;
-  if (ids.length === 0) return { condition: eb.lit(false) };
-  return {
-    condition: eb(unindexed('memberships.id'), 'in', ids),
-    candidates: db.selectFrom('memberships').select('id').where('id', 'in', ids),
-  };
 }

@@ -1,80 +1,59 @@
 import { addToDay } from '@rollbook/contract/calendar';
 import { NO_CHAPTER, type MemberFilter } from '@rollbook/contract/members';
 import type { MemberStatus } from '@rollbook/contract/roles';
-import { expressionBuilder, type ComparisonOperator } from 'kysely';
-import { unindexed, type Reader, type Tables } from '#platform';
-import { FOR_LIFE, hasStatusOn, NO_DAY } from '../status';
-import type { Criterion } from './criteria';
+import { expressionBuilder } from 'kysely';
+import { match, unindexed, type Match, type Reader, type Tables } from '#platform';
+import { hasStatusOn } from '../status';
+import type { Criterion, FilterCriterion } from './criteria';
 import { fieldCriteria } from './field-criteria';
 
-type Comparison = [
-  column: 'categoryId' | 'chapterId' | 'expiresOn',
-  operator: ComparisonOperator,
-  value: string,
-];
+const eb = expressionBuilder<Tables, 'memberships'>();
+
+/** All that lies between `NO_DAY` and `FOR_LIFE`. */
+const REAL_DAYS = { first: '0000-01-01', last: '9999-12-30' };
+
+const IN_NO_CHAPTER: FilterCriterion = {
+  condition: eb(unindexed('memberships.chapterId'), 'is', null),
+  matching: match.is('chapterId', NO_CHAPTER),
+};
 
 /** What a filter asks besides its search. */
-export async function criteriaOf(ctx: Reader, filter: MemberFilter): Promise<Criterion[]> {
+export async function criteriaOf(ctx: Reader, filter: MemberFilter) {
   const { status, categoryId, chapterId, fields } = filter;
   const { expiresFrom, expiresTo } = expiryRangeOf(ctx, filter);
-  const criteria: Criterion[] = [];
-  if (status) criteria.push(hasStatus(ctx, status));
-  if (categoryId) criteria.push(compares(ctx, ['categoryId', '=', categoryId]));
-  if (chapterId === NO_CHAPTER) criteria.push(hasNoChapter(ctx));
-  else if (chapterId) criteria.push(compares(ctx, ['chapterId', '=', chapterId]));
-  if (expiresFrom ?? expiresTo) {
-    const from: Comparison = expiresFrom ? ['expiresOn', '>=', expiresFrom] : ['expiresOn', '>', NO_DAY];
-    const to: Comparison = expiresTo ? ['expiresOn', '<=', expiresTo] : ['expiresOn', '<', FOR_LIFE];
-    criteria.push(compares(ctx, from, to));
-  }
+  const criteria: FilterCriterion[] = [];
+  if (status) criteria.push({ condition: hasStatusOn(ctx.today, status), matching: withStatus(ctx, status) });
+  if (categoryId) criteria.push(between('categoryId', categoryId));
+  if (chapterId) criteria.push(chapterId === NO_CHAPTER ? IN_NO_CHAPTER : between('chapterId', chapterId));
+  if (expiresFrom ?? expiresTo)
+    criteria.push(between('expiresOn', expiresFrom ?? REAL_DAYS.first, expiresTo ?? REAL_DAYS.last));
   if (fields) criteria.push(...(await fieldCriteria(ctx, fields)));
   return criteria;
 }
 
 /** The days that both the filter's dates and its `expiresWithin` allow. */
-export function expiryRangeOf({ today }: Reader, { expiresFrom, expiresTo, expiresWithin }: MemberFilter) {
+function expiryRangeOf({ today }: Reader, { expiresFrom, expiresTo, expiresWithin }: MemberFilter) {
   if (expiresWithin === undefined) return { expiresFrom, expiresTo };
   const [from, to] = [today, addToDay(today, { days: expiresWithin })].sort();
   return { expiresFrom: [from, expiresFrom ?? from].sort()[1], expiresTo: [to, expiresTo].sort()[0] };
 }
 
 /** A condition on `memberships`. */
-export const meetsAll = (criteria: Criterion[]) =>
-  expressionBuilder<Tables, 'memberships'>().and(criteria.map(({ condition }) => condition));
+export const meetsAll = (criteria: Criterion[]) => eb.and(criteria.map(({ condition }) => condition));
 
-const everyone = ({ db }: Reader) => db.selectFrom('memberships').select('id');
-
-const hasNoChapter = (ctx: Reader): Criterion => ({
-  condition: expressionBuilder<Tables, 'memberships'>()(unindexed('memberships.chapterId'), 'is', null),
-  candidates: everyone(ctx).where('chapterId', 'is', null),
+const between = (
+  column: 'categoryId' | 'chapterId' | 'expiresOn',
+  from: string,
+  to = from,
+): FilterCriterion => ({
+  condition: eb.between(unindexed(`memberships.${column}`), from, to),
+  matching: match.between(column, from, to),
 });
 
-function compares(ctx: Reader, ...comparisons: Comparison[]): Criterion {
-  const eb = expressionBuilder<Tables, 'memberships'>();
-  return {
-    condition: eb.and(
-      comparisons.map(([column, operator, value]) => eb(unindexed(`memberships.${column}`), operator, value)),
-    ),
-    candidates: everyone(ctx).where(
-      eb.and(comparisons.map(([column, operator, value]) => eb(column, operator, value))),
-    ),
-    isExact: true,
-  };
-}
-
-function hasStatus(ctx: Reader, status: MemberStatus): Criterion {
-  const condition = hasStatusOn(ctx.today, status);
-  switch (status) {
-    case 'suspended':
-      return { condition, candidates: everyone(ctx).where('suspended', '=', true) };
-    case 'active':
-      return { condition, candidates: everyone(ctx).where('expiresOn', '>=', ctx.today) };
-    case 'expired':
-      return {
-        condition,
-        candidates: everyone(ctx).where('expiresOn', '>', NO_DAY).where('expiresOn', '<=', ctx.today),
-      };
-    default:
-      return { condition, candidates: everyone(ctx).where('stage', '=', status) };
-  }
+function withStatus({ today }: Reader, status: MemberStatus): Match {
+  const whileInTerm = (wanted: MemberStatus) => match.is('statusInTerm', wanted);
+  const inTerm = match.between('expiresOn', today);
+  if (status === 'active') return match.all(whileInTerm('active'), inTerm);
+  if (status !== 'expired') return whileInTerm(status);
+  return match.any(whileInTerm('expired'), match.all(whileInTerm('active'), match.not(inTerm)));
 }

@@ -1,12 +1,15 @@
 import { addToDay } from '@rollbook/contract/calendar';
 import { members } from '@rollbook/contract/members';
 import { MemberStatus } from '@rollbook/contract/roles';
+import { roll } from '@rollbook/contract/roll';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { searchWords, signAccessToken } from '#platform';
 import { clientOf, testServer } from '#test';
 import { generateRoll, toolsFor } from '../../../../dev/large/roll';
+import { loadMember } from '../load-actor';
 import { statusOn } from '../status';
+import { countSelected } from './selection';
 
 const server = await testServer();
 
@@ -27,6 +30,7 @@ test('any filter and sort, page by page, gives what a plain reading of the roll 
     slug: ctx.community.slug,
     token: () => signAccessToken(ctx, owners[0].userId),
   });
+  const asOwner = ctx.as(await loadMember(ctx, owners[0].id));
   const day = fc.integer({ min: -400, max: 400 }).map((days) => addToDay(ctx.today, { days }));
   const filters = fc.record({
     q: fc.constantFrom('a', 'SMI', 'amara s', 'example', '0001', 'chloé', '王', '%', 'zzz'),
@@ -68,6 +72,8 @@ test('any filter and sort, page by page, gives what a plain reading of the roll 
       const listed = (await everyPage(owner, filter)).map(({ id }) => id);
       const isByBestMatch = typed.length > 0 && !filter.sort;
       expect(isByBestMatch ? listed.sort() : listed).toEqual(isByBestMatch ? expected.sort() : expected);
+      expect((await owner.call(roll.count, filter)).count).toBe(expected.length);
+      expect(await countSelected(asOwner, { filter }, 'membership')).toBe(expected.length);
     }),
     {
       numRuns: 80,

@@ -3,15 +3,12 @@ import { roll } from '@rollbook/contract/roll';
 import { read, write } from '#platform';
 import { keepsTheRoll } from '../access';
 import { getChoices, rememberColumns } from './choices';
-import { listMembers } from './list-members';
+import { countMembers, listMembers } from './list-members';
 import { deleteList, listSavedLists, saveList } from './saved-lists';
-import { countSelected } from './selection';
 
 export const listRoutes = [
   read(members.list, keepsTheRoll, listMembers),
-  read(roll.count, keepsTheRoll, async (ctx, filter) => ({
-    count: await countSelected(ctx, { filter }, 'membership'),
-  })),
+  read(roll.count, keepsTheRoll, countMembers),
   read(roll.choices, keepsTheRoll, getChoices),
   write(roll.rememberColumns, keepsTheRoll, rememberColumns),
   read(roll.lists, keepsTheRoll, listSavedLists),

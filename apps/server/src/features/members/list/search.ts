@@ -1,14 +1,6 @@
 import type { PageInput } from '@rollbook/contract/schemas';
 import { expressionBuilder, sql, type SelectQueryBuilder } from 'kysely';
-import {
-  afterPrefix,
-  MAX_SEARCH_WORDS,
-  readPage,
-  rowLimit,
-  searchWords,
-  type Reader,
-  type Tables,
-} from '#platform';
+import { afterPrefix, prefixesIn, readPage, searchWords, type Reader, type Tables } from '#platform';
 import { narrowest, type Criterion } from './criteria';
 import type { MembershipRow } from '../tables';
 
@@ -53,12 +45,6 @@ export interface Search extends Criterion {
   hits: SelectQueryBuilder<Tables, 'memberWords', object>;
 }
 
-/** The words of a search, the longest first. */
-export const prefixesIn = (q = '') =>
-  searchWords(q)
-    .slice(0, MAX_SEARCH_WORDS)
-    .sort((a, b) => b.length - a.length);
-
 /** Finds the people who have, for each word typed, a word that starts with it. With no word typed there is no search. */
 export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search | undefined> {
   const typed = prefixesIn(q).map((prefix) => {
@@ -91,28 +77,17 @@ export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search
 
 /**
  * A page of the people in `query` whom a search finds. The best match comes first: by the word that matched, then by
- * name. That is the order of the index, so a page costs the same however many match. `byName` has to sort them.
+ * name. That is the order of the index, so a page costs the same however many match.
  */
 export function readFound<DB, TB extends keyof DB, Row, Item>(
   query: SelectQueryBuilder<DB, TB, Row>,
   page: PageInput,
-  {
-    search,
-    byName,
-    present,
-  }: { search: Search; byName?: 'asc' | 'desc' | undefined; present: (row: Row) => Item },
+  { search, present }: { search: Search; present: (row: Row) => Item },
 ) {
-  let hits = search.hits.select(['word', 'personName', 'personId']);
-  // The limit makes the planner sort these narrow rows first, and look up only the people on the page.
-  if (byName)
-    hits = hits
-      .orderBy('personName', byName)
-      .orderBy('personId', byName)
-      .limit(rowLimit(2 ** 31));
+  const hits = search.hits.select(['word', 'personName', 'personId']);
   const people = query as unknown as SelectQueryBuilder<Tables, 'memberships', Row>;
   return readPage(people.innerJoin(hits.as('hits'), 'hits.personId', 'memberships.id'), page, {
-    order: byName ? ['hits.personName', 'hits.personId'] : ['hits.word', 'hits.personName', 'hits.personId'],
-    descending: byName === 'desc',
+    order: ['hits.word', 'hits.personName', 'hits.personId'],
     present,
   });
 }

@@ -11,7 +11,7 @@ import { searchFor } from './search';
 const FEW_TO_COUNT = 20_000;
 
 /** What limits the actor to their chapters, if anything does. */
-export function reachCriteria({ db, actor }: Reader<Member>, duty: Duty): Criterion[] {
+function reachCriteria({ db, actor }: Reader<Member>, duty: Duty): Criterion[] {
   const reach = reachOf(actor.membership, duty);
   if (reach === 'everywhere') return [];
   const candidates = db

@@ -1,15 +1,23 @@
 import { migration } from '#platform';
 
 export default migration('0005-members', async (schema) => {
-  await schema.communityTable('categories', {
-    id: 'text',
-    name: 'text',
-    sortName: 'text',
-    description: 'text',
-    forOrganizations: 'boolean',
-  });
+  await schema.communityTable(
+    'categories',
+    {
+      id: 'text',
+      name: 'text',
+      sortName: 'text',
+      description: 'text',
+      forOrganizations: 'boolean',
+    },
+    { readByKey: true },
+  );
   await schema.index('categories', 'byName', ['sortName'], { unique: true });
-  await schema.communityTable('chapters', { id: 'text', name: 'text', sortName: 'text' });
+  await schema.communityTable(
+    'chapters',
+    { id: 'text', name: 'text', sortName: 'text' },
+    { readByKey: true },
+  );
   await schema.index('chapters', 'byName', ['sortName'], { unique: true });
   await schema.communityTable(
     'numbering',
@@ -51,17 +59,23 @@ export default migration('0005-members', async (schema) => {
   await schema.index('memberships', 'byNumber', ['number'], { unique: true });
   await schema.index('memberships', 'byPhoto', ['photoId']);
   await schema.index('memberships', 'byRole', ['role', 'sortName', 'id']);
-  await schema.index('memberships', 'byStage', ['stage', 'id']);
+  await schema.index('memberships', 'byStage', [
+    'stage',
+    'id',
+    'suspended',
+    'departure',
+    'joinedOn',
+    'graceEndsOn',
+    'userId',
+  ]);
   await schema.index('memberships', 'bySuspension', ['suspended', 'id']);
   await schema.index('memberships', 'byCategory', ['categoryId', 'id']);
   await schema.index('memberships', 'byChapter', ['chapterId', 'id']);
-  await schema.index('memberships', 'byCategoryAndName', ['categoryId', 'sortName', 'id']);
-  await schema.index('memberships', 'byChapterAndName', ['chapterId', 'sortName', 'id', 'categoryId']);
-  // Each sort's index carries what filters ask about, so that walking it reads no row that does not match.
-  const filtered = ['id', 'stage', 'suspended', 'departure', 'categoryId', 'chapterId'];
-  await schema.index('memberships', 'byName', ['sortName', ...filtered, 'expiresOn']);
-  await schema.index('memberships', 'byJoining', ['joinedOn', ...filtered, 'expiresOn']);
-  await schema.index('memberships', 'byExpiry', ['expiresOn', ...filtered]);
+  await schema.index('memberships', 'byName', ['sortName', 'id']);
+  // It carries what filters ask about, so that counting their matches reads no row.
+  const filtered = ['stage', 'suspended', 'departure', 'categoryId', 'chapterId'];
+  await schema.index('memberships', 'byExpiry', ['expiresOn', 'id', ...filtered]);
+  for (const table of ['memberships', 'categories', 'chapters']) await schema.logChanges(table);
 
   const ofMember = { membershipId: 'memberships' };
   await schema.communityTable(

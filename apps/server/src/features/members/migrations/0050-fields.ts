@@ -20,4 +20,5 @@ export default migration('0050-fields', async (schema) => {
     },
   );
   await schema.index('recordValues', 'byKey', ['field', 'key', 'membershipId']);
+  await schema.logChanges('recordValues', 'membershipId');
 });

@@ -10,9 +10,12 @@ export default migration('0060-profiles', async (schema) => {
       onPublicPage: 'boolean',
       membersSummary: 'text',
       publicSummary: 'text',
+      membersWords: 'json',
+      publicWords: 'json',
     },
     { key: ['membershipId'], belongsTo: ofMember },
   );
+  await schema.logChanges('profiles', 'membershipId');
 
   await schema.communityTable(
     'profileValues',
@@ -20,20 +23,6 @@ export default migration('0060-profiles', async (schema) => {
     { key: ['membershipId', 'fieldId'], belongsTo: ofMember },
   );
   await schema.index('profileValues', 'byField', ['fieldId']);
-
-  await schema.communityTable(
-    'profileWords',
-    {
-      kind: 'text',
-      word: 'text',
-      personName: 'text',
-      personId: 'text',
-      wordBefore: 'text',
-      allWords: 'text',
-    },
-    { key: ['kind', 'word', 'personName', 'personId'], belongsTo: { personId: 'memberships' } },
-  );
-  await schema.index('profileWords', 'byPerson', ['personId', 'kind', 'word']);
 
   await schema.communityTable('directorySettings', { hasPublicPage: 'boolean' }, { key: [] });
 });

@@ -14,13 +14,14 @@ export default migration('0072-verification', async (schema) => {
     },
     {
       key: ['membershipId'],
+      readByKey: true,
       belongsTo: { membershipId: 'memberships' },
       references: { draftId: 'files', documentId: 'files' },
     },
   );
-  await schema.index('verifications', 'byStatus', ['status', 'at', 'membershipId']);
   await schema.index('verifications', 'byDraft', ['draftId']);
   await schema.index('verifications', 'byDocument', ['documentId']);
+  await schema.logChanges('verifications', 'membershipId');
 
   await schema.communityTable(
     'verificationPolicy',

@@ -1,0 +1,52 @@
+import { NO_CHAPTER } from '@rollbook/contract/members';
+import type { Duty } from '@rollbook/contract/roles';
+import { catalogue, match, reachOf, searchWords, type Entry, type Member } from '#platform';
+import { NO_DAY, statusOn } from '../status';
+import type { MembershipRow } from '../tables';
+
+export const recordField = (id: string) => `field ${id}`;
+
+/** What any of the office's catalogues holds of a person. */
+export const personFields = (row: Pick<MembershipRow, 'name' | 'number' | 'email' | 'chapterId'>) => ({
+  record: searchWords([row.name, row.number, row.email].join(' ')),
+  chapterId: row.chapterId ?? NO_CHAPTER,
+});
+
+/** `withinReach` for a catalogue. */
+export function isWithinReach({ membership }: Member, duty: Duty) {
+  const reach = reachOf(membership, duty);
+  return reach !== 'everywhere' && match.oneOf('chapterId', reach);
+}
+
+export const rollCatalogue = catalogue({
+  table: 'memberships',
+  follows: { memberships: 'id', recordValues: 'id' },
+  usualOrder: 'sortName',
+  async read(db, ids) {
+    const people = await db
+      .selectFrom('memberships')
+      .select(['id', 'name', 'sortName', 'number', 'email', 'chapterId', 'categoryId'])
+      .select(['stage', 'suspended', 'departure', 'joinedOn', 'expiresOn'])
+      .where('id', 'in', ids)
+      .execute();
+    const values = await db
+      .selectFrom('recordValues')
+      .select(['membershipId', 'field', 'key'])
+      .where('field', 'in', db.selectFrom('fields').select('id').where('scope', '=', 'record'))
+      .where('membershipId', 'in', ids)
+      .execute();
+
+    const entries = new Map<string, Entry>();
+    for (const row of people) {
+      const { id, sortName, categoryId, joinedOn, expiresOn } = row;
+      // An entry must not change with the date, so whether a term has run out is left to `expiresOn`.
+      const statusInTerm = statusOn(NO_DAY, row);
+      entries.set(id, { id, sortName, categoryId, joinedOn, expiresOn, statusInTerm, ...personFields(row) });
+    }
+    for (const { membershipId, field, key } of values) {
+      const entry = entries.get(membershipId);
+      if (entry) ((entry[recordField(field)] ??= []) as string[]).push(key);
+    }
+    return [...entries.values()];
+  },
+});
