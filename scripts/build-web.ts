@@ -17,6 +17,9 @@ const SOURCES = [
   '!**/*.test.*',
 ];
 
+/** Home needs none of it, so the app fetches it with the first route that does. */
+const SHARED_SCRIPT = /<script src="([^"]*__common[^"]*)" defer><\/script>/;
+
 export async function buildWebIfStale() {
   const hash = createHash('sha256');
   for (const path of (await glob(SOURCES)).sort()) hash.update(path).update(await readFile(path));
@@ -32,7 +35,12 @@ export async function buildWebIfStale() {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   const page = await readFile(`${OUTPUT}/index.html`, 'utf8');
-  await writeFile(`${OUTPUT}/index.html`, page.replace('<html', `<html data-build="${build}"`));
+  await writeFile(
+    `${OUTPUT}/index.html`,
+    page
+      .replace('<html', `<html data-build="${build}"`)
+      .replace(SHARED_SCRIPT, '<meta name="shared-script" content="$1">'),
+  );
   await writeServiceWorker();
   await Promise.all((await glob(`${OUTPUT}/**/*.{js,mjs,css,html,wasm}`)).map(compress));
   await writeFile(STAMP, build);

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './src/platform/shared-script.web';
 // A route whose script is still to come suspends, and React then holds it back for 300 ms. So the way to Home is part
 // of the first script, and what a member taps next is fetched once Home has had its turn.
 import './app/_layout';

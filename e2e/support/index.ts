@@ -1,4 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../apps/server/dev/builders';
 import { startServer } from '../../apps/server/test/start-server';
@@ -77,11 +78,14 @@ const sessionOf = (server, { userId }) => ({
   ],
 });
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+
 async function checkAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(AXE);
+  const violations = await page.evaluate(async () => {
+    const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+    return (await globalThis.axe.run({ runOnly, resultTypes: ['violations'] })).violations;
+  });
   expect(
     violations.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 300)}`),
   ).toEqual([]);

@@ -43,7 +43,7 @@ export function NavItem({ label, tab, icon, href, isCurrent, count = 0 }: NavIte
 
 const styles = StyleSheet.create({
   item: { alignItems: 'center', minHeight: TAP_TARGET, borderRadius: RADIUS.small },
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 12 },
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 12, minHeight: 32 },
   stacked: { paddingVertical: 8 },
   tab: { flex: 1 },
   corner: { position: 'absolute', top: 4, left: '54%' },

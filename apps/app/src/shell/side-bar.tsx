@@ -20,9 +20,11 @@ export function SideBar() {
   const inbox = membership
     ? [{ label: 'Notifications', icon: Bell, href: path('notifications'), count }]
     : [];
-  const main = [...forMembers, ...inbox, ...adminHub];
-  const groups = isWide ? adminGroups : [];
-  const current = closestTo(usePathname(), [...main, ...groups.flatMap(({ destinations }) => destinations)]);
+  // Both sets together would run far below the fold, so inside the Admin Hub its sections take the members' place.
+  const pathname = usePathname();
+  const groups = isWide && closestTo(pathname, adminHub) ? adminGroups : [];
+  const main = [...(groups.length > 0 ? forMembers.slice(0, 1) : forMembers), ...inbox, ...adminHub];
+  const current = closestTo(pathname, [...main, ...groups.flatMap(({ destinations }) => destinations)]);
   const item = (destination: Destination) => (
     <NavItem key={destination.href} {...destination} isCurrent={destination === current} />
   );

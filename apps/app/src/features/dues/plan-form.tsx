@@ -36,7 +36,7 @@ export function PlanForm({ plan, close }: { plan: CategoryPlan; close: () => voi
   const { period = plan.period } = form.values;
   return (
     <Form form={form} submitLabel="Save">
-      <Columns minWidth={150}>
+      <Columns minWidth={190}>
         <MoneyField
           label="Price"
           hint="Empty bills nobody. 0 is free."

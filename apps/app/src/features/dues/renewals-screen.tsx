@@ -116,7 +116,7 @@ function Totals({ on }: { on: string }) {
   const { money } = useCommunity();
   const totals = useRead(dues.rehearse, { on }, { save: false }).data;
   return (
-    <Columns minWidth={130}>
+    <Columns minWidth={90}>
       {RunStep.options.map((step) => (
         <Figure
           key={step}

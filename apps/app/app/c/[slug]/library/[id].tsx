@@ -1,1 +1,1 @@
-export { FolderScreen as default } from '@/features/library/lazy-screens';
+export { FolderScreen as default } from '@/features/library/folder-screen';

@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '@/features/library/lazy-screens';
+export { LibraryScreen as default } from '@/features/library/library-screen';

@@ -1,1 +1,1 @@
-export { DocumentScreen as default } from '@/features/library/lazy-screens';
+export { DocumentScreen as default } from '@/features/library/document-screen';

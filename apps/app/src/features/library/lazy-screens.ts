@@ -1,1 +1,0 @@
-export { DocumentScreen, FolderScreen, LibraryScreen } from './screens';

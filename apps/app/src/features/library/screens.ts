@@ -1,3 +1,0 @@
-export { DocumentScreen } from './document-screen';
-export { FolderScreen } from './folder-screen';
-export { LibraryScreen } from './library-screen';
