@@ -57,7 +57,7 @@ test('staff publish, replace, move and remove documents while a member finds, re
 
   const folderUrl = office.url();
   await office.goto('/c/guild/admin/settings');
-  await fill(office, { 'Largest library file, in MB': '20' });
+  await fill(office, { 'Largest library or course file, in MB': '20' });
   await button(office, 'Save settings').click();
   await see(office, 'The settings are saved.');
   await office.goto(folderUrl);

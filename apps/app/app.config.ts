@@ -30,5 +30,6 @@ export default {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-video', { supportsPictureInPicture: true }],
   ],
 } satisfies ExpoConfig;

@@ -71,7 +71,9 @@ export const Course = CourseSummary.extend({
     read: z.boolean().describe('Open its lessons and classes.'),
     learn: z.boolean().describe('Enrolled, and the course is not archived.'),
     rate: z.boolean(),
+    leave: z.boolean(),
     teach: z.boolean(),
+    build: z.boolean().describe('Teach it, and it is not archived.'),
   }),
 });
 export type Course = z.infer<typeof Course>;

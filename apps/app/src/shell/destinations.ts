@@ -17,6 +17,9 @@ import { verification } from '@rollbook/contract/verification';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hash from 'lucide-react-native/icons/hash';
 import BookUser from 'lucide-react-native/icons/book-user';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -50,14 +53,24 @@ interface Entry {
   needs: Pick<Operation, 'id'>;
   /** Its name among a phone's tabs. Without one, a phone reaches it from Home. */
   tab?: string;
+  /** Home has a button for it, and so leaves it out of its list. */
+  isOnHome?: true;
   hint?: string;
 }
 
 const FOR_MEMBERS: Entry[] = [
   { label: 'Home', tab: 'Home', icon: House, path: [], needs: home.visit },
   { label: 'Feed', tab: 'Feed', icon: Newspaper, path: ['feed'], needs: feed.list },
+  { label: 'Courses', tab: 'Learn', icon: GraduationCap, path: ['courses'], needs: { id: 'courses.list' } },
   { label: 'Chat', tab: 'Chat', icon: MessageCircle, path: ['conversations'], needs: chat.list },
-  { label: 'ID Card', tab: 'Card', icon: IdCard, path: ['card'], needs: cards.get },
+  { label: 'ID Card', isOnHome: true, icon: IdCard, path: ['card'], needs: cards.get },
+  {
+    label: 'Videos',
+    hint: 'Talks and recordings',
+    icon: Clapperboard,
+    path: ['videos'],
+    needs: { id: 'videos.list' },
+  },
   {
     label: 'Directory',
     hint: 'Find a colleague',
@@ -136,6 +149,15 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: Landmark,
       path: ['books'],
       needs: { id: 'books.settings' },
+    },
+  ],
+  Teaching: [
+    {
+      label: 'Learning',
+      hint: 'Build courses and follow their learners',
+      icon: BookOpen,
+      path: ['learning'],
+      needs: { id: 'teaching.overview' },
     },
   ],
   Community: [

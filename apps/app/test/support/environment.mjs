@@ -10,9 +10,18 @@ export default class extends ReactNativeEnvironment {
     const { PASSWORD } = await import('../../../server/dev/builders.ts');
     const pictures = await import('../../../server/dev/pictures.ts');
     const signingIn = await import('../../../server/test/signing-in.ts');
+    const learning = await import('../../../server/test/learning.ts');
     this.server = await startServer();
     this.global.process.env.EXPO_PUBLIC_SERVER_URL = this.server.url;
-    this.global.outside = { server: this.server, PASSWORD, ...pictures, ...signingIn, fetch, WebSocket };
+    this.global.outside = {
+      server: this.server,
+      PASSWORD,
+      ...pictures,
+      ...signingIn,
+      learning,
+      fetch,
+      WebSocket,
+    };
   }
 
   async teardown() {

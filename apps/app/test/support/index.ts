@@ -2,7 +2,7 @@ import { device, resetDevice } from './device';
 import { killProcess } from './runtime';
 
 export { device };
-export const { server, PASSWORD, drawPdf, drawPortrait, browseProvider, linkProvider } = outside;
+export const { server, PASSWORD, drawPdf, drawPortrait, browseProvider, linkProvider, learning } = outside;
 
 // These belong to the app that is running, and are replaced by each `launch`.
 export let screen, waitFor;
@@ -63,6 +63,17 @@ export async function chooseDate(label, day) {
   library.fireEvent(screen.getByTestId('date picker'), 'valueChange', {}, new Date(`${day}T00:00`));
   if (process.env.EXPO_OS === 'ios') await press('Done');
 }
+
+export async function chooseTime(label, time) {
+  await press(label);
+  library.fireEvent(screen.getByTestId('date picker'), 'valueChange', {}, new Date(`2000-01-01T${time}`));
+}
+
+const shownPlayer = () => screen.getByTestId('video').props.player;
+export const player = {
+  source: () => shownPlayer().source,
+  emit: (event, details) => library.act(() => void shownPlayer().emit(event, details)),
+};
 
 export async function fill(values) {
   for (const [label, value] of Object.entries(values)) await user.paste(await field(label), value);

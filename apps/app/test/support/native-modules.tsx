@@ -77,6 +77,25 @@ jest.mock('expo-image', () => ({
   }),
 }));
 
+jest.mock('expo-video', () => {
+  const { EventEmitter } = jest.requireActual('node:events');
+  class Player extends EventEmitter {
+    currentTime = 0;
+    play = () => this.emit('playingChange', { isPlaying: true });
+    pause() {}
+    addListener(name, listener) {
+      this.on(name, listener);
+      return { remove: () => this.off(name, listener) };
+    }
+  }
+  return {
+    isPictureInPictureSupported: () => true,
+    useVideoPlayer: (source) =>
+      jest.requireActual('react').useState(() => Object.assign(new Player(), { source }))[0],
+    VideoView: (props) => <video-view testID="video" {...props} />,
+  };
+});
+
 jest.mock('expo-camera', () => ({
   ...jest.requireActual('expo-camera'),
   CameraView: (props) => <camera-view testID="camera" {...props} />,

@@ -3,6 +3,7 @@ import { DEMO_MARK } from '../../src/cli/serve';
 import type { Runtime } from '../../src/platform/runtime';
 import { seedApplications } from './applications';
 import { seedScans } from './cards';
+import { seedCourses } from './courses';
 import { seedLibrary } from './library';
 import { seedMoney } from './money';
 import { seedProfiles } from './profiles';
@@ -11,6 +12,7 @@ import { seedRoll, type Demo } from './roll';
 import { seedTalk } from './talk';
 import { seedTeam } from './team';
 import { seedVerification } from './verification';
+import { seedVideos } from './videos';
 
 /** Each feature's sample data, from the lowest floor to the highest. */
 const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
@@ -23,6 +25,8 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedLibrary,
   seedApplications,
   seedTalk,
+  seedCourses,
+  seedVideos,
 ];
 
 /** Fills an empty database once, and refuses one that holds anything else. */

@@ -2,6 +2,7 @@ import { CARD_REFRESH_MS, cards } from '@rollbook/contract/cards';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState } from 'react';
 import { useRead } from '@/platform/api';
+import { useBackTo } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { Banner, formatInstant, Icon, QueryView, Row, Screen, Skeleton, Text } from '@/ui';
 import { CardFace } from './card-face';
@@ -13,7 +14,7 @@ const TICK_MS = 5000;
 export function CardScreen() {
   const query = useRead(cards.get, {}, { refetchInterval: CARD_REFRESH_MS });
   return (
-    <Screen title="ID Card" width="form" onRefresh={query.refetch}>
+    <Screen title="ID Card" width="form" back={useBackTo('home')} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<Skeleton blocks={[560]} />}>
         {(card) => (
           <>

@@ -6,6 +6,7 @@ import { InvitationToApply } from '@/features/applications/invitation-to-apply';
 import { WaitingPanel } from '@/features/applications/review/waiting-panel';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { RenewalBanner } from '@/features/dues/renewal-banner';
+import { LearningPanels } from '@/features/courses/home-panels';
 import { PostRows } from '@/features/feed/post-rows';
 import { DebtBanner } from '@/features/payments/debt-banner';
 import { useRead } from '@/platform/api';
@@ -29,7 +30,7 @@ export function HomeScreen() {
   return (
     <Screen title="Home" onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<Skeleton blocks={[160, 104]} />}>
-        {({ membership, application, renewal, debt, posts }) => (
+        {({ membership, application, renewal, debt, learning, posts }) => (
           <>
             {application && <ApplicationBanner status={application.status} />}
             {renewal && <RenewalBanner renewal={renewal} />}
@@ -40,6 +41,7 @@ export function HomeScreen() {
             </StandingCard>
             {visit.can(applications.list) && <WaitingPanel />}
             <SetupPanel />
+            <LearningPanels {...learning} />
             <MoreDestinations />
             {posts.length > 0 && (
               <Section
@@ -59,7 +61,7 @@ export function HomeScreen() {
 /** What a phone's tabs have no room for. */
 function MoreDestinations() {
   const { forMembers, adminHub } = useDestinations();
-  const others = [...forMembers.filter(({ tab }) => !tab), ...adminHub];
+  const others = [...forMembers.filter(({ tab, isOnHome }) => !tab && !isOnHome), ...adminHub];
   if (useWidth() !== 'narrow' || others.length === 0) return null;
   return (
     <RowsCard>

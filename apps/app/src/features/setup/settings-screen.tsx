@@ -110,7 +110,7 @@ function SettingsForm({ settings, logo }: { settings: CommunitySettings; logo: P
         <Section title="Files">
           <Card>
             <IntegerField
-              label="Largest library file, in MB"
+              label="Largest library or course file, in MB"
               hint={`From ${least} to ${most}. Images, and what members upload, stay at ${least} MB.`}
               {...form.field('staffFileMegabytes')}
             />

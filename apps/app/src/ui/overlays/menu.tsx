@@ -20,7 +20,9 @@ interface MenuProps {
 }
 
 export function Menu({ title, items, onClose }: MenuProps & { onClose: () => void }) {
-  const [chosen, setChosen] = useState<MenuItem>();
+  const [pressed, setChosen] = useState<MenuItem>();
+  // What it opened follows the data, for as long as the item is still offered.
+  const chosen = items.find((item) => item && item.label === pressed?.label) || pressed;
 
   function choose(item: MenuItem) {
     if (item.opens) return setChosen(item);

@@ -25,7 +25,11 @@ export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(() => setShown(null), SHOWN_MS[shown.tone]);
+    // A newer one may have arrived, and not been drawn yet.
+    const timer = setTimeout(
+      () => setShown((latest) => (latest === shown ? null : latest)),
+      SHOWN_MS[shown.tone],
+    );
     return () => clearTimeout(timer);
   }, [shown, setShown]);
 

@@ -31,10 +31,12 @@ export function permissionsIn(actor: Member, course: Place) {
   const isWelcome = isOpen && (isAwaited || isInAudience(audienceOf(course), actor.membership));
   return {
     teach,
+    build: teach && status !== 'archived',
     see: teach || isEnrolled || isWelcome,
     enrol: isWelcome && !isEnrolled && state !== 'unpaid',
     read: teach || isEnrolled,
     learn: isOpen && isEnrolled,
+    leave: isOpen && (isAwaited || state === 'learning'),
     rate: isOpen && state === 'completed',
   };
 }

@@ -19,7 +19,7 @@ export const provisions = [
       let mayWatch = false;
       for (const lesson of await readLessonsWith(ctx, { fileId })) {
         const course = await findCourse(ctx, lesson.courseId);
-        if (course?.can.teach && course.status !== 'archived') return { mayEdit: true };
+        if (course?.can.build) return { mayEdit: true };
         if (course?.can.teach || (course?.can.read && !lesson.removed && !isLocked(lesson, ctx.now)))
           mayWatch = true;
       }
@@ -31,11 +31,8 @@ export const provisions = [
   videoUses.provide({
     kind: 'recording',
     async open(ctx, fileId) {
-      const { can, status } = await openToRead(
-        ctx,
-        found((await readClassWith(ctx, { fileId }))[0]).courseId,
-      );
-      return { mayEdit: can.teach && status !== 'archived' };
+      const { can } = await openToRead(ctx, found((await readClassWith(ctx, { fileId }))[0]).courseId);
+      return { mayEdit: can.build };
     },
   }),
 

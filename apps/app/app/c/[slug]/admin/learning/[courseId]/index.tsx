@@ -1,0 +1,1 @@
+export { CourseBuilderScreen as default } from '@/features/home/course-builder-screen';

@@ -1,0 +1,1 @@
+export { LessonEditorScreen as default } from '@/features/courses/builder/lesson-editor-screen';

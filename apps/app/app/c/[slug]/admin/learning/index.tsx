@@ -1,0 +1,1 @@
+export { OverviewScreen as default } from '@/features/courses/overview/overview-screen';

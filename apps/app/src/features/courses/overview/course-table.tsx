@@ -1,0 +1,115 @@
+import { CourseStatus } from '@rollbook/contract/courses';
+import { teaching, type CourseFigures } from '@rollbook/contract/teaching';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { z } from 'zod';
+import { useList } from '@/platform/api';
+import { useCommunity } from '@/platform/community';
+import { useAddressState } from '@/platform/use-address-state';
+import {
+  Button,
+  DataTable,
+  dotted,
+  EmptyState,
+  FilterChip,
+  labelledOptions,
+  ListRow,
+  StatusPill,
+  Text,
+  Toolbar,
+  type TableColumn,
+} from '@/ui';
+import { describeRatings, STATUSES } from '../words';
+
+const Filter = z.object({ status: CourseStatus.optional() });
+const percent = (share: number) => share.toLocaleString(undefined, { style: 'percent' });
+
+export function CourseTable() {
+  const { path } = useCommunity();
+  const [filter, setFilter] = useAddressState(Filter);
+  const hrefOf = ({ id }: CourseFigures) => path('admin', 'learning', id);
+
+  const count = (
+    title: string,
+    group: 'enrolled' | 'completed' | 'stuck' | 'waiting',
+  ): TableColumn<CourseFigures> => ({
+    title,
+    width: 100,
+    isFigure: true,
+    cell: (course) =>
+      course[group] > 0 && (
+        <Button
+          kind="quiet"
+          label={course[group].toLocaleString()}
+          aria-label={`${course[group].toLocaleString()} ${group} in ${course.title}`}
+          href={`${hrefOf(course)}?tab=learners&only=${group}`}
+        />
+      ),
+  });
+  const columns: TableColumn<CourseFigures>[] = [
+    {
+      title: 'Course',
+      width: 230,
+      cell: ({ title }) => (
+        <Text variant="small" weight="medium" numberOfLines={2}>
+          {title}
+        </Text>
+      ),
+    },
+    { title: 'Status', width: 116, cell: ({ status }) => <StatusPill {...STATUSES[status]} /> },
+    count('Enrolled', 'enrolled'),
+    {
+      title: 'Progress',
+      width: 96,
+      isFigure: true,
+      cell: ({ enrolled, progress }) => enrolled > 0 && percent(progress),
+    },
+    count('Completed', 'completed'),
+    count('Stuck', 'stuck'),
+    count('Waiting', 'waiting'),
+    { title: 'Rating', width: 104, isFigure: true, cell: ({ ratings }) => describeRatings(ratings) },
+  ];
+
+  return (
+    <>
+      <Toolbar>
+        <FilterChip
+          label="Status"
+          options={labelledOptions(STATUSES)}
+          value={filter.status}
+          onChange={(status) => setFilter({ status })}
+        />
+      </Toolbar>
+      <DataTable
+        label="Courses"
+        list={useList(teaching.overview, filter)}
+        columns={columns}
+        hrefOf={hrefOf}
+        empty={
+          <EmptyState
+            icon={GraduationCap}
+            title="No courses here"
+            text="Start one, and publish it when it is ready."
+          />
+        }
+        renderItem={(course) => (
+          <ListRow
+            href={hrefOf(course)}
+            title={course.title}
+            subtitle={inBrief(course)}
+            trailing={course.status !== 'published' && <StatusPill {...STATUSES[course.status]} />}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const inBrief = (course: CourseFigures) =>
+  dotted(
+    `${course.enrolled.toLocaleString()} enrolled`,
+    course.enrolled > 0 && `${percent(course.progress)} done`,
+    ...(['completed', 'stuck', 'waiting'] as const).map(
+      (group) => course[group] > 0 && `${course[group].toLocaleString()} ${group}`,
+    ),
+    course.ratings.count > 0 && `rated ${describeRatings(course.ratings)}`,
+  );

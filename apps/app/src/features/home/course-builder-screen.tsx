@@ -1,0 +1,6 @@
+import { CourseBuilder } from '@/features/courses/builder/course-builder';
+
+/** Where the features above `courses` add their tabs and panels. */
+export function CourseBuilderScreen() {
+  return <CourseBuilder />;
+}

@@ -1,0 +1,6 @@
+import { CourseDetail } from '@/features/courses/course-detail';
+
+/** Where the features above `courses` add their tabs and panels. */
+export function CourseScreen() {
+  return <CourseDetail />;
+}
