@@ -3,13 +3,14 @@ import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build as bundle } from 'esbuild';
 import { glob } from 'tinyglobby';
 import { generateWebAssets } from './web-assets';
 
 const OUTPUT = 'dist/web';
 const STAMP = 'dist/web.stamp';
 const SOURCES = [
-  'apps/app/{app,src}/**',
+  'apps/app/{app,src,worker}/**',
   'apps/app/{,public/}*.{ts,js,json,html,svg}',
   'packages/contract/src/**',
   'scripts/*web*',
@@ -41,14 +42,16 @@ export async function buildWebIfStale() {
       .replace('<html', `<html data-build="${build}"`)
       .replace(SHARED_SCRIPT, '<meta name="shared-script" content="$1">'),
   );
-  await writeServiceWorker();
+  await writeServiceWorker(build);
   await Promise.all((await glob(`${OUTPUT}/**/*.{js,mjs,css,html,wasm}`)).map(compress));
   await writeFile(STAMP, build);
 }
 
-async function writeServiceWorker() {
+async function writeServiceWorker(build: string) {
   const { generateSW } = await import('workbox-build');
+  await bundle({ entryPoints: ['apps/app/worker/push.ts'], outfile: `${OUTPUT}/push.js`, bundle: true });
   await generateSW({
+    importScripts: [`push.js?build=${build}`],
     swDest: `${OUTPUT}/service-worker.js`,
     globDirectory: OUTPUT,
     globPatterns: [

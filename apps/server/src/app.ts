@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
+import { announcementsFeature } from '#features/announcements';
 import { applicationsFeature } from '#features/applications';
 import { cardsFeature, photoFeature } from '#features/cards';
 import { chatFeature } from '#features/chat';
@@ -25,7 +26,10 @@ import { verificationFeature } from '#features/verification';
 import { videosFeature } from '#features/videos';
 import { diskFileStore } from './adapters/disk';
 import { findFfmpeg } from './adapters/ffmpeg';
+import { pushSenders } from './adapters/push';
 import { connectSmtp } from './adapters/smtp';
+import { connectTwilio } from './adapters/twilio';
+import { connectWhatsApp } from './adapters/whatsapp';
 import type { Clock } from './platform/clock';
 import { openRuntime } from './platform/runtime';
 import type { Settings } from './platform/settings';
@@ -40,6 +44,7 @@ export const features = [
   profilesFeature,
   directoryFeature,
   notificationsFeature,
+  announcementsFeature,
   cardsFeature,
   photoFeature,
   teamFeature,
@@ -72,9 +77,10 @@ interface Surroundings {
 
 /** The one place where features, adapters and the platform meet. */
 export function openApp(settings: Settings, options: Surroundings = {}) {
+  const { clock = Date.now } = options;
   return openRuntime({
     settings,
-    clock: options.clock ?? Date.now,
+    clock,
     log: options.log ?? pino({ level: settings.LOG_LEVEL }, destination(STANDARD_ERROR)),
     features,
     loadActor,
@@ -83,6 +89,11 @@ export function openApp(settings: Settings, options: Surroundings = {}) {
       fileStore: diskFileStore(join(settings.ROLLBOOK_DATA, 'files')),
       videoConverter: findFfmpeg,
       connectMail: connectSmtp,
+      connectMessaging: (account, webhookUrl) =>
+        account.provider === 'twilio'
+          ? connectTwilio(account, settings.TWILIO_URL, webhookUrl)
+          : connectWhatsApp(account, settings.WHATSAPP_URL),
+      pushSender: pushSenders(clock),
       openId: () => import('./adapters/oidc'),
       connectGateway: async (keys) =>
         (await GATEWAYS[keys.name]()).connect(keys, options.gatewayOrigins?.[keys.name]),

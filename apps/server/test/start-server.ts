@@ -1,6 +1,7 @@
 import { Duration } from 'luxon';
 import { pino } from 'pino';
 import { startGateways } from '../dev/stand-ins/gateways';
+import { startChannels } from '../dev/stand-ins/channels';
 import { startIdentityProvider } from '../dev/stand-ins/identity-provider';
 import { startSmtp } from '../dev/stand-ins/smtp';
 import { WEB_ROOT } from '../dev/web-root';
@@ -27,14 +28,16 @@ function testClock(start) {
 export async function startServer({ mail = true, now, environment: given } = {}) {
   const [installation, smtp] = await Promise.all([emptyInstallation(), startSmtp()]);
   const identityProvider = await startIdentityProvider(() => runtime.settings.PUBLIC_URL);
+  const clock = testClock(now);
+  const channels = await startChannels(clock.read);
   const environment = {
     PORT: '0',
+    ...channels.environment,
     ...identityProvider.environment,
     ...installation.environment,
     ...(mail && { SMTP_URL: smtp.url, MAIL_FROM: 'office@example.org' }),
     ...given,
   };
-  const clock = testClock(now);
   const gateways = await startGateways(clock.read);
   const logs = [];
   const write = (line) => {
@@ -61,7 +64,9 @@ export async function startServer({ mail = true, now, environment: given } = {})
     smtp,
     gateways,
     identityProvider,
+    ...channels.services,
     worker,
+    stopServing: stop,
     runJobs: () => worker.drain(),
     /** Everything that has been sent to an address, once the jobs that are due have run. */
     async mailTo(address) {
@@ -76,6 +81,7 @@ export async function startServer({ mail = true, now, environment: given } = {})
       await runtime.close();
       await gateways.close();
       identityProvider.close();
+      channels.close();
       await Promise.all([smtp.close(), installation.remove()]);
     },
   };

@@ -54,9 +54,7 @@ export const setup = operations('setup', {
     output: z.object({
       joinUrl: z.string(),
       reach: Reach,
-      canSendMail: z.boolean(),
       steps: z.array(z.object({ step: SetupStep, done: z.boolean() })),
-      can: z.object({ runServer: z.boolean() }),
     }),
   },
   tickOff: {

@@ -2,7 +2,7 @@ import { chat, chatTopic } from '@rollbook/contract/chat';
 import { SETTINGS_TOPIC } from '@rollbook/contract/communities';
 import { home } from '@rollbook/contract/home';
 import { memberTopics } from '@rollbook/contract/members';
-import { inboxTopic, notifications } from '@rollbook/contract/notifications';
+import { EVERY_INBOX, inboxTopic, notifications } from '@rollbook/contract/notifications';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { DutiesOnHoldBanner } from '@/features/team/duties-on-hold-banner';
@@ -33,7 +33,7 @@ function Navigation() {
   const isNarrow = useWidth() === 'narrow';
   const isOwnAndShown = useIsFocused() && membership !== null;
   useLive(membership && memberTopics.member(membership.id), () => void refresh());
-  useLive(membership && inboxTopic(membership.id), [notifications.unread, notifications.list]);
+  useLive(membership && [inboxTopic(membership.id), EVERY_INBOX], [notifications.unread, notifications.list]);
   useLive(membership && chatTopic(membership.id), [chat.waiting]);
   useLive(SETTINGS_TOPIC, [home.visit, home.get]);
   useEffect(() => {

@@ -28,12 +28,14 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
 import SquareUser from 'lucide-react-native/icons/square-user';
@@ -70,6 +72,13 @@ const FOR_MEMBERS: Entry[] = [
     icon: Clapperboard,
     path: ['videos'],
     needs: { id: 'videos.list' },
+  },
+  {
+    label: 'Announcements',
+    hint: 'News from the office',
+    icon: Megaphone,
+    path: ['announcements'],
+    needs: { id: 'announcements.list' },
   },
   {
     label: 'Directory',
@@ -161,6 +170,13 @@ const ADMIN_HUB: Record<string, Entry[]> = {
     },
   ],
   Community: [
+    {
+      label: 'Communications',
+      hint: 'Announcements by push, e-mail and messaging',
+      icon: Send,
+      path: ['communications'],
+      needs: { id: 'communications.list' },
+    },
     {
       label: 'Spaces',
       hint: 'Where members post',

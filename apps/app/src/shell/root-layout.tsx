@@ -22,6 +22,7 @@ import {
   useWidth,
 } from '@/ui';
 import { AppBanners, updateAtom } from './banners';
+import { PushLinks } from './push-links';
 import { ScreenStack } from './screen-stack';
 import { RollbookTopBar } from './top-bar';
 
@@ -50,6 +51,7 @@ export function RootLayout() {
         <ScreenSurroundings value={OUTSIDE_COMMUNITIES}>
           <ScreenStack />
         </ScreenSurroundings>
+        <PushLinks />
         <ToastHost />
       </Theme>
     </QueryClientProvider>

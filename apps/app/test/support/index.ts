@@ -34,6 +34,10 @@ export async function launch(path, person) {
   await quit();
   jest.resetModules();
   library = jest.requireActual('expo-router/testing-library');
+  jest.requireMock('expo-linking').addEventListener = (_, listener) => {
+    device.listeners.link.add(listener);
+    return { remove: () => device.listeners.link.delete(listener) };
+  };
   library.configure({ asyncUtilTimeout: 20_000 });
   user = library.userEvent.setup();
   // Not `renderRouter`, whose fake timers would stand still while the real server answers.
@@ -101,6 +105,19 @@ export function setOnline(isConnected) {
 }
 
 export const returnToApp = () => tell('appState', 'active');
+
+/** Taps a push that carries `data`. An app that is not running finds the tap at its next `launch`. */
+export async function tapPush(data, { killed = false } = {}) {
+  if (killed) await quit();
+  device.push.lastTap = { notification: { request: { content: { data } } } };
+  if (!killed) tell('pushTap', device.push.lastTap);
+}
+
+/** Opens a shared link while the app is running. */
+export const openLink = (url) => tell('link', { url });
+
+/** Android's button or the swipe on iOS. With no screen beneath, it fails. */
+export const systemBack = () => library.act(async () => jest.requireActual('expo-router').router.back());
 
 export async function holdUpToCamera(data) {
   await waitFor(() => expect(screen.getByTestId('camera').props.onBarcodeScanned).toBeDefined());

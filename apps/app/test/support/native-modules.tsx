@@ -65,6 +65,27 @@ jest.mock('expo-web-browser', () => ({
   },
 }));
 
+function mockPushPermission() {
+  const { allowed } = mockDevice.push;
+  return { granted: allowed === true, canAskAgain: allowed !== false };
+}
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: async () => null,
+  setNotificationHandler: () => undefined,
+  dismissAllNotificationsAsync: async () => undefined,
+  getPermissionsAsync: async () => mockPushPermission(),
+  async requestPermissionsAsync() {
+    mockDevice.push.allowed ??= true;
+    return mockPushPermission();
+  },
+  getDevicePushTokenAsync: async () => ({ type: process.env.EXPO_OS, data: mockDevice.push.token }),
+  getLastNotificationResponse: () => mockDevice.push.lastTap,
+  clearLastNotificationResponse: () => void (mockDevice.push.lastTap = null),
+  addNotificationResponseReceivedListener: (listener) => ({ remove: mockListen('pushTap', listener) }),
+}));
+
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: async (type) => void mockDevice.requests.push(`haptic ${type}`),

@@ -1,6 +1,7 @@
 import { conflict, readServerValue, writeServerValue } from '#platform';
 import { DEMO_MARK } from '../../src/cli/serve';
 import type { Runtime } from '../../src/platform/runtime';
+import { seedAnnouncements } from './announcements';
 import { seedApplications } from './applications';
 import { seedScans } from './cards';
 import { seedCourses } from './courses';
@@ -23,6 +24,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedVerification,
   seedMoney,
   seedLibrary,
+  seedAnnouncements,
   seedApplications,
   seedTalk,
   seedCourses,

@@ -1,4 +1,4 @@
-import { FinalFailure, type MailServer, type MessageChannel } from '#platform';
+import { FinalFailure, withoutAddresses, type MailServer, type MailChannel } from '#platform';
 
 const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
 const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
@@ -18,15 +18,16 @@ const CAUSES: [RegExp, string][] = [
 
 function explain({ code = '', responseCode = 0, message }: SmtpError) {
   const cause = CAUSES.find(([sign]) => sign.test(`${code} ${responseCode} ${message}`));
-  return `${cause?.[1] ?? 'The mail server did not take the message.'} (${message})`;
+  return `${cause?.[1] ?? 'The mail server did not take the message.'} (${withoutAddresses(message)})`;
 }
 
-export function connectSmtp({ url, from }: MailServer): MessageChannel {
+export function connectSmtp({ url, from }: MailServer): MailChannel {
   const { hostname, username } = new URL(url);
   // A password never crosses a network in the clear.
   const requireTLS = username !== '' && !THIS_MACHINE.includes(hostname);
   const transport = import('nodemailer').then(({ createTransport }) =>
-    createTransport({ url, pool: true, requireTLS, ...TIMEOUTS }),
+    // Retrying is left to the caller, who counts the tries.
+    createTransport({ url, pool: true, maxRequeues: 0, requireTLS, ...TIMEOUTS }),
   );
 
   return {

@@ -1,6 +1,10 @@
 import type { Readable } from 'node:stream';
 import type { GatewayKeys } from '@rollbook/contract/books';
 import type { DataStore } from '@tus/server';
+import type { MessagingAccount } from '@rollbook/contract/channels';
+import type { PushService } from '@rollbook/contract/notifications';
+import type { MessageChannel, MessagingGateway, PushSender } from './channels';
+import type { Reader } from './context';
 import type { IdentityProvider } from './identity-providers';
 import type { PaymentGateway } from './payment-gateway';
 
@@ -38,11 +42,10 @@ export interface Message {
   text: string;
   html?: string;
   attachments?: { filename: string; content: Buffer }[];
+  headers?: Record<string, string>;
 }
 
-export interface MessageChannel {
-  /** Throws `FinalFailure` where trying again cannot help. */
-  send(message: Message): Promise<void>;
+export interface MailChannel extends MessageChannel<Message> {
   close(): void;
 }
 
@@ -80,5 +83,7 @@ export interface Adapters {
   fileStore: FileStore;
   /** Null where none is installed. */
   videoConverter: () => Promise<VideoConverter | null>;
-  connectMail: (server: MailServer) => MessageChannel;
+  connectMail: (server: MailServer) => MailChannel;
+  connectMessaging: (account: MessagingAccount, webhookUrl: string) => MessagingGateway;
+  pushSender: (ctx: Reader, service: PushService) => Promise<PushSender>;
 }

@@ -1,4 +1,4 @@
-import type { Adapters, MailServer, MessageChannel } from './adapters';
+import type { Adapters, MailServer, MailChannel } from './adapters';
 import type { Reader, Tx } from './context';
 import { readServerValue, writeServerValue } from './server-values';
 
@@ -6,7 +6,7 @@ const MAIL_SERVER = 'mail server';
 
 /** The mail server of the moment: the one in the settings, or else the one the operator entered. */
 export class Mail {
-  #open: { key: string; channel: MessageChannel } | undefined;
+  readonly #open = new Map<string, { key: string; channel: MailChannel }>();
 
   constructor(private readonly connect: Adapters['connectMail']) {}
 
@@ -29,18 +29,20 @@ export class Mail {
     return (await this.server(ctx)) !== null;
   }
 
-  async channel(ctx: Reader): Promise<MessageChannel | null> {
+  /** Bulk mail has connections of its own, so that a sign-in code never waits for one. */
+  async channel(ctx: Reader, use: 'single' | 'bulk' = 'single'): Promise<MailChannel | null> {
     const server = await this.server(ctx);
     if (!server) return null;
     const key = JSON.stringify(server);
-    if (this.#open?.key !== key) {
-      this.close();
-      this.#open = { key, channel: this.connect(server) };
+    let open = this.#open.get(use);
+    if (open?.key !== key) {
+      open?.channel.close();
+      this.#open.set(use, (open = { key, channel: this.connect(server) }));
     }
-    return this.#open.channel;
+    return open.channel;
   }
 
   close() {
-    this.#open?.channel.close();
+    for (const { channel } of this.#open.values()) channel.close();
   }
 }

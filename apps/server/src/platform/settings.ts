@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { CHANNEL_SETTINGS } from './channel-settings';
 import { IdentityProviders, type IdentityProvider } from './identity-providers';
 import { Refusal } from './refusal';
 
@@ -31,6 +32,7 @@ const Environment = z
       .url({ protocol: /^smtps?$/, error: 'must look like smtp://user:password@host:587' })
       .optional(),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+    ...CHANNEL_SETTINGS,
     TRUST_PROXY: z
       .union(
         [z.stringbool(), z.string().regex(/^[\da-f]*[.:][\da-f.:/, ]+$/i)],
@@ -51,6 +53,10 @@ const Environment = z
   .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'is required with SMTP_URL',
+  })
+  .refine((env) => !env.APNS_KEY || (env.APNS_KEY_ID && env.APNS_TEAM_ID), {
+    path: ['APNS_KEY'],
+    error: 'needs APNS_KEY_ID and APNS_TEAM_ID',
   })
   .transform((env) => ({ ...env, PUBLIC_URL: env.PUBLIC_URL ?? `http://localhost:${env.PORT}` }));
 

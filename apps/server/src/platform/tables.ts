@@ -24,7 +24,7 @@ export interface PlatformTables {
   jobs: {
     id: string;
     name: string;
-    lane: 'urgent' | 'normal';
+    lane: 'urgent' | 'normal' | 'bulk';
     forCommunity: string | null;
     payload: Json<object>;
     /** When it is next due. A claim moves this past the lease; giving up clears it. */

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { PASSWORD, testServer } from '#test';
+import { giveDevice } from '../reaching';
+import { opensAScreen } from '../screens';
 import { EVERYONE, SIGNED_IN } from './personas';
 import { buildWorld, cases, inputFor } from './world';
 
@@ -7,6 +9,7 @@ const server = await testServer();
 const shared = await buildWorld(server);
 const topics = server.runtime.topics.flatMap(({ name }) => [name, `${name}:${shared.member.id}`]);
 const sockets = await Promise.all(SIGNED_IN.map((persona) => shared[persona].listen(...topics)));
+for (const persona of SIGNED_IN) shared[persona].device = await giveDevice(shared[persona], server.fcm);
 const everShown = new Set();
 
 function leaksIn(world, persona, content) {
@@ -59,6 +62,20 @@ test('the mail they caused tells each reader only what that reader may see', asy
   expect(server.smtp.received).not.toEqual([]);
   const readerOf = ({ to }) => SIGNED_IN.find((persona) => shared[persona].email === to) ?? to;
   expect(server.smtp.received.flatMap((mail) => leaksIn(shared, readerOf(mail), mail))).toEqual([]);
+});
+
+test('so do the pushes', () => {
+  const readerOf = ({ token }) => SIGNED_IN.find((persona) => shared[persona].device.token === token);
+  expect(server.fcm.received).not.toEqual([]);
+  expect(server.fcm.received.flatMap((push) => leaksIn(shared, readerOf(push), push))).toEqual([]);
+});
+
+test('every notification they caused opens a screen', async () => {
+  const db = server.runtime.context().dbAcrossCommunities;
+  const caused = await db.selectFrom('notifications').select(['type', 'deepLink']).execute();
+  expect(new Set(caused.map(({ type }) => type)).size).toBeGreaterThan(15);
+  const lost = caused.filter(({ deepLink }) => !opensAScreen(deepLink.split('/').slice(3)));
+  expect(Object.fromEntries(lost.map(({ type, deepLink }) => [type, deepLink]))).toEqual({});
 });
 
 test('the hints they caused carry no content', () => {

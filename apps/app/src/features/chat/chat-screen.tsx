@@ -5,6 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { PeopleFound } from '@/features/moderation/people-search';
+import { PushInvitation } from '@/features/notifications/push-invitation';
 import { useList, useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
@@ -128,6 +129,7 @@ function ChatScreen() {
         </SheetButton>
       }
     >
+      {Boolean(data?.length) && <PushInvitation text="Know when someone writes back." />}
       <Tabs
         tabs={[
           { value: 'messages', label: 'Messages', count: waiting?.messages },

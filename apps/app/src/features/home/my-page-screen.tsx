@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { ShowCardButton } from '@/features/cards/show-card-button';
@@ -26,6 +27,9 @@ export function MyPageScreen() {
       {membership && <OwnRecordPanel />}
       <RowsCard>
         {membership && <ListRow icon={Wallet} title="Payments" href={path('payments')} />}
+        {membership && (
+          <ListRow icon={Bell} title="Notification settings" href={path('me', 'notifications')} />
+        )}
         <ListRow icon={KeyRound} title="Account" href="/account" />
         <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />
       </RowsCard>

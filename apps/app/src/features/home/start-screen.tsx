@@ -4,11 +4,18 @@ import { Redirect } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { useRead } from '@/platform/api';
+import { HeldLinkOr } from '@/platform/incoming-link';
 import { useSession } from '@/platform/session/session';
 import { Button, EmptyState, QueryView, Screen, Skeleton } from '@/ui';
 
+export const StartScreen = () => (
+  <HeldLinkOr>
+    <Start />
+  </HeldLinkOr>
+);
+
 /** Home for someone with no membership. Everyone else passes through to their community, or to the picker. */
-export function StartScreen() {
+function Start() {
   const me = useRead(home.me, {});
   const { lastSlug } = useSession();
   const slugs = me.data?.memberships.map(({ community }) => community.slug) ?? [];

@@ -1,9 +1,22 @@
 import { notifications, type Notification } from '@rollbook/contract/notifications';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Settings from 'lucide-react-native/icons/settings';
 import { useList, useWrite } from '@/platform/api';
-import { useBackTo } from '@/platform/community';
-import { Button, Column, EmptyState, formatWhen, ListRow, PagedList, Screen, StatusPill, Text } from '@/ui';
+import { useBackTo, useCommunity } from '@/platform/community';
+import {
+  Button,
+  Column,
+  EmptyState,
+  formatWhen,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+  StatusPill,
+  Text,
+} from '@/ui';
+import { PushInvitation } from './push-invitation';
 
 export function NotificationsScreen() {
   const list = useList(notifications.list, {});
@@ -33,12 +46,20 @@ export function NotificationsScreen() {
       title="Notifications"
       fill
       back={useBackTo('home')}
+      menu={
+        <IconButton
+          label="Notification settings"
+          icon={Settings}
+          href={useCommunity().path('me', 'notifications')}
+        />
+      }
       actions={
         list.data?.some(({ read }) => !read) && (
           <Button label="Mark all as read" icon={CheckCheck} {...marking} onPress={() => markRead({})} />
         )
       }
     >
+      <PushInvitation text="Get these on this device, even while the app is closed." />
       <PagedList
         list={list}
         renderItem={row}

@@ -3,9 +3,9 @@ import type { Picture } from '@rollbook/contract/files';
 import { LIMITS } from '@rollbook/contract/limits';
 import { Section as SectionName, SECTIONS } from '@rollbook/contract/sections';
 import { setup } from '@rollbook/contract/setup';
-import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { ReachBanner } from '@/features/communities/reach-banner';
+import { ChannelsPanel } from '@/features/notifications/channels-panel';
 import { RetentionPanel } from '@/features/privacy/retention-panel';
 import { PublicPagePanel } from '@/features/profiles/public-page-panel';
 import { useForm, useRead, useWrite, type PickedFile } from '@/platform/api';
@@ -17,13 +17,10 @@ import {
   Field,
   Form,
   IntegerField,
-  ListRow,
   QueryView,
-  RowsCard,
   Screen,
   Section,
   Skeleton,
-  StatusPill,
   Switch,
   Text,
 } from '@/ui';
@@ -34,7 +31,7 @@ export function SettingsScreen() {
   return (
     <Screen title="Settings" back={useBackTo('admin')}>
       <QueryView query={useRead(setup.progress, {})} skeleton={<Skeleton blocks={[120, 320]} />}>
-        {({ joinUrl, reach, canSendMail, can }) => (
+        {({ joinUrl, reach }) => (
           <>
             <Section title="Join link">
               <Card gap={12}>
@@ -46,27 +43,7 @@ export function SettingsScreen() {
               </Card>
             </Section>
             <SettingsForm settings={settings} logo={logo} />
-            <Section title="Channels">
-              <RowsCard>
-                <ListRow
-                  icon={Mail}
-                  title="E-mail"
-                  subtitle={
-                    canSendMail
-                      ? 'Codes, invitations and news are e-mailed.'
-                      : 'Nothing is e-mailed until whoever runs this server connects a mail server.'
-                  }
-                  href={can.runServer ? '/server' : undefined}
-                  trailing={
-                    canSendMail ? (
-                      <StatusPill label="On" tone="good" />
-                    ) : (
-                      <StatusPill label="Not set up" tone="warn" />
-                    )
-                  }
-                />
-              </RowsCard>
-            </Section>
+            <ChannelsPanel />
             <PublicPagePanel />
             <RetentionPanel />
           </>

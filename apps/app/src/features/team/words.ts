@@ -8,7 +8,7 @@ export const DUTIES: Record<Duty, { label: string; hint: string }> = {
   finance: { label: 'Finance', hint: 'Bills, receipts and refunds' },
   events: { label: 'Events', hint: 'Events and their registrations' },
   learning: { label: 'Learning', hint: 'Courses and credits' },
-  communications: { label: 'Communications', hint: 'Spaces, and what is published to members' },
+  communications: { label: 'Communications', hint: 'Announcements, spaces and the library' },
   moderation: { label: 'Moderation', hint: 'Reported posts and messages' },
   door: { label: 'Door', hint: 'Scanning ID cards' },
 };

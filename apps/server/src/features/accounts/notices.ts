@@ -3,7 +3,7 @@ import { job, letter, type Tx } from '#platform';
 export const sendNotice = job(
   'send security notice',
   { urgent: true, global: true },
-  async (ctx, { to, news }: { to: string; news: string }) => {
+  async (ctx, { to, news }: { userId: string; to: string; news: string }) => {
     const advice =
       'If this was not you, reset your password at once, check the providers linked to your account, and tell whoever runs this server.';
     const link = { label: 'Open my account', url: `${ctx.settings.PUBLIC_URL}/account` };
@@ -15,6 +15,11 @@ export const sendNotice = job(
 );
 
 /** Tells an account's holder of a change to their credentials. An unproven address may be a stranger's. */
-export async function tellHolder(tx: Tx, holder: { email: string; emailProven: boolean }, news: string) {
-  if (holder.emailProven) await sendNotice.enqueue(tx, { to: holder.email, news });
+export async function tellHolder(
+  tx: Tx,
+  holder: { id: string; email: string; emailProven: boolean },
+  news: string,
+) {
+  // The id is what finds this job, should the account be deleted under another address.
+  if (holder.emailProven) await sendNotice.enqueue(tx, { userId: holder.id, to: holder.email, news });
 }

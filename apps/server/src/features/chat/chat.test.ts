@@ -108,7 +108,8 @@ test('unread counts, read marks, and one notification that opens the conversatio
     (await ada.call(chat.get, { id: ben.id })).readUpTo,
   ]).toEqual([1, 2]);
   expect((await ben.call(notifications.list)).items).toMatchObject([
-    { deepLink: `/c/${guild.slug}/conversations/${ada.id}`, read: false },
+    { deepLink: `/c/${guild.slug}/conversations/${ada.id}`, read: false, body: '2 new messages' },
+    { type: 'chat.request' },
   ]);
 
   await ben.call(chat.markRead, { id: ada.id, position: 999 });

@@ -1,12 +1,22 @@
 import { chatTopic } from '@rollbook/contract/chat';
 import { personalData } from '#features/members';
 import { reportable } from '#features/moderation';
+import { chatText } from '#features/notifications';
 import { found, type Db } from '#platform';
 
 const conversationsOf = (db: Db, id: string) =>
   db.selectFrom('conversationSides').select('conversationId').where('ownerId', '=', id);
 
 export const provisions = [
+  chatText.provide(async ({ db }, ownerId, otherId) => {
+    const latest = await db
+      .selectFrom('conversationSides')
+      .innerJoin('messages', 'messages.id', 'conversationSides.lastMessageId')
+      .select('text')
+      .where((eb) => eb.and({ ownerId, otherId, senderId: otherId, withheld: false }))
+      .executeTakeFirst();
+    return latest?.text ?? null;
+  }),
   // The only way by which staff ever see a message.
   reportable.provide({
     kind: 'message',

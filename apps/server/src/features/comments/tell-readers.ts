@@ -21,7 +21,7 @@ export async function tellReaders(
   tx: Tx<Member>,
   ids: string[],
   setting: Setting,
-  { type, deed }: { type: string; deed: string },
+  { deed, ...news }: { type: string; deed: string; burst: string },
 ) {
   const aboutId = tx.actor.membership.id;
   const others = ids.filter((id) => id !== aboutId);
@@ -29,7 +29,7 @@ export async function tellReaders(
   const people = await readListeners(tx, { ids: others, aboutId, today: tx.today });
   const readers = people.filter((person) => isInAudience(setting.audience, person)).map(({ id }) => id);
   await notify(tx, readers, {
-    type,
+    ...news,
     aboutId,
     title: `${await nameOf(tx, aboutId)} ${deed}`,
     body: `On ${setting.description}`,
@@ -40,5 +40,9 @@ export async function tellReaders(
 /** Whoever the text mentioned before an edit is not told again. */
 export function tellMentioned(tx: Tx<Member>, setting: Setting, text: string, before = '') {
   const ids = mentionedIn(text).filter((id) => !before.includes(id));
-  return tellReaders(tx, ids, setting, { type: 'comment.mention', deed: 'mentioned you' });
+  return tellReaders(tx, ids, setting, {
+    type: 'comment.mention',
+    deed: 'mentioned you',
+    burst: 'new mentions',
+  });
 }

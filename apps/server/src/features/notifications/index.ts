@@ -1,17 +1,31 @@
 import type { Feature } from '#platform';
-import { mailNotification } from './jobs';
+import { appLinkRoutes } from './app-links';
+import { mailNotification, pushNotification } from './jobs';
+import { webhookRoutes } from './messaging/webhook';
 import createNotifications from './migrations/0006-notifications';
+import createChannels from './migrations/0120-channels';
 import { notificationData } from './personal-data';
 import { reactions } from './reactions';
 import { routes, topics } from './routes';
+import { unsubscribeRoutes } from './unsubscribe';
 
 export const notificationsFeature: Feature = {
-  migrations: [createNotifications],
+  migrations: [createNotifications, createChannels],
   routes,
+  plainRoutes: [...appLinkRoutes, ...unsubscribeRoutes, ...webhookRoutes],
   topics,
-  jobs: [mailNotification],
+  jobs: [mailNotification, pushNotification],
   provides: [...reactions, notificationData],
 };
 
+export { testMessages } from './channel-settings';
 export { markReadAbout } from './commands/mark-read';
-export { notify } from './commands/notify';
+export { listForEach, notify } from './commands/notify';
+export { chatText } from './jobs';
+export { messagingChannel } from './messaging/gateway';
+export { deliveryReported } from './messaging/webhook';
+export { setPreference } from './preferences';
+export { excerptOf, letterheadOf } from './present';
+export { pushChannel } from './push/channel';
+export { addressIn, channelsSetUp, obstacleTo } from './reach';
+export { unsubscribeLink } from './unsubscribe';

@@ -23,12 +23,10 @@ export async function getProgress(ctx: Reader<Member>) {
   return {
     joinUrl: ctx.settings.PUBLIC_URL + joinPath(ctx.community.slug),
     reach: reachOfLinks(ctx),
-    canSendMail,
     steps: SetupStep.options
       .filter((step) => step !== 'mail' || runServer)
       .filter((step) => !ctx.community.sectionsOff.some((section) => section === SECTION_OF[step]))
       .map((step) => ({ step, done: Boolean(seen[step]) || ticked.some((row) => row.step === step) })),
-    can: { runServer },
   };
 }
 

@@ -4,6 +4,12 @@ import { newId } from '../ids';
 /** Thrown by a job, or by an adapter it calls, when trying again cannot help. */
 export class FinalFailure extends Error {}
 
+const RETRY_AFTER_SECONDS = [15, 120, 900];
+
+/** The seconds to wait after a try has failed, or nothing if it was the last. */
+export const retryDelay = (error: unknown, tries: number) =>
+  error instanceof FinalFailure ? undefined : RETRY_AFTER_SECONDS[tries - 1];
+
 export interface AnyJob {
   name: string;
   everyMinutes?: number;
@@ -13,6 +19,8 @@ export interface AnyJob {
 interface JobOptions {
   /** Someone is waiting for it. It has a lane of its own, so no bulk work delays it. */
   urgent?: boolean;
+  /** It waits on an outside service for long. It has a lane of its own, so it delays nothing else. */
+  bulk?: boolean;
   /** It belongs to no community. Otherwise it runs in the one it was enqueued in. */
   global?: boolean;
 }
@@ -24,7 +32,8 @@ export function job<Payload extends object>(
   run: (ctx: Context, payload: Payload) => Promise<void>,
 ) {
   async function enqueueAll(tx: Tx, payloads: Payload[], runAt = tx.now) {
-    const lane = options.urgent ? 'urgent' : 'normal';
+    if (payloads.length === 0) return;
+    const lane = options.urgent ? 'urgent' : options.bulk ? 'bulk' : 'normal';
     const forCommunity = options.global ? null : tx.community.id;
     await tx.db
       .insertInto('jobs')
@@ -32,7 +41,7 @@ export function job<Payload extends object>(
         payloads.map((payload) => ({ id: newId(), name, lane, forCommunity, payload, runAt, attempts: 0 })),
       )
       .execute();
-    tx.wakeWorker();
+    if (runAt <= tx.now) tx.wakeWorker();
   }
   const enqueue = (tx: Tx, payload: Payload, runAt?: string) => enqueueAll(tx, [payload], runAt);
   return { name, run, enqueue, enqueueAll };

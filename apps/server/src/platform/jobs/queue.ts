@@ -1,16 +1,16 @@
 import type { Selectable } from 'kysely';
+import { withoutAddresses } from '../channels';
 import { later } from '../clock';
 import type { Db } from '../database/database';
 import { rowLimit } from '../database/paging';
 import type { Runtime } from '../runtime';
 import type { PlatformTables } from '../tables';
-import { FinalFailure } from './job';
+import { FinalFailure, retryDelay } from './job';
 
 type JobRow = Selectable<PlatformTables['jobs']>;
 export type Lane = JobRow['lane'];
 
 const LEASE_SECONDS = 60;
-const RETRY_AFTER_SECONDS = [15, 120, 900];
 
 /** Gives each recurring job its one row. */
 export async function scheduleRecurringJobs(runtime: Runtime) {
@@ -82,8 +82,8 @@ export async function runJob(runtime: Runtime, row: JobRow) {
     }
   } catch (error) {
     runtime.log.warn({ err: error, job: row.name, attempt: row.attempts }, 'A job failed');
-    const retry = error instanceof FinalFailure ? undefined : RETRY_AFTER_SECONDS[row.attempts - 1];
-    await postpone(runtime, row, retry ?? nextRound, { lastError: String(error) });
+    const lastError = withoutAddresses(String(error));
+    await postpone(runtime, row, retryDelay(error, row.attempts) ?? nextRound, { lastError });
     return;
   }
 

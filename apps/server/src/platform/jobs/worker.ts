@@ -1,13 +1,17 @@
 import type { Runtime } from '../runtime';
 import { claimJob, runJob, scheduleRecurringJobs, type Lane } from './queue';
 
-const LANES: Lane[] = ['urgent', 'normal'];
+const LANES: Lane[] = ['urgent', 'normal', 'bulk'];
 const JOBS_AT_ONCE_PER_LANE = 4;
 /** Catches jobs that come due, and those enqueued by other processes. */
 const POLL_MS = 1000;
 
 export class Worker {
-  readonly #running = { urgent: new Set<Promise<void>>(), normal: new Set<Promise<void>>() };
+  readonly #running: Record<Lane, Set<Promise<void>>> = {
+    urgent: new Set(),
+    normal: new Set(),
+    bulk: new Set(),
+  };
   #poll: NodeJS.Timeout | undefined;
   #stopped = false;
 
@@ -33,8 +37,8 @@ export class Worker {
   }
 
   async #idle() {
-    const { urgent, normal } = this.#running;
-    while (urgent.size + normal.size > 0) await Promise.all([...urgent, ...normal]);
+    const hands = () => LANES.flatMap((lane) => [...this.#running[lane]]);
+    while (hands().length > 0) await Promise.all(hands());
   }
 
   readonly #wake = () => {

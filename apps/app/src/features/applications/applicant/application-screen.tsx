@@ -8,6 +8,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { open } from '@/features/files/document-actions';
+import { PushInvitation } from '@/features/notifications/push-invitation';
 import { useRead, useWrite } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { Button, EmptyState, ListRow, QueryView, RowsCard, Screen, Section, Skeleton } from '@/ui';
@@ -66,6 +67,9 @@ function Sent({ own, application }: { own: OwnApplication; application: Applicat
         )}
         {status === 'approved' && <ShowCardButton />}
       </StatusBanner>
+      {status !== 'approved' && status !== 'rejected' && (
+        <PushInvitation text="Hear as soon as there is a decision." />
+      )}
       {wantsReply && <Reply details={own.details} application={application} />}
       <Section title="Timeline">
         <ApprovalTimeline application={application} />

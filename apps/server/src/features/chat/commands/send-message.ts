@@ -81,9 +81,9 @@ export async function sendMessage(tx: Tx<Member>, { id: to, text }: Input<typeof
   });
   tx.hint(chatTopic(to), me);
   // One notification stands for everything unread in a conversation.
-  if (!relation.theirUnread) {
+  if (request.accepted || !relation.theirUnread) {
     const news = request.accepted
-      ? { type: 'chat.message', body: 'Sent you a message' }
+      ? { type: 'chat.message', body: 'Sent you a message', burst: 'new messages' }
       : { type: 'chat.request', body: 'Would like to chat with you' };
     await notify(tx, to, { ...news, title: await nameOf(tx, me), aboutId: me, path: ['conversations', me] });
   }

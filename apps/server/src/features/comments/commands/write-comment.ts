@@ -31,6 +31,7 @@ export async function addComment(tx: Tx<Member>, { text, ...target }: Input<type
   if (thread.authorId && !text.includes(thread.authorId)) {
     await tellReaders(tx, [thread.authorId], thread, {
       type: 'comment.added',
+      burst: 'new comments',
       deed: `commented on your ${target.kind}`,
     });
   }

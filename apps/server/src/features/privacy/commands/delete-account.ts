@@ -9,7 +9,7 @@ import {
   recordDeparture,
   updateMembership,
 } from '#features/members';
-import { invalid, job, type Context, type SignedIn, type Tx } from '#platform';
+import { forgetJobsHolding, invalid, job, type Context, type SignedIn, type Tx } from '#platform';
 import { recordsOf } from '../queries';
 import { getRetention } from '../retention';
 
@@ -20,9 +20,11 @@ export async function confirmDeletion(ctx: Context<SignedIn>, typed: Confirmatio
 
 export async function deleteAccount(outside: Tx<SignedIn>) {
   const userId = outside.actor.user.id;
+  const addresses: (string | null)[] = [outside.actor.user.email];
   for (const { membershipId, ...community } of await recordsOf(outside, userId)) {
     const tx = outside.within(community);
-    const { departure, role } = await lockMembership(tx, membershipId);
+    const { departure, role, email } = await lockMembership(tx, membershipId);
+    addresses.push(email);
     if (!departure || role !== 'member') await recordDeparture(tx, membershipId, 'left');
     await updateMembership(tx, membershipId, { userId: null, email: null, erased: true });
     await logActivity(tx, membershipId, 'Account deleted');
@@ -33,6 +35,7 @@ export async function deleteAccount(outside: Tx<SignedIn>) {
     await disownFiles(tx, userId);
     await erasePersonalData.enqueue(tx, { membershipId });
   }
+  await forgetJobsHolding(outside, [userId, ...addresses]);
   await deleteUser(outside, userId);
 }
 

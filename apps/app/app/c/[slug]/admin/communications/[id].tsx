@@ -1,0 +1,1 @@
+export { CommunicationScreen as default } from '@/features/announcements/office/communication-screen';

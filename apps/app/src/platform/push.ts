@@ -1,0 +1,27 @@
+import { notifications } from '@rollbook/contract/notifications';
+import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { call } from './api/call';
+import { pushDevice, pushPermission, type PushPermission } from './device/push';
+
+/** `failed`: it is allowed, but the device could not be registered. */
+type PushState = PushPermission | 'failed';
+
+const stateAtom = atom<PushState>('unavailable');
+
+export const usePushState = () => useAtomValue(stateAtom);
+
+async function register(options?: { ask: boolean }) {
+  const permission = await pushPermission(options);
+  if (permission === 'granted') {
+    const device = await pushDevice(async () => (await call(notifications.webPushKey, {})).publicKey);
+    await call(notifications.registerDevice, { device });
+  }
+  return permission;
+}
+
+/** Gives the server this device's token, if the user allows pushes. Only `ask` lets the system put the question. */
+export async function registerForPush(options?: { ask: boolean }) {
+  const state = await register(options).catch((): PushState => 'failed');
+  getDefaultStore().set(stateAtom, state);
+  return state;
+}

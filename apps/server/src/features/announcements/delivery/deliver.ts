@@ -1,0 +1,115 @@
+import type { Channel } from '@rollbook/contract/channels';
+import { getsMessages } from '#features/members';
+import { addressIn, obstacleTo } from '#features/notifications';
+import {
+  job,
+  later,
+  retryDelay,
+  rowLimit,
+  takeMailTurn,
+  withoutAddresses,
+  type Context,
+  type Tx,
+} from '#platform';
+import type { AnnouncementRow } from '../tables';
+import { asParcel, openCourier } from './couriers';
+import { selectQueued, settle, type Result, type Stream } from './results';
+
+/** Each result is on disk before its hand sends again, so this is also the most that a crash can repeat. */
+export const IN_FLIGHT: Record<Channel, number> = { push: 20, email: 5, messaging: 10 };
+const BATCH = 200;
+/** After this long a batch gives way, so that a slow provider holds up neither other announcements nor a shutdown. */
+const BATCH_MS = 5000;
+
+type Turn = Stream & { turn: number };
+
+/** Addresses and choices are read now, since someone may have unsubscribed or left while they waited in the queue. */
+const readDue = (ctx: Context, stream: Stream, most: number) =>
+  selectQueued(ctx.db, stream)
+    .leftJoin('memberships', (join) =>
+      join.onRef('memberships.id', '=', 'deliveries.membershipId').on(getsMessages()),
+    )
+    .select(['membershipId', 'tries', 'name', 'userId', addressIn(stream.channel).as('to')])
+    .select(obstacleTo(ctx, stream.channel, 'announcements').as('obstacle'))
+    .where('retryAt', '<=', ctx.now)
+    .limit(rowLimit(most))
+    .execute();
+
+async function sendDue(ctx: Context, row: AnnouncementRow, stream: Stream, most: number) {
+  const waiting = await readDue(ctx, stream, most);
+  const deadline = performance.now() + BATCH_MS;
+  let courier: ReturnType<typeof openCourier> | undefined;
+
+  async function attempt({
+    name,
+    to,
+    obstacle,
+    tries,
+    ...person
+  }: (typeof waiting)[number]): Promise<Result> {
+    if (name === null) return { state: 'skipped', reason: 'Has left' };
+    if (obstacle !== null || to === null) return { state: 'skipped', reason: obstacle };
+    try {
+      const deliver = await (courier ??= openCourier(ctx, stream.channel, asParcel(row)));
+      await deliver({ ...person, name, to });
+      return { state: 'sent' };
+    } catch (error) {
+      const reason = withoutAddresses((error as Error).message);
+      const seconds = retryDelay(error, tries + 1);
+      return seconds
+        ? { state: 'queued', reason, retryAt: later(ctx.now, { seconds }) }
+        : { state: 'failed', reason };
+    }
+  }
+
+  async function lendAHand() {
+    for (let next; performance.now() < deadline && (next = waiting.shift());) {
+      const [key, result] = [{ ...stream, membershipId: next.membershipId }, await attempt(next)];
+      // One that was cancelled while in flight has gone out all the same, and is counted so.
+      const from = result.state === 'sent' ? (['queued', 'skipped'] as const) : (['queued'] as const);
+      if ((await ctx.transaction((tx) => settle(tx, key, from, result))) === 'skipped') waiting.length = 0;
+    }
+  }
+  // Every hand must have stopped before a failure lets this job run again.
+  const hands = Array.from({ length: IN_FLIGHT[stream.channel] }, lendAHand);
+  await Promise.allSettled(hands);
+  await Promise.all(hands);
+}
+
+async function passTurn(tx: Tx, { turn, ...stream }: Turn, notBefore: string) {
+  const passed = await tx.db
+    .updateTable('announcementChannels')
+    .set({ turn: turn + 1 })
+    .where((eb) => eb.and({ ...stream, turn }))
+    .returning('turn')
+    .executeTakeFirst();
+  const next = await selectQueued(tx.db, stream).select('retryAt').limit(rowLimit(1)).executeTakeFirst();
+  if (passed && next)
+    await deliverBatch.enqueue(
+      tx,
+      { ...stream, ...passed },
+      next.retryAt > notBefore ? next.retryAt : notBefore,
+    );
+}
+
+export const deliverBatch = job(
+  'deliver announcement',
+  { bulk: true },
+  async (ctx, given: Turn): Promise<void> => {
+    const { turn, ...stream } = given;
+    const row = await ctx.db
+      .selectFrom('announcements')
+      .innerJoin('announcementChannels', 'announcementId', 'announcements.id')
+      .selectAll('announcements')
+      .where((eb) => eb.and({ ...stream, turn, cancelled: false }))
+      .executeTakeFirst();
+    if (!row) return;
+
+    const perMinute = stream.channel === 'email' && ctx.settings.MAIL_PER_MINUTE;
+    const { allowed, nextAt } = perMinute
+      ? await ctx.transaction((tx) => takeMailTurn(tx, perMinute, BATCH))
+      : { allowed: BATCH, nextAt: ctx.now };
+    await sendDue(ctx, row, stream, allowed);
+    await ctx.transaction((tx) => passTurn(tx, given, nextAt));
+  },
+);

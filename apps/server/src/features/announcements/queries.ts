@@ -1,0 +1,121 @@
+import {
+  DeliveryState,
+  type Communication,
+  type communications,
+  type DeliveryCounts,
+} from '@rollbook/contract/announcements';
+import { Channel } from '@rollbook/contract/channels';
+import type { Input } from '@rollbook/contract/operation';
+import { presentDocument } from '#features/files';
+import { nameOf, namesOf, presentPerson, readFound, searchFor, selectPeople } from '#features/members';
+import { found, prepared, readPage, type Member, type Reader } from '#platform';
+import { isManagedBy } from './access';
+import { mergeName } from './merge';
+import type { AnnouncementRow } from './tables';
+
+type Heading = Omit<AnnouncementRow, 'communityId' | 'noticeId' | 'body' | 'content' | 'audience'>;
+
+export const selectManaged = ({ db, actor }: Reader<Member>, id: string) =>
+  db.selectFrom('announcements').selectAll().where('id', '=', id).where(isManagedBy(actor));
+
+export const findManaged = async (ctx: Reader<Member>, id: string) =>
+  found(await selectManaged(ctx, id).executeTakeFirst());
+
+export const attachmentsOf = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom('announcementFiles')
+    .innerJoin('files', 'files.id', 'announcementFiles.fileId')
+    .select(['files.id', 'name', 'mime', 'sizeBytes', 'storagePath'])
+    .where('announcementId', '=', id)
+    .orderBy('announcementFiles.fileId'),
+);
+
+export async function channelsOf({ db }: Reader, ...ids: string[]) {
+  const rows = await db
+    .selectFrom('announcementChannels')
+    .selectAll()
+    .where('announcementId', 'in', ['', ...ids])
+    .execute();
+  return rows.sort((a, b) => Channel.options.indexOf(a.channel) - Channel.options.indexOf(b.channel));
+}
+
+const sumOf = (tallies: DeliveryCounts[]) =>
+  Object.fromEntries(
+    DeliveryState.options.map((state) => [state, tallies.reduce((sum, tally) => sum + tally[state], 0)]),
+  ) as DeliveryCounts;
+
+export function statusOf({ box, cancelled, reachedId }: Heading, tallies: DeliveryCounts[]) {
+  if (box !== 'sent') return box;
+  if (cancelled) return 'cancelled';
+  return reachedId !== null || sumOf(tallies).queued > 0 ? 'sending' : 'sent';
+}
+
+async function present(ctx: Reader, rows: Heading[]): Promise<Communication[]> {
+  const channels = await channelsOf(ctx, ...rows.map(({ id }) => id));
+  const authors = await namesOf(ctx, ['', ...rows.map(({ authorId }) => authorId)]);
+  return rows.map((row) => {
+    const own = channels.filter(({ announcementId }) => announcementId === row.id);
+    return {
+      ...row,
+      status: statusOf(row, own),
+      author: authors.get(row.authorId) ?? '',
+      audienceName: row.target?.name ?? null,
+      channels: own.map(({ channel }) => channel),
+      deliveryCounts: sumOf(own),
+      byChannel: own.map((tally) => ({ channel: tally.channel, counts: sumOf([tally]) })),
+    };
+  });
+}
+
+export async function listCommunications(ctx: Reader<Member>, input: Input<typeof communications.list>) {
+  const { box, channel } = input;
+  let query = ctx.db
+    .selectFrom('announcements')
+    .select(['id', 'authorId', 'box', 'title', 'target', 'sendAt', 'sentAt'])
+    .select(['reachedId', 'recipients', 'cancelled', 'problem'])
+    .where('box', '=', box)
+    .where(isManagedBy(ctx.actor));
+  if (channel) {
+    query = query.where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('announcementChannels')
+          .select('channel')
+          .whereRef('announcementId', '=', 'announcements.id')
+          .where('channel', '=', channel),
+      ),
+    );
+  }
+  const { items, next } = await readPage(query, input, { order: ['noticeId'], descending: true });
+  return { items: await present(ctx, items), next };
+}
+
+export async function getCommunication(ctx: Reader<Member>, { id }: { id: string }) {
+  const row = await findManaged(ctx, id);
+  const shown = found((await present(ctx, [row]))[0]);
+  return {
+    ...row,
+    ...shown,
+    attachments: (await attachmentsOf(ctx, { id })).map((file) => presentDocument(ctx, file)),
+    preview: mergeName(row, await nameOf(ctx, ctx.actor.membership.id)),
+    can: { edit: shown.status === 'draft', cancel: ['scheduled', 'sending'].includes(shown.status) },
+  };
+}
+
+export async function listDeliveries(ctx: Reader<Member>, input: Input<typeof communications.deliveries>) {
+  const { id, channel, state, q } = input;
+  await findManaged(ctx, id);
+  let query = selectPeople(ctx.db)
+    .innerJoin('deliveries', 'deliveries.membershipId', 'memberships.id')
+    .select(['memberships.id', 'state', 'reason', 'tries'])
+    .where('announcementId', '=', id)
+    .where('channel', '=', channel);
+  if (state) query = query.where('state', '=', state);
+  const search = await searchFor(ctx, 'name', q);
+  const { items, next } = search
+    ? await readFound(query, input, { search, present: (row) => row })
+    : await readPage(query, input, {
+        order: [...(state ? (['retryAt'] as const) : []), 'deliveries.membershipId'],
+      });
+  return { items: items.map((row) => ({ ...row, person: presentPerson(ctx, row) })), next };
+}
