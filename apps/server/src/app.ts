@@ -12,6 +12,7 @@ import { duesFeature } from '#features/dues';
 import { feedFeature } from '#features/feed';
 import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
+import { importsFeature } from '#features/imports';
 import { invitationsFeature } from '#features/invitations';
 import { libraryFeature } from '#features/library';
 import { loadActor, membersFeature } from '#features/members';
@@ -58,6 +59,7 @@ export const features = [
   coursesFeature,
   duesFeature,
   applicationsFeature,
+  importsFeature,
   feedFeature,
   videosFeature,
   homeFeature,

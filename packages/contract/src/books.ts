@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportOf } from './exports';
 import { Tax } from './money';
 import { operations } from './operation';
 import { Bill, Method } from './payments';
@@ -144,6 +145,8 @@ export const books = operations('books', {
       }),
     ),
   },
+  exportDebts: exportOf('/c/:slug/books/debts', { on: PlausibleDay }),
+  exportMovements: exportOf('/c/:slug/books/movements', Period.shape),
   journal: {
     method: 'GET',
     path: '/c/:slug/books/journal',

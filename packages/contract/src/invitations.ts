@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { ExportFormat } from './exports';
 import { Selection } from './members';
 import { operations } from './operation';
 import { Role } from './roles';
-import { Created, Instant } from './schemas';
+import { Created, Instant, Email } from './schemas';
 
 export const Invitation = z.object({
   url: z.string().nullable().describe('Null once it has expired.'),
@@ -39,6 +40,20 @@ export const invitations = operations('invitations', {
       'Start a run that mails an invitation to those who have an address, and no account or open invitation',
     input: z.object({ selection: Selection }),
     output: Created,
+  },
+  exportLinks: {
+    method: 'POST',
+    path: '/c/:slug/invitation-links',
+    summary: 'Invitation links for a mail merge. Whoever has none that works gets one, and nothing is mailed',
+    input: z.object({ selection: Selection, format: ExportFormat.default('csv') }),
+    transfer: 'download',
+  },
+  findRecord: {
+    method: 'POST',
+    path: '/c/:slug/already-a-member',
+    summary: 'Attach the record on my confirmed address, or else mail an invitation for each record on an address',
+    input: z.object({ email: Email }),
+    output: z.object({ outcome: z.enum(['attached', 'mailed', 'no_mail']) }),
   },
   withdraw: {
     method: 'DELETE',

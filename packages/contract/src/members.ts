@@ -74,6 +74,7 @@ export const MemberFilter = z.object({
     .max(3660)
     .optional()
     .describe('Between today and this many days on or, below zero, back.'),
+  account: z.enum(['not_invited', 'invited', 'signed_in']).optional(),
   fields: FieldConditions.optional(),
 });
 export type MemberFilter = z.infer<typeof MemberFilter>;

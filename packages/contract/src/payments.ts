@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportOf } from './exports';
 import { Selection } from './members';
 import { NO_TAX, PositiveAmount, Tax } from './money';
 import { operations } from './operation';
@@ -182,6 +183,7 @@ export const payments = operations('payments', {
     transfer: 'download',
   },
 
+  export: exportOf('/c/:slug/payments', BillFilter.shape),
   choices: {
     method: 'GET',
     path: '/c/:slug/payments/choices',

@@ -23,5 +23,5 @@ export const seedTeam = ({ ctx, chapters, crowd }: Demo) =>
       role: 'faculty',
       duties: [],
     });
-    for (const id of invited) await invite(tx, await lockMembership(tx, id));
+    for (const id of invited) await invite(tx, [await lockMembership(tx, id)]);
   });

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
+import { addExport } from './export';
+import { addImport } from './import';
 import { addResetPassword } from './reset-password';
 import { addResetTwoStep } from './reset-two-step';
 import { addServe } from './serve';
@@ -15,6 +17,8 @@ const program = new Command('rollbook')
 // The build puts the web app in a folder beside the bundled server.
 addServe(program, fileURLToPath(new URL('web', import.meta.url)));
 addSetup(program);
+addImport(program);
+addExport(program);
 addResetPassword(program);
 addResetTwoStep(program);
 

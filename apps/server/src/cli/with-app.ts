@@ -1,5 +1,5 @@
 import { CommanderError } from 'commander';
-import { Refusal } from '#platform';
+import { notFound, Refusal, type Context } from '#platform';
 import { openApp } from '../app';
 import type { Runtime } from '../platform/runtime';
 import { readSettings } from '../platform/settings';
@@ -13,6 +13,13 @@ export async function withApp(
   const runtime = await openApp(readSettings(environment), surroundings);
   await work(runtime).finally(() => runtime.close());
 }
+
+export const withCommunity = (slug: string, work: (ctx: Context) => Promise<void>) =>
+  withApp(async (runtime) => {
+    const community = await runtime.loadCommunity(runtime.context(), 'slug', slug);
+    if (!community) throw notFound(`There is no community called ${slug}.`);
+    await work(runtime.context(undefined, community));
+  });
 
 const EXIT = { refused: 1, wrongCall: 2 };
 

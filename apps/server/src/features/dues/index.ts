@@ -13,5 +13,7 @@ export const duesFeature: Feature = {
 };
 
 export { join } from './commands/join';
-export { savePlan } from './plans';
+export { adoptRenewalBills, isRenewalOf, withdrawCarriedBills } from './commands/carry-over';
+export { plansOf, savePlan } from './plans';
+export { switchRun } from './run/run';
 export { awaitsPayment, moneyNews } from './renewal';

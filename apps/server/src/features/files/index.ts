@@ -16,7 +16,7 @@ export const filesFeature: Feature = {
 export { deleteFiles, disownFiles, recordFile } from './commands';
 export { describeDownload } from './download';
 export { presentDocument, presentPicture, presentPublicPicture } from './present';
-export { receiveFile, receiveStaffFile } from './receive';
+export { receiveFile, receiveStaffFile, receiveUnreadFile } from './receive';
 export { storeFile, type StoredFile } from './store';
 export { videoUses } from './video/access';
 export { videoWatched } from './video/playback';

@@ -1,20 +1,32 @@
 import { unescape } from 'node:querystring';
+import { Readable } from 'node:stream';
 import { fileTooLarge, LIMITS, staffFileBytes } from '@rollbook/contract/limits';
 import { later, Refusal, type Actor, type Reader, type RequestContext } from '#platform';
-import { removeBytes, storeStream, type FileRules, type StoredFile } from './store';
+import { newPlace, removeBytes, storeStream, tidyName, type FileRules, type StoredFile } from './store';
 
 /** The `prepare` step of an upload. Should the write not commit, the file is taken out of the store again. */
 export const receiveFile = (rules: FileRules) => (ctx: RequestContext) =>
-  receive(ctx, rules, LIMITS.uploadBytes);
+  receive(ctx, LIMITS.uploadBytes, (name, chunks) => storeStream(ctx, name, chunks, rules));
 
 /** The same, up to the limit that an owner has set for what staff publish. */
 export const receiveStaffFile = (rules: FileRules) => (ctx: RequestContext) =>
-  receive(ctx, rules, staffFileBytes(ctx.community));
+  receive(ctx, staffFileBytes(ctx.community), (name, chunks) => storeStream(ctx, name, chunks, rules));
 
-async function receive(ctx: RequestContext, rules: FileRules, maxBytes: number): Promise<StoredFile> {
+/** For a file that the server itself will read, and never serves. */
+export const receiveUnreadFile = (maxBytes: number) => (ctx: RequestContext) =>
+  receive(ctx, maxBytes, async (name, chunks) => {
+    const place = newPlace(ctx);
+    await ctx.adapters.fileStore.put(place.storagePath, Readable.from(chunks));
+    const { size } = await ctx.adapters.fileStore.openAsBlob(place.storagePath);
+    return { ...place, name: tidyName(name), mime: 'application/octet-stream', sizeBytes: size };
+  });
+
+type Store = (name: string, chunks: AsyncGenerator<Buffer>) => Promise<StoredFile>;
+
+async function receive(ctx: RequestContext, maxBytes: number, store: Store) {
   await checkQuota(ctx);
   const { name, chunks } = await openUpload(ctx, maxBytes);
-  const file = await storeStream(ctx, name, chunks, rules).catch((error: unknown) => {
+  const file = await store(name, chunks).catch((error: unknown) => {
     // A body left half read would stall the next request on its connection.
     ctx.http.request.raw.unpipe().resume();
     throw error;

@@ -16,10 +16,10 @@ export const findOpenInvitation = (ctx: Reader, id: string) =>
   selectInvitations(ctx).where('invitations.id', '=', id).where('expiresAt', '>', ctx.now).executeTakeFirst();
 
 /** Those of these people to whom a link that still works has been mailed, or is about to be. */
-export async function alreadyMailed(ctx: Reader, membershipIds: string[]) {
+export async function alreadyMailed(ctx: Reader, membershipIds: string[], expiringAfter: string) {
   const open = await selectInvitations(ctx)
     .where('membershipId', 'in', membershipIds)
-    .where('expiresAt', '>', ctx.now)
+    .where('expiresAt', '>', expiringAfter)
     .where('mail', 'in', ['queued', 'sent'])
     .execute();
   return new Set(open.map(({ membershipId }) => membershipId));

@@ -5,6 +5,8 @@ import { acceptInvitation } from './commands/accept-invitation';
 import { detachAccount } from './commands/detach-account';
 import { inviteMember, withdrawInvitation } from './commands/invite';
 import { inviteMany } from './commands/invite-many';
+import { countAsking, findRecord } from './commands/find-record';
+import { exportLinks } from './export-links';
 import { getClaim, openInvitation } from './queries';
 
 export const routes = [
@@ -12,6 +14,8 @@ export const routes = [
   write(invitations.detach, keepsTheRoll, detachAccount),
   write(invitations.invite, keepsTheRoll, inviteMember),
   write(invitations.inviteMany, keepsTheRoll, inviteMany),
+  read(invitations.exportLinks, keepsTheRoll, exportLinks),
+  write(invitations.findRecord, anyone, { prepare: countAsking, run: findRecord }),
   write(invitations.withdraw, keepsTheRoll, withdrawInvitation),
   read(invitations.open, anyone, openInvitation),
   write(invitations.accept, signedIn, acceptInvitation),

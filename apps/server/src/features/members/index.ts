@@ -5,13 +5,14 @@ import { recordValueGuards } from './fields/guard-values';
 import createMembers from './migrations/0005-members';
 import createFields from './migrations/0050-fields';
 import createRoll from './migrations/0051-roll';
+import addInvited from './migrations/0201-invited';
 import { recordData } from './personal-data';
 import { routes, topics } from './routes';
 import { mergingChapter } from './set-up/chapters';
 import { mergingCategory } from './set-up/delete-category';
 
 export const membersFeature: Feature = {
-  migrations: [createMembers, createFields, createRoll],
+  migrations: [createMembers, createFields, createRoll, addInvited],
   routes,
   topics,
   jobs: [assigningChapter, fillingField, mergingChapter, mergingCategory],
@@ -25,9 +26,9 @@ export { admitMember } from './commands/admit-member';
 export { grantDuty } from './commands/grant-duty';
 export { keepAnOwner, lastingOwners } from './commands/keep-an-owner';
 export { recordDeparture } from './commands/record-departure';
-export { createMembership, hintAbout, lockMembership, updateMembership } from './commands/save-membership';
+export { createMembership, createMemberships, deleteMemberships, hintAbout, lockMembership, updateMembership } from './commands/save-membership';
 export { setPosition } from './commands/set-position';
-export { addTerm, monthsOfGrace, removeTerm, termsOf } from './commands/terms';
+export { addTerm, followTerms, monthsOfGrace, removeTerm, termsOf } from './commands/terms';
 export { describeDuties, dutiesOf, holdersOf } from './duties';
 export {
   changingField,
@@ -39,8 +40,12 @@ export {
   memberRenamed,
   suspensionChanged,
 } from './facts';
+export { exportTable, sendTable, tableOf, type Columns } from './export-table';
+export { lockCommunity } from './commands/lock-community';
+export { pageOfRoll } from './list/list-members';
+export { settleNumbers } from './set-up/numbering';
 export { createField, fieldsOf } from './fields/definitions';
-export { valueRowsOf } from './fields/values';
+export { readValues, saveValues, valueRowsOf } from './fields/values';
 export { lastDayOfGrace } from './grace';
 export { isWithinReach, personFields } from './list/catalogue';
 export { firstTerms } from './list/choices';
@@ -58,4 +63,4 @@ export { createChapter } from './set-up/chapters';
 export { createCategory } from './set-up/create-category';
 export { dayOrNull, FOR_LIFE, getsMessages, NO_DAY, statusOn } from './status';
 export type { MembershipRow } from './tables';
-export { spellDay } from './words';
+export { changeOf, spellDay } from './words';

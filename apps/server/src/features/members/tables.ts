@@ -2,7 +2,7 @@ import type { MemberField } from '@rollbook/contract/member-fields';
 import type { Change } from '@rollbook/contract/members';
 import type { Duty, Role } from '@rollbook/contract/roles';
 import type { BulkRun, RollView } from '@rollbook/contract/roll';
-import type { Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { CommunityRow, Json, Tables } from '#platform';
 
 export type MembershipRow = Selectable<Tables['memberships']>;
@@ -26,6 +26,8 @@ declare module '#platform' {
       departure: 'resigned' | 'left' | 'died' | null;
       /** Their account is deleted. Only the office still sees their name. */
       erased: boolean;
+      /** They have been sent an invitation, and have not used it. */
+      invited: Generated<boolean>;
       number: string | null;
       name: string;
       sortName: string;

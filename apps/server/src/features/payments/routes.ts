@@ -13,6 +13,7 @@ import { refundPayment } from './commands/refund';
 import { countReminders, remindMany, remindOne } from './commands/remind';
 import { getBill } from './detail';
 import { downloadDocument } from './documents/render';
+import { exportBills, exportDebts, exportMovements } from './exports';
 import { findPayers, getChoices, listBills, listOwnBills } from './list';
 import { getAgeing, listDebts } from './reports/ageing';
 import { downloadJournal } from './reports/journal';
@@ -24,6 +25,7 @@ export const routes = [
   read(payments.get, onRecord, getBill),
   read(payments.pdf, onRecord, downloadDocument),
 
+  read(payments.export, handlesBills, exportBills),
   read(payments.choices, handlesBills, getChoices),
   read(payments.payers, handlesBills, findPayers),
   read(payments.countPayers, handlesBills, async (ctx, { selection }) => ({
@@ -53,6 +55,8 @@ export const routes = [
   read(books.debts, keepsTheBooks, listDebts),
   read(books.takings, keepsTheBooks, listTakings),
   read(books.movements, keepsTheBooks, listMovements),
+  read(books.exportDebts, keepsTheBooks, exportDebts),
+  read(books.exportMovements, keepsTheBooks, exportMovements),
   read(books.journal, keepsTheBooks, downloadJournal),
   read(books.strays, keepsTheBooks, listStrays),
   write(books.dismissStray, keepsTheBooks, dismissStray),

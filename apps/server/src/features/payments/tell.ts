@@ -2,7 +2,7 @@ import { memberTopics } from '@rollbook/contract/members';
 import { BILLS_TOPIC } from '@rollbook/contract/payments';
 import { holdersOf } from '#features/members';
 import { notify } from '#features/notifications';
-import type { Tx } from '#platform';
+import { groupBy, type Tx } from '#platform';
 import { mailBill, mailEntry } from './mail';
 import { newsOfBill, newsOfEntry, type Occasion } from './news';
 import type { BillRow, EntryRow } from './tables';
@@ -14,11 +14,7 @@ export function hintAboutBills(tx: Tx, bills: BillRow[]) {
 
 export async function tellPayers(tx: Tx, occasion: Occasion, bills: BillRow[], mailAt: string) {
   // Those whose bills read alike are told together, and land on their list of bills.
-  const alike = new Map<string, [BillRow, ...BillRow[]]>();
-  for (const bill of bills) {
-    const key = [bill.title, bill.balance, bill.dueOn].join();
-    if (!alike.get(key)?.push(bill)) alike.set(key, [bill]);
-  }
+  const alike = groupBy(bills, ({ title, balance, dueOn }) => [title, balance, dueOn].join());
   for (const group of alike.values())
     await notify(
       tx,

@@ -36,7 +36,7 @@ export async function appoint(tx: Tx, { id, ...position }: Input<typeof team.app
       byMail: true,
     });
   } else if (isNew) {
-    await invite(tx, { ...person, role: position.role });
+    await invite(tx, [{ ...person, role: position.role }]);
   }
 }
 

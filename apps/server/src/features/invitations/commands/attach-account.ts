@@ -23,15 +23,13 @@ export async function attachByAddress(outside: Tx, { userId, email }: { userId: 
     .orderBy('id')
     .execute();
 
-  for (const tx of communities.map((community) => outside.within(community))) {
-    const [only, another] = await tx.db
-      .selectFrom('memberships')
-      .select('id')
-      .where('email', '=', email)
-      .execute();
-    if (!only || another) continue;
-    const record = await lockMembership(tx, only.id);
-    if (!record.userId && record.role === 'member' && record.departure !== 'died')
-      await attachAccount(tx, record.id, userId, 'By a confirmed e-mail address');
-  }
+  for (const community of communities) await attachHere(outside.within(community), userId, email);
+}
+
+export async function attachHere(tx: Tx, userId: string, email: string) {
+  const [only, another] = await tx.db.selectFrom('memberships').select('id').where('email', '=', email).execute();
+  if (!only || another) return false;
+  const record = await lockMembership(tx, only.id);
+  const isFree = !record.userId && record.role === 'member' && record.departure !== 'died';
+  return isFree && attachAccount(tx, record.id, userId, 'By a confirmed e-mail address');
 }

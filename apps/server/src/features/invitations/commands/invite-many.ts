@@ -1,26 +1,21 @@
 import type { Selection } from '@rollbook/contract/members';
-import { bulkAction } from '#features/members';
-import { conflict, type Member, type Tx } from '#platform';
+import { bulkAction, type MembershipRow } from '#features/members';
+import { conflict, later, type Member, type Tx } from '#platform';
 import { mayDecideClaim } from '../access';
+import { GOOD_FOR_DAYS } from '../jobs';
 import { alreadyMailed } from '../queries';
 import { invite } from './invite';
 
+export const mayBeInvited = (actor: Member, person: MembershipRow) =>
+  !person.userId && !person.departure && mayDecideClaim(actor, person);
+
+/** Whoever was mailed an invitation in the last day is passed over. */
 export const inviting = bulkAction('invite many', {
   duty: 'membership',
   async apply(tx, people) {
-    const mailed = await alreadyMailed(
-      tx,
-      people.map(({ id }) => id),
-    );
-    const due = people.filter(
-      (person) =>
-        person.email &&
-        !person.userId &&
-        !person.departure &&
-        !mailed.has(person.id) &&
-        mayDecideClaim(tx.actor, person),
-    );
-    if (due.length > 0) await invite(tx, ...due);
+    const mailed = await alreadyMailed(tx, people.map(({ id }) => id), later(tx.now, { days: GOOD_FOR_DAYS - 1 }));
+    const due = people.filter((person) => person.email && !mailed.has(person.id) && mayBeInvited(tx.actor, person));
+    await invite(tx, due);
     return due.length;
   },
 });
@@ -28,7 +23,7 @@ export const inviting = bulkAction('invite many', {
 export async function inviteMany(tx: Tx<Member>, { selection }: { selection: Selection }) {
   if (!(await tx.mail.isSetUp(tx)))
     throw conflict(
-      'E-mail is not set up, so nothing would be sent. Invite each person from their record, and copy the link.',
+      'E-mail is not set up, so nothing would be sent. Download the links for a mail merge instead.',
     );
   return inviting.start(tx, 'Invite', selection, {});
 }

@@ -1,16 +1,16 @@
-import { memberTopics } from '@rollbook/contract/members';
-import { getMember, lockMembership, logActivities, logActivity, type MembershipRow } from '#features/members';
+import { getMember, lockMembership, logActivities, logActivity, updateMembership, type MembershipRow } from '#features/members';
 import { conflict, forbidden, later, newId, type Member, type Tx } from '#platform';
 import { mayDecideClaim } from '../access';
 import { GOOD_FOR_DAYS, mailInvitation } from '../jobs';
 
 /** For each locked record, makes the one link that claims it, and mails it where it can. */
-export async function invite(tx: Tx, ...people: MembershipRow[]) {
+export async function invite(tx: Tx, people: MembershipRow[], { byMail = true } = {}) {
+  if (people.length === 0) return;
   for (const { name, userId, departure } of people) {
     if (userId) throw conflict(`${name} already has an account here.`);
     if (departure === 'died') throw conflict(`${name} is recorded as deceased.`);
   }
-  const canSendMail = await tx.mail.isSetUp(tx);
+  const canSendMail = byMail && (await tx.mail.isSetUp(tx));
   const made = people.map(({ id: membershipId, email, role }) => ({
     id: newId(),
     membershipId,
@@ -36,10 +36,8 @@ export async function invite(tx: Tx, ...people: MembershipRow[]) {
       })),
     )
     .execute();
-  for (const { id, membershipId, email } of made) {
-    if (canSendMail && email) await mailInvitation.enqueue(tx, { id, to: email });
-    tx.hint(memberTopics.roll, membershipId);
-  }
+  for (const { id, email } of made) if (canSendMail && email) await mailInvitation.enqueue(tx, { id, to: email });
+  await updateMembership(tx, people.map(({ id }) => id), { invited: true });
   await logActivities(tx, 'Invited', made);
 }
 
@@ -50,12 +48,12 @@ export async function dropInvitation(tx: Tx, membershipId: string) {
     .where('membershipId', '=', membershipId)
     .returning('id')
     .execute();
-  tx.hint(memberTopics.roll, membershipId);
+  if (dropped.length > 0) await updateMembership(tx, membershipId, { invited: false });
   return dropped.length > 0;
 }
 
 export async function inviteMember(tx: Tx<Member>, { id }: { id: string }) {
-  await invite(tx, await lockInvitee(tx, id));
+  await invite(tx, [await lockInvitee(tx, id)]);
 }
 
 export async function withdrawInvitation(tx: Tx<Member>, { id }: { id: string }) {

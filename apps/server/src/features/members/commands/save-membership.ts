@@ -1,5 +1,5 @@
 import { memberTopics } from '@rollbook/contract/members';
-import { fold, found, newId, type Tx } from '#platform';
+import { fold, found, insertAll, newId, type Tx } from '#platform';
 import { memberMoved, memberRenamed } from '../facts';
 import { wordRowsOf } from '../list/search';
 import { NO_DAY } from '../status';
@@ -28,7 +28,7 @@ const NEWCOMER = {
   graceEndsOn: NO_DAY,
 } as const;
 
-// Every write to a membership goes through these two, which keep its keys, its words and its listeners in step.
+// Every write to a membership goes through these, which keep its keys, its words and its listeners in step.
 
 /** Someone is a guest until they apply or are admitted. */
 export async function createMembership(tx: Tx, details: Changes & { name: string }): Promise<string> {
@@ -39,6 +39,21 @@ export async function createMembership(tx: Tx, details: Changes & { name: string
     .executeTakeFirstOrThrow();
   await afterChange(tx, row, details);
   return row.id;
+}
+
+/** For many people at once, none of whom has an account. */
+export async function createMemberships(tx: Tx, people: (Changes & { id: string; name: string })[]) {
+  const blank = { ...NEWCOMER, number: null, email: null, phone: null, address: null, categoryId: null, chapterId: null, departure: null };
+  const rows = people.map((person) => ({ ...blank, ...person, sortName: fold(person.name), createdAt: tx.now }));
+  await insertAll(tx.db, 'memberships', rows);
+  await insertAll(tx.db, 'memberWords', rows.flatMap(wordRowsOf));
+  tx.hint(memberTopics.roll);
+}
+
+/** Only for people who should never have been added. The database refuses anyone whom a lasting record names. */
+export async function deleteMemberships(tx: Tx, ids: string[]) {
+  if (ids.length > 0) await tx.db.deleteFrom('memberships').where('id', 'in', ids).execute();
+  tx.hint(memberTopics.roll);
 }
 
 export async function updateMembership(tx: Tx, ids: string | string[], changes: Changes) {

@@ -26,7 +26,7 @@ export const rollCatalogue = catalogue({
     const people = await db
       .selectFrom('memberships')
       .select(['id', 'name', 'sortName', 'number', 'email', 'chapterId', 'categoryId'])
-      .select(['stage', 'suspended', 'departure', 'joinedOn', 'expiresOn'])
+      .select(['stage', 'suspended', 'departure', 'joinedOn', 'expiresOn', 'userId', 'invited'])
       .where('id', 'in', ids)
       .execute();
     const values = await db
@@ -41,7 +41,8 @@ export const rollCatalogue = catalogue({
       const { id, sortName, categoryId, joinedOn, expiresOn } = row;
       // An entry must not change with the date, so whether a term has run out is left to `expiresOn`.
       const statusInTerm = statusOn(NO_DAY, row);
-      entries.set(id, { id, sortName, categoryId, joinedOn, expiresOn, statusInTerm, ...personFields(row) });
+      const account = row.userId ? 'signed_in' : row.invited ? 'invited' : 'not_invited';
+      entries.set(id, { id, sortName, categoryId, joinedOn, expiresOn, statusInTerm, account, ...personFields(row) });
     }
     for (const { membershipId, field, key } of values) {
       const entry = entries.get(membershipId);

@@ -27,6 +27,7 @@ export async function criteriaOf(ctx: Reader, filter: MemberFilter) {
   if (chapterId) criteria.push(chapterId === NO_CHAPTER ? IN_NO_CHAPTER : between('chapterId', chapterId));
   if (expiresFrom ?? expiresTo)
     criteria.push(between('expiresOn', expiresFrom ?? REAL_DAYS.first, expiresTo ?? REAL_DAYS.last));
+  if (filter.account) criteria.push(hasAccount(filter.account));
   if (fields) criteria.push(...(await fieldCriteria(ctx, fields)));
   return criteria;
 }
@@ -48,6 +49,14 @@ const between = (
 ): FilterCriterion => ({
   condition: eb.between(unindexed(`memberships.${column}`), from, to),
   matching: match.between(column, from, to),
+});
+
+const hasAccount = (account: NonNullable<MemberFilter['account']>): FilterCriterion => ({
+  condition:
+    account === 'signed_in'
+      ? eb(unindexed('memberships.userId'), 'is not', null)
+      : eb(unindexed('memberships.userId'), 'is', null).and('memberships.invited', '=', account === 'invited'),
+  matching: match.is('account', account),
 });
 
 function withStatus({ today }: Reader, status: MemberStatus): Match {

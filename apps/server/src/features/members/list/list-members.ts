@@ -23,7 +23,10 @@ export const countMembers = async (ctx: Context<Member>, filter: MemberFilter) =
   count: await rollCatalogue.count(ctx, await matchOf(ctx, filter)),
 });
 
-export async function listMembers(ctx: Context<Member>, input: Input<typeof members.list>) {
+export const listMembers = (ctx: Context<Member>, input: Input<typeof members.list>) =>
+  pageOfRoll(ctx, input, (ids) => readMembers(ctx, ids));
+
+export async function pageOfRoll<Item extends { id: string }>(ctx: Context<Member>, input: Input<typeof members.list>, read: (ids: string[]) => Promise<Item[]>) {
   const matches = await matchOf(ctx, input);
   // Unless a sort is asked for, those who have the very words typed come first.
   const wholeWords = input.sort ? [] : prefixesIn(input.q).map((word) => match.is('record', word));
@@ -31,7 +34,7 @@ export async function listMembers(ctx: Context<Member>, input: Input<typeof memb
     matching: wholeWords.length > 0 ? [match.all(...wholeWords, matches), matches] : matches,
     by: SORTED_BY[input.sort ?? 'name'],
     descending: input.direction === 'desc',
-    read: (ids) => readMembers(ctx, ids),
+    read,
   });
 }
 

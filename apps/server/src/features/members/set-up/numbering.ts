@@ -1,5 +1,5 @@
 import { YEAR_MARK, type NumberPattern } from '@rollbook/contract/numbering';
-import { invalid, type Member, type Reader, type Tx } from '#platform';
+import { found, invalid, type Member, type Reader, type Tx } from '#platform';
 import { withinReach } from '../access';
 
 const AT_FIRST = { prefix: '', digits: 5, last: 0 };
@@ -36,33 +36,29 @@ export async function savePattern(tx: Tx, { prefix, digits, next }: NumberPatter
     .execute();
 }
 
+async function takenOf({ db }: Reader, numbers: string[]) {
+  const holders = db.selectFrom('memberships').select('number').where('number', 'in', numbers);
+  return new Set(numbers.length > 0 ? (await holders.execute()).map(({ number }) => number) : []);
+}
+
 /** Numbers given by hand or by an import are passed over, in longer and longer strides. */
-async function firstFree({ db, today }: Reader, { prefix, digits, next }: NumberPattern) {
-  const start = prefix.replaceAll(YEAR_MARK, today.slice(0, 4));
-  for (let length = 1; ; next += length, length = Math.min(length * 10, MAX_TRIED_AT_ONCE)) {
+async function firstFree(ctx: Reader, { prefix, digits, next }: NumberPattern, count: number, spoken = new Set<unknown>()) {
+  const start = prefix.replaceAll(YEAR_MARK, ctx.today.slice(0, 4));
+  const free = [];
+  for (let length = count; free.length < count; next += length, length = Math.min(length * 10, MAX_TRIED_AT_ONCE)) {
     const numbers = Array.from({ length }, (_, index) => start + String(next + index).padStart(digits, '0'));
-    const rows = await db.selectFrom('memberships').select('number').where('number', 'in', numbers).execute();
-    const taken = new Set(rows.map(({ number }) => number));
-    const number = numbers.find((each) => !taken.has(each));
-    if (number) return { number, serial: next + numbers.indexOf(number) };
+    const taken = await takenOf(ctx, numbers);
+    for (const [index, number] of numbers.entries())
+      if (!taken.has(number) && !spoken.has(number)) free.push({ number, serial: next + index });
   }
+  return free.slice(0, count);
 }
 
-export async function previewPattern(ctx: Reader, pattern: NumberPattern) {
-  const numbers = [];
-  for (let { next } = pattern; numbers.length < 3;) {
-    const { number, serial } = await firstFree(ctx, { ...pattern, next });
-    numbers.push(number);
-    next = serial + 1;
-  }
-  return { numbers };
-}
+export const previewPattern = async (ctx: Reader, pattern: NumberPattern) => ({
+  numbers: (await firstFree(ctx, pattern, 3)).map(({ number }) => number),
+});
 
-export async function nextNumber(tx: Tx) {
-  const { number, serial } = await firstFree(tx, await lockPattern(tx));
-  await tx.db.updateTable('numbering').set({ last: serial }).execute();
-  return number;
-}
+export const nextNumber = async (tx: Tx) => found((await settleNumbers(tx, [null]))[0]);
 
 /** Refuses, beside `input`, a number that someone else has. It names them only to those who may see their record. */
 export async function claimNumber(tx: Tx<Member>, membershipId: string, number: string, input: string) {
@@ -74,8 +70,19 @@ export async function claimNumber(tx: Tx<Member>, membershipId: string, number: 
     .where('id', '!=', membershipId);
   if (!(await holders.executeTakeFirst())) return;
   const known = await holders.where(withinReach(tx.actor, 'membership')).executeTakeFirst();
-  const free = await firstFree(tx, pattern);
+  const free = found((await firstFree(tx, pattern, 1))[0]);
   throw invalid({
     [input]: `${known?.name ?? 'Someone else'} already has this number. The next free one is ${free.number}.`,
   });
+}
+
+/** Gives each of many people the number they bring or, where they bring none or it is taken, the next free one. */
+export async function settleNumbers(tx: Tx, brought: (string | null)[]) {
+  const pattern = await lockPattern(tx);
+  const taken = await takenOf(tx, brought.filter((number) => number !== null));
+  const kept = brought.map((number) => (number && !taken.has(number) ? number : null));
+  const free = await firstFree(tx, pattern, kept.filter((number) => !number).length, new Set(kept));
+  const last = free.at(-1)?.serial;
+  if (last) await tx.db.updateTable('numbering').set({ last }).execute();
+  return kept.map((number) => number ?? found(free.shift()).number);
 }

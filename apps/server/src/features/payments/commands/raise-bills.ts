@@ -29,7 +29,21 @@ export interface BillDraft {
 export const raiseBill = async (tx: Tx, draft: BillDraft) => found((await raiseBills(tx, [draft]))[0]);
 
 /** Numbers, stores and sends up to a few hundred bills, and gives them in the order of their drafts. */
-export async function raiseBills(tx: Tx, drafts: BillDraft[], mailAt = tx.now): Promise<BillRow[]> {
+export async function raiseBills(tx: Tx, drafts: BillDraft[], mailAt = tx.now) {
+  const bills = await storeBills(tx, drafts);
+  await logActivities(
+    tx,
+    'Billed',
+    bills.map((bill) => ({
+      membershipId: bill.membershipId,
+      detail: `Bill ${bill.number}, ${spellMoney(bill.total, bill)}`,
+    })),
+  );
+  if (bills.length > 0) await tellPayers(tx, 'bill', bills, mailAt);
+  return bills;
+}
+
+export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]> {
   if (drafts.length === 0) return [];
   const { db, today, community } = tx;
   const books = await lockBooks(tx);
@@ -89,17 +103,8 @@ export async function raiseBills(tx: Tx, drafts: BillDraft[], mailAt = tx.now): 
     .insertInto('entries')
     .values(bills.map(({ id, total, tax }) => ({ ...opening, id, billId: id, amount: total, tax })))
     .execute();
-  await logActivities(
-    tx,
-    'Billed',
-    bills.map((bill) => ({
-      membershipId: bill.membershipId,
-      detail: `Bill ${bill.number}, ${spellMoney(bill.total, bill)}`,
-    })),
-  );
   const rows = bills.map((bill) => ({ ...bill, communityId: community.id }));
   hintAboutBills(tx, rows);
-  await tellPayers(tx, 'bill', rows, mailAt);
   return rows;
 }
 

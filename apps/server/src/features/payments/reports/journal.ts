@@ -4,12 +4,10 @@ import { toDecimal } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import { ENTRY_NAMES } from '@rollbook/contract/payments';
 import { LRUCache } from 'lru-cache';
-import { describeDownload } from '#features/files';
-import { logActivity, spellDay } from '#features/members';
+import { sendTable } from '#features/members';
 import {
   everyPage,
   readPage,
-  toCsv,
   type Cell,
   type Member,
   type Reader,
@@ -106,11 +104,5 @@ async function* rowsOf(ctx: Reader, { from, to, format }: Request, settings: Mon
 }
 
 export async function downloadJournal(ctx: RequestContext<Member>, request: Request) {
-  const detail = `${spellDay(request.from)} to ${spellDay(request.to)}`;
-  await ctx.transaction((tx) => logActivity(tx, tx.actor.membership.id, 'Exported the journal', { detail }));
-  describeDownload(ctx, {
-    name: `Journal ${request.from} to ${request.to}.csv`,
-    mime: 'text/csv; charset=utf-8',
-  });
-  return toCsv(rowsOf(ctx, request, await getBooks(ctx)));
+  return sendTable(ctx, `Journal from ${request.from} to ${request.to}, made`, 'csv', rowsOf(ctx, request, await getBooks(ctx)));
 }

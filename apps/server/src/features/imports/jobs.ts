@@ -1,0 +1,61 @@
+import { buffer } from 'node:stream/consumers';
+import { DAYS_TO_UNDO } from '@rollbook/contract/imports';
+import { deleteFiles } from '#features/files';
+import { job, later, newId, recurringJob, rowLimit, type Tx } from '#platform';
+import { carryOn, importerOf } from './apply/advance';
+import { rehearse } from './plan/rehearse';
+import type { ImportRow } from './tables';
+
+const ROWS_DROPPED_AT_ONCE = 2000;
+
+export const UNDER_WAY = ['applying', 'undoing'] as const;
+export const UNAPPLIED = ['rehearsing', 'blocked', 'ready'] as const;
+
+export const rehearsing = job('rehearse an import', {}, async (ctx, { id }: { id: string }) => {
+  // Each try is a round of its own, so one that follows a crash starts clean.
+  const row = await ctx.transaction(async (tx) => {
+    const waiting = tx.db.selectFrom('imports').selectAll().where((eb) => eb.and({ id, state: 'rehearsing' }));
+    const earlier = await waiting.forNoKeyUpdate().executeTakeFirst();
+    if (!earlier) return undefined;
+    await droppingRows.enqueue(tx, { round: earlier.round });
+    return tx.db.updateTable('imports').set({ round: newId() }).where('id', '=', id).returningAll().executeTakeFirst();
+  });
+  const file = row && (await ctx.db.selectFrom('files').select('storagePath').where('id', '=', row.fileId).executeTakeFirst());
+  if (!row || !file) return;
+  const bytes = await buffer(await ctx.adapters.fileStore.read(file.storagePath));
+  await rehearse(ctx.as(await importerOf(ctx, row.membershipId)), row, bytes);
+});
+
+export const carryingOn = job('apply or undo an import', {}, (ctx, { id }: { id: string }) => carryOn(ctx, id));
+
+export const droppingRows = job('drop the rows of an import', {}, (ctx, { round }: { round: string }): Promise<void> =>
+  ctx.transaction(async (tx) => {
+    const some = tx.db.selectFrom('importRows').select('position').where('round', '=', round).limit(rowLimit(ROWS_DROPPED_AT_ONCE));
+    const dropped = await tx.db.deleteFrom('importRows').where('round', '=', round).where('position', 'in', some).returning('position').execute();
+    if (dropped.length === ROWS_DROPPED_AT_ONCE) await droppingRows.enqueue(tx, { round });
+  }),
+);
+
+export async function forget(tx: Tx, { id, round, fileId }: Pick<ImportRow, 'id' | 'round' | 'fileId'>) {
+  await tx.db.deleteFrom('imports').where('id', '=', id).execute();
+  await deleteFiles(tx, [fileId]);
+  await droppingRows.enqueue(tx, { round });
+}
+
+export const tidyImports = recurringJob('tidy imports', { everyMinutes: 60 }, (ctx) =>
+  ctx.transaction(async (outside) => {
+    const rows = await outside.dbAcrossCommunities
+      .selectFrom('imports')
+      .innerJoin('communities', 'communities.id', 'imports.communityId')
+      .selectAll('communities')
+      .select(['imports.id as importId', 'round', 'fileId', 'state', 'at'])
+      .execute();
+    for (const { importId: id, round, fileId, state, at, ...community } of rows) {
+      const tx = outside.within(community);
+      const days = UNAPPLIED.some((each) => each === state) ? 1 : DAYS_TO_UNDO;
+      // Its job may have run out of tries, and half an import must not stay.
+      if (UNDER_WAY.some((each) => each === state)) await carryingOn.enqueue(tx, { id });
+      else if (later(at, { days }) < tx.now) await forget(tx, { id, round, fileId });
+    }
+  }),
+);

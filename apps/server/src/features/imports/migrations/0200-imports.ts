@@ -1,0 +1,51 @@
+import { migration } from '#platform';
+
+export default migration('0200-imports', async (schema) => {
+  await schema.communityTable(
+    'imports',
+    {
+      id: 'text',
+      membershipId: 'text',
+      fileId: 'text?',
+      fileName: 'text',
+      state: 'text',
+      at: 'text',
+      round: 'text',
+      done: 'integer',
+      total: 'integer',
+      kept: 'integer',
+      settings: 'json',
+      survey: 'json?',
+      newFields: 'json',
+      obstacle: 'json?',
+      summary: 'json?',
+    },
+    { references: { membershipId: 'memberships', fileId: 'files' } },
+  );
+  await schema.communityTable(
+    'importRows',
+    {
+      round: 'text',
+      position: 'integer',
+      line: 'integer',
+      outcome: 'text',
+      membershipId: 'text?',
+      name: 'text',
+      notes: 'json',
+      isRemarked: 'boolean',
+      keptBecause: 'text?',
+      person: 'json?',
+      changes: 'json?',
+      cells: 'json?',
+      before: 'json?',
+    },
+    { key: ['round', 'position'] },
+  );
+  await schema.index('importRows', 'byLine', ['round', 'line', 'outcome', 'isRemarked', 'keptBecause']);
+  await schema.index('importRows', 'byMember', ['membershipId']);
+
+  // An undo deletes people, and for each the database looks through every column that may point at them.
+  await schema.index('activityLog', 'byActor', ['actorId']);
+  await schema.index('notes', 'byAuthor', ['authorId']);
+  await schema.index('entries', 'byActor', ['actorId']);
+});
