@@ -1,13 +1,20 @@
-import { readFile } from 'node:fs/promises';
 import { books } from '@rollbook/contract/books';
 import { dues } from '@rollbook/contract/dues';
 import { billFor, takeCards } from '../apps/server/test/paying';
-import { button, checkpoint, dialog, expect, field, fill, heading, link, notSee, see, test } from './support';
-
-async function downloaded(page, name) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
-  return readFile(await download.path(), 'utf8');
-}
+import {
+  button,
+  checkpoint,
+  dialog,
+  downloaded,
+  expect,
+  field,
+  fill,
+  heading,
+  link,
+  notSee,
+  see,
+  test,
+} from './support';
 
 test('a member renews in two taps; a card is declined, and then one is taken', async ({
   server,

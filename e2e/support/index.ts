@@ -121,6 +121,12 @@ export async function chooseFile(opener, { name, bytes, mimeType = 'application/
   await chooser.setFiles({ name, mimeType, buffer: bytes });
 }
 
+/** Presses a button, and gives the text of the file that it saves. */
+export async function downloaded(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+  return readFileSync(await download.path(), 'utf8');
+}
+
 export async function signIn(page, { email }, password = PASSWORD) {
   await expect(heading(page, 'Sign in')).toBeVisible();
   await fill(page, { 'E-mail address': email, Password: password });

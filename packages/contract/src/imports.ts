@@ -5,7 +5,12 @@ import { Change, MemberFilter, MemberOrder } from './members';
 import { operations } from './operation';
 import { Created, Id, Instant, Named, optionalLine, pageOf, PageInput, PlausibleDay } from './schemas';
 
-export const IMPORT_LIMITS = { bytes: 100 * 1024 ** 2, unpackedBytes: 1024 ** 3, rows: 500_000, columns: 500 };
+export const IMPORT_LIMITS = {
+  bytes: 100 * 1024 ** 2,
+  unpackedBytes: 1024 ** 3,
+  rows: 500_000,
+  columns: 500,
+};
 export const DAYS_TO_UNDO = 30;
 
 export const TARGET_NAMES = {
@@ -50,13 +55,23 @@ const renames = z.array(z.object({ word: z.string().max(200), name: optionalLine
 export const ImportSettings = z.object({
   encoding: optionalLine(40).default('utf-8'),
   dates: z.enum(['dmy', 'mdy']).nullish(),
-  targets: z.array(Target).max(IMPORT_LIMITS.columns).optional().describe('One for each column. Left out, guessed.'),
-  statuses: z.array(z.object({ word: z.string().max(200), meaning: Meaning.nullable() })).max(200).default([]),
+  targets: z
+    .array(Target)
+    .max(IMPORT_LIMITS.columns)
+    .optional()
+    .describe('One for each column. Left out, guessed.'),
+  statuses: z
+    .array(z.object({ word: z.string().max(200), meaning: Meaning.nullable() }))
+    .max(200)
+    .default([]),
   categories: renames.default([]).describe('The name to use for a word in the file.'),
   chapters: renames.default([]),
   category: optionalLine(80).nullish().describe('For rows that have none.'),
   expires: PlausibleDay.or(z.literal('')).nullish().describe('For rows that have none.'),
-  balanceIsRenewal: z.boolean().default(true).describe('Where a renewal is due, a balance that covers it is its bill.'),
+  balanceIsRenewal: z
+    .boolean()
+    .default(true)
+    .describe('Where a renewal is due, a balance that covers it is its bill.'),
 });
 export type ImportSettings = z.infer<typeof ImportSettings>;
 
@@ -97,7 +112,10 @@ export const Summary = z.object({
 });
 export type Summary = z.infer<typeof Summary>;
 
-export const Obstacle = z.object({ about: z.enum(['file', 'encoding', 'dates', 'targets']), message: z.string() });
+export const Obstacle = z.object({
+  about: z.enum(['file', 'encoding', 'dates', 'targets']),
+  message: z.string(),
+});
 export type Obstacle = z.infer<typeof Obstacle>;
 
 const ImportEntry = z.object({
@@ -137,7 +155,12 @@ export const imports = operations('imports', {
     transfer: 'upload',
     output: Created,
   },
-  get: { method: 'GET', path: '/c/:slug/imports/:id', summary: 'An import and how far it has come', output: Import },
+  get: {
+    method: 'GET',
+    path: '/c/:slug/imports/:id',
+    summary: 'An import and how far it has come',
+    output: Import,
+  },
   rehearse: {
     method: 'PUT',
     path: '/c/:slug/imports/:id/settings',
@@ -172,5 +195,9 @@ export const imports = operations('imports', {
   },
   undo: { method: 'POST', path: '/c/:slug/imports/:id/undo', summary: 'Start undoing an import' },
   exportRoll: exportOf('/c/:slug/members', { ...MemberFilter.shape, ...MemberOrder.shape }),
-  discard: { method: 'DELETE', path: '/c/:slug/imports/:id', summary: 'Discard an import that was not applied' },
+  discard: {
+    method: 'DELETE',
+    path: '/c/:slug/imports/:id',
+    summary: 'Discard an import that was not applied',
+  },
 });

@@ -51,7 +51,8 @@ export const invitations = operations('invitations', {
   findRecord: {
     method: 'POST',
     path: '/c/:slug/already-a-member',
-    summary: 'Attach the record on my confirmed address, or else mail an invitation for each record on an address',
+    summary:
+      'Attach the record on my confirmed address, or else mail an invitation for each record on an address',
     input: z.object({ email: Email }),
     output: z.object({ outcome: z.enum(['attached', 'mailed', 'no_mail']) }),
   },

@@ -8,6 +8,8 @@ export const appLink = (path: string) => `rollbook:/${path}`;
 /** The public page that an association links to from its website. */
 export const joinPath = (slug: string) => `/join/${slug}`;
 
+export const alreadyAMemberPath = (slug: string) => `/already-a-member/${slug}`;
+
 export const findMemberPath = (slug: string) => `/find/${slug}`;
 
 export const invitationPath = (slug: string, token: string) => `/invitation/${slug}/${token}`;

@@ -20,6 +20,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -193,6 +194,13 @@ const ADMIN_HUB: Record<string, Entry[]> = {
     },
   ],
   'Set-up': [
+    {
+      label: 'Import',
+      hint: 'Bring in a member list',
+      icon: FileUp,
+      path: ['imports'],
+      needs: { id: 'imports.upload' },
+    },
     {
       label: 'Categories',
       hint: 'Application forms, approval steps and terms',

@@ -7,7 +7,8 @@ import { withCommunity } from './with-app';
 async function* toJsonList(batches: AsyncIterable<object[]>) {
   let count = 0;
   yield '[';
-  for await (const batch of batches) yield batch.map((item) => `${count++ > 0 ? ',' : ''}\n${JSON.stringify(item)}`).join('');
+  for await (const batch of batches)
+    yield batch.map((item) => `${count++ > 0 ? ',' : ''}\n${JSON.stringify(item)}`).join('');
   yield '\n]\n';
 }
 

@@ -28,11 +28,17 @@ function report({ summary, survey, refused }: Awaited<ReturnType<typeof importFi
   };
   return [
     ...(dryRun ? ['This is a rehearsal: nothing was changed.'] : []),
-    Object.entries(summary.counts).map(([outcome, count]) => `${count} ${outcome}`).join(', '),
-    ...Object.entries(lists).flatMap(([title, names]) => (names.length > 0 ? `${title}: ${names.join(', ')}` : [])),
+    Object.entries(summary.counts)
+      .map(([outcome, count]) => `${count} ${outcome}`)
+      .join(', '),
+    ...Object.entries(lists).flatMap(([title, names]) =>
+      names.length > 0 ? `${title}: ${names.join(', ')}` : [],
+    ),
     ...summary.remarks.map(({ remark, people }) => `${REMARKS[remark]}: ${people}`),
     ...refused.map(({ row, message }) => `Row ${row}: ${message}`),
-  ].map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n');
+  ]
+    .map((line) => line.replace(/\p{Cc}/gu, ' '))
+    .join('\n');
 }
 
 export function addImport(program: Command) {
@@ -40,22 +46,31 @@ export function addImport(program: Command) {
     .command('import')
     .description('Bring records in from a file')
     .command('members')
-    .description('Import a member list from CSV, TSV or .xlsx. It sends nothing, and can be undone in the Admin Hub')
+    .description(
+      'Import a member list from CSV, TSV or .xlsx. It sends nothing, and can be undone in the Admin Hub',
+    )
     .argument('<file>')
     .requiredOption('--community <slug>', "the community's short name")
     .option('--dry-run', 'only say what would happen')
     .option('--json', 'print {created, updated, unchanged, refused: [{row, message}]}')
-    .addOption(new Option('--dates <order>', 'whether 01/02/2027 is day-first or month-first').choices(['dmy', 'mdy']))
+    .addOption(
+      new Option('--dates <order>', 'whether 01/02/2027 is day-first or month-first').choices(['dmy', 'mdy']),
+    )
     .option('--encoding <name>', 'of a text file that is not UTF-8, such as windows-1252')
     .option('--category <name>', 'for rows that have none')
     .option('--expires <date>', 'for rows that have none, as YYYY-MM-DD')
     .action(async (path: string, options: { community: string; dryRun?: boolean; json?: boolean }) => {
       const settings = parseInput(ImportSettings, options);
-      if ((await stat(path)).size > IMPORT_LIMITS.bytes) throw new Refusal('too_large', fileTooLarge(IMPORT_LIMITS.bytes));
+      if ((await stat(path)).size > IMPORT_LIMITS.bytes)
+        throw new Refusal('too_large', fileTooLarge(IMPORT_LIMITS.bytes));
       const file = { name: basename(path), bytes: await readFile(path) };
       await withCommunity(options.community, async (ctx) => {
         const result = await importFile(ctx, file, settings, options).catch(withAdvice);
-        console.log(options.json ? JSON.stringify({ ...result.summary.counts, refused: result.refused }) : report(result, options.dryRun));
+        console.log(
+          options.json
+            ? JSON.stringify({ ...result.summary.counts, refused: result.refused })
+            : report(result, options.dryRun),
+        );
       });
     });
 }

@@ -13,7 +13,7 @@ export type { Entry, Hit } from './catalogue/segment';
 export * from './channels';
 export { later, todayIn, type Clock } from './clock';
 export type * from './context';
-export type { Db } from './database/database';
+export { brokeConstraint, type Db } from './database/database';
 export { insertAll } from './database/insert-all';
 export { migration } from './database/migrate';
 export * from './database/paging';

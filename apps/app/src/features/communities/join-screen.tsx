@@ -1,3 +1,4 @@
+import { alreadyAMemberPath } from '@rollbook/contract/links';
 import { members } from '@rollbook/contract/members';
 import { useRead } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
@@ -15,8 +16,9 @@ export function JoinScreen() {
 
 function Welcome() {
   const categories = useRead(members.categories, {});
+  const { community, membership } = useCommunity();
   return (
-    <CoverScreen title="Become a member" cover={useCommunity().community}>
+    <CoverScreen title="Become a member" cover={community}>
       <Section title="Categories of membership">
         <QueryView query={categories} skeleton={<Skeleton rows={2} />}>
           {({ items }) => (
@@ -36,6 +38,9 @@ function Welcome() {
         </QueryView>
       </Section>
       <NextStep />
+      {!membership?.number && (
+        <Button kind="quiet" label="Already a member?" href={alreadyAMemberPath(community.slug)} />
+      )}
     </CoverScreen>
   );
 }

@@ -30,7 +30,7 @@ function Start() {
           <EmptyState
             icon={IdCard}
             title="Apply to a community to begin."
-            text="Find your association by name, or open the link that it sent you."
+            text="Find your association by name, or open the link that it sent you. Already a member? Find it, and claim your record there."
           >
             <Button kind="primary" label="Join a community" href="/communities" />
           </EmptyState>

@@ -12,7 +12,8 @@ export type Renewer = Pick<MembershipRow, (typeof RENEWER)[number]>;
 
 const MEMBERS_RENEW_DAYS_AHEAD = 90;
 
-export const daysUntil = ({ today }: { today: string }, day: string) => (Date.parse(day) - Date.parse(today)) / 86_400_000;
+export const daysUntil = ({ today }: { today: string }, day: string) =>
+  (Date.parse(day) - Date.parse(today)) / 86_400_000;
 
 const readOpenTerms = prepared((db, { membershipId }: { membershipId: string }) =>
   db

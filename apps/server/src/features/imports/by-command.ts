@@ -9,20 +9,35 @@ import { everyRefusedRow, findImport } from './queries';
 
 /** The operator acts in the name of an owner. An import that was cut off is finished first. */
 export async function asOperator(outside: Context) {
-  for (const { id } of await outside.db.selectFrom('imports').select('id').where('state', 'in', UNDER_WAY).execute())
+  for (const { id } of await outside.db
+    .selectFrom('imports')
+    .select('id')
+    .where('state', 'in', UNDER_WAY)
+    .execute())
     await carryOn(outside, id);
   const owner = await importerOf(outside, found((await lastingOwners(outside))[0]));
-  return outside.as({ ...owner, membership: { ...owner.membership, duties: [{ duty: 'owner' as const, chapterId: null }] } });
+  return outside.as({
+    ...owner,
+    membership: { ...owner.membership, duties: [{ duty: 'owner' as const, chapterId: null }] },
+  });
 }
 
 /** The steps that the Admin Hub takes one by one, all at once. The file itself is never stored. */
-export async function importFile(outside: Context, file: { name: string; bytes: Buffer }, settings: ImportSettings, { dryRun = false }) {
+export async function importFile(
+  outside: Context,
+  file: { name: string; bytes: Buffer },
+  settings: ImportSettings,
+  { dryRun = false },
+) {
   const ctx = await asOperator(outside);
-  const draft = await ctx.transaction((tx) => createImport(tx, { fileId: null, fileName: file.name, settings }));
+  const draft = await ctx.transaction((tx) =>
+    createImport(tx, { fileId: null, fileName: file.name, settings }),
+  );
   await rehearse(ctx, draft, file.bytes);
   const row = await findImport(ctx, draft.id);
   const refused = [];
-  for await (const rows of everyRefusedRow(ctx, row)) refused.push(...rows.map(({ line, notes }) => ({ row: line, message: notes.join(' ') })));
+  for await (const rows of everyRefusedRow(ctx, row))
+    refused.push(...rows.map(({ line, notes }) => ({ row: line, message: notes.join(' ') })));
 
   const { created = 0, updated = 0 } = row.summary?.counts ?? {};
   if (dryRun || created + updated === 0) await ctx.transaction((tx) => forget(tx, row));

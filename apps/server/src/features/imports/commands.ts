@@ -8,16 +8,29 @@ import type { ImportRow } from './tables';
 
 const AFRESH = { state: 'rehearsing', done: 0, total: 0, kept: 0, obstacle: null, summary: null } as const;
 
-export const createImport = ({ db, actor, now }: Tx<Member>, given: Pick<ImportRow, 'fileId' | 'fileName' | 'settings'>) =>
+export const createImport = (
+  { db, actor, now }: Tx<Member>,
+  given: Pick<ImportRow, 'fileId' | 'fileName' | 'settings'>,
+) =>
   db
     .insertInto('imports')
-    .values({ ...AFRESH, ...given, id: newId(), round: newId(), membershipId: actor.membership.id, at: now, newFields: [] })
+    .values({
+      ...AFRESH,
+      ...given,
+      id: newId(),
+      round: newId(),
+      membershipId: actor.membership.id,
+      at: now,
+      newFields: [],
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
 
 async function lockImport(tx: Tx, id: string, states: readonly ImportRow['state'][], otherwise: string) {
   await lockCommunity(tx);
-  const row = found(await tx.db.selectFrom('imports').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst());
+  const row = found(
+    await tx.db.selectFrom('imports').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
+  );
   if (!states.includes(row.state)) throw conflict(otherwise);
   return row;
 }
@@ -38,14 +51,36 @@ export async function discardImport(tx: Tx, { id }: { id: string }) {
 }
 
 /** One import at a time changes the roll, and whatever was rehearsed before it no longer holds. */
-async function begin(tx: Tx<Member>, { id, fileName }: ImportRow, state: (typeof UNDER_WAY)[number], runAt?: string) {
+async function begin(
+  tx: Tx<Member>,
+  { id, fileName }: ImportRow,
+  state: (typeof UNDER_WAY)[number],
+  runAt?: string,
+) {
   const { db } = tx;
   if (await db.selectFrom('imports').select('id').where('state', 'in', UNDER_WAY).executeTakeFirst())
     throw conflict('Another import is being applied or undone. Wait for it to finish.');
-  const obstacle = { about: 'file', message: 'Another import has changed the roll. Rehearse this one again.' } as const;
-  await db.updateTable('imports').set({ state: 'blocked', obstacle, summary: null }).where('state', 'in', ['rehearsing', 'ready']).where('id', '!=', id).execute();
-  await db.updateTable('imports').set({ state, done: 0, fileId: null, membershipId: tx.actor.membership.id }).where('id', '=', id).execute();
-  await logActivity(tx, tx.actor.membership.id, state === 'applying' ? 'Applied an import' : 'Undid an import', { detail: fileName });
+  const obstacle = {
+    about: 'file',
+    message: 'Another import has changed the roll. Rehearse this one again.',
+  } as const;
+  await db
+    .updateTable('imports')
+    .set({ state: 'blocked', obstacle, summary: null })
+    .where('state', 'in', ['rehearsing', 'ready'])
+    .where('id', '!=', id)
+    .execute();
+  await db
+    .updateTable('imports')
+    .set({ state, done: 0, fileId: null, membershipId: tx.actor.membership.id })
+    .where('id', '=', id)
+    .execute();
+  await logActivity(
+    tx,
+    tx.actor.membership.id,
+    state === 'applying' ? 'Applied an import' : 'Undid an import',
+    { detail: fileName },
+  );
   await carryingOn.enqueue(tx, { id }, runAt);
 }
 
@@ -59,5 +94,9 @@ export async function applyImport(tx: Tx<Member>, { id }: { id: string }, runAt?
 }
 
 export async function undoImport(tx: Tx<Member>, { id }: { id: string }) {
-  await begin(tx, await lockImport(tx, id, ['applied'], 'Only an import that has been applied can be undone.'), 'undoing');
+  await begin(
+    tx,
+    await lockImport(tx, id, ['applied'], 'Only an import that has been applied can be undone.'),
+    'undoing',
+  );
 }

@@ -3,7 +3,15 @@ import { TARGET_NAMES, type imports } from '@rollbook/contract/imports';
 import type { MemberField } from '@rollbook/contract/member-fields';
 import type { Input } from '@rollbook/contract/operation';
 import type { PageInput } from '@rollbook/contract/schemas';
-import { dayOrNull, FOR_LIFE, pageOfRoll, sendTable, statusOn, tableOf, type Columns } from '#features/members';
+import {
+  dayOrNull,
+  FOR_LIFE,
+  pageOfRoll,
+  sendTable,
+  statusOn,
+  tableOf,
+  type Columns,
+} from '#features/members';
 import { everyPage, readPage, type Cell, type Member, type Reader, type RequestContext } from '#platform';
 import { statusWordOf } from './plan/describe';
 import { headerOfField } from './read/columns';
@@ -35,12 +43,15 @@ const columnsOf = ({ fields, today }: Surroundings, readerId?: string): Columns<
   [TARGET_NAMES.optedOut]: (person) => (isOptedOut(person) ? 'Yes' : 'No'),
   // Notes never reach the person they are about.
   [TARGET_NAMES.notes]: ({ id, notes }) => (id === readerId ? '' : notes.join('\n\n')),
-  ...Object.fromEntries(fields.map((field) => [headerOfField(field), ({ values }: Listed) => cellOf(field, values[field.id])])),
+  ...Object.fromEntries(
+    fields.map((field) => [headerOfField(field), ({ values }: Listed) => cellOf(field, values[field.id])]),
+  ),
 });
 
 export async function exportRoll(ctx: RequestContext<Member>, input: Input<typeof imports.exportRoll>) {
   const around = await surroundingsOf(ctx, ctx.actor);
-  const list = (page: PageInput) => pageOfRoll(ctx, { ...input, ...page }, (ids) => readListed(ctx, around, ids));
+  const list = (page: PageInput) =>
+    pageOfRoll(ctx, { ...input, ...page }, (ids) => readListed(ctx, around, ids));
   // A refusal must come before the first byte.
   await list({ limit: 1 });
   return sendTable(ctx, 'Members', input.format, tableOf(columnsOf(around, ctx.actor.membership.id), list));
@@ -50,8 +61,17 @@ export async function exportRoll(ctx: RequestContext<Member>, input: Input<typeo
 export async function wholeRoll(ctx: Reader<Member>) {
   const around = await surroundingsOf(ctx, ctx.actor);
   async function list(page: PageInput) {
-    const { items, next } = await readPage(ctx.db.selectFrom('memberships').select('id'), page, { order: ['id'] });
-    const people = items.length > 0 ? await readListed(ctx, around, items.map(({ id }) => id)) : [];
+    const { items, next } = await readPage(ctx.db.selectFrom('memberships').select('id'), page, {
+      order: ['id'],
+    });
+    const people =
+      items.length > 0
+        ? await readListed(
+            ctx,
+            around,
+            items.map(({ id }) => id),
+          )
+        : [];
     return { items: people.sort((a, b) => (a.id < b.id ? -1 : 1)), next };
   }
   const toObject = (person: Listed) => {

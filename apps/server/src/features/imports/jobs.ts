@@ -14,26 +14,50 @@ export const UNAPPLIED = ['rehearsing', 'blocked', 'ready'] as const;
 export const rehearsing = job('rehearse an import', {}, async (ctx, { id }: { id: string }) => {
   // Each try is a round of its own, so one that follows a crash starts clean.
   const row = await ctx.transaction(async (tx) => {
-    const waiting = tx.db.selectFrom('imports').selectAll().where((eb) => eb.and({ id, state: 'rehearsing' }));
+    const waiting = tx.db
+      .selectFrom('imports')
+      .selectAll()
+      .where((eb) => eb.and({ id, state: 'rehearsing' }));
     const earlier = await waiting.forNoKeyUpdate().executeTakeFirst();
     if (!earlier) return undefined;
     await droppingRows.enqueue(tx, { round: earlier.round });
-    return tx.db.updateTable('imports').set({ round: newId() }).where('id', '=', id).returningAll().executeTakeFirst();
+    return tx.db
+      .updateTable('imports')
+      .set({ round: newId() })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst();
   });
-  const file = row && (await ctx.db.selectFrom('files').select('storagePath').where('id', '=', row.fileId).executeTakeFirst());
+  const file =
+    row &&
+    (await ctx.db.selectFrom('files').select('storagePath').where('id', '=', row.fileId).executeTakeFirst());
   if (!row || !file) return;
   const bytes = await buffer(await ctx.adapters.fileStore.read(file.storagePath));
   await rehearse(ctx.as(await importerOf(ctx, row.membershipId)), row, bytes);
 });
 
-export const carryingOn = job('apply or undo an import', {}, (ctx, { id }: { id: string }) => carryOn(ctx, id));
+export const carryingOn = job('apply or undo an import', {}, (ctx, { id }: { id: string }) =>
+  carryOn(ctx, id),
+);
 
-export const droppingRows = job('drop the rows of an import', {}, (ctx, { round }: { round: string }): Promise<void> =>
-  ctx.transaction(async (tx) => {
-    const some = tx.db.selectFrom('importRows').select('position').where('round', '=', round).limit(rowLimit(ROWS_DROPPED_AT_ONCE));
-    const dropped = await tx.db.deleteFrom('importRows').where('round', '=', round).where('position', 'in', some).returning('position').execute();
-    if (dropped.length === ROWS_DROPPED_AT_ONCE) await droppingRows.enqueue(tx, { round });
-  }),
+export const droppingRows = job(
+  'drop the rows of an import',
+  {},
+  (ctx, { round }: { round: string }): Promise<void> =>
+    ctx.transaction(async (tx) => {
+      const some = tx.db
+        .selectFrom('importRows')
+        .select('position')
+        .where('round', '=', round)
+        .limit(rowLimit(ROWS_DROPPED_AT_ONCE));
+      const dropped = await tx.db
+        .deleteFrom('importRows')
+        .where('round', '=', round)
+        .where('position', 'in', some)
+        .returning('position')
+        .execute();
+      if (dropped.length === ROWS_DROPPED_AT_ONCE) await droppingRows.enqueue(tx, { round });
+    }),
 );
 
 export async function forget(tx: Tx, { id, round, fileId }: Pick<ImportRow, 'id' | 'round' | 'fileId'>) {

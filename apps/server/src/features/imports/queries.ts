@@ -12,25 +12,40 @@ export const findImport = async ({ db }: Reader, id: string) =>
   found(await db.selectFrom('imports').selectAll().where('id', '=', id).executeTakeFirst());
 
 export const listImports = ({ db }: Reader, page: PageInput) =>
-  readPage(db.selectFrom('imports').select(['id', 'fileName', 'state', 'at', 'summary']), page, { order: ['id'], descending: true });
+  readPage(db.selectFrom('imports').select(['id', 'fileName', 'state', 'at', 'summary']), page, {
+    order: ['id'],
+    descending: true,
+  });
 
 export const getImport = async (ctx: Reader<Member>, { id }: { id: string }) => ({
   ...(await findImport(ctx, id)),
   choices: (await surroundingsOf(ctx, ctx.actor)).choices,
 });
 
-export function readRows({ db }: Reader, { round }: ImportRow, { list, ...page }: Omit<Input<typeof imports.rows>, 'id'>) {
+export function readRows(
+  { db }: Reader,
+  { round }: ImportRow,
+  { list, ...page }: Omit<Input<typeof imports.rows>, 'id'>,
+) {
   const rows = db
     .selectFrom('importRows')
     .selectAll()
     .where('round', '=', round)
-    .where((eb) => (list === 'kept' ? eb('keptBecause', 'is not', null) : list === 'remarked' ? eb('isRemarked', '=', true) : eb('outcome', '=', list)));
+    .where((eb) =>
+      list === 'kept'
+        ? eb('keptBecause', 'is not', null)
+        : list === 'remarked'
+          ? eb('isRemarked', '=', true)
+          : eb('outcome', '=', list),
+    );
   return readPage(rows, page, { order: ['line'] });
 }
 
 export async function listRows(ctx: Reader<Member>, input: Input<typeof imports.rows>) {
   const [row, present] = [await findImport(ctx, input.id), await surroundingsOf(ctx, ctx.actor)];
-  const fields = [...new Map([...present.fields, ...row.newFields].map((field) => [field.id, field])).values()];
+  const fields = [
+    ...new Map([...present.fields, ...row.newFields].map((field) => [field.id, field])).values(),
+  ];
   const around = { ...present, fields };
   const { items, next } = await readRows(ctx, row, input);
   return {
@@ -40,7 +55,9 @@ export async function listRows(ctx: Reader<Member>, input: Input<typeof imports.
       row: line,
       name,
       notes: keptBecause ? [keptBecause] : notes,
-      changes: changes ?? (person ? changesOf(planFor(person, NOBODY, row.settings, around), NOBODY, around).slice(1) : []),
+      changes:
+        changes ??
+        (person ? changesOf(planFor(person, NOBODY, row.settings, around), NOBODY, around).slice(1) : []),
     })),
   };
 }

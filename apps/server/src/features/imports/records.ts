@@ -22,10 +22,25 @@ export async function readListed(ctx: Reader, { fields, categories, chapters }: 
     .select(['phone', 'address', 'categoryId', 'chapterId', 'joinedOn', 'expiresOn'])
     .where('id', 'in', ids)
     .execute();
-  const notesOf = await byPerson(db.selectFrom('notes').select(['membershipId', 'text']).where('membershipId', 'in', ids).orderBy('membershipId').orderBy('id'));
-  const optOutsOf = await byPerson(db.selectFrom('optOuts').select(['membershipId', 'kind']).where('membershipId', 'in', ids).where('channel', '=', 'email'));
+  const notesOf = await byPerson(
+    db
+      .selectFrom('notes')
+      .select(['membershipId', 'text'])
+      .where('membershipId', 'in', ids)
+      .orderBy('membershipId')
+      .orderBy('id'),
+  );
+  const optOutsOf = await byPerson(
+    db
+      .selectFrom('optOuts')
+      .select(['membershipId', 'kind'])
+      .where('membershipId', 'in', ids)
+      .where('channel', '=', 'email'),
+  );
   const valuesOf = await readValues(ctx, fields, ids);
-  const names = new Map<string | null, string>([...categories, ...chapters].map(({ id, name }) => [id, name]));
+  const names = new Map<string | null, string>(
+    [...categories, ...chapters].map(({ id, name }) => [id, name]),
+  );
   return people.map((person) =>
     Object.assign(person, {
       category: names.get(person.categoryId) ?? null,
@@ -42,7 +57,11 @@ export async function readKnown(ctx: Reader, around: Around, ids: string[]) {
   if (ids.length === 0) return [];
   const { db } = ctx;
   const termsOf = await byPerson(
-    db.selectFrom('terms').select(['id', 'membershipId', 'categoryId', 'startsOn', 'endsOn', 'graceEndsOn']).where('membershipId', 'in', ids).orderBy('startsOn'),
+    db
+      .selectFrom('terms')
+      .select(['id', 'membershipId', 'categoryId', 'startsOn', 'endsOn', 'graceEndsOn'])
+      .where('membershipId', 'in', ids)
+      .orderBy('startsOn'),
   );
   const billsOf = await byPerson(
     db

@@ -16,7 +16,11 @@ export const routes = [
     prepare: receiveUnreadFile(IMPORT_LIMITS.bytes),
     async run(tx, _, file) {
       const fileId = await recordFile(tx, file, { isOwn: false });
-      const { id } = await createImport(tx, { fileId, fileName: file.name, settings: ImportSettings.parse({}) });
+      const { id } = await createImport(tx, {
+        fileId,
+        fileName: file.name,
+        settings: ImportSettings.parse({}),
+      });
       await rehearsing.enqueue(tx, { id });
       return { id };
     },

@@ -1,16 +1,31 @@
 import type { ExportFormat } from '@rollbook/contract/exports';
 import type { Page, PageInput } from '@rollbook/contract/schemas';
 import { describeDownload } from '#features/files';
-import { everyPage, toCsv, toXlsx, XLSX_MIME, type Batches, type Cell, type Member, type RequestContext } from '#platform';
+import {
+  everyPage,
+  toCsv,
+  toXlsx,
+  XLSX_MIME,
+  type Batches,
+  type Cell,
+  type Member,
+  type RequestContext,
+} from '#platform';
 import { logActivity } from './activity-log';
 
 const ROWS_AT_ONCE = 500;
-const FORMATS = { csv: { write: toCsv, mime: 'text/csv; charset=utf-8' }, xlsx: { write: toXlsx, mime: XLSX_MIME } };
+const FORMATS = {
+  csv: { write: toCsv, mime: 'text/csv; charset=utf-8' },
+  xlsx: { write: toXlsx, mime: XLSX_MIME },
+};
 
 /** Each header with the way to its cell. */
 export type Columns<Item> = Record<string, (item: Item) => Cell>;
 
-export async function* tableOf<Item>(columns: Columns<Item>, list: (page: PageInput) => Promise<Page<Item>>): Batches {
+export async function* tableOf<Item>(
+  columns: Columns<Item>,
+  list: (page: PageInput) => Promise<Page<Item>>,
+): Batches {
   const cells = Object.values(columns);
   yield [Object.keys(columns)];
   for await (const items of everyPage((after) => list({ limit: ROWS_AT_ONCE, after })))
@@ -18,7 +33,12 @@ export async function* tableOf<Item>(columns: Columns<Item>, list: (page: PageIn
 }
 
 /** The one way in which a table leaves as a file. It is logged on the record of whoever asked. */
-export async function sendTable(ctx: RequestContext<Member>, name: string, format: ExportFormat, rows: Batches) {
+export async function sendTable(
+  ctx: RequestContext<Member>,
+  name: string,
+  format: ExportFormat,
+  rows: Batches,
+) {
   const fileName = `${name} ${ctx.today}.${format}`;
   await ctx.transaction((tx) => logActivity(tx, tx.actor.membership.id, 'Exported', { detail: fileName }));
   describeDownload(ctx, { name: fileName, mime: FORMATS[format].mime });

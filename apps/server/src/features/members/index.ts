@@ -26,7 +26,14 @@ export { admitMember } from './commands/admit-member';
 export { grantDuty } from './commands/grant-duty';
 export { keepAnOwner, lastingOwners } from './commands/keep-an-owner';
 export { recordDeparture } from './commands/record-departure';
-export { createMembership, createMemberships, deleteMemberships, hintAbout, lockMembership, updateMembership } from './commands/save-membership';
+export {
+  createMembership,
+  createMemberships,
+  deleteMemberships,
+  hintAbout,
+  lockMembership,
+  updateMembership,
+} from './commands/save-membership';
 export { setPosition } from './commands/set-position';
 export { addTerm, followTerms, monthsOfGrace, removeTerm, termsOf } from './commands/terms';
 export { describeDuties, dutiesOf, holdersOf } from './duties';

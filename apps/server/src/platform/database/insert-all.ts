@@ -6,7 +6,11 @@ import type { Db } from './database';
 const ROWS_A_STATEMENT = 50;
 
 /** Any number of rows, none included. */
-export async function insertAll<Name extends keyof Tables>(db: Db, table: Name, rows: Insertable<Tables[Name]>[]) {
+export async function insertAll<Name extends keyof Tables>(
+  db: Db,
+  table: Name,
+  rows: Insertable<Tables[Name]>[],
+) {
   for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT)
     await db
       .insertInto(table)

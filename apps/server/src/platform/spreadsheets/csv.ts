@@ -24,7 +24,10 @@ export function toCsv(batches: Batches) {
   async function* text() {
     yield BYTE_ORDER_MARK;
     for await (const rows of batches)
-      yield stringify(rows.map((row) => row.map(toText)), { record_delimiter: 'windows', quoted_match: /[\r\n]/ });
+      yield stringify(
+        rows.map((row) => row.map(toText)),
+        { record_delimiter: 'windows', quoted_match: /[\r\n]/ },
+      );
   }
   return Readable.from(text(), { objectMode: false });
 }
@@ -63,7 +66,9 @@ async function* rowsOf(bytes: Buffer, encoding: string, delimiter: string): Asyn
       yield { line: ++line, cells: (cells as string[]).map(fromText) };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw invalid({ file: `Row ${parser.info.records + 1} opens a quotation mark that is never closed, or is longer than 1 MB.` });
+    throw invalid({
+      file: `Row ${parser.info.records + 1} opens a quotation mark that is never closed, or is longer than 1 MB.`,
+    });
   }
 }
 

@@ -32,18 +32,22 @@ async function openParts(bytes: Buffer, maxUnpackedBytes: number) {
   const entries = new Map<string, yauzl.Entry>();
   let unpacked = 0;
   await new Promise((resolve, reject) =>
-    zip.on('end', resolve).on('error', reject).on('entry', (entry: yauzl.Entry) => {
-      entries.set(`/${entry.fileName}`, entry);
-      unpacked += entry.uncompressedSize;
-    }),
+    zip
+      .on('end', resolve)
+      .on('error', reject)
+      .on('entry', (entry: yauzl.Entry) => {
+        entries.set(`/${entry.fileName}`, entry);
+        unpacked += entry.uncompressedSize;
+      }),
   );
-  if (unpacked > maxUnpackedBytes) throw invalid({ file: `Workbook too large (max ${maxUnpackedBytes / 1024 ** 3} GB unpacked)` });
+  if (unpacked > maxUnpackedBytes)
+    throw invalid({ file: `Workbook too large (max ${maxUnpackedBytes / 1024 ** 3} GB unpacked)` });
 
   /** Pauses after each piece of a part. One that is missing is empty. */
   return async function* walk(path: string | undefined, { open, close }: Listener) {
     const entry = entries.get(path ?? '');
     if (!entry) return;
-    const parser = new SaxesParser({ position: false });
+    const parser = new SaxesParser({ position: false, xmlns: false });
     let [text, isValue, isPhonetic] = ['', false, false];
     parser.on('opentag', (tag) => {
       const name = localName(tag.name);
@@ -52,7 +56,8 @@ async function openParts(bytes: Buffer, maxUnpackedBytes: number) {
       isValue = !isPhonetic && (name === 't' || name === 'v');
       open?.(name, tag.attributes);
     });
-    for (const event of ['text', 'cdata'] as const) parser.on(event, (piece) => (text += isValue ? piece : ''));
+    for (const event of ['text', 'cdata'] as const)
+      parser.on(event, (piece) => (text += isValue ? piece : ''));
     parser.on('closetag', (tag) => {
       const name = localName(tag.name);
       [isValue, isPhonetic] = [false, isPhonetic && name !== 'rPh'];
@@ -67,7 +72,7 @@ type Walk = Awaited<ReturnType<typeof openParts>>;
 
 async function readWorkbook(walk: Walk) {
   async function read(path: string | undefined, listener: Listener) {
-    for (const pieces = walk(path, listener); !(await pieces.next()).done; );
+    for (const pieces = walk(path, listener); !(await pieces.next()).done;);
   }
   const paths = new Map<string | undefined, string>();
   await read('/xl/_rels/workbook.xml.rels', {
@@ -76,7 +81,12 @@ async function readWorkbook(walk: Walk) {
     },
   });
 
-  const book = { sheets: new Map<string, string | undefined>(), strings: [] as string[], formats: [] as string[], dayShift: 0 };
+  const book = {
+    sheets: new Map<string, string | undefined>(),
+    strings: [] as string[],
+    formats: [] as string[],
+    dayShift: 0,
+  };
   await read('/xl/workbook.xml', {
     open(name, { date1904, state = 'visible', ...sheet }) {
       if (date1904 === '1' || date1904 === 'true') book.dayShift = DAYS_FROM_1900_TO_1904;
@@ -91,16 +101,23 @@ async function readWorkbook(walk: Walk) {
       if (name === 'numFmt') codes.set(numFmtId, formatCode);
       if (name === 'cellXfs') book.formats = [];
       const code = codes.get(numFmtId) ?? '';
-      if (name === 'xf') book.formats.push(BUILT_IN_DATES.test(numFmtId) || isDateFormat(code) ? 'date' : code);
+      if (name === 'xf')
+        book.formats.push(BUILT_IN_DATES.test(numFmtId) || isDateFormat(code) ? 'date' : code);
     },
   });
-  await read(paths.get('sharedStrings'), { close: (name, text) => name === 'si' && book.strings.push(unescape(text)) });
+  await read(paths.get('sharedStrings'), {
+    close: (name, text) => name === 'si' && book.strings.push(unescape(text)),
+  });
   return book;
 }
 
 type Workbook = Awaited<ReturnType<typeof readWorkbook>>;
 
-function textOfCell({ strings, formats, dayShift }: Workbook, { t: type = 'n', s: style = '0' }, value: string) {
+function textOfCell(
+  { strings, formats, dayShift }: Workbook,
+  { t: type = 'n', s: style = '0' },
+  value: string,
+) {
   if (type === 's') return strings[Number.parseInt(value)] ?? '';
   if (type === 'b') return value === '1' ? 'true' : 'false';
   if (type !== 'n' || value === '') return unescape(value);
@@ -137,9 +154,15 @@ async function* rowsOf(walk: Walk, book: Workbook, path: string | undefined, max
   while (!(await pieces.next().catch(refuseAsDamaged)).done) yield* ready.splice(0);
 }
 
-export async function readingsOfXlsx(bytes: Buffer, limits: { unpackedBytes: number; columns: number }): Promise<Reading[]> {
+export async function readingsOfXlsx(
+  bytes: Buffer,
+  limits: { unpackedBytes: number; columns: number },
+): Promise<Reading[]> {
   const walk = await openParts(bytes, limits.unpackedBytes).catch(refuseAsDamaged);
   const book = await readWorkbook(walk).catch(refuseAsDamaged);
   if (book.sheets.size === 0) refuseAsDamaged(undefined);
-  return [...book.sheets].map(([sheet, path]) => ({ sheet, rows: () => rowsOf(walk, book, path, limits.columns) }));
+  return [...book.sheets].map(([sheet, path]) => ({
+    sheet,
+    rows: () => rowsOf(walk, book, path, limits.columns),
+  }));
 }

@@ -26,7 +26,10 @@ const FIXED_PARTS = {
 <Override PartName="/xl/worksheets/sheet1.xml" ContentType="${TYPE}.worksheet+xml"/>
 <Override PartName="/xl/styles.xml" ContentType="${TYPE}.styles+xml"/></Types>`,
   '_rels/.rels': relationships(['officeDocument', 'xl/workbook.xml']),
-  'xl/_rels/workbook.xml.rels': relationships(['worksheet', 'worksheets/sheet1.xml'], ['styles', 'styles.xml']),
+  'xl/_rels/workbook.xml.rels': relationships(
+    ['worksheet', 'worksheets/sheet1.xml'],
+    ['styles', 'styles.xml'],
+  ),
   'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONSHIP}"><sheets><sheet name="Export" sheetId="1" r:id="worksheet"/></sheets></workbook>`,
   'xl/styles.xml': `<styleSheet ${MAIN}>
 <fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts>
@@ -65,7 +68,8 @@ function cellXml(cell: Cell, column: number, line: number) {
 
 async function* sheetXml(batches: Batches) {
   let line = 0;
-  const rowXml = (row: Cell[]) => `<row r="${++line}">${row.map((cell, column) => cellXml(cell, column, line)).join('')}</row>`;
+  const rowXml = (row: Cell[]) =>
+    `<row r="${++line}">${row.map((cell, column) => cellXml(cell, column, line)).join('')}</row>`;
   yield SHEET_START;
   for await (const rows of batches) yield rows.map(rowXml).join('');
   yield '</sheetData></worksheet>';
@@ -74,7 +78,9 @@ async function* sheetXml(batches: Batches) {
 export function toXlsx(batches: Batches) {
   const zip = new ZipFile();
   const output = zip.outputStream.pipe(new PassThrough());
-  const sheet = Readable.from(sheetXml(batches), { objectMode: false }).on('error', (error) => output.destroy(error));
+  const sheet = Readable.from(sheetXml(batches), { objectMode: false }).on('error', (error) =>
+    output.destroy(error),
+  );
   for (const [path, xml] of Object.entries(FIXED_PARTS)) zip.addBuffer(Buffer.from(xml), path);
   zip.addReadStream(sheet, 'xl/worksheets/sheet1.xml', { compressionLevel: 2 });
   zip.end();

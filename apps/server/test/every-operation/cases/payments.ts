@@ -41,6 +41,7 @@ export const cases = [
   { operation: payments.get, allowed: ['member', ...OFFICE], input: ownBill },
   { operation: payments.pdf, allowed: ['member', ...OFFICE], input: ownBill },
 
+  { operation: payments.export, allowed: HANDLERS },
   { operation: payments.choices, allowed: HANDLERS },
   { operation: payments.payers, allowed: HANDLERS, input: () => ({ q: 'person' }) },
   { operation: payments.countPayers, allowed: HANDLERS, input: selection },
@@ -80,6 +81,8 @@ export const cases = [
     { operation: books.takings, input: period },
     { operation: books.movements, input: period },
     { operation: books.journal, input: () => ({ ...period(), format: 'xero' }) },
+    { operation: books.exportDebts, input: today },
+    { operation: books.exportMovements, input: period },
     { operation: books.strays },
     {
       operation: books.dismissStray,

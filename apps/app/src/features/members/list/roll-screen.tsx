@@ -1,3 +1,4 @@
+import { imports } from '@rollbook/contract/imports';
 import { members, memberTopics, type ListedMember } from '@rollbook/contract/members';
 import { roll } from '@rollbook/contract/roll';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -5,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useList, useLive, useRead } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import {
   Button,
   DataTable,
@@ -48,6 +50,9 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
   const fields = choices?.fields ?? [];
   const hrefOf = ({ id }: ListedMember) => path('admin', 'members', id);
   const add = { label: 'Add a person', icon: UserPlus, href: path('admin', 'members', 'new') };
+  const exportButton = (
+    <ExportButton operation={imports.exportRoll} filter={{ ...filter, sort, direction }} name="Members" />
+  );
   const isSelecting = selected.count > 0;
 
   return (
@@ -56,7 +61,15 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
       width="full"
       fill
       back={useBackTo('admin')}
-      actions={!isNarrow && choices && <Button kind="primary" {...add} />}
+      actions={
+        !isNarrow &&
+        choices && (
+          <>
+            {exportButton}
+            <Button kind="primary" {...add} />
+          </>
+        )
+      }
     >
       <BulkProgress />
       <Toolbar
@@ -98,6 +111,7 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
           ) : (
             <>
               <ListsButton {...state} columns={columns} />
+              {isNarrow && exportButton}
               {isNarrow ? (
                 <IconButton color="accent" {...add} />
               ) : (

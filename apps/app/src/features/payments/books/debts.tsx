@@ -3,6 +3,7 @@ import { sumOf } from '@rollbook/contract/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useList, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import {
   Card,
   Columns,
@@ -43,8 +44,9 @@ export function Debts({ on, onChange }: { on: string; onChange: (day: string) =>
   const hrefOf = ({ id }: { id: string }) => path('admin', 'payments', id);
   return (
     <>
-      <Row>
+      <Row justify="space-between">
         <DayChip label="As of" value={on} onChange={onChange} />
+        <ExportButton operation={books.exportDebts} filter={{ on }} name={`Debts ${on}`} />
       </Row>
       <Card gap={4}>
         {useWidth() === 'narrow' ? (

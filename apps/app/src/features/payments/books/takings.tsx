@@ -5,6 +5,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useState } from 'react';
 import { useList, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import {
   Button,
   Card,
@@ -47,8 +48,9 @@ export function Takings({ period, onChange }: PeriodProps) {
   const [shown, setShown] = useState(DAYS_AT_ONCE);
   return (
     <>
-      <Row>
+      <Row justify="space-between">
         <PeriodChip label="Period" value={period} onChange={onChange} />
+        <ExportButton operation={books.exportMovements} filter={period} name="Receipts" />
       </Row>
       <QueryView
         query={{ ...query, data: query.data?.items }}

@@ -6,6 +6,7 @@ import { BulkProgress } from '@/features/members/bulk/bulk-progress';
 import { useSelection } from '@/features/members/list/use-selection';
 import { useList, useLive, useRead } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Button,
@@ -67,6 +68,7 @@ function Bills() {
       back={useBackTo('admin')}
       actions={
         <>
+          <ExportButton operation={payments.export} filter={filter} name="Bills" />
           <RemindButton selection={ticked.count > 0 ? ticked.selection : { filter }} onDone={ticked.clear} />
           <Button kind="primary" icon={Plus} label="Raise a bill" href={path('admin', 'payments', 'new')} />
         </>

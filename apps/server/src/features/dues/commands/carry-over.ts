@@ -17,9 +17,17 @@ export const isRenewalOf = (plan: Plan | undefined, expiresOn: string, balance: 
 export async function adoptRenewalBills(tx: Tx, bills: BillRow[]) {
   if (bills.length === 0) return;
   const billIds = new Map(bills.map(({ membershipId, id }) => [membershipId, id]));
-  const people = await tx.db.selectFrom('memberships').select(RENEWER).where('id', 'in', [...billIds.keys()]).execute();
+  const people = await tx.db
+    .selectFrom('memberships')
+    .select(RENEWER)
+    .where('id', 'in', [...billIds.keys()])
+    .execute();
   const offers = await offersTo(tx, people);
-  await insertAll(tx.db, 'billedTerms', offers.map((offer) => billedTermOf(offer, found(billIds.get(offer.membershipId)))));
+  await insertAll(
+    tx.db,
+    'billedTerms',
+    offers.map((offer) => billedTermOf(offer, found(billIds.get(offer.membershipId)))),
+  );
 }
 
 /** Removes these people's carried bills, and gives those that must stay. */

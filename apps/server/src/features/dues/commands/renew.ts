@@ -9,17 +9,25 @@ import { renewalOf, type Renewer } from '../renewal';
 /** Each person's next term, with its price and its bill's dates. Date arithmetic is slow, and most share theirs. */
 export async function offersTo(ctx: Reader, people: Renewer[]) {
   const plans = await plansOf(ctx);
-  const alike = groupBy(people, ({ categoryId, expiresOn, graceEndsOn }) => [categoryId, expiresOn, graceEndsOn].join());
+  const alike = groupBy(people, ({ categoryId, expiresOn, graceEndsOn }) =>
+    [categoryId, expiresOn, graceEndsOn].join(),
+  );
   return [...alike.values()].flatMap((group) => {
     const [first] = group;
-    const offer = { ...quote(planIn(plans, first.categoryId), 'renewal', ctx.today, first), ...calendarOfBill(ctx.today, first) };
+    const offer = {
+      ...quote(planIn(plans, first.categoryId), 'renewal', ctx.today, first),
+      ...calendarOfBill(ctx.today, first),
+    };
     return group.map((person) => ({ ...offer, membershipId: person.id, person }));
   });
 }
 
 type Offer = Awaited<ReturnType<typeof offersTo>>[number];
 
-export const billedTermOf = ({ membershipId, startsOn, endsOn, remindOn, cancelOn, person }: Offer, billId: string) => ({
+export const billedTermOf = (
+  { membershipId, startsOn, endsOn, remindOn, cancelOn, person }: Offer,
+  billId: string,
+) => ({
   ...{ billId, membershipId, startsOn, endsOn, remindOn, cancelOn },
   follows: person.expiresOn,
   activates: false,
@@ -33,8 +41,16 @@ export async function billRenewals(tx: Tx, people: Renewer[], mailAt?: string) {
     await logActivity(tx, person.id, 'Renewed', { detail: spellTerm({ startsOn, endsOn }) });
   }
   const priced = offers.filter(({ amount }) => amount > 0);
-  const bills = await raiseBills(tx, priced.map((offer) => ({ ...offer, purpose: 'dues', covers: offer })), mailAt);
-  await insertAll(tx.db, 'billedTerms', priced.map((offer, at) => billedTermOf(offer, found(bills[at]).id)));
+  const bills = await raiseBills(
+    tx,
+    priced.map((offer) => ({ ...offer, purpose: 'dues', covers: offer })),
+    mailAt,
+  );
+  await insertAll(
+    tx.db,
+    'billedTerms',
+    priced.map((offer, at) => billedTermOf(offer, found(bills[at]).id)),
+  );
   return bills;
 }
 

@@ -18,35 +18,56 @@ export async function importerOf(ctx: Reader, id: string): Promise<Member> {
 /** One batch of applying or undoing, which moves the import's mark in the same transaction. Says whether more is left. */
 function advance(ctx: Context<Member>, id: string, size: number, { skip = false } = {}) {
   return ctx.transaction(async (tx) => {
-    const row = await tx.db.selectFrom('imports').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+    const row = await tx.db
+      .selectFrom('imports')
+      .selectAll()
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
     if (row?.state !== 'applying' && row?.state !== 'undoing') return false;
     const { state, total } = row;
     const done = Math.min(total, row.done + size);
     // An undo goes backward, so that the bills it removes are always the newest.
     const [from, to] = state === 'applying' ? [row.done, done] : [total - done, total - row.done];
     const staged = tx.db.selectFrom('importRows').selectAll().where('round', '=', row.round);
-    const rows = await staged.where('position', '>=', from).where('position', '<', to).orderBy('position').execute();
+    const rows = await staged
+      .where('position', '>=', from)
+      .where('position', '<', to)
+      .orderBy('position')
+      .execute();
 
     let { kept } = row;
     if (state === 'applying') await applyRows(tx, row, rows);
     else if (skip) kept += (await keep(tx, found(rows[0]), KEPT.inUse)).length;
     else kept += await undoRows(tx, rows);
     const ended = state === 'applying' ? 'applied' : 'undone';
-    await tx.db.updateTable('imports').set({ done, kept, state: done < total ? state : ended }).where('id', '=', id).execute();
+    await tx.db
+      .updateTable('imports')
+      .set({ done, kept, state: done < total ? state : ended })
+      .where('id', '=', id)
+      .execute();
     return done < total;
   });
 }
 
 /** Carries an import that is being applied or undone to its end. Any number of processes may do this at once. */
 export async function carryOn(outside: Context, id: string) {
-  const row = await outside.db.selectFrom('imports').select(['membershipId', 'state']).where('id', '=', id).executeTakeFirst();
+  const row = await outside.db
+    .selectFrom('imports')
+    .select(['membershipId', 'state'])
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!row) return;
   const ctx = outside.as(await importerOf(outside, row.membershipId));
   for (let [size, isMoreLeft] = [BATCH_ROWS.first, true]; isMoreLeft; await setTimeout(PAUSE_MS)) {
     const startedAt = performance.now();
     try {
       isMoreLeft = await advance(ctx, id, size);
-      size = Math.min(BATCH_ROWS.most, size * 2, Math.ceil((size * BATCH_MS) / (performance.now() - startedAt)) + 10);
+      size = Math.min(
+        BATCH_ROWS.most,
+        size * 2,
+        Math.ceil((size * BATCH_MS) / (performance.now() - startedAt)) + 10,
+      );
     } catch (error) {
       // Any feature may have come to refer to one of these people. Halving finds which.
       if (row.state !== 'undoing' || !brokeConstraint(error)) throw error;

@@ -15,19 +15,31 @@ const keepBefore = prepared((db, { before, ...key }: { round: string; position: 
 
 export async function lockPeople({ db }: Tx, rows: StagedRow[]) {
   const ids = rows.flatMap(({ membershipId }) => membershipId ?? []);
-  if (ids.length > 0) await db.selectFrom('memberships').select('id').where('id', 'in', ids).orderBy('id').forUpdate().execute();
+  if (ids.length > 0)
+    await db
+      .selectFrom('memberships')
+      .select('id')
+      .where('id', 'in', ids)
+      .orderBy('id')
+      .forUpdate()
+      .execute();
   return ids;
 }
 
 /** Each plan is made again from the record as it is now, so whatever has happened since the rehearsal is kept. */
 export async function applyRows(tx: Tx<Member>, { settings, round }: ImportRow, rows: StagedRow[]) {
   const around = await surroundingsOf(tx, tx.actor);
-  const matchedIds = await lockPeople(tx, rows.filter(({ outcome }) => outcome === 'updated'));
+  const matchedIds = await lockPeople(
+    tx,
+    rows.filter(({ outcome }) => outcome === 'updated'),
+  );
   const records = new Map((await readKnown(tx, around, matchedIds)).map((known) => [known.id, known]));
   const works = rows.flatMap(({ outcome, membershipId, person }) => {
     const known = outcome === 'created' ? NOBODY : records.get(membershipId ?? '');
     const plan = person && known && planFor(person, known, settings, around);
-    return known && plan && !plan.isIdle && !obstacleTo(plan, known, around) ? { id: found(membershipId), known, plan } : [];
+    return known && plan && !plan.isIdle && !obstacleTo(plan, known, around)
+      ? { id: found(membershipId), known, plan }
+      : [];
   });
   if (works.length === 0) return;
 

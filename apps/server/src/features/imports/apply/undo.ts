@@ -18,13 +18,19 @@ export const KEPT = {
 const HARMLESS = ['Invited', 'Invitation withdrawn', 'Import undone'];
 
 export const keep = ({ db }: Tx, { round, position }: StagedRow, keptBecause: string) =>
-  db.updateTable('importRows').set({ keptBecause }).where((eb) => eb.and({ round, position })).execute();
+  db
+    .updateTable('importRows')
+    .set({ keptBecause })
+    .where((eb) => eb.and({ round, position }))
+    .execute();
 
 /** Takes back what these rows did, and says how many people it left, wholly or in part. */
 export async function undoRows(tx: Tx<Member>, all: StagedRow[]) {
   const rows = all.filter(({ outcome, before }) => outcome === 'created' || before);
   const around = await surroundingsOf(tx, tx.actor);
-  const records = new Map((await readKnown(tx, around, await lockPeople(tx, rows))).map((known) => [known.id, known]));
+  const records = new Map(
+    (await readKnown(tx, around, await lockPeople(tx, rows))).map((known) => [known.id, known]),
+  );
   const people = rows.flatMap((row) => {
     const known = records.get(row.membershipId ?? '');
     return known ? { row, known } : [];
@@ -32,11 +38,19 @@ export async function undoRows(tx: Tx<Member>, all: StagedRow[]) {
   const created = people.filter(({ row }) => !row.before);
   const reasons = await reasonsToKeep(tx, created);
 
-  const billed = people.filter(({ row, known }) => known.hasCarriedBalance && !reasons.has(known.id) && row.before?.isBilled !== false);
-  for (const { membershipId, isUsed } of await withdrawCarriedBills(tx, billed.map(({ known }) => known.id)))
+  const billed = people.filter(
+    ({ row, known }) => known.hasCarriedBalance && !reasons.has(known.id) && row.before?.isBilled !== false,
+  );
+  for (const { membershipId, isUsed } of await withdrawCarriedBills(
+    tx,
+    billed.map(({ known }) => known.id),
+  ))
     reasons.set(membershipId, isUsed ? KEPT.paid : KEPT.numbered);
 
-  await deleteMemberships(tx, created.map(({ known }) => known.id).filter((id) => !reasons.has(id)));
+  await deleteMemberships(
+    tx,
+    created.map(({ known }) => known.id).filter((id) => !reasons.has(id)),
+  );
   for (const { row, known } of people) {
     if (row.before && !(await restore(tx, around, known, row.before))) reasons.set(known.id, KEPT.partly);
     const reason = reasons.get(known.id);
@@ -49,7 +63,11 @@ async function reasonsToKeep({ db }: Tx, people: { row: StagedRow; known: Known 
   const reasons = new Map<string, string>();
   if (people.length === 0) return reasons;
   const ids = people.map(({ known }) => known.id);
-  const log = await db.selectFrom('activityLog').select(['membershipId', 'action']).where('membershipId', 'in', ids).execute();
+  const log = await db
+    .selectFrom('activityLog')
+    .select(['membershipId', 'action'])
+    .where('membershipId', 'in', ids)
+    .execute();
   for (const { row, known } of people) {
     const actions = log.filter(({ membershipId }) => membershipId === known.id).map(({ action }) => action);
     const count = (wanted: string) => actions.filter((action) => action === wanted).length;
@@ -58,7 +76,9 @@ async function reasonsToKeep({ db }: Tx, people: { row: StagedRow; known: Known 
       count(IMPORTED) - count('Import undone') > 1 ||
       known.notes.length > (row.person?.notes?.length ?? 0) ||
       (known.optOuts.length > 0 && !row.person?.optedOut);
-    const reason = (known.userId && KEPT.signedIn) ?? (count('Payment') + count('Billed') > 0 ? KEPT.paid : isEdited && KEPT.edited);
+    const reason =
+      (known.userId && KEPT.signedIn) ??
+      (count('Payment') + count('Billed') > 0 ? KEPT.paid : isEdited && KEPT.edited);
     if (reason) reasons.set(known.id, reason);
   }
   return reasons;
@@ -69,18 +89,26 @@ async function restore(tx: Tx, { fields, categories, chapters }: Surroundings, k
   const { db } = tx;
   const { id } = known;
   const { was, became, valuesWere, valuesBecame, termsAdded, termsWere, noteIds, optOutsAdded } = before;
-  const exists = (named: string | null | undefined) => !named || [...categories, ...chapters].some((one) => one.id === named);
-  const isNumberTaken = was.number && (await db.selectFrom('memberships').select('id').where('number', '=', was.number).executeTakeFirst());
+  const exists = (named: string | null | undefined) =>
+    !named || [...categories, ...chapters].some((one) => one.id === named);
+  const isNumberTaken =
+    was.number &&
+    (await db.selectFrom('memberships').select('id').where('number', '=', was.number).executeTakeFirst());
 
   // A departure cut the terms short, so then they are told by their ids alone.
   const isStillGone = became.departure !== undefined && became.departure === known.departure;
   const untouched = termsAdded.filter((added) =>
-    known.terms.some((term) => term.id === added.id && (isStillGone || (term.startsOn === added.startsOn && term.endsOn === added.endsOn))),
+    known.terms.some(
+      (term) =>
+        term.id === added.id &&
+        (isStillGone || (term.startsOn === added.startsOn && term.endsOn === added.endsOn)),
+    ),
   );
   const staysAdmitted = became.stage === 'admitted' && known.terms.length > untouched.length;
   const keys = (Object.keys(became) as (keyof Stored)[]).filter((key) => {
     if (staysAdmitted && ['stage', 'number', 'joinedOn', 'categoryId'].includes(key)) return false;
-    if (key === 'categoryId' || key === 'chapterId' ? !exists(was[key]) : key === 'number' && isNumberTaken) return false;
+    if (key === 'categoryId' || key === 'chapterId' ? !exists(was[key]) : key === 'number' && isNumberTaken)
+      return false;
     return known[key] === became[key];
   });
   if (keys.length > 0) await updateMembership(tx, id, Object.fromEntries(keys.map((key) => [key, was[key]])));
@@ -94,11 +122,23 @@ async function restore(tx: Tx, { fields, categories, chapters }: Surroundings, k
   }
 
   const changed = fields.filter((field) => Object.hasOwn(valuesBecame, field.id));
-  const unedited = changed.filter((field) => String(known.values[field.id]) === String(valuesBecame[field.id]));
+  const unedited = changed.filter(
+    (field) => String(known.values[field.id]) === String(valuesBecame[field.id]),
+  );
   await saveValues(tx, [id], { fields: unedited, values: valuesWere });
-  if (noteIds.length > 0) await db.deleteFrom('notes').where('membershipId', '=', id).where('id', 'in', noteIds).execute();
+  if (noteIds.length > 0)
+    await db.deleteFrom('notes').where('membershipId', '=', id).where('id', 'in', noteIds).execute();
   if (optOutsAdded.length > 0)
-    await db.deleteFrom('optOuts').where('membershipId', '=', id).where('channel', '=', 'email').where('kind', 'in', optOutsAdded).execute();
+    await db
+      .deleteFrom('optOuts')
+      .where('membershipId', '=', id)
+      .where('channel', '=', 'email')
+      .where('kind', 'in', optOutsAdded)
+      .execute();
   await logActivity(tx, id, 'Import undone');
-  return keys.length === Object.keys(became).length && untouched.length === termsAdded.length && unedited.length === changed.length;
+  return (
+    keys.length === Object.keys(became).length &&
+    untouched.length === termsAdded.length &&
+    unedited.length === changed.length
+  );
 }

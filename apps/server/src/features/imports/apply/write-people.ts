@@ -35,7 +35,9 @@ export interface Work {
   plan: Plan;
 }
 
-export type Stored = Partial<Pick<MembershipRow, Exclude<keyof Details, 'category' | 'chapter'> | 'categoryId' | 'chapterId'>>;
+export type Stored = Partial<
+  Pick<MembershipRow, Exclude<keyof Details, 'category' | 'chapter'> | 'categoryId' | 'chapterId'>
+>;
 
 /** What an undo needs of a record that was there before: what it held, and what the import made of that. */
 export interface Before {
@@ -52,7 +54,11 @@ export interface Before {
 
 /** Gives the id of each category and chapter by its name, making those that are missing. */
 async function ensureNames(tx: Tx, around: Surroundings, works: Work[]) {
-  async function ensure(known: Surroundings['chapters'], create: typeof createChapter, names: (string | null | undefined)[]) {
+  async function ensure(
+    known: Surroundings['chapters'],
+    create: typeof createChapter,
+    names: (string | null | undefined)[],
+  ) {
     const ids = new Map(known.map(({ id, name }) => [fold(name), id]));
     const byName = new Map<string | null | undefined, string | undefined>();
     for (const name of new Set(names)) {
@@ -61,18 +67,29 @@ async function ensureNames(tx: Tx, around: Surroundings, works: Work[]) {
     }
     return byName;
   }
-  const categories = works.flatMap(({ plan }) => [plan.details, ...plan.terms].map(({ category }) => category));
+  const categories = works.flatMap(({ plan }) =>
+    [plan.details, ...plan.terms].map(({ category }) => category),
+  );
   return {
     categoryIds: await ensure(around.categories, createCategory, categories),
-    chapterIds: await ensure(around.chapters, createChapter, works.map(({ plan }) => plan.details.chapter)),
+    chapterIds: await ensure(
+      around.chapters,
+      createChapter,
+      works.map(({ plan }) => plan.details.chapter),
+    ),
   };
 }
 
 /** Turns plans into rows. */
 async function draft(tx: Tx<Member>, around: Surroundings, works: Work[]) {
   const { categoryIds, chapterIds } = await ensureNames(tx, around, works);
-  const needing = works.filter(({ plan, known }) => plan.details.number ?? (plan.details.stage === 'admitted' && !known.number));
-  const numbers = await settleNumbers(tx, needing.map(({ plan }) => plan.details.number ?? null));
+  const needing = works.filter(
+    ({ plan, known }) => plan.details.number ?? (plan.details.stage === 'admitted' && !known.number),
+  );
+  const numbers = await settleNumbers(
+    tx,
+    needing.map(({ plan }) => plan.details.number ?? null),
+  );
   for (const [at, { plan }] of needing.entries()) plan.details.number = numbers[at];
 
   return works.map(({ id: membershipId, known, plan }) => {
@@ -88,7 +105,13 @@ async function draft(tx: Tx<Member>, around: Surroundings, works: Work[]) {
     if (chapter) stored.chapterId = chapterIds.get(chapter);
     return {
       ...{ membershipId, known, plan, stored, terms },
-      notes: plan.notes.map((text) => ({ id: newId(), membershipId, authorId: tx.actor.membership.id, text, at: tx.now })),
+      notes: plan.notes.map((text) => ({
+        id: newId(),
+        membershipId,
+        authorId: tx.actor.membership.id,
+        text,
+        at: tx.now,
+      })),
       optOuts: (plan.optsOut ? OPTED_OUT_OF : [])
         .filter((kind) => !known.optOuts.includes(kind))
         .map((kind) => ({ membershipId, kind, channel: 'email' as const })),
@@ -112,27 +135,55 @@ export async function writePeople(tx: Tx<Member>, around: Surroundings, works: W
       graceEndsOn: terms.find(({ endsOn }) => endsOn === expiresOn)?.graceEndsOn ?? NO_DAY,
     })),
   );
-  const values = fresh.flatMap(({ membershipId, plan }) => around.fields.flatMap((field) => valueRowsOf(membershipId, field, plan.values[field.id])));
+  const values = fresh.flatMap(({ membershipId, plan }) =>
+    around.fields.flatMap((field) => valueRowsOf(membershipId, field, plan.values[field.id])),
+  );
   await insertAll(tx.db, 'recordValues', values);
-  await insertAll(tx.db, 'terms', drafts.flatMap(({ terms }) => terms));
-  await insertAll(tx.db, 'notes', drafts.flatMap(({ notes }) => notes));
-  await insertAll(tx.db, 'optOuts', drafts.flatMap(({ optOuts }) => optOuts));
+  await insertAll(
+    tx.db,
+    'terms',
+    drafts.flatMap(({ terms }) => terms),
+  );
+  await insertAll(
+    tx.db,
+    'notes',
+    drafts.flatMap(({ notes }) => notes),
+  );
+  await insertAll(
+    tx.db,
+    'optOuts',
+    drafts.flatMap(({ optOuts }) => optOuts),
+  );
 
   const befores = new Map<string, Before>();
-  for (const changed of drafts) if (changed.known !== NOBODY) befores.set(changed.membershipId, await update(tx, around, changed));
+  for (const changed of drafts)
+    if (changed.known !== NOBODY) befores.set(changed.membershipId, await update(tx, around, changed));
 
   const owing = drafts.filter(({ plan }) => plan.balance > 0);
-  const bills = await carryOverBalances(tx, owing.map(({ membershipId, plan }) => ({ membershipId, amount: plan.balance })));
-  await adoptRenewalBills(tx, bills.filter((_, at) => owing[at]?.plan.isRenewal));
+  const bills = await carryOverBalances(
+    tx,
+    owing.map(({ membershipId, plan }) => ({ membershipId, amount: plan.balance })),
+  );
+  await adoptRenewalBills(
+    tx,
+    bills.filter((_, at) => owing[at]?.plan.isRenewal),
+  );
   await logActivities(
     tx,
     IMPORTED,
-    drafts.map(({ membershipId, known, plan }) => ({ membershipId, changes: known === NOBODY ? [] : changesOf(plan, known, around) })),
+    drafts.map(({ membershipId, known, plan }) => ({
+      membershipId,
+      changes: known === NOBODY ? [] : changesOf(plan, known, around),
+    })),
   );
   return befores;
 }
 
-async function update(tx: Tx, around: Surroundings, { membershipId, known, plan, stored, terms, notes, optOuts }: Draft): Promise<Before> {
+async function update(
+  tx: Tx,
+  around: Surroundings,
+  { membershipId, known, plan, stored, terms, notes, optOuts }: Draft,
+): Promise<Before> {
   const { departure, ...columns } = stored;
   const fields = around.fields.filter(({ id }) => Object.hasOwn(plan.values, id));
   if (Object.keys(columns).length > 0) await updateMembership(tx, membershipId, columns);

@@ -8,7 +8,19 @@ import type { Known } from '../records';
 import type { Surroundings } from '../surroundings';
 import { termsToAdd } from './terms';
 
-export const DETAILS = ['name', 'email', 'phone', 'address', 'number', 'category', 'chapter', 'joinedOn', 'stage', 'suspended', 'departure'] as const;
+export const DETAILS = [
+  'name',
+  'email',
+  'phone',
+  'address',
+  'number',
+  'category',
+  'chapter',
+  'joinedOn',
+  'stage',
+  'suspended',
+  'departure',
+] as const;
 export type Details = Pick<Known, (typeof DETAILS)[number]>;
 export type Plan = ReturnType<typeof planFor>;
 
@@ -20,7 +32,12 @@ export const NOBODY: Known = {
 };
 
 /** Where the dates, the status word and the user's defaults put someone. It never takes anyone off the roll. */
-function standingOf(person: Person, known: Known, settings: ImportSettings, { today, categories }: Surroundings) {
+function standingOf(
+  person: Person,
+  known: Known,
+  settings: ImportSettings,
+  { today, categories }: Surroundings,
+) {
   const { status, openFrom } = person;
   const remarks: Remark[] = status === 'unknown' ? ['unknownStatus'] : [];
   const named = person.category ?? known.category ?? (settings.category || undefined);
@@ -28,19 +45,26 @@ function standingOf(person: Person, known: Known, settings: ImportSettings, { to
 
   const lastDay = wanted.at(-1)?.endsOn;
   if (lastDay) {
-    if (['applicant', 'guest', lastDay < today ? 'active' : 'expired'].includes(status ?? '')) remarks.push('datesWin');
+    if (['applicant', 'guest', lastDay < today ? 'active' : 'expired'].includes(status ?? ''))
+      remarks.push('datesWin');
   } else if (known.stage !== 'admitted' && (status === 'active' || (!status && named && settings.expires))) {
     wanted = [{ startsOn: openFrom, endsOn: settings.expires || FOR_LIFE }];
   }
-  if (status === 'active' && lastDay && openFrom && openFrom > lastDay) wanted = [...wanted, { startsOn: openFrom, endsOn: FOR_LIFE }];
+  if (status === 'active' && lastDay && openFrom && openFrom > lastDay)
+    wanted = [...wanted, { startsOn: openFrom, endsOn: FOR_LIFE }];
   if (wanted.at(-1)?.endsOn === FOR_LIFE && lastDay !== FOR_LIFE) remarks.splice(0, Infinity, 'openTerm');
 
-  const wasOnRoll = status === 'expired' || (['suspended', 'resigned', 'died'].includes(status ?? '') && Boolean(person.joinedOn ?? person.number));
+  const wasOnRoll =
+    status === 'expired' ||
+    (['suspended', 'resigned', 'died'].includes(status ?? '') && Boolean(person.joinedOn ?? person.number));
   const isAdmitted = known.stage === 'admitted' || wanted.length > 0 || wasOnRoll;
   if (!isAdmitted && !status && known === NOBODY) remarks.push('guest');
 
   const departure = status === 'died' ? status : (known.departure ?? (status === 'resigned' ? status : null));
-  if (departure) wanted = known.departure ? [] : wanted.map((term) => (term.endsOn > today ? { ...term, endsOn: today } : term));
+  if (departure)
+    wanted = known.departure
+      ? []
+      : wanted.map((term) => (term.endsOn > today ? { ...term, endsOn: today } : term));
   const category = named ?? ((categories.length === 1 && categories[0]?.name) || 'Member');
   const terms = termsToAdd(wanted, known.terms, { category, joinedOn: person.joinedOn, today });
   const details = {
@@ -48,7 +72,9 @@ function standingOf(person: Person, known: Known, settings: ImportSettings, { to
     stage: isAdmitted ? 'admitted' : status === 'applicant' ? status : known.stage,
     suspended: known.suspended || status === 'suspended',
     category: isAdmitted ? category : person.category,
-    joinedOn: isAdmitted ? (person.joinedOn ?? (known.joinedOn || [terms[0]?.startsOn, terms[0] && today].sort()[0])) : undefined,
+    joinedOn: isAdmitted
+      ? (person.joinedOn ?? (known.joinedOn || [terms[0]?.startsOn, terms[0] && today].sort()[0]))
+      : undefined,
   } as const;
   return { details, terms, remarks };
 }
@@ -58,27 +84,55 @@ export function planFor(person: Person, known: Known, settings: ImportSettings, 
   const { terms, remarks, ...standing } = standingOf(person, known, settings, around);
   const wanted = { ...person, ...standing.details, name: person.name ?? (known.name || person.email) };
   const differs = (key: keyof Details) =>
-    key === 'category' || key === 'chapter' ? fold(wanted[key] ?? '') !== fold(known[key] ?? '') : wanted[key] !== known[key];
+    key === 'category' || key === 'chapter'
+      ? fold(wanted[key] ?? '') !== fold(known[key] ?? '')
+      : wanted[key] !== known[key];
   const details: Partial<Details> = Object.fromEntries(
     DETAILS.filter((key) => wanted[key] !== undefined && differs(key)).map((key) => [key, wanted[key]]),
   );
 
   const spell = (id: string, values: FieldValues = {}) => valueInWords({ id, kind: 'text' }, values, String);
-  const values = Object.entries(person.values ?? {}).filter(([id]) => spell(id, person.values) !== spell(id, known.values));
+  const values = Object.entries(person.values ?? {}).filter(
+    ([id]) => spell(id, person.values) !== spell(id, known.values),
+  );
   // An export puts all of someone's notes in one cell.
-  const notes = (person.notes ?? []).filter((note) => !`\n\n${known.notes.join('\n\n')}\n\n`.includes(`\n\n${note}\n\n`));
+  const notes = (person.notes ?? []).filter(
+    (note) => !`\n\n${known.notes.join('\n\n')}\n\n`.includes(`\n\n${note}\n\n`),
+  );
   const optsOut = person.optedOut === true && !known.optOuts.includes('announcements');
   const balance = known.hasCarriedBalance ? 0 : Math.max(0, person.balance ?? 0);
 
   const expiresOn = [known.expiresOn, terms.at(-1)?.endsOn ?? NO_DAY].sort()[1] ?? NO_DAY;
-  const plan = balance > 0 ? around.plans.find(({ category }) => fold(category) === fold(wanted.category ?? '')) : undefined;
-  const isRenewal = balance > 0 && settings.balanceIsRenewal && !wanted.departure && !known.isBilled && isRenewalOf(plan, expiresOn, balance, around.today);
+  const plan =
+    balance > 0
+      ? around.plans.find(({ category }) => fold(category) === fold(wanted.category ?? ''))
+      : undefined;
+  const isRenewal =
+    balance > 0 &&
+    settings.balanceIsRenewal &&
+    !wanted.departure &&
+    !known.isBilled &&
+    isRenewalOf(plan, expiresOn, balance, around.today);
   if (isRenewal) remarks.push('renewalBilled');
   if ((person.balance ?? 0) < 0) remarks.push('inCredit');
   if ((person.terms.at(-1)?.endsOn ?? FOR_LIFE) < known.expiresOn) remarks.push('keepsTerm');
 
-  const isIdle = [Object.keys(details), terms, values, notes].every(({ length }) => length === 0) && !optsOut && balance === 0;
-  return { details, terms, expiresOn, values: Object.fromEntries(values), notes, optsOut, balance, isRenewal, remarks, isIdle };
+  const isIdle =
+    [Object.keys(details), terms, values, notes].every(({ length }) => length === 0) &&
+    !optsOut &&
+    balance === 0;
+  return {
+    details,
+    terms,
+    expiresOn,
+    values: Object.fromEntries(values),
+    notes,
+    optsOut,
+    balance,
+    isRenewal,
+    remarks,
+    isIdle,
+  };
 }
 
 /** An import must not do what its user could not do by hand. */

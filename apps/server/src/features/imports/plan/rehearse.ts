@@ -1,5 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import { Obstacle, Remark, REMARKS, type ImportSettings, type Outcome, type Summary } from '@rollbook/contract/imports';
+import {
+  Obstacle,
+  Remark,
+  REMARKS,
+  type ImportSettings,
+  type Outcome,
+  type Summary,
+} from '@rollbook/contract/imports';
 import type { Updateable } from 'kysely';
 import { fold, insertAll, newId, Refusal, type Context, type Member, type Tables, type Tx } from '#platform';
 import { Fault, merge, type Person } from '../read/person';
@@ -19,7 +26,10 @@ type Verdict = Omit<StagedRow, 'communityId' | 'round' | 'position' | 'before' |
 
 /** Says whether this is still the import's latest rehearsal. */
 async function note({ db }: Tx, { id, round }: ImportRow, changes: Updateable<Tables['imports']>) {
-  const current = db.updateTable('imports').set(changes).where((eb) => eb.and({ id, round, state: 'rehearsing' }));
+  const current = db
+    .updateTable('imports')
+    .set(changes)
+    .where((eb) => eb.and({ id, round, state: 'rehearsing' }));
   return (await current.returning('id').executeTakeFirst()) !== undefined;
 }
 
@@ -31,12 +41,21 @@ export async function rehearse(ctx: Context<Member>, row: ImportRow, bytes: Buff
     list = await readList(bytes, row.settings, around);
     const newFields = list.settle();
     const summary = await stage(ctx, row, list, { ...around, fields: [...around.fields, ...newFields] });
-    const outcome = { survey: list.survey, newFields, summary: summary && { ...summary, newFields: newFields.map(({ label }) => label) } };
+    const outcome = {
+      survey: list.survey,
+      newFields,
+      summary: summary && { ...summary, newFields: newFields.map(({ label }) => label) },
+    };
     await ctx.transaction((tx) => note(tx, row, { state: 'ready', ...outcome }));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const obstacle = Obstacle.parse({ about: Object.keys(error.fields ?? {})[0] ?? 'file', message: error.message });
-    await ctx.transaction((tx) => note(tx, row, { state: 'blocked', obstacle, survey: list?.survey ?? null }));
+    const obstacle = Obstacle.parse({
+      about: Object.keys(error.fields ?? {})[0] ?? 'file',
+      message: error.message,
+    });
+    await ctx.transaction((tx) =>
+      note(tx, row, { state: 'blocked', obstacle, survey: list?.survey ?? null }),
+    );
   }
 }
 
@@ -70,22 +89,49 @@ function judging(ctx: Context, list: List, settings: ImportSettings, around: Sur
       const cells = cellsOf(row);
       const name = cells.filter(Boolean).slice(0, 3).join(', ').slice(0, 120).toWellFormed();
       const outcome = 'refused';
-      verdicts.push({ line: row.line, outcome, membershipId, name, notes: [cause], isRemarked: false, person: null, changes: null, cells });
+      verdicts.push({
+        line: row.line,
+        outcome,
+        membershipId,
+        name,
+        notes: [cause],
+        isRemarked: false,
+        person: null,
+        changes: null,
+        cells,
+      });
       return [];
     }
 
     const people: { person: Person; rows: KeptRow[]; line: number }[] = [];
     for (const group of groups) {
       const good = group.flatMap((row) => {
-        if (row.clashesWith) return refuse(row, `Row ${row.clashesWith} has the same number, with another name and e-mail address.`);
+        if (row.clashesWith)
+          return refuse(
+            row,
+            `Row ${row.clashesWith} has the same number, with another name and e-mail address.`,
+          );
         const person = list.read(cellsOf(row));
         return person instanceof Fault ? refuse(row, person.message) : { row, person };
       });
-      if (good[0]) people.push({ person: merge(good.map(({ person }) => person)), rows: good.map(({ row }) => row), line: good[0].row.line });
+      if (good[0])
+        people.push({
+          person: merge(good.map(({ person }) => person)),
+          rows: good.map(({ row }) => row),
+          line: good[0].row.line,
+        });
     }
 
     const matches = await match(people.map(({ person }) => person));
-    const records = new Map((await readKnown(ctx, around, matches.flatMap(({ id }) => id ?? []))).map((known) => [known.id, known]));
+    const records = new Map(
+      (
+        await readKnown(
+          ctx,
+          around,
+          matches.flatMap(({ id }) => id ?? []),
+        )
+      ).map((known) => [known.id, known]),
+    );
     for (const [at, { person, rows, line }] of people.entries()) {
       const { id, refusal, lookalike } = matches[at] ?? {};
       const known = records.get(id ?? '') ?? NOBODY;
@@ -97,7 +143,10 @@ function judging(ctx: Context, list: List, settings: ImportSettings, around: Sur
       }
       const sharedWith = id ? line : (list.people.firstLineOf(person.email) ?? line);
       const twin = lookalike ?? (sharedWith < line && `row ${sharedWith}, which has the same e-mail address`);
-      const notes = [...plan.remarks.map((remark) => REMARKS[remark]), ...(twin ? [`${REMARKS.duplicate} of ${twin}`] : [])];
+      const notes = [
+        ...plan.remarks.map((remark) => REMARKS[remark]),
+        ...(twin ? [`${REMARKS.duplicate} of ${twin}`] : []),
+      ];
       tally.add(plan, twin ? [...plan.remarks, 'duplicate'] : plan.remarks);
       const outcome = !id ? 'created' : plan.isIdle ? 'unchanged' : 'updated';
       verdicts.push({
@@ -133,10 +182,14 @@ class Tally {
 
   summary(): Omit<Summary, 'newFields'> {
     const unknown = (kind: 'categories' | 'chapters') =>
-      [...this.#named[kind]].filter((name) => !this.around[kind].some((known) => fold(known.name) === fold(name)));
+      [...this.#named[kind]].filter(
+        (name) => !this.around[kind].some((known) => fold(known.name) === fold(name)),
+      );
     return {
       counts: this.counts,
-      remarks: Remark.options.map((remark) => ({ remark, people: this.#remarks.get(remark) ?? 0 })).filter(({ people }) => people > 0),
+      remarks: Remark.options
+        .map((remark) => ({ remark, people: this.#remarks.get(remark) ?? 0 }))
+        .filter(({ people }) => people > 0),
       newCategories: unknown('categories'),
       newChapters: unknown('chapters'),
       owed: this.#owed,

@@ -33,12 +33,14 @@ export function termsToAdd(
     let { startsOn } = term;
     if (lastDay && endsOn <= lastDay) {
       const from = startsOn;
-      if (!from || [...held, ...added].some((other) => other.startsOn <= endsOn && from <= other.endsOn)) continue;
+      if (!from || [...held, ...added].some((other) => other.startsOn <= endsOn && from <= other.endsOn))
+        continue;
     } else {
       if (lastDay && !(startsOn && startsOn > lastDay)) startsOn = dayAfter(lastDay);
       lastDay = endsOn;
     }
-    startsOn ??= joinedOn ?? (endsOn === FOR_LIFE || startOfYearTo(endsOn) > today ? today : startOfYearTo(endsOn));
+    startsOn ??=
+      joinedOn ?? (endsOn === FOR_LIFE || startOfYearTo(endsOn) > today ? today : startOfYearTo(endsOn));
     if (startsOn <= endsOn) added.push({ category: term.category ?? category, startsOn, endsOn });
   }
   return added;

@@ -31,7 +31,8 @@ export const MAX_WORDS = 1000;
 export function guessTargets(headers: string[], choices: Named[]): Target[] {
   const senses = sensesOf(headers);
   const own = choices.filter(({ id }) => /^(field|credits):/.test(id));
-  const named = (label: string) => own.find(({ name }) => keyOf(name) === keyOf(label))?.id as Target | undefined;
+  const named = (label: string) =>
+    own.find(({ name }) => keyOf(name) === keyOf(label))?.id as Target | undefined;
   const [creditKind, another] = own.filter(({ id }) => id.startsWith('credits:'));
   const taken = new Set<Target>();
 
@@ -39,7 +40,8 @@ export function guessTargets(headers: string[], choices: Named[]): Target[] {
     const [{ label, kind }, sense = 'skip'] = [fieldInHeader(header), senses[at]];
     if (kind) return `new:${kind}`;
     if (sense === 'organization') return named(header) ?? 'new:text';
-    if (sense === 'credits') return named(header) ?? (creditKind && !another ? (creditKind.id as Target) : 'skip');
+    if (sense === 'credits')
+      return named(header) ?? (creditKind && !another ? (creditKind.id as Target) : 'skip');
     const isOurWord = keyOf(header) === keyOf(TARGET_NAMES[sense]) && !taken.has(sense);
     return isOurWord ? sense : (named(header) ?? named(`${header} credits`) ?? sense);
   }
@@ -60,12 +62,20 @@ export class Column {
   readonly field: MemberField | undefined;
   readonly isNew: boolean;
 
-  constructor(readonly header: string, readonly target: Target, fields: MemberField[], today: string) {
+  constructor(
+    readonly header: string,
+    readonly target: Target,
+    fields: MemberField[],
+    today: string,
+  ) {
     const label = fieldInHeader(header).label.replace(/\s+/g, ' ').slice(0, 200);
     const kind = FieldKind.options.find((each) => target === `new:${each}`);
-    const known = fields.find((field) => target === `field:${field.id}` || (kind && fold(field.label) === fold(label)));
+    const known = fields.find(
+      (field) => target === `field:${field.id}` || (kind && fold(field.label) === fold(label)),
+    );
     const id = `f${newId().replaceAll('-', '')}`;
-    this.field = known ?? (kind && { id, scope: 'record', label, kind, hint: '', required: false, options: [] });
+    this.field =
+      known ?? (kind && { id, scope: 'record', label, kind, hint: '', required: false, options: [] });
     this.isNew = this.field !== known;
     if (this.field ? this.field.kind === 'date' : target.endsWith('On'))
       this.dates = new DateColumn((text) => readDate(text, today, target === 'expiresOn' ? 'any' : 'past'));
@@ -73,10 +83,14 @@ export class Column {
 
   see(text: string, line: number) {
     const { target, field, samples, words } = this;
-    if (samples.length < SAMPLES && !samples.includes(text.slice(0, 80))) samples.push(text.slice(0, 80).toWellFormed());
+    if (samples.length < SAMPLES && !samples.includes(text.slice(0, 80)))
+      samples.push(text.slice(0, 80).toWellFormed());
     this.dates?.see(text, line);
-    const keepsWords = field ? this.isNew && hasOptions(field.kind) : ['status', 'category', 'chapter'].includes(target);
-    if (keepsWords && words.size <= MAX_WORDS) for (const word of field?.kind === 'choices' ? text.split('\n') : [text]) words.add(word);
+    const keepsWords = field
+      ? this.isNew && hasOptions(field.kind)
+      : ['status', 'category', 'chapter'].includes(target);
+    if (keepsWords && words.size <= MAX_WORDS)
+      for (const word of field?.kind === 'choices' ? text.split('\n') : [text]) words.add(word);
   }
 }
 

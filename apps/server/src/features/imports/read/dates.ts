@@ -9,7 +9,11 @@ const ORNAMENTS = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b|\
 const YEARS_AHEAD = { past: 0, any: 40 };
 
 /** The days that a text can mean, if read day first and if read month first. Most spellings give the same for both. */
-export function readDate(text: string, today: string, lies: keyof typeof YEARS_AHEAD): Record<DateOrder, string | null> {
+export function readDate(
+  text: string,
+  today: string,
+  lies: keyof typeof YEARS_AHEAD,
+): Record<DateOrder, string | null> {
   const bare = text.slice(0, 60).toLowerCase().replace(TIME_OF_DAY, '').replace(ORNAMENTS, '');
   const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(bare)?.slice(1) ?? bare.match(/\d+|[a-z]+/g) ?? [];
   const [first = '', second = '', third = ''] = parts.length === 3 ? parts : [];

@@ -18,10 +18,14 @@ const UNREADABLE: Record<string, string> = {
   xml: 'This is an XML file.',
 };
 
-const tooMany = (what: 'rows' | 'columns') => invalid({ file: `Too many ${what} (max ${IMPORT_LIMITS[what].toLocaleString('en')})` });
+const tooMany = (what: 'rows' | 'columns') =>
+  invalid({ file: `Too many ${what} (max ${IMPORT_LIMITS[what].toLocaleString('en')})` });
 
 function tidy(cell: string) {
-  const text = cell.replace(/\r\n?/g, '\n').replace(/[\0\u200b]/g, '').trim();
+  const text = cell
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\0\u200b]/g, '')
+    .trim();
   return MEANS_NOTHING.test(text) ? '' : text.toWellFormed().normalize();
 }
 
@@ -35,9 +39,14 @@ async function readingsOf(bytes: Buffer, encoding: string) {
 async function findHeader(reading: Reading) {
   let [best, seen] = [{ reading, line: 0, cells: [] as string[], score: 0 }, 0];
   for await (const { line, cells } of reading.rows()) {
-    const filled = cells.slice(0, IMPORT_LIMITS.columns + 1).map(tidy).filter(Boolean);
+    const filled = cells
+      .slice(0, IMPORT_LIMITS.columns + 1)
+      .map(tidy)
+      .filter(Boolean);
     const holdsData = filled.some((cell) => /^\S+@\S+$/.test(cell));
-    const score = holdsData ? 0 : new Set(filled.flatMap((cell) => senseOf(cell) ?? [])).size * 1000 + filled.length;
+    const score = holdsData
+      ? 0
+      : new Set(filled.flatMap((cell) => senseOf(cell) ?? [])).size * 1000 + filled.length;
     if (score > best.score && best.score < 2000) best = { reading, line, cells, score };
     if (filled.length > 0 && ++seen > ROWS_ABOVE_A_HEADER) break;
   }
@@ -48,12 +57,16 @@ async function findHeader(reading: Reading) {
 export async function openTable(bytes: Buffer, encoding: string) {
   const readings = await readingsOf(bytes, encoding);
   const tries = await Promise.allSettled(readings.map(findHeader));
-  const [header] = tries.flatMap((one) => (one.status === 'fulfilled' ? one.value : [])).sort((a, b) => b.score - a.score);
+  const [header] = tries
+    .flatMap((one) => (one.status === 'fulfilled' ? one.value : []))
+    .sort((a, b) => b.score - a.score);
   const failure = tries.find((one) => one.status === 'rejected');
   if (!header || (failure && header.score < 1000)) throw failure?.reason;
   if (header.isEmpty) throw invalid({ file: 'This file is empty.' });
   if (header.score === 0 || (header.score < 1000 && header.cells.join().includes('@')))
-    throw invalid({ file: 'This list has no header row. Add one that names each column, such as Name and E-mail.' });
+    throw invalid({
+      file: 'This list has no header row. Add one that names each column, such as Name and E-mail.',
+    });
 
   const { reading, line: headerLine } = header;
   const headers = header.cells.map(tidy);

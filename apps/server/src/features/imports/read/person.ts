@@ -50,7 +50,11 @@ const quoted = (text: string) => `"${text.length > 60 ? `${text.slice(0, 60).toW
 export function rowReader(columns: Column[]) {
   const places = new Map<Target, number[]>();
   for (const [at, { target }] of columns.entries()) places.set(target, [...(places.get(target) ?? []), at]);
-  const all = (cells: string[], target: Target) => places.get(target)?.map((at) => cells[at] ?? '').filter(Boolean) ?? [];
+  const all = (cells: string[], target: Target) =>
+    places
+      .get(target)
+      ?.map((at) => cells[at] ?? '')
+      .filter(Boolean) ?? [];
   const first = (cells: string[], target: Target) => oneLine(all(cells, target)[0]);
 
   /** Enough to tell whose row it is. */
@@ -58,7 +62,9 @@ export function rowReader(columns: Column[]) {
     const parts = (['firstName', 'middleName', 'lastName'] as const).map((part) => first(cells, part));
     return {
       name: first(cells, 'name') ?? (parts.filter(Boolean).join(' ') || undefined),
-      email: first(cells, 'email')?.replace(/^mailto:|^[^<]*<|>$/gi, '').toLowerCase(),
+      email: first(cells, 'email')
+        ?.replace(/^mailto:|^[^<]*<|>$/gi, '')
+        .toLowerCase(),
       number: first(cells, 'number')?.replace(/^'|^="(.*)"$/, '$1'),
       phone: first(cells, 'phone'),
       address: all(cells, 'address').join('\n') || undefined,
@@ -66,10 +72,14 @@ export function rowReader(columns: Column[]) {
   }
 
   function read(cells: string[], glossary: Glossary): Person | Fault {
-    if (cells.length > columns.length) return new Fault('This row has more cells than the header. Put quotation marks around text that holds the separator.');
+    if (cells.length > columns.length)
+      return new Fault(
+        'This row has more cells than the header. Put quotation marks around text that holds the separator.',
+      );
     const person: Person = { ...identify(cells), terms: [] };
     if (!person.name && !person.email) return new Fault('This row has neither a name nor an e-mail address.');
-    if (person.email && !Email.safeParse(person.email).success) return new Fault(`${quoted(person.email)} is not an e-mail address.`);
+    if (person.email && !Email.safeParse(person.email).success)
+      return new Fault(`${quoted(person.email)} is not an e-mail address.`);
 
     const days: Days = {};
     for (const [at, text] of cells.entries()) {
@@ -83,11 +93,15 @@ export function rowReader(columns: Column[]) {
     Object.assign(person, { joinedOn, openFrom: endsOn ? undefined : startsOn });
 
     for (const [key, most] of Object.entries(LONGEST))
-      if ((person[key as keyof typeof LONGEST]?.length ?? 0) > most) return new Fault(`The ${key} is longer than ${most} characters.`);
+      if ((person[key as keyof typeof LONGEST]?.length ?? 0) > most)
+        return new Fault(`The ${key} is longer than ${most} characters.`);
     if (joinedOn && joinedOn > glossary.today) return new Fault('The joining date is in the future.');
-    if (endsOn && (startsOn ?? joinedOn ?? '') > endsOn) return new Fault('The membership expires before it starts.');
+    if (endsOn && (startsOn ?? joinedOn ?? '') > endsOn)
+      return new Fault('The membership expires before it starts.');
     if (person.status === 'unknown' && !endsOn)
-      return new Fault(`The status ${quoted(first(cells, 'status') ?? '')} is not known, and there is no expiry to go by.`);
+      return new Fault(
+        `The status ${quoted(first(cells, 'status') ?? '')} is not known, and there is no expiry to go by.`,
+      );
     return person;
   }
 
@@ -97,7 +111,11 @@ export function rowReader(columns: Column[]) {
 type Days = Partial<Record<Target, string>>;
 
 /** Puts a cell where it belongs, or says what is wrong with it. */
-function readCell(column: Column, text: string, { person, days, glossary }: { person: Person; days: Days; glossary: Glossary }) {
+function readCell(
+  column: Column,
+  text: string,
+  { person, days, glossary }: { person: Person; days: Days; glossary: Glossary },
+) {
   const { target, dates, field } = column;
   if (field) {
     const { values, problems } = checkValues([field], { [field.id]: valueOf(column, text) });
@@ -106,7 +124,8 @@ function readCell(column: Column, text: string, { person, days, glossary }: { pe
   }
   if (dates) {
     const day = target === 'expiresOn' && answerOf(text) === 'never' ? FOR_LIFE : dates.dayOf(text);
-    if (!day || day < '1900' || (day >= '3000' && day !== FOR_LIFE)) return 'is not a date. Write it as 2027-12-31.';
+    if (!day || day < '1900' || (day >= '3000' && day !== FOR_LIFE))
+      return 'is not a date. Write it as 2027-12-31.';
     days[target] ??= day;
   } else if (target.startsWith('credits:')) {
     const hours = /^\d{1,4}([.,]\d\d?)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
@@ -114,7 +133,8 @@ function readCell(column: Column, text: string, { person, days, glossary }: { pe
     if (hours > 0) (person.credits ??= []).push({ kindId: target.slice('credits:'.length), hours });
   } else if (target === 'balance') {
     const reading = parseAmount(text.replace(/^(\D*)[-−(]|\)$/g, '$1'), glossary.currency);
-    if (!('amount' in reading) || !Amount.safeParse(reading.amount).success) return 'is not an amount, or can be read in two ways.';
+    if (!('amount' in reading) || !Amount.safeParse(reading.amount).success)
+      return 'is not an amount, or can be read in two ways.';
     person.balance = /[-−(]/.test(text) ? -reading.amount : reading.amount;
   } else if (target === 'optedIn') {
     if (!answerOf(text)) return 'is neither yes nor no.';
@@ -134,7 +154,8 @@ function readCell(column: Column, text: string, { person, days, glossary }: { pe
 
 function valueOf({ field, dates }: Column, text: string): FieldValue {
   const option = (typed: string) =>
-    field?.options.find((each) => each === typed) ?? field?.options.find((each) => each.toLowerCase() === typed.trim().toLowerCase());
+    field?.options.find((each) => each === typed) ??
+    field?.options.find((each) => each.toLowerCase() === typed.trim().toLowerCase());
   switch (field?.kind) {
     case 'date':
       return dates?.dayOf(text) ?? text;
@@ -143,7 +164,9 @@ function valueOf({ field, dates }: Column, text: string): FieldValue {
     case 'choice':
       return option(text) ?? text;
     case 'choices':
-      return text.split('\n').flatMap((line) => option(line) ?? line.split(/[,;|]/).map((part) => option(part) ?? part));
+      return text
+        .split('\n')
+        .flatMap((line) => option(line) ?? line.split(/[,;|]/).map((part) => option(part) ?? part));
     default:
       return field?.kind === 'text' ? text.replaceAll('\n', ' ') : text;
   }
@@ -155,7 +178,9 @@ export function merge(rows: Person[]): Person {
   const endOf = ({ terms, status }: Person) => terms[0]?.endsOn ?? (status === 'active' ? FOR_LIFE : '');
   const ordered = rows.toSorted((a, b) => endOf(a).localeCompare(endOf(b)));
   return {
-    ...Object.fromEntries(ordered.flatMap((row) => Object.entries(row).filter(([, value]) => value !== undefined))),
+    ...Object.fromEntries(
+      ordered.flatMap((row) => Object.entries(row).filter(([, value]) => value !== undefined)),
+    ),
     ...(rows.some(({ status }) => status === 'died') && { status: 'died' }),
     joinedOn: rows.map(({ joinedOn }) => joinedOn).sort()[0],
     terms: ordered.flatMap(({ terms }) => terms),

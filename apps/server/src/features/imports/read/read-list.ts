@@ -16,9 +16,11 @@ const NAMING = ['name', 'firstName', 'lastName', 'email'];
 /** Goes through a file once, learning its columns and whose rows are whose. */
 export async function readList(bytes: Buffer, settings: ImportSettings, around: Surroundings) {
   const { headers, rows, sheet } = await openTable(bytes, settings.encoding);
-  const targets = settings.targets?.length === headers.length ? settings.targets : guessTargets(headers, around.choices);
+  const targets =
+    settings.targets?.length === headers.length ? settings.targets : guessTargets(headers, around.choices);
   const columns = headers.map(
-    (header, at) => new Column(header || `Column ${at + 1}`, targets[at] ?? 'skip', around.fields, around.today),
+    (header, at) =>
+      new Column(header || `Column ${at + 1}`, targets[at] ?? 'skip', around.fields, around.today),
   );
   const reader = rowReader(columns);
   const people = new RowsByPerson();
@@ -27,19 +29,33 @@ export async function readList(bytes: Buffer, settings: ImportSettings, around: 
     people.add(line, cells, reader.identify(cells), reader.rowKeyOf(cells));
   }
 
-  const wordsOf = (target: string) => [...new Set(columns.flatMap((column) => (column.target === target ? [...column.words] : [])))];
+  const wordsOf = (target: string) => [
+    ...new Set(columns.flatMap((column) => (column.target === target ? [...column.words] : []))),
+  ];
   const glossary: Glossary = {
     ...around,
-    status: remembering((word) => settings.statuses.find((one) => one.word === word)?.meaning ?? meaningOf(word)),
+    status: remembering(
+      (word) => settings.statuses.find((one) => one.word === word)?.meaning ?? meaningOf(word),
+    ),
     category: namer(settings.categories, around.categories),
     chapter: namer(settings.chapters, around.chapters),
   };
   const named = (target: 'category' | 'chapter') =>
-    wordsOf(target).slice(0, MAX_WORDS).map((word) => ({ word, name: glossary[target](word) })).filter(({ name }) => name.length <= 80);
+    wordsOf(target)
+      .slice(0, MAX_WORDS)
+      .map((word) => ({ word, name: glossary[target](word) }))
+      .filter(({ name }) => name.length <= 80);
   const survey: Survey = {
     sheet,
-    columns: columns.map(({ header, samples, target, field, isNew }) => ({ header, samples, target: field && !isNew ? `field:${field.id}` : target })),
-    statuses: wordsOf('status').filter(({ length }) => length <= 200).slice(0, STATUSES_SHOWN).map((word) => ({ word, meaning: glossary.status(word) })),
+    columns: columns.map(({ header, samples, target, field, isNew }) => ({
+      header,
+      samples,
+      target: field && !isNew ? `field:${field.id}` : target,
+    })),
+    statuses: wordsOf('status')
+      .filter(({ length }) => length <= 200)
+      .slice(0, STATUSES_SHOWN)
+      .map((word) => ({ word, meaning: glossary.status(word) })),
     categories: named('category'),
     chapters: named('chapter'),
   };
@@ -48,21 +64,34 @@ export async function readList(bytes: Buffer, settings: ImportSettings, around: 
   function settle() {
     if (people.isEmpty) throw invalid({ file: 'This list has a header, but no rows.' });
     if (!targets.some((target) => NAMING.includes(target)))
-      throw invalid({ targets: `No column is known to hold a name or an e-mail address. The headers are: ${headers.slice(0, 20).join(', ').slice(0, 400).toWellFormed()}.` });
+      throw invalid({
+        targets: `No column is known to hold a name or an e-mail address. The headers are: ${headers.slice(0, 20).join(', ').slice(0, 400).toWellFormed()}.`,
+      });
     const barred = columns.find(({ target }) => !around.choices.some(({ id }) => id === target));
-    if (barred) throw invalid({ targets: `${barred.header} is matched to something that is gone, or outside your duties.` });
+    if (barred)
+      throw invalid({
+        targets: `${barred.header} is matched to something that is gone, or outside your duties.`,
+      });
     for (const target of ['category', 'chapter'])
-      if (wordsOf(target).length > MAX_WORDS) throw invalid({ targets: `The column for the ${target} has over ${MAX_WORDS} different values.` });
+      if (wordsOf(target).length > MAX_WORDS)
+        throw invalid({ targets: `The column for the ${target} has over ${MAX_WORDS} different values.` });
     settleDateOrder(columns, settings.dates);
     return defineNewFields(columns, around.fields.length);
   }
 
-  return { survey, settle, people, read: (cells: string[]) => reader.read(cells, glossary), nameCategory: glossary.category };
+  return {
+    survey,
+    settle,
+    people,
+    read: (cells: string[]) => reader.read(cells, glossary),
+    nameCategory: glossary.category,
+  };
 }
 
 function remembering<Value>(lookUp: (word: string) => Value) {
   const known = new Map<string, Value>();
-  return (word: string) => (known.has(word) ? known.get(word) : known.set(word, lookUp(word)).get(word)) as Value;
+  return (word: string) =>
+    (known.has(word) ? known.get(word) : known.set(word, lookUp(word)).get(word)) as Value;
 }
 
 /** Spellings that differ only in case or accents get one name: the community's own, or else the first in the file. */
@@ -80,11 +109,15 @@ function defineNewFields(columns: Column[], existing: number) {
     if (!field || !isNew || samples.length === 0) return [];
     if (hasOptions(field.kind)) field.options = [...words];
     // Too few or too many values to choose from.
-    if (!FieldSettings.safeParse(field).success) Object.assign(field, { kind: field.kind === 'choices' ? 'longText' : 'text', options: [] });
+    if (!FieldSettings.safeParse(field).success)
+      Object.assign(field, { kind: field.kind === 'choices' ? 'longText' : 'text', options: [] });
     return field;
   });
-  if (existing + fields.length > MAX_FIELDS) throw invalid({ targets: `There can be at most ${MAX_FIELDS} record fields.` });
+  if (existing + fields.length > MAX_FIELDS)
+    throw invalid({ targets: `There can be at most ${MAX_FIELDS} record fields.` });
   if (new Set(fields.map(({ label }) => fold(label))).size < fields.length)
-    throw invalid({ targets: 'Two new fields would have the same name. Leave one out, or rename its column.' });
+    throw invalid({
+      targets: 'Two new fields would have the same name. Leave one out, or rename its column.',
+    });
   return fields;
 }

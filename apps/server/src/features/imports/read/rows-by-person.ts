@@ -23,13 +23,21 @@ export class RowsByPerson {
   readonly #groups = new Map<string, Group>();
   readonly #firstLineOfAddress = new Map<string, number>();
 
-  add(line: number, cells: string[], { number, email = '', phone, address, ...who }: Identity, rowKey?: string) {
+  add(
+    line: number,
+    cells: string[],
+    { number, email = '', phone, address, ...who }: Identity,
+    rowKey?: string,
+  ) {
     const name = fold(who.name ?? '');
     const row: KeptRow = { line, json: JSON.stringify(cells) };
     // With no address to tell namesakes apart, anything else that does is used.
-    let key = number ? `#${number}` : JSON.stringify(rowKey ?? (email ? [name, email] : [name, phone, address]));
+    let key = number
+      ? `#${number}`
+      : JSON.stringify(rowKey ?? (email ? [name, email] : [name, phone, address]));
     const known = this.#groups.get(key);
-    if (known && ((name && known.name === name) || (email && known.email === email))) return void known.rows.push(row);
+    if (known && ((name && known.name === name) || (email && known.email === email)))
+      return void known.rows.push(row);
     if (known) [key, row.clashesWith] = [`row ${line}`, number ? known.rows[0]?.line : undefined];
     this.#groups.set(key, { number, name, email, rows: [row] });
     if (email && !this.#firstLineOfAddress.has(email)) this.#firstLineOfAddress.set(email, line);

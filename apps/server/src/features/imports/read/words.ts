@@ -14,11 +14,16 @@ type Sense = BuiltInTarget | 'organization' | 'credits';
 
 const SENSES = byWord<Sense>(...Object.values(vocabulary.headers));
 const MEANINGS = byWord<Meaning>(vocabulary.statuses);
-const ANSWERS = byWord<'yes' | 'no' | 'never'>({ yes: vocabulary.yes, no: vocabulary.no, never: vocabulary.never });
+const ANSWERS = byWord<'yes' | 'no' | 'never'>({
+  yes: vocabulary.yes,
+  no: vocabulary.no,
+  never: vocabulary.never,
+});
 const LAST_RESORTS = new Set(vocabulary.lastResorts.map(keyOf));
 
 /** A remark in brackets, as in "Joined (dd/mm/yyyy)", is tried both ways. */
-export const senseOf = (header: string) => SENSES.get(keyOf(header)) ?? SENSES.get(keyOf(header.replace(/[([].*/s, '')));
+export const senseOf = (header: string) =>
+  SENSES.get(keyOf(header)) ?? SENSES.get(keyOf(header.replace(/[([].*/s, '')));
 export const meaningOf = (status: string) => MEANINGS.get(keyOf(status)) ?? null;
 export const answerOf = (text: string) => ANSWERS.get(keyOf(text));
 
@@ -28,11 +33,16 @@ export function sensesOf(headers: string[]) {
   const exceptions = vocabulary.exceptions
     .filter(({ knownBy }) => knownBy.some((sign) => keys.includes(keyOf(sign))))
     .flatMap((product) => Object.entries(product.headers) as [string, Sense][]);
-  const senses = headers.map((header, at) => exceptions.find(([name]) => keyOf(name) === keys[at])?.[1] ?? senseOf(header));
+  const senses = headers.map(
+    (header, at) => exceptions.find(([name]) => keyOf(name) === keys[at])?.[1] ?? senseOf(header),
+  );
   const certain = senses.filter((_, at) => !LAST_RESORTS.has(keys[at] ?? ''));
   const hasParts = certain.includes('firstName');
   return senses.map((sense, at) => {
-    if (LAST_RESORTS.has(keys[at] ?? '') && (certain.includes(sense) || (sense === 'name' && hasParts))) return undefined;
-    return sense === 'name' && keys[at] === 'name' && hasParts && !certain.includes('lastName') ? 'lastName' : sense;
+    if (LAST_RESORTS.has(keys[at] ?? '') && (certain.includes(sense) || (sense === 'name' && hasParts)))
+      return undefined;
+    return sense === 'name' && keys[at] === 'name' && hasParts && !certain.includes('lastName')
+      ? 'lastName'
+      : sense;
   });
 }

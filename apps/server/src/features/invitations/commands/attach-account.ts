@@ -27,7 +27,11 @@ export async function attachByAddress(outside: Tx, { userId, email }: { userId: 
 }
 
 export async function attachHere(tx: Tx, userId: string, email: string) {
-  const [only, another] = await tx.db.selectFrom('memberships').select('id').where('email', '=', email).execute();
+  const [only, another] = await tx.db
+    .selectFrom('memberships')
+    .select('id')
+    .where('email', '=', email)
+    .execute();
   if (!only || another) return false;
   const record = await lockMembership(tx, only.id);
   const isFree = !record.userId && record.role === 'member' && record.departure !== 'died';

@@ -6,12 +6,14 @@ const RECORDS_ON_ONE_ADDRESS = 10;
 
 const askings = throttle('find my record', { tries: 3, minutes: 24 * 60 });
 
-export const countAsking = (ctx: Context, { email }: { email: string }) => askings.spend(ctx, `${ctx.community.id} ${email}`);
+export const countAsking = (ctx: Context, { email }: { email: string }) =>
+  askings.spend(ctx, `${ctx.community.id} ${email}`);
 
 /** "Already a member?" The answer is the same whether or not the address is on the roll. */
 export async function findRecord(tx: Tx, { email }: { email: string }) {
   const { user } = tx.actor;
-  if (user?.emailProven && user.email === email && (await attachHere(tx, user.id, email))) return { outcome: 'attached' as const };
+  if (user?.emailProven && user.email === email && (await attachHere(tx, user.id, email)))
+    return { outcome: 'attached' as const };
   if (!(await tx.mail.isSetUp(tx))) return { outcome: 'no_mail' as const };
 
   const people = await tx.db

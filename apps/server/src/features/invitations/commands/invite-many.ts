@@ -13,8 +13,14 @@ export const mayBeInvited = (actor: Member, person: MembershipRow) =>
 export const inviting = bulkAction('invite many', {
   duty: 'membership',
   async apply(tx, people) {
-    const mailed = await alreadyMailed(tx, people.map(({ id }) => id), later(tx.now, { days: GOOD_FOR_DAYS - 1 }));
-    const due = people.filter((person) => person.email && !mailed.has(person.id) && mayBeInvited(tx.actor, person));
+    const mailed = await alreadyMailed(
+      tx,
+      people.map(({ id }) => id),
+      later(tx.now, { days: GOOD_FOR_DAYS - 1 }),
+    );
+    const due = people.filter(
+      (person) => person.email && !mailed.has(person.id) && mayBeInvited(tx.actor, person),
+    );
     await invite(tx, due);
     return due.length;
   },

@@ -1,4 +1,11 @@
-import { getMember, lockMembership, logActivities, logActivity, updateMembership, type MembershipRow } from '#features/members';
+import {
+  getMember,
+  lockMembership,
+  logActivities,
+  logActivity,
+  updateMembership,
+  type MembershipRow,
+} from '#features/members';
 import { conflict, forbidden, later, newId, type Member, type Tx } from '#platform';
 import { mayDecideClaim } from '../access';
 import { GOOD_FOR_DAYS, mailInvitation } from '../jobs';
@@ -36,8 +43,13 @@ export async function invite(tx: Tx, people: MembershipRow[], { byMail = true } 
       })),
     )
     .execute();
-  for (const { id, email } of made) if (canSendMail && email) await mailInvitation.enqueue(tx, { id, to: email });
-  await updateMembership(tx, people.map(({ id }) => id), { invited: true });
+  for (const { id, email } of made)
+    if (canSendMail && email) await mailInvitation.enqueue(tx, { id, to: email });
+  await updateMembership(
+    tx,
+    people.map(({ id }) => id),
+    { invited: true },
+  );
   await logActivities(tx, 'Invited', made);
 }
 

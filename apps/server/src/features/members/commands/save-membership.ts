@@ -43,8 +43,22 @@ export async function createMembership(tx: Tx, details: Changes & { name: string
 
 /** For many people at once, none of whom has an account. */
 export async function createMemberships(tx: Tx, people: (Changes & { id: string; name: string })[]) {
-  const blank = { ...NEWCOMER, number: null, email: null, phone: null, address: null, categoryId: null, chapterId: null, departure: null };
-  const rows = people.map((person) => ({ ...blank, ...person, sortName: fold(person.name), createdAt: tx.now }));
+  const blank = {
+    ...NEWCOMER,
+    number: null,
+    email: null,
+    phone: null,
+    address: null,
+    categoryId: null,
+    chapterId: null,
+    departure: null,
+  };
+  const rows = people.map((person) => ({
+    ...blank,
+    ...person,
+    sortName: fold(person.name),
+    createdAt: tx.now,
+  }));
   await insertAll(tx.db, 'memberships', rows);
   await insertAll(tx.db, 'memberWords', rows.flatMap(wordRowsOf));
   tx.hint(memberTopics.roll);

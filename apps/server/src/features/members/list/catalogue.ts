@@ -42,7 +42,16 @@ export const rollCatalogue = catalogue({
       // An entry must not change with the date, so whether a term has run out is left to `expiresOn`.
       const statusInTerm = statusOn(NO_DAY, row);
       const account = row.userId ? 'signed_in' : row.invited ? 'invited' : 'not_invited';
-      entries.set(id, { id, sortName, categoryId, joinedOn, expiresOn, statusInTerm, account, ...personFields(row) });
+      entries.set(id, {
+        id,
+        sortName,
+        categoryId,
+        joinedOn,
+        expiresOn,
+        statusInTerm,
+        account,
+        ...personFields(row),
+      });
     }
     for (const { membershipId, field, key } of values) {
       const entry = entries.get(membershipId);

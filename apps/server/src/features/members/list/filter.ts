@@ -55,7 +55,11 @@ const hasAccount = (account: NonNullable<MemberFilter['account']>): FilterCriter
   condition:
     account === 'signed_in'
       ? eb(unindexed('memberships.userId'), 'is not', null)
-      : eb(unindexed('memberships.userId'), 'is', null).and('memberships.invited', '=', account === 'invited'),
+      : eb(unindexed('memberships.userId'), 'is', null).and(
+          'memberships.invited',
+          '=',
+          account === 'invited',
+        ),
   matching: match.is('account', account),
 });
 

@@ -26,7 +26,11 @@ export const countMembers = async (ctx: Context<Member>, filter: MemberFilter) =
 export const listMembers = (ctx: Context<Member>, input: Input<typeof members.list>) =>
   pageOfRoll(ctx, input, (ids) => readMembers(ctx, ids));
 
-export async function pageOfRoll<Item extends { id: string }>(ctx: Context<Member>, input: Input<typeof members.list>, read: (ids: string[]) => Promise<Item[]>) {
+export async function pageOfRoll<Item extends { id: string }>(
+  ctx: Context<Member>,
+  input: Input<typeof members.list>,
+  read: (ids: string[]) => Promise<Item[]>,
+) {
   const matches = await matchOf(ctx, input);
   // Unless a sort is asked for, those who have the very words typed come first.
   const wholeWords = input.sort ? [] : prefixesIn(input.q).map((word) => match.is('record', word));

@@ -42,10 +42,19 @@ async function takenOf({ db }: Reader, numbers: string[]) {
 }
 
 /** Numbers given by hand or by an import are passed over, in longer and longer strides. */
-async function firstFree(ctx: Reader, { prefix, digits, next }: NumberPattern, count: number, spoken = new Set<unknown>()) {
+async function firstFree(
+  ctx: Reader,
+  { prefix, digits, next }: NumberPattern,
+  count: number,
+  spoken = new Set<unknown>(),
+) {
   const start = prefix.replaceAll(YEAR_MARK, ctx.today.slice(0, 4));
   const free = [];
-  for (let length = count; free.length < count; next += length, length = Math.min(length * 10, MAX_TRIED_AT_ONCE)) {
+  for (
+    let length = count;
+    free.length < count;
+    next += length, length = Math.min(length * 10, MAX_TRIED_AT_ONCE)
+  ) {
     const numbers = Array.from({ length }, (_, index) => start + String(next + index).padStart(digits, '0'));
     const taken = await takenOf(ctx, numbers);
     for (const [index, number] of numbers.entries())
@@ -79,7 +88,10 @@ export async function claimNumber(tx: Tx<Member>, membershipId: string, number: 
 /** Gives each of many people the number they bring or, where they bring none or it is taken, the next free one. */
 export async function settleNumbers(tx: Tx, brought: (string | null)[]) {
   const pattern = await lockPattern(tx);
-  const taken = await takenOf(tx, brought.filter((number) => number !== null));
+  const taken = await takenOf(
+    tx,
+    brought.filter((number) => number !== null),
+  );
   const kept = brought.map((number) => (number && !taken.has(number) ? number : null));
   const free = await firstFree(tx, pattern, kept.filter((number) => !number).length, new Set(kept));
   const last = free.at(-1)?.serial;

@@ -27,8 +27,18 @@ export async function carriedBillsOf(tx: Tx, membershipIds: string[]) {
     .selectFrom('bills')
     .select(['id', 'membershipId', 'number', 'issuedOn', 'remindedAt'])
     .select((eb) => [
-      eb.exists(eb.selectFrom('entries').select('kind').whereRef('billId', '=', 'bills.id').where('kind', '!=', 'bill')).as('hasMoved'),
-      eb.exists(eb.selectFrom('checkouts').select('ref').whereRef('billId', '=', 'bills.id')).as('hasCheckout'),
+      eb
+        .exists(
+          eb
+            .selectFrom('entries')
+            .select('kind')
+            .whereRef('billId', '=', 'bills.id')
+            .where('kind', '!=', 'bill'),
+        )
+        .as('hasMoved'),
+      eb
+        .exists(eb.selectFrom('checkouts').select('ref').whereRef('billId', '=', 'bills.id'))
+        .as('hasCheckout'),
     ])
     .where('membershipId', 'in', membershipIds)
     .where('subjectId', '=', CARRIED_OVER)
@@ -37,7 +47,9 @@ export async function carriedBillsOf(tx: Tx, membershipIds: string[]) {
   return bills
     .sort((a, b) => b.number - a.number)
     .map((bill) => {
-      const isUsed = Boolean(bill.hasMoved || bill.hasCheckout || bill.remindedAt) || bill.issuedOn <= (books.closedThrough ?? '');
+      const isUsed =
+        Boolean(bill.hasMoved || bill.hasCheckout || bill.remindedAt) ||
+        bill.issuedOn <= (books.closedThrough ?? '');
       const isRemovable = !isUsed && bill.number === last;
       if (isRemovable) last--;
       return { ...bill, isUsed, isRemovable };
@@ -47,5 +59,8 @@ export async function carriedBillsOf(tx: Tx, membershipIds: string[]) {
 export async function removeCarriedBills({ db }: Tx, removableIds: string[]) {
   await db.deleteFrom('entries').where('billId', 'in', removableIds).execute();
   await db.deleteFrom('bills').where('id', 'in', removableIds).execute();
-  await db.updateTable('books').set((eb) => ({ lastBill: eb('lastBill', '-', removableIds.length) })).execute();
+  await db
+    .updateTable('books')
+    .set((eb) => ({ lastBill: eb('lastBill', '-', removableIds.length) }))
+    .execute();
 }

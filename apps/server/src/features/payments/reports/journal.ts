@@ -5,14 +5,7 @@ import type { Input } from '@rollbook/contract/operation';
 import { ENTRY_NAMES } from '@rollbook/contract/payments';
 import { LRUCache } from 'lru-cache';
 import { sendTable } from '#features/members';
-import {
-  everyPage,
-  readPage,
-  type Cell,
-  type Member,
-  type Reader,
-  type RequestContext,
-} from '#platform';
+import { everyPage, readPage, type Cell, type Member, type Reader, type RequestContext } from '#platform';
 import { getBooks } from '../books';
 import { postingsOf } from './postings';
 
@@ -104,5 +97,10 @@ async function* rowsOf(ctx: Reader, { from, to, format }: Request, settings: Mon
 }
 
 export async function downloadJournal(ctx: RequestContext<Member>, request: Request) {
-  return sendTable(ctx, `Journal from ${request.from} to ${request.to}, made`, 'csv', rowsOf(ctx, request, await getBooks(ctx)));
+  return sendTable(
+    ctx,
+    `Journal from ${request.from} to ${request.to}, made`,
+    'csv',
+    rowsOf(ctx, request, await getBooks(ctx)),
+  );
 }

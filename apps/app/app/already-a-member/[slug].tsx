@@ -1,0 +1,1 @@
+export { AlreadyAMemberScreen as default } from '@/features/invitations/already-a-member-screen';
