@@ -48,6 +48,7 @@ export async function installationForCommands() {
     port,
     url: `http://localhost:${port}`,
     folder,
+    environment: installation.environment,
     start,
     /** Runs in the data folder, away from any `.env` of the developer's. */
     rollbook: (args, options) =>

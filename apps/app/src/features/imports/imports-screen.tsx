@@ -20,17 +20,17 @@ import {
 } from '@/ui';
 import { describeCounts, STATES } from './words';
 
+/** Systems disagree on the type of a CSV file, and the server judges by content anyway. */
+const ANY_FILE = { mimes: ['*/*'], words: 'CSV or Excel' };
+
 export function ImportsScreen() {
   const { path } = useCommunity();
   const list = useList(imports.list, {}, { save: false });
   const { run: upload, ...uploading } = useWrite(imports.upload, {
     onDone: ({ id }) => router.push(path('admin', 'imports', id)),
   });
-  async function choose() {
-    // Systems disagree on the type of a CSV file, and the server judges by content anyway.
-    const file = await pickFile({ mimes: ['*/*'], words: 'CSV or Excel' });
-    if (file) upload({ file: { ...file, maxBytes: IMPORT_LIMITS.bytes } });
-  }
+  const choose = () =>
+    pickFile(ANY_FILE, (file) => upload({ file: { ...file, maxBytes: IMPORT_LIMITS.bytes } }));
   return (
     <Screen title="Import" back={useBackTo('admin')} onRefresh={list.refetch}>
       <QueryView query={list}>
@@ -42,7 +42,7 @@ export function ImportsScreen() {
                 title="Bring in your member list"
                 text="Any spreadsheet as CSV or .xlsx, or an export from Wild Apricot, CiviCRM, Paid Memberships Pro, Mailchimp or Ghost. You see what would happen first, and nobody is written to."
               >
-                <Button kind="primary" label="Choose a file" {...uploading} onPress={() => void choose()} />
+                <Button kind="primary" label="Choose a file" {...uploading} onPress={choose} />
               </EmptyState>
             </Card>
             {earlier.length > 0 && (

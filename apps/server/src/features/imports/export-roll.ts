@@ -12,7 +12,15 @@ import {
   tableOf,
   type Columns,
 } from '#features/members';
-import { everyPage, readPage, type Cell, type Member, type Reader, type RequestContext } from '#platform';
+import {
+  everyPage,
+  readPage,
+  toPlainNumber,
+  type Cell,
+  type Member,
+  type Reader,
+  type RequestContext,
+} from '#platform';
 import { statusWordOf } from './plan/describe';
 import { headerOfField } from './read/columns';
 import { readListed, type Listed } from './records';
@@ -24,8 +32,7 @@ const isOptedOut = ({ optOuts }: Listed) => optOuts.includes('announcements');
 
 function cellOf({ kind }: MemberField, value: FieldValue | undefined): Cell {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  // With three decimals a number would read as thousands.
-  if (typeof value === 'number') return { decimal: String(value).replace(/\.\d{3}$/, '$&0') };
+  if (typeof value === 'number') return { decimal: toPlainNumber(value) };
   return Array.isArray(value) ? value.join('\n') : value && kind === 'date' ? { day: value } : value;
 }
 

@@ -24,6 +24,7 @@ export { listForEach, notify } from './commands/notify';
 export { chatText } from './jobs';
 export { messagingChannel } from './messaging/gateway';
 export { deliveryReported } from './messaging/webhook';
+export { mailIsAChoice } from './kinds';
 export { setPreference } from './preferences';
 export { excerptOf, letterheadOf } from './present';
 export { pushChannel } from './push/channel';

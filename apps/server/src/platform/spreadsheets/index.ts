@@ -1,6 +1,6 @@
 import type * as Xlsx from './read-xlsx';
 
-export type * from './cells';
+export * from './cells';
 export { readingsOfCsv, toCsv } from './csv';
 export { toXlsx, XLSX_MIME } from './write-xlsx';
 

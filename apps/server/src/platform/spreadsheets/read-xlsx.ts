@@ -4,7 +4,7 @@ import { format, isDateFormat } from 'numfmt';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 import { invalid, Refusal } from '../refusal';
-import type { Reading, SheetRow } from './cells';
+import { toPlainNumber, type Reading, type SheetRow } from './cells';
 
 // The readers that stream either drop a number's format, and with it the zeros of 00042, or take half a minute for
 // 100,000 rows. So the parts are read here, and unzipping, XML and formats are each left to a library.
@@ -125,7 +125,7 @@ function textOfCell(
   if (code === 'date') return format('yyyy-mm-dd', number + dayShift);
   // Only a format that pads a code with zeros is part of what a cell says.
   const isPadded = code.includes('00') && !/[.,%]/.test(code) && Number.isInteger(number);
-  return isPadded ? format(code, number, { throws: false }) : String(Number(number.toPrecision(15)));
+  return isPadded ? format(code, number, { throws: false }) : toPlainNumber(Number(number.toPrecision(15)));
 }
 
 function columnOf(reference: string) {

@@ -7,6 +7,11 @@ import { STATUSES } from '../words';
 import { ConditionForm, describeCondition } from './condition-form';
 import type { ViewState } from './use-roll-view';
 
+const ACCOUNTS = {
+  not_invited: { label: 'Not invited' },
+  invited: { label: 'Invited' },
+  signed_in: { label: 'Signed in' },
+};
 const EXPIRIES = [30, 90, -30, -90];
 
 export function Filters({ view, change, choices }: ViewState & { choices: RollChoices | undefined }) {
@@ -36,6 +41,12 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
           onChange={(chapterId) => change({ chapterId })}
         />
       ) : null}
+      <FilterChip
+        label="Account"
+        options={labelledOptions(ACCOUNTS)}
+        value={view.account}
+        onChange={(account) => change({ account })}
+      />
       <FilterChip
         label="Expiry"
         options={[...new Set(EXPIRIES.concat(view.expiresWithin ?? []))].map((days) => ({

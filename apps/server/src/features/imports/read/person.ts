@@ -42,6 +42,7 @@ export interface Glossary {
 }
 
 const LONGEST = { name: 200, phone: 40, address: 500, number: 40, category: 80, chapter: 80 };
+const SUMS_UP = /^(grand |sub-?)?totals?( members)?[:\d ]*$/i;
 const LONGEST_NOTE = 20_000;
 
 const oneLine = (text: string | undefined) => text?.replace(/\s+/g, ' ');
@@ -80,6 +81,9 @@ export function rowReader(columns: Column[]) {
     if (!person.name && !person.email) return new Fault('This row has neither a name nor an e-mail address.');
     if (person.email && !Email.safeParse(person.email).success)
       return new Fault(`${quoted(person.email)} is not an e-mail address.`);
+
+    if (!person.email && SUMS_UP.test(person.name ?? ''))
+      return new Fault('This looks like a total, not a person.');
 
     const days: Days = {};
     for (const [at, text] of cells.entries()) {
