@@ -111,7 +111,7 @@ export const teaching = operations('teaching', {
   learners: {
     method: 'GET',
     path: '/c/:slug/teaching/learners',
-    summary: 'The enrolments in the courses that I teach, newest first',
+    summary: 'The enrolments in the courses that I teach: the newest first, or the longest stuck',
     input: PageInput.extend(LearnerFilter.shape),
     output: pageOf(Learner),
   },

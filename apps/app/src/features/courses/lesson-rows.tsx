@@ -6,7 +6,7 @@ import { useCommunity } from '@/platform/community';
 import { dotted, EmptyState, Icon, ListRow, RowsCard } from '@/ui';
 import { availableFrom, LESSON_TYPES } from './words';
 
-export function LessonRows({ course }: { course: Course }) {
+export function LessonRows({ course, currentId }: { course: Course; currentId?: string }) {
   const { path } = useCommunity();
   if (course.lessons.length === 0)
     return (
@@ -25,6 +25,8 @@ export function LessonRows({ course }: { course: Course }) {
           }
           title={`${index + 1}. ${title}`}
           subtitle={dotted(LESSON_TYPES[type].label, done && 'Done', locked && availableFrom(accessibleFrom))}
+          selected={id === currentId}
+          navigation={currentId ? 'replace' : 'push'}
           href={course.can.read ? path('courses', course.id, 'lessons', id) : undefined}
         />
       ))}

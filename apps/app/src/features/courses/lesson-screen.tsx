@@ -22,7 +22,10 @@ import {
   Skeleton,
   StatusPill,
   Text,
+  useWidth,
+  WithAside,
 } from '@/ui';
+import { LessonRows } from './lesson-rows';
 import { useCourse } from './use-course';
 import { availableFrom } from './words';
 
@@ -31,16 +34,20 @@ export function LessonScreen() {
   const { path } = useCommunity();
   const query = useRead(courses.lesson, { courseId, id });
   const course = useCourse(courseId).data;
+  const isWide = useWidth() === 'wide';
   const place = course?.lessons.findIndex((lesson) => lesson.id === id) ?? -1;
   return (
     <Screen
       title={course && place >= 0 ? `Lesson ${place + 1} of ${course.lessons.length}` : 'Lesson'}
       back={path('courses', courseId)}
+      width={isWide ? 'page' : 'reading'}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<Skeleton blocks={[56, 280]} />}>
-        {(lesson) => <Study key={id} {...{ lesson, courseId, course, place }} />}
-      </QueryView>
+      <WithAside aside={isWide && course && <LessonRows course={course} currentId={id} />}>
+        <QueryView query={query} skeleton={<Skeleton blocks={[56, 280]} />}>
+          {(lesson) => <Study key={id} {...{ lesson, courseId, course, place }} />}
+        </QueryView>
+      </WithAside>
     </Screen>
   );
 }

@@ -27,7 +27,10 @@ export function VideoScreen() {
                   {video.title}
                 </Text>
                 <Text variant="small" color="muted">
-                  {dotted(formatDayOf(video.publishedAt), formatCount(video.viewerCount, 'viewer'))}
+                  {dotted(
+                    formatDayOf(video.publishedAt),
+                    video.viewerCount > 0 && formatCount(video.viewerCount, 'viewer'),
+                  )}
                 </Text>
               </Column>
               {video.description ? <Text selectable>{withLinks(video.description)}</Text> : null}

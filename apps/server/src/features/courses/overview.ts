@@ -1,25 +1,41 @@
+import type { EnrolmentState } from '@rollbook/contract/courses';
 import type { Input } from '@rollbook/contract/operation';
 import type { CourseFigures, Learner, LearnerFilter, teaching } from '@rollbook/contract/teaching';
-import { expressionBuilder, sql } from 'kysely';
+import { expressionBuilder } from 'kysely';
 import { presentPerson, searchFor, selectPeople } from '#features/members';
-import { readPage, unindexed, type Member, type Reader, type Tables } from '#platform';
+import { prepared, readPage, unindexed, type Member, type Reader, type Tables } from '#platform';
 import { ENROLLED } from './access';
 import { isTaughtBy } from './faculty';
 import { openToTeach } from './open';
 import { presentRatings } from './present';
 
-/** Each figure counts, and each list filters, by the same condition, so the two agree. */
 function isAmong(group: NonNullable<LearnerFilter['only']>, now: string) {
   const eb = expressionBuilder<Tables, 'enrolments'>();
   const isEnrolled = eb(unindexed('state'), 'in', ENROLLED);
   if (group === 'enrolled') return isEnrolled;
-  if (group === 'waiting') return eb('state', 'in', ENROLLED).and('waiting', '>', 0);
-  if (group === 'stuck') return eb('state', '=', 'learning').and('stuckFrom', '<=', now);
-  return eb('state', '=', group);
+  if (group === 'stuck') return eb(unindexed('state'), '=', 'learning').and('stuckFrom', '<=', now);
+  if (group !== 'waiting') return eb('state', '=', group);
+  const theFew = eb.selectFrom('enrolments as few').select('few.id').where('few.waiting', '>', 0);
+  return isEnrolled.and('enrolments.id', 'in', theFew);
 }
 
-/** In thousandths, since both engines divide whole numbers alike. */
-const shareDone = sql<number>`case when state = 'completed' then 1000 when steps_total > 0 then 1000 * steps_done / steps_total else 0 end`;
+const readTallies = prepared((db, { courseIds, now }: { courseIds: string[]; now: string }) =>
+  db
+    .selectFrom('enrolments')
+    .select(({ fn }) => [
+      'courseId',
+      'state',
+      fn.countAll<number>().as('count'),
+      fn.countAll<number>().filterWhere('stuckFrom', '<=', now).as('stuck'),
+      fn.countAll<number>().filterWhere('waiting', '>', 0).as('waiting'),
+      fn.sum<number>('stepsDone').as('done'),
+      fn.max('stepsTotal').as('steps'),
+    ])
+    .where('courseId', 'in', courseIds)
+    .groupBy(['courseId', 'state']),
+);
+
+const NOBODY = { count: 0, stuck: 0, waiting: 0, done: 0, steps: 0 };
 
 export async function listFigures(ctx: Reader<Member>, { status, ...page }: Input<typeof teaching.overview>) {
   const { db, actor, now } = ctx;
@@ -30,25 +46,25 @@ export async function listFigures(ctx: Reader<Member>, { status, ...page }: Inpu
     .where((eb) => eb.and({ status }));
   const { items, next } = await readPage(taught, page, { order: ['id'], descending: true });
 
-  const counts = await db
-    .selectFrom('enrolments')
-    .select(({ fn }) => [
-      'courseId',
-      fn.sum<number | null>(shareDone).filterWhere(isAmong('enrolled', now)).as('done'),
-      ...(['enrolled', 'completed', 'stuck', 'waiting'] as const).map((group) =>
-        fn.countAll<number>().filterWhere(isAmong(group, now)).as(group),
-      ),
-    ])
-    .where('courseId', 'in', ['', ...items.map(({ id }) => id)])
-    .groupBy('courseId')
-    .execute();
+  const tallies =
+    items.length > 0 ? await readTallies(ctx, { courseIds: items.map(({ id }) => id), now }) : [];
 
-  const present = (course: (typeof items)[number]): CourseFigures => {
-    const own = counts.find(({ courseId }) => courseId === course.id);
-    const { enrolled = 0, completed = 0, stuck = 0, waiting = 0, done } = own ?? {};
-    const progress = done ? Math.round(done / enrolled) / 1000 : 0;
-    return { ...course, enrolled, completed, stuck, waiting, progress, ratings: presentRatings(course) };
-  };
+  function present(course: (typeof items)[number]): CourseFigures {
+    const tallyOf = (wanted: EnrolmentState) =>
+      tallies.find(({ courseId, state }) => courseId === course.id && state === wanted) ?? NOBODY;
+    const [learning, completed] = [tallyOf('learning'), tallyOf('completed')];
+    const enrolled = learning.count + completed.count;
+    const wholeCourses = completed.count + (learning.done && learning.done / learning.steps);
+    return {
+      ...course,
+      enrolled,
+      completed: completed.count,
+      stuck: learning.stuck,
+      waiting: learning.waiting + completed.waiting,
+      progress: wholeCourses && wholeCourses / enrolled,
+      ratings: presentRatings(course),
+    };
+  }
   return { items: items.map(present), next };
 }
 
@@ -57,15 +73,26 @@ export async function listLearners(ctx: Reader<Member>, input: Input<typeof teac
   const { courseId, membershipId, only } = input;
   if (courseId) await openToTeach(ctx, courseId);
 
-  let matches = db
+  const matches = db
     .selectFrom('enrolments')
     .select('id')
     .where(isTaughtBy(actor, unindexed('enrolments.courseId')))
-    .where((eb) => eb.and({ courseId, membershipId }))
+    .where((eb) => eb.and({ membershipId }))
+    .where((eb) =>
+      courseId ? eb(only === 'stuck' ? unindexed('courseId') : 'courseId', '=', courseId) : eb.lit(true),
+    )
     .where((eb) => (only ? isAmong(only, now) : eb('state', '!=', 'withdrawn')));
-  const named = (await searchFor(ctx, 'name', input.q))?.candidates;
-  if (named) matches = matches.where('membershipId', 'in', named);
-  const { items, next } = await readPage(matches, input, { order: ['id'], descending: true });
+  const hits = (await searchFor(ctx, 'name', input.q))?.hits.select(['word', 'personName', 'personId']);
+  // A search goes in the order of its index, so that a page costs the same however many match.
+  const { items, next } = hits
+    ? await readPage(matches.innerJoin(hits.as('hits'), 'personId', 'membershipId'), input, {
+        order: ['word', 'personName', 'personId', 'courseId'],
+      })
+    : await readPage(
+        matches,
+        input,
+        only === 'stuck' ? { order: ['stuckFrom', 'id'] } : { order: ['id'], descending: true },
+      );
 
   const rows = await selectPeople(db)
     .innerJoin('enrolments', 'enrolments.membershipId', 'memberships.id')
@@ -76,7 +103,6 @@ export async function listLearners(ctx: Reader<Member>, input: Input<typeof teac
     .select(['enrolments.id', 'enrolments.courseId', 'title', 'status', 'state', 'stars'])
     .select(['stepsDone', 'stepsTotal', 'waiting', 'stuckFrom', 'enrolledAt', 'lastActiveAt'])
     .where('enrolments.id', 'in', ['', ...items.map(({ id }) => id)])
-    .orderBy('enrolments.id', 'desc')
     .execute();
 
   const present = (row: (typeof rows)[number]): Learner => ({
@@ -87,5 +113,5 @@ export async function listLearners(ctx: Reader<Member>, input: Input<typeof teac
     stuck: row.state === 'learning' && row.stuckFrom !== null && row.stuckFrom <= now,
     can: { withdraw: row.status !== 'archived' && row.state !== 'completed' && row.state !== 'withdrawn' },
   });
-  return { items: rows.map(present), next };
+  return { items: items.flatMap(({ id }) => rows.filter((row) => row.id === id)).map(present), next };
 }

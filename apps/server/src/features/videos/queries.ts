@@ -29,13 +29,18 @@ const selectVideos = (db: Db, userId: string) =>
 
 type VideoRow = InferResult<ReturnType<typeof selectVideos>>[number];
 
-const present = (ctx: Reader<Member>, row: VideoRow, spaces: Named[]): Video => ({
-  ...presentVideo(ctx, { ...row, id: row.fileId }),
-  ...row,
-  space: found(spaces.find(({ id }) => id === row.spaceId)),
-  commentCount: row.commentCount ?? 0,
-  watchedSec: row.seconds ?? 0,
-});
+const present = (ctx: Reader<Member>, row: VideoRow, spaces: Named[]): Video =>
+  Object.assign(presentVideo(ctx, row.fileId, row), {
+    id: row.id,
+    fileId: row.fileId,
+    space: found(spaces.find(({ id }) => id === row.spaceId)),
+    title: row.title,
+    description: row.description,
+    publishedAt: row.publishedAt,
+    viewerCount: row.viewerCount,
+    commentCount: row.commentCount ?? 0,
+    watchedSec: row.seconds ?? 0,
+  });
 
 const readVideoBy = (column: 'videos.id' | 'videos.fileId') =>
   prepared((db, { id, userId }: { id: string; userId: string }) =>

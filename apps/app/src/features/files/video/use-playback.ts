@@ -2,7 +2,7 @@ import type { Output } from '@rollbook/contract/operation';
 import { videoFiles } from '@rollbook/contract/video-files';
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { call, patchCached } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { serverUrl } from '@/platform/server-url';
@@ -33,7 +33,14 @@ export function usePlayback({ id, streamUrl }: Playback, onEnded?: () => void) {
     call(videoFiles.watch, { id, seconds }, { slug }).catch(() => undefined);
   }
   const saveIfMoved = useEffectEvent(() => position.current.reached !== position.current.saved && save());
-  useEffect(() => () => void saveIfMoved(), []);
+  // A layout effect ends before the player is released. In a browser its ticks would otherwise go on for ever.
+  useLayoutEffect(
+    () => () => {
+      saveIfMoved();
+      adjust(player, { timeUpdateEventInterval: 0 });
+    },
+    [player],
+  );
 
   useEventListener(player, 'playingChange', ({ isPlaying }) => {
     position.current.reached = Math.round(player.currentTime);

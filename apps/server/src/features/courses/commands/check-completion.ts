@@ -1,4 +1,4 @@
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { hintAbout, logActivity } from '#features/members';
 import { notify } from '#features/notifications';
 import { found, job, newId, prepared, rowLimit, type Tables, type Tx } from '#platform';
@@ -45,19 +45,30 @@ const readCourse = prepared((db, { id }: { id: string }) =>
   db.selectFrom('courses').select(['id', 'title', 'status', 'revision']).where('id', '=', id),
 );
 
-type Stock = Pick<EnrolmentRow, 'id' | 'lastActiveAt'> & ReturnType<typeof figuresOf>;
-const saveStock = prepared((db, { id, ...stock }: Stock) =>
-  db.updateTable('enrolments').set(stock).where('id', '=', id),
+type Stock = Pick<EnrolmentRow, 'id' | 'lastActiveAt' | 'lastLessonId'> & ReturnType<typeof figuresOf>;
+
+// `prepared` would take a list for several parameters, so this one travels as its JSON.
+const saveStock = prepared((db, { id, ticks, ...stock }: Stock & { ticks: string }) =>
+  db
+    .updateTable('enrolments')
+    .set({ ...stock, completedLessonIds: sql`${ticks}` })
+    .where('id', '=', id),
 );
 
-/** The same for an enrolment that is already locked. */
+/** The same for an enrolment that is already locked. It also saves what the learner has opened and done. */
 export async function takeStock(tx: Tx, enrolment: EnrolmentRow) {
-  const { id, courseId, membershipId, completedLessonIds, lastActiveAt, state } = enrolment;
+  const { id, courseId, membershipId, completedLessonIds, lastLessonId, lastActiveAt, state } = enrolment;
   const course = found((await readCourse(tx, { id: courseId }))[0]);
   const { lessons } = await outlineOf(tx, course);
   const tasks = await tasksOf(tx, [courseId], membershipId);
   const figures = figuresOf({ lessons, tasks, completedLessonIds }, lastActiveAt);
-  await saveStock(tx, { id, lastActiveAt, ...figures });
+  await saveStock(tx, {
+    id,
+    lastActiveAt,
+    lastLessonId,
+    ticks: JSON.stringify(completedLessonIds),
+    ...figures,
+  });
 
   const hasDoneAll = figures.stepsTotal > 0 && figures.stepsDone === figures.stepsTotal;
   if (!hasDoneAll || state !== 'learning' || course.status !== 'published') return false;

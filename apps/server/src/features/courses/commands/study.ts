@@ -3,7 +3,7 @@ import type { PartOfCourse } from '../lessons';
 import { openToLearn } from '../open';
 import { outlineOf } from '../outline';
 import { isLocked } from '../progress';
-import { lockEnrolment, takeStock, updateEnrolment } from './check-completion';
+import { lockEnrolment, takeStock } from './check-completion';
 
 async function sitDownTo(tx: Tx<Member>, { courseId, id }: PartOfCourse) {
   const { lessons } = await outlineOf(tx, await openToLearn(tx, courseId));
@@ -13,17 +13,15 @@ async function sitDownTo(tx: Tx<Member>, { courseId, id }: PartOfCourse) {
 }
 
 export async function openLesson(tx: Tx<Member>, lesson: PartOfCourse) {
-  const { id } = await sitDownTo(tx, lesson);
-  await takeStock(tx, await updateEnrolment(tx, id, { lastLessonId: lesson.id, lastActiveAt: tx.now }));
+  await takeStock(tx, { ...(await sitDownTo(tx, lesson)), lastLessonId: lesson.id, lastActiveAt: tx.now });
 }
 
 export async function finishLesson(tx: Tx<Member>, lesson: PartOfCourse) {
-  const { id, completedLessonIds, lastLessonId } = await sitDownTo(tx, lesson);
-  const enrolment = await updateEnrolment(tx, id, {
-    completedLessonIds: [...new Set([...completedLessonIds, lesson.id])],
-    // There is nothing left to continue in it.
-    lastLessonId: lastLessonId === lesson.id ? null : lastLessonId,
-    lastActiveAt: tx.now,
-  });
-  return { completed: await takeStock(tx, enrolment) };
+  const enrolment = await sitDownTo(tx, lesson);
+  const completedLessonIds = [...new Set([...enrolment.completedLessonIds, lesson.id])];
+  // There is nothing left to continue in it.
+  const lastLessonId = enrolment.lastLessonId === lesson.id ? null : enrolment.lastLessonId;
+  return {
+    completed: await takeStock(tx, { ...enrolment, completedLessonIds, lastLessonId, lastActiveAt: tx.now }),
+  };
 }

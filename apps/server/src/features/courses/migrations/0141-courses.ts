@@ -94,10 +94,13 @@ export default migration('0141-courses', async (schema) => {
     { references: { ...ofCourse, membershipId: 'memberships' } },
   );
   await schema.index('enrolments', 'byMember', ['membershipId', 'courseId'], { unique: true });
+  await schema.index('enrolments', 'byCourse', ['courseId', 'id']);
+  await schema.index('enrolments', 'byWaiting', ['waiting', 'id']);
   // These carry what the overview counts and filters by, so that it reads no row that it does not show.
   const counted = ['stuckFrom', 'waiting', 'stepsDone', 'stepsTotal'];
-  await schema.index('enrolments', 'byCourse', ['courseId', 'id', 'state', ...counted]);
-  await schema.index('enrolments', 'byState', ['state', 'id', 'courseId', 'stuckFrom', 'waiting']);
+  await schema.index('enrolments', 'byCourseAndState', ['courseId', 'state', 'id', ...counted]);
+  await schema.index('enrolments', 'byState', ['state', 'id', 'courseId']);
+  await schema.index('enrolments', 'byStuck', ['stuckFrom', 'id', 'state', 'courseId']);
 
   await schema.communityTable(
     'ratings',

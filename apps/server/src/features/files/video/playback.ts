@@ -47,7 +47,7 @@ export async function getPlayback(ctx: Reader<Member>, { id }: { id: string }) {
   const [extras] = await readCaptionsAndPosition(ctx, { id, userId: ctx.actor.user.id });
   const seconds = extras?.seconds ?? 0;
   return {
-    ...presentVideo(ctx, video),
+    ...presentVideo(ctx, id, video),
     captions: extras?.cues ?? [],
     resumeAt: seconds < Math.floor(video.durationSec * SEEN_SHARE) ? seconds : 0,
   };

@@ -2,11 +2,12 @@ import { videoFiles, type VideoFile } from '@rollbook/contract/video-files';
 import { addressWithPass, type Reader, type SignedIn, type Tables } from '#platform';
 import { presentPicture } from '../present';
 
-type VideoRow = Omit<Tables['videoFiles'], 'communityId' | 'usedAs'>;
+type VideoRow = Omit<Tables['videoFiles'], 'communityId' | 'id' | 'usedAs'>;
 
 export const presentVideo = (
   ctx: Reader<SignedIn>,
-  { id, state, durationSec, hasPoster, hasCaptions }: VideoRow,
+  id: string,
+  { state, durationSec, hasPoster, hasCaptions }: VideoRow,
 ): VideoFile => ({
   id,
   state,
@@ -22,5 +23,5 @@ export async function videosById(ctx: Reader<SignedIn>, ids: (string | null)[]) 
     given.length > 0
       ? await ctx.db.selectFrom('videoFiles').selectAll().where('id', 'in', given).execute()
       : [];
-  return new Map<string | null, VideoFile>(rows.map((row) => [row.id, presentVideo(ctx, row)]));
+  return new Map<string | null, VideoFile>(rows.map((row) => [row.id, presentVideo(ctx, row.id, row)]));
 }
