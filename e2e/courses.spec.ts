@@ -246,6 +246,12 @@ test('a paid course opens with its bill, its class regroups as time passes, and 
   await button(office, 'Back').click();
   await expect(link(office, /1 stuck/)).toBeVisible();
   await checkpoint(office, 'learning-overview');
+  if (test.info().project.name === 'desktop') {
+    await link(office, '1 stuck in Bridges').click();
+    await see(office, 'Ada Quick');
+    await notSee(office, 'Ben Idle');
+    await button(office, 'Back').click();
+  }
   await tab(office, 'By learner');
   await see(office, 'Ben Idle');
   await checkpoint(office, 'learning-learners');

@@ -67,7 +67,9 @@ export function CourseDetail({ tabs = [], panels }: Extras<Course>) {
             <CourseHeader course={course} />
             {panels?.(course)}
             <RatingPrompt course={course} />
-            {course.nextStep?.kind !== 'lesson' && <NextStepPanel step={course.nextStep} />}
+            {current.value === 'content' && course.nextStep?.kind !== 'lesson' && (
+              <NextStepPanel step={course.nextStep} />
+            )}
             {course.can.read ? (
               <Column gap={16}>
                 <Tabs {...bar} />

@@ -7,6 +7,7 @@ import { useCommunity } from '@/platform/community';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Button,
+  Column,
   DataTable,
   dotted,
   EmptyState,
@@ -37,12 +38,14 @@ export function CourseTable() {
     isFigure: true,
     cell: (course) =>
       course[group] > 0 && (
-        <Button
-          kind="quiet"
-          label={course[group].toLocaleString()}
-          aria-label={`${course[group].toLocaleString()} ${group} in ${course.title}`}
-          href={`${hrefOf(course)}?tab=learners&only=${group}`}
-        />
+        <Column style={{ marginVertical: -6, marginRight: -8 }}>
+          <Button
+            kind="quiet"
+            label={course[group].toLocaleString()}
+            aria-label={`${course[group].toLocaleString()} ${group} in ${course.title}`}
+            href={`${hrefOf(course)}?tab=learners&only=${group}`}
+          />
+        </Column>
       ),
   });
   const columns: TableColumn<CourseFigures>[] = [

@@ -51,7 +51,15 @@ const COLUMNS: TableColumn<Learner>[] = [
   { title: 'Progress', width: 150, cell: ({ progress }) => <StepsBar steps={progress} /> },
   { title: 'Last active', width: 112, cell: ({ lastActiveAt }) => formatWhen(lastActiveAt) },
   { title: 'Rating', width: 104, cell: ({ stars }) => stars !== null && <Stars value={stars} /> },
-  { title: 'More', width: 68, cell: (learner) => <LearnerMenu learner={learner} /> },
+  {
+    title: 'More',
+    width: 68,
+    cell: (learner) => (
+      <Row style={{ marginVertical: -6 }}>
+        <LearnerMenu learner={learner} />
+      </Row>
+    ),
+  },
 ];
 
 /** The enrolments of one course or of all. Its children join its filters. */
