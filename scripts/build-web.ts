@@ -64,7 +64,7 @@ async function writeServiceWorker(build: string) {
     ],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api\/|pay\/|healthz)/],
+    navigateFallbackDenylist: [/^\/(api\/|pay\/|check\/|healthz)/],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -29,7 +29,7 @@ await Fastify()
     websocket: true,
     replyOptions: {
       getUpstream: ({ url }) =>
-        `http://127.0.0.1:${/^\/(api|pay\/|healthz)/.test(url) ? serverPort : metroPort}`,
+        `http://127.0.0.1:${/^\/(api|pay\/|check\/|healthz)/.test(url) ? serverPort : metroPort}`,
     },
   })
   .listen({ port, host: process.env.HOST ?? '127.0.0.1' });

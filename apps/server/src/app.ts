@@ -4,10 +4,12 @@ import { accountsFeature } from '#features/accounts';
 import { announcementsFeature } from '#features/announcements';
 import { applicationsFeature } from '#features/applications';
 import { cardsFeature, photoFeature } from '#features/cards';
+import { certificatesFeature } from '#features/certificates';
 import { chatFeature } from '#features/chat';
 import { commentsFeature } from '#features/comments';
 import { communitiesFeature, loadCommunity } from '#features/communities';
 import { coursesFeature } from '#features/courses';
+import { creditsFeature } from '#features/credits';
 import { duesFeature } from '#features/dues';
 import { feedFeature } from '#features/feed';
 import { filesFeature } from '#features/files';
@@ -51,6 +53,7 @@ export const features = [
   teamFeature,
   verificationFeature,
   paymentsFeature,
+  creditsFeature,
   libraryFeature,
   privacyFeature,
   moderationFeature,
@@ -60,6 +63,7 @@ export const features = [
   duesFeature,
   applicationsFeature,
   importsFeature,
+  certificatesFeature,
   feedFeature,
   videosFeature,
   homeFeature,

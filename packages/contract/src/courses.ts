@@ -61,6 +61,7 @@ const Rating = z.object({
 
 export const Course = CourseSummary.extend({
   description: z.string(),
+  credits: z.array(z.object({ kind: z.string(), hours: z.number() })),
   faculty: z.array(Person),
   lessons: z.array(LessonSummary),
   continueWith: Id.nullable().describe('The lesson that Continue opens.'),

@@ -75,6 +75,10 @@ export const MemberFilter = z.object({
     .optional()
     .describe('Between today and this many days on or, below zero, back.'),
   account: z.enum(['not_invited', 'invited', 'signed_in']).optional(),
+  credits: z
+    .enum(['met', 'on_track', 'short'])
+    .optional()
+    .describe('Active members, by this cycle’s requirement.'),
   fields: FieldConditions.optional(),
 });
 export type MemberFilter = z.infer<typeof MemberFilter>;

@@ -9,6 +9,7 @@ export const SECTIONS = {
   chat: { name: 'Chat', description: 'Members write to each other in private.' },
   courses: { name: 'Courses', description: 'Members enrol, learn and join live classes.' },
   videos: { name: 'Videos', description: 'Members watch and discuss the videos that staff publish.' },
+  credits: { name: 'Credits', description: 'Members earn professional credits, and keep a transcript.' },
   library: { name: 'Library', description: 'Members read the documents that staff publish.' },
 } as const;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CourseStatus, EnrolmentState, LessonContent, LessonType, Ratings, Steps } from './courses';
 import { Person } from './members';
+import { Awards } from './credits';
 import { Amount } from './money';
 import { operations } from './operation';
 import { markdown } from './rich-text';
@@ -15,6 +16,7 @@ export const CourseDetails = z.object({
   description: prose(5000),
   terms: prose(20_000).min(1),
   price: Amount,
+  credits: Awards.describe('Granted on completion.'),
   categoryIds: z.array(Id).max(500).describe('Who may enrol. Empty for everyone.'),
   facultyIds: z.array(Id).max(COURSE_LIMITS.faculty),
 });

@@ -39,7 +39,7 @@ export function FormatButtons<Op extends Operation & { transfer: 'download' }>({
   name,
 }: ExportProps<Op>) {
   const as = (format: ExportFormat) =>
-    [operation, { ...filter, format } as Args<Op>, `${name}.${format}`] as const;
+    [operation, { ...filter, format } as unknown as Args<Op>, `${name}.${format}`] as const;
   return (
     <Column gap={8}>
       <Button icon={Download} label="Excel workbook" {...useDownload(...as('xlsx'))} />

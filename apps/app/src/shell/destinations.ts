@@ -14,6 +14,7 @@ import type { Operation } from '@rollbook/contract/operation';
 import { directory } from '@rollbook/contract/profiles';
 import { team } from '@rollbook/contract/team';
 import { verification } from '@rollbook/contract/verification';
+import Award from 'lucide-react-native/icons/award';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hash from 'lucide-react-native/icons/hash';
 import BookUser from 'lucide-react-native/icons/book-user';
@@ -40,6 +41,7 @@ import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldUser from 'lucide-react-native/icons/shield-user';
 import SquareUser from 'lucide-react-native/icons/square-user';
+import Stamp from 'lucide-react-native/icons/stamp';
 import Tags from 'lucide-react-native/icons/tags';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Users from 'lucide-react-native/icons/users';
@@ -102,6 +104,13 @@ const FOR_MEMBERS: Entry[] = [
     icon: Wallet,
     path: ['payments'],
     needs: { id: 'payments.mine' },
+  },
+  {
+    label: 'Credits',
+    hint: 'My progress and transcript',
+    icon: Award,
+    path: ['credits'],
+    needs: { id: 'credits.list' },
   },
   { label: 'My Page', tab: 'Me', icon: SquareUser, path: ['me'], needs: home.get },
 ];
@@ -168,6 +177,20 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: BookOpen,
       path: ['learning'],
       needs: { id: 'teaching.overview' },
+    },
+    {
+      label: 'Credit claims',
+      hint: 'Outside learning, and what members must earn',
+      icon: Award,
+      path: ['credits'],
+      needs: { id: 'credits.claims' },
+    },
+    {
+      label: 'Certificates',
+      hint: 'Find or revoke one',
+      icon: Stamp,
+      path: ['certificates'],
+      needs: { id: 'certificates.list' },
     },
   ],
   Community: [

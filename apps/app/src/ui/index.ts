@@ -58,7 +58,7 @@ export { Field, IntegerField } from './forms/field';
 export { FilePicker } from './forms/file-picker';
 export { Form, FormButtons, type FormState } from './forms/form';
 export { Labelled, type ControlProps } from './forms/labelled';
-export { MoneyField, PercentField } from './forms/money-field';
+export { DecimalField, MoneyField } from './forms/money-field';
 export { PeriodChip } from './forms/period-chip';
 export { ReorderButtons } from './forms/reorder-buttons';
 export { RichTextField } from './forms/rich-text-field';

@@ -5,6 +5,7 @@ import { seedAnnouncements } from './announcements';
 import { seedApplications } from './applications';
 import { seedScans } from './cards';
 import { seedCourses } from './courses';
+import { seedCredits } from './credits';
 import { seedLibrary } from './library';
 import { seedMoney } from './money';
 import { seedProfiles } from './profiles';
@@ -23,6 +24,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedTeam,
   seedVerification,
   seedMoney,
+  seedCredits,
   seedLibrary,
   seedAnnouncements,
   seedApplications,

@@ -36,6 +36,7 @@ export { takeMailTurn } from './mail-pace';
 export { page } from './page';
 export type * from './payment-gateway';
 export { renderPdf } from './pdf/render';
+export * from './pdf/report';
 export type { Sheet } from './pdf/sheet';
 export * from './refusal';
 export { toRichText } from './rich-text/parse';

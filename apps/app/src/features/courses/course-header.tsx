@@ -1,4 +1,5 @@
 import type { Course } from '@rollbook/contract/courses';
+import { spellAwards } from '@rollbook/contract/credits';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useCommunity } from '@/platform/community';
 import {
@@ -26,7 +27,11 @@ export function CourseHeader({ course }: { course: Course }) {
     <InkCard padding={isNarrow ? 16 : 24}>
       <Column gap={8}>
         <Text variant="caption">
-          {dotted(formatCount(lessonCount, 'lesson'), !enrolment && (price > 0 ? money(price) : 'Free'))}
+          {dotted(
+            formatCount(lessonCount, 'lesson'),
+            spellAwards(course.credits),
+            !enrolment && (price > 0 ? money(price) : 'Free'),
+          )}
         </Text>
         <Text variant="title" level={2}>
           {title}

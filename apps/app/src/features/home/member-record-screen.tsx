@@ -1,6 +1,7 @@
 import { members, memberTopics } from '@rollbook/contract/members';
 import { records } from '@rollbook/contract/records';
 import { useLocalSearchParams } from 'expo-router';
+import { CreditsPanel } from '@/features/credits/credit-parts';
 import { BillsPanel } from '@/features/dues/bills-panel';
 import { AccountPanel } from '@/features/invitations/account-panel';
 import { ActivityPanel } from '@/features/members/activity-panel';
@@ -32,6 +33,7 @@ export function MemberRecordScreen() {
             <DetailsPanel record={member} />
             <TermsPanel record={member} />
             <BillsPanel person={member} />
+            <CreditsPanel id={id} />
             <DocumentsPanel record={member} />
             {member.departure !== 'died' && <AccountPanel person={member} />}
             <VerificationPanel id={id} />

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { ShowCardButton } from '@/features/cards/show-card-button';
+import { CertificateRows } from '@/features/certificates/certificate-rows';
 import { OwnRecordPanel } from '@/features/members/record/own-record-panel';
 import { BlockedPanel } from '@/features/moderation/blocked-panel';
 import { LeaveButton } from '@/features/privacy/leave-button';
@@ -24,6 +25,7 @@ export function MyPageScreen() {
         <NoAccess />
       )}
       {membership && <ProfilePanel />}
+      {membership && <CertificateRows />}
       {membership && <OwnRecordPanel />}
       <RowsCard>
         {membership && <ListRow icon={Wallet} title="Payments" href={path('payments')} />}

@@ -8,6 +8,12 @@ export const ROLES: Record<Role, { label: string }> = {
   staff: { label: 'Staff' },
 };
 
+export const CREDIT_STANDINGS = {
+  met: { label: 'Met', tone: 'good' },
+  on_track: { label: 'On track', tone: 'accent' },
+  short: { label: 'Short', tone: 'warn' },
+} as const;
+
 export const STATUSES: Record<MemberStatus, Status> = {
   active: { label: 'Active', tone: 'good' },
   expired: { label: 'Expired', tone: 'warn' },

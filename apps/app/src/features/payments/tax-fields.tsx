@@ -1,12 +1,12 @@
 import type { Tax } from '@rollbook/contract/money';
 import type { ApiForm } from '@/platform/api';
-import { PercentField, Switch } from '@/ui';
+import { DecimalField, Switch } from '@/ui';
 
 export function TaxFields({ form, hint }: { form: Pick<ApiForm<{ tax?: Tax }>, 'field'>; hint?: string }) {
   const percent = form.field('tax.percent');
   return (
     <>
-      <PercentField label="Tax" optional hint={hint} {...percent} />
+      <DecimalField label="Tax" unit="%" optional hint={hint} {...percent} />
       {percent.value ? (
         <Switch
           label="Prices include the tax"

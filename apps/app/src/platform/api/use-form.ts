@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { FormState } from '@/ui';
 import { useLeaveWarning } from '../device/leave-warning';
 import { keyOf, queryClient } from './cache';
-import type { CallArgs } from './call';
+import type { CallArgs, PickedFile } from './call';
 import { ApiError } from './http';
 import { useFormLibrary } from './use-form-library';
 import { useWrite, type WriteOptions } from './use-write';
@@ -16,6 +16,8 @@ interface FormOptions<Op extends Operation> extends WriteOptions<Op> {
   initial: Partial<Args<Op>>;
   /** By default, what was typed and not saved is still there on coming back. Turn that off for passwords and keys. */
   keepDraft?: boolean;
+  /** What an upload sends with the fields. */
+  file?: PickedFile | undefined;
 }
 
 export interface ApiForm<Values extends FieldValues> extends FormState {
@@ -33,7 +35,7 @@ export interface ApiForm<Values extends FieldValues> extends FormState {
 /** A form for one operation, checked by the contract's own schema. The server's objections land beside their fields. */
 export function useForm<Op extends Operation & { input: z.ZodType }>(
   operation: Op,
-  { initial, keepDraft = true, onDone, onError, ...options }: FormOptions<Op>,
+  { initial, keepDraft = true, file, onDone, onError, ...options }: FormOptions<Op>,
 ): ApiForm<Args<Op>> {
   const { get, useHookForm, useWatch, zodResolver } = useFormLibrary();
   const viewpoint = useViewpoint();
@@ -110,7 +112,7 @@ export function useForm<Op extends Operation & { input: z.ZodType }>(
     submit() {
       setError(undefined);
       void form.handleSubmit(
-        (valid) => write.run(valid as CallArgs<Op>),
+        (valid) => write.run({ ...valid, ...(file && { file }) } as CallArgs<Op>),
         (wrong) => explain(flatten(wrong)),
       )();
     },

@@ -52,11 +52,11 @@ export function MoneyField({ currency, ...props }: NumberProps & { currency: str
 }
 
 /** Empty, it is 0. */
-export function PercentField(props: NumberProps) {
+export function DecimalField({ unit, ...props }: NumberProps & { unit: string }) {
   const typed = useTyped(
     props,
-    (percent) => String(percent || ''),
-    (text) => Number(text.replace(',', '.').replace('%', '')),
+    (number) => String(number || ''),
+    (text) => Number(text.replace(',', '.').replace(unit, '')),
   );
-  return <Field {...props} {...typed} kind="decimal" label={`${props.label} (%)`} />;
+  return <Field {...props} {...typed} kind="decimal" label={`${props.label} (${unit})`} />;
 }

@@ -1,3 +1,4 @@
+import type { Awards } from '@rollbook/contract/credits';
 import { fact } from '#platform';
 
 /** Published once for an enrolment, perhaps by a job, in which there is no actor. */
@@ -5,6 +6,7 @@ export const courseCompleted = fact<{
   enrolmentId: string;
   courseId: string;
   title: string;
+  awards: Awards;
   membershipId: string;
 }>('courseCompleted');
 

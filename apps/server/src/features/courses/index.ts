@@ -2,13 +2,14 @@ import type { Feature } from '#platform';
 import { rechecking } from './commands/check-completion';
 import { cancelUnpaidFees, followBills } from './commands/fees';
 import createCourses from './migrations/0141-courses';
+import addCourseCredits from './migrations/0163-course-credits';
 import { sendNotice } from './notices';
 import { provisions } from './provisions';
 import { routes, topics } from './routes';
 
 export const coursesFeature: Feature = {
   section: 'courses',
-  migrations: [createCourses],
+  migrations: [createCourses, addCourseCredits],
   routes,
   topics,
   jobs: [rechecking, sendNotice, cancelUnpaidFees],

@@ -95,6 +95,7 @@ export async function getCourse(ctx: Reader<Member>, { id }: { id: string }): Pr
     ...presentSummary(course, stepsOf(journey)),
     can,
     description: course.description,
+    credits: await nameAwards(ctx, course.credits),
     faculty: await facultyOf(ctx, id),
     lessons: journey.lessons.map((lesson) => ({
       ...lesson,

@@ -1,5 +1,6 @@
 import type { CourseStatus, EnrolmentState, LessonType } from '@rollbook/contract/courses';
-import type { Selectable } from 'kysely';
+import type { Awards } from '@rollbook/contract/credits';
+import type { ColumnType, Selectable } from 'kysely';
 import type { notify } from '#features/notifications';
 import type { CommunityRow, Json, Tables } from '#platform';
 
@@ -19,6 +20,7 @@ declare module '#platform' {
       status: CourseStatus;
       categoryIds: Json<string[]>;
       price: number;
+      credits: ColumnType<Awards, Awards | undefined, Awards>;
       termsId: string;
       /** Changes with its lessons and classes. See `outlinesOf`. */
       revision: string;

@@ -1,4 +1,5 @@
 import { cards } from '@rollbook/contract/cards';
+import { credits } from '@rollbook/contract/credits';
 import { dues } from '@rollbook/contract/dues';
 import { imports } from '@rollbook/contract/imports';
 import { invitations } from '@rollbook/contract/invitations';
@@ -121,6 +122,25 @@ test('balances come in once and silently, nobody is billed twice, and undo leave
   expect(await bills()).toEqual(['1 Due 12000', '2 Small 500', '3 Later 100000', '4 Small 12000']);
   await payOffline(guild, (await owner.call(payments.list, { q: '1' })).items[0].id);
   expect((await rollOf(guild, { q: 'due' }))[0].Expires).toBe('2028-03-20');
+});
+
+test('credits already earned come in once, count toward the cycle, and go with an undo', async () => {
+  const { id: kindId } = await owner.call(credits.createKind, { name: 'CPD' });
+  await owner.call(credits.setRequirement, {
+    categoryId: guild.categoryId,
+    years: 1,
+    startsOn: '2020-01-01',
+    needs: [{ kindId, hours: 12 }],
+  });
+  const list = 'Name;Expires;CPD hours\nAhead;2028-01-01;12,5\nBehind;2028-01-01;0';
+  const run = await bringIn(server, owner, list);
+  expect((await rehearse(server, owner, list)).summary.counts.unchanged).toBe(2);
+  expect([await names({ credits: 'met' }), await names({ credits: 'short' })]).toEqual([
+    ['Ahead'],
+    ['Behind'],
+  ]);
+  await run.undo();
+  expect(await names()).toEqual([]);
 });
 
 test('one import outdates another’s rehearsal, and old ones are forgotten with their rows', async () => {

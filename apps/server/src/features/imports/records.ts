@@ -70,8 +70,16 @@ export async function readKnown(ctx: Reader, around: Around, ids: string[]) {
       .where('membershipId', 'in', ids)
       .where((eb) => eb('subjectId', '=', CARRIED_OVER).or(unindexed('state'), '=', 'open')),
   );
+  const creditsOf = await byPerson(
+    db
+      .selectFrom('credits')
+      .select('membershipId')
+      .where('membershipId', 'in', ids)
+      .where('sourceId', '=', CARRIED_OVER),
+  );
   return (await readListed(ctx, around, ids)).map((person) => ({
     ...person,
+    hasCarriedCredits: creditsOf(person.id).length > 0,
     terms: termsOf(person.id),
     isBilled: billsOf(person.id).length > 0,
     hasCarriedBalance: billsOf(person.id).some(({ subjectId }) => subjectId === CARRIED_OVER),

@@ -1,5 +1,6 @@
 import { FieldKind } from '@rollbook/contract/fields';
 import { TARGET_NAMES } from '@rollbook/contract/imports';
+import { designsCredits, readKinds } from '#features/credits';
 import { plansOf } from '#features/dues';
 import { fieldsOf, listCategories, listChapters } from '#features/members';
 import { keepsTheBooks } from '#features/payments';
@@ -11,7 +12,9 @@ export type Surroundings = Awaited<ReturnType<typeof surroundingsOf>>;
 /** What an import needs to know of the community, and of whoever runs it. */
 export async function surroundingsOf(ctx: Reader, importer: Member) {
   const fields = await fieldsOf(ctx, 'record');
+  const creditKinds = await readKinds(ctx);
   return {
+    creditKinds,
     today: ctx.today,
     currency: ctx.community.currency,
     /** Only an owner decides on their own standing. */
@@ -23,6 +26,10 @@ export async function surroundingsOf(ctx: Reader, importer: Member) {
     choices: [
       ...Object.entries(TARGET_NAMES).map(([id, name]) => ({ id, name })),
       ...fields.map(({ id, label }) => ({ id: `field:${id}`, name: label })),
+      ...(designsCredits(importer) ? creditKinds : []).map(({ id, name }) => ({
+        id: `credits:${id}`,
+        name: `${name} credits`,
+      })),
       ...FieldKind.options.map((kind) => ({ id: `new:${kind}`, name: `A new ${KIND_WORDS[kind]} field` })),
     ].filter(({ id }) => id !== 'balance' || keepsTheBooks(importer)),
   };

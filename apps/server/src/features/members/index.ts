@@ -5,6 +5,7 @@ import { recordValueGuards } from './fields/guard-values';
 import createMembers from './migrations/0005-members';
 import createFields from './migrations/0050-fields';
 import createRoll from './migrations/0051-roll';
+import createMarks from './migrations/0160-marks';
 import addInvited from './migrations/0201-invited';
 import { recordData } from './personal-data';
 import { routes, topics } from './routes';
@@ -12,7 +13,7 @@ import { mergingChapter } from './set-up/chapters';
 import { mergingCategory } from './set-up/delete-category';
 
 export const membersFeature: Feature = {
-  migrations: [createMembers, createFields, createRoll, addInvited],
+  migrations: [createMembers, createFields, createRoll, createMarks, addInvited],
   routes,
   topics,
   jobs: [assigningChapter, fillingField, mergingChapter, mergingCategory],
@@ -49,7 +50,9 @@ export {
 } from './facts';
 export { exportTable, sendTable, tableOf, type Columns } from './export-table';
 export { lockCommunity } from './commands/lock-community';
+export { criteriaOf } from './list/filter';
 export { pageOfRoll } from './list/list-members';
+export { criterion, filterCriteria, setMarks } from './list/marks';
 export { settleNumbers } from './set-up/numbering';
 export { createField, fieldsOf } from './fields/definitions';
 export { readValues, saveValues, valueRowsOf } from './fields/values';

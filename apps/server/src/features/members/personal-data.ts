@@ -34,7 +34,7 @@ const KEPT_ACTIONS = [
   'Account deleted',
 ];
 
-const ERASED_WHOLE = ['notes', 'departures', 'rollColumns', 'bulkRuns'] as const;
+const ERASED_WHOLE = ['notes', 'memberMarks', 'departures', 'rollColumns', 'bulkRuns'] as const;
 
 export const recordData = personalData.provide({
   tables: [

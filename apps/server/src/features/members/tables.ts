@@ -74,6 +74,7 @@ declare module '#platform' {
      * taken by SQLite's fixed statistics to match few rows.
      */
     recordValues: CommunityRow & { membershipId: string; field: string; key: string; value: string };
+    memberMarks: CommunityRow & { membershipId: string; mark: string; value: string };
     recordDocuments: CommunityRow & { membershipId: string; fileId: string };
     /** What taking back a resignation or a death restores. */
     departures: CommunityRow & {

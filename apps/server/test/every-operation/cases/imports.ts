@@ -1,5 +1,6 @@
 import { imports } from '@rollbook/contract/imports';
 import { invitations } from '@rollbook/contract/invitations';
+import { members } from '@rollbook/contract/members';
 import { carryOn } from '../../../src/features/imports/apply/advance';
 import { rehearsing } from '../../../src/features/imports/jobs';
 import { EVERYONE } from '../personas';
@@ -48,7 +49,11 @@ export const cases = [
     { operation: imports.apply, input: fresh },
     { operation: imports.undo, input: applied },
   ].map((entry) => ({ ...entry, allowed: OFFICE })),
-  { operation: imports.exportRoll, allowed: [...OFFICE, 'officer'], input: () => ({ account: 'signed_in' }) },
+  {
+    operation: imports.exportRoll,
+    allowed: [...OFFICE, 'officer'],
+    input: ({ owner }) => owner.call(members.list).then(() => ({ account: 'signed_in' })),
+  },
   {
     operation: invitations.exportLinks,
     allowed: [...OFFICE, 'officer'],

@@ -1,5 +1,6 @@
 import { members } from '@rollbook/contract/members';
 import { teaching, type CoursePlan } from '@rollbook/contract/teaching';
+import { AwardsField } from '@/features/credits/awards-field';
 import { useForm, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { CheckboxGroup, Column, Columns, Field, Form, MoneyField, namedOptions } from '@/ui';
@@ -12,7 +13,17 @@ export function DetailsForm({ plan }: { plan: CoursePlan }) {
   const categories = useRead(members.categories, {}).data?.items;
   const teachers = useRead(teaching.teachers, {}).data?.items ?? plan.faculty;
   const form = useForm(teaching.update, {
-    initial: { courseId, title, summary, description, terms, price, categoryIds, facultyIds },
+    initial: {
+      courseId,
+      title,
+      summary,
+      description,
+      terms,
+      price,
+      categoryIds,
+      facultyIds,
+      credits: plan.credits,
+    },
     done: 'The details are saved.',
   });
   const fee = form.field('price');
@@ -43,6 +54,7 @@ export function DetailsForm({ plan }: { plan: CoursePlan }) {
             {...fee}
             onChange={(amount) => fee.onChange(amount as number)}
           />
+          <AwardsField label="Credits on completion" optional {...form.field('credits')} />
           <CheckboxGroup
             label="Who may enrol"
             hint="With none ticked, every member."

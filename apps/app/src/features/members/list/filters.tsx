@@ -1,9 +1,10 @@
 import { MAX_CONDITIONS, readConditions } from '@rollbook/contract/member-fields';
 import type { RollChoices } from '@rollbook/contract/roll';
 import Plus from 'lucide-react-native/icons/plus';
+import { useCommunity } from '@/platform/community';
 import { FilterChip, formatDay, labelledOptions, namedOptions, RemovableChip, SheetButton } from '@/ui';
 import { chapterOptions } from '../chapter-select';
-import { STATUSES } from '../words';
+import { CREDIT_STANDINGS, STATUSES } from '../words';
 import { ConditionForm, describeCondition } from './condition-form';
 import type { ViewState } from './use-roll-view';
 
@@ -47,6 +48,14 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
         value={view.account}
         onChange={(account) => change({ account })}
       />
+      {useCommunity().can({ id: 'credits.progress' }) && (
+        <FilterChip
+          label="Credits"
+          options={labelledOptions(CREDIT_STANDINGS)}
+          value={view.credits}
+          onChange={(credits) => change({ credits })}
+        />
+      )}
       <FilterChip
         label="Expiry"
         options={[...new Set(EXPIRIES.concat(view.expiresWithin ?? []))].map((days) => ({

@@ -2,6 +2,7 @@ import type { CourseStatus } from '@rollbook/contract/courses';
 import type { Input } from '@rollbook/contract/operation';
 import type { teaching } from '@rollbook/contract/teaching';
 import { listCategories } from '#features/members';
+import { checkAwards } from '#features/credits';
 import { notify } from '#features/notifications';
 import { conflict, fold, invalid, newId, type Member, type Tx } from '#platform';
 import { runsLearning } from '../access';
@@ -43,6 +44,7 @@ export async function updateCourse(
   const course = await openToBuild(tx, courseId);
   const title = changes.title ?? course.title;
   if (changes.categoryIds?.length) await checkCategories(tx, changes.categoryIds);
+  await checkAwards(tx, changes.credits ?? []);
   if (facultyIds) await nameFaculty(tx, { id: courseId, title }, facultyIds);
 
   let { termsId } = course;

@@ -42,7 +42,7 @@ export async function checkCompletion(tx: Tx, learner: LearnerInCourse) {
 }
 
 const readCourse = prepared((db, { id }: { id: string }) =>
-  db.selectFrom('courses').select(['id', 'title', 'status', 'revision']).where('id', '=', id),
+  db.selectFrom('courses').select(['id', 'title', 'status', 'revision', 'credits']).where('id', '=', id),
 );
 
 type Stock = Pick<EnrolmentRow, 'id' | 'lastActiveAt' | 'lastLessonId'> & ReturnType<typeof figuresOf>;
@@ -74,7 +74,13 @@ export async function takeStock(tx: Tx, enrolment: EnrolmentRow) {
   if (!hasDoneAll || state !== 'learning' || course.status !== 'published') return false;
   await updateEnrolment(tx, id, { state: 'completed', completedAt: tx.now });
   await logActivity(tx, membershipId, 'Completed a course', { detail: course.title });
-  await courseCompleted.publish(tx, { enrolmentId: id, courseId, title: course.title, membershipId });
+  await courseCompleted.publish(tx, {
+    enrolmentId: id,
+    courseId,
+    title: course.title,
+    awards: course.credits,
+    membershipId,
+  });
   await notify(tx, membershipId, {
     type: 'course.completed',
     title: `You completed ${course.title}`,

@@ -1,4 +1,6 @@
+import { takeBackCredits } from '#features/credits';
 import { withdrawCarriedBills } from '#features/dues';
+import { CARRIED_OVER } from '#features/payments';
 import { deleteMemberships, followTerms, logActivity, saveValues, updateMembership } from '#features/members';
 import { insertAll, type Member, type Tx } from '#platform';
 import { readKnown, type Known } from '../records';
@@ -47,6 +49,14 @@ export async function undoRows(tx: Tx<Member>, all: StagedRow[]) {
   ))
     reasons.set(membershipId, isUsed ? KEPT.paid : KEPT.numbered);
 
+  const credited = people.filter(
+    ({ row, known }) => known.hasCarriedCredits && (row.before?.isCredited ?? !reasons.has(known.id)),
+  );
+  await takeBackCredits(
+    tx,
+    CARRIED_OVER,
+    credited.map(({ known }) => known.id),
+  );
   await deleteMemberships(
     tx,
     created.map(({ known }) => known.id).filter((id) => !reasons.has(id)),

@@ -1,5 +1,6 @@
 import { Kind } from '@rollbook/contract/channels';
 import type { FieldValues } from '@rollbook/contract/fields';
+import { grantCredits } from '#features/credits';
 import { adoptRenewalBills } from '#features/dues';
 import {
   createCategory,
@@ -19,7 +20,7 @@ import {
   type MembershipRow,
 } from '#features/members';
 import { mailIsAChoice } from '#features/notifications';
-import { carryOverBalances } from '#features/payments';
+import { CARRIED_OVER, carryOverBalances } from '#features/payments';
 import { fold, found, insertAll, newId, type Member, type Tx } from '#platform';
 import { changesOf } from '../plan/describe';
 import { NOBODY, type Details, type Plan } from '../plan/plan';
@@ -50,6 +51,7 @@ export interface Before {
   noteIds: string[];
   optOutsAdded: Kind[];
   isBilled: boolean;
+  isCredited: boolean;
 }
 
 /** Gives the id of each category and chapter by its name, making those that are missing. */
@@ -159,6 +161,17 @@ export async function writePeople(tx: Tx<Member>, around: Surroundings, works: W
   for (const changed of drafts)
     if (changed.known !== NOBODY) befores.set(changed.membershipId, await update(tx, around, changed));
 
+  await grantCredits(
+    tx,
+    { source: 'import', sourceId: CARRIED_OVER, title: 'Credits earned before' },
+    drafts
+      .filter(({ plan }) => plan.credits.length > 0)
+      .map(({ membershipId, plan }) => ({
+        membershipId,
+        awards: plan.credits,
+        earnedOn: plan.credits[0]?.on ?? tx.today,
+      })),
+  );
   const owing = drafts.filter(({ plan }) => plan.balance > 0);
   const bills = await carryOverBalances(
     tx,
@@ -201,5 +214,6 @@ async function update(
     noteIds: notes.map(({ id }) => id),
     optOutsAdded: optOuts.map(({ kind }) => kind),
     isBilled: plan.balance > 0,
+    isCredited: plan.credits.length > 0,
   };
 }

@@ -1,3 +1,4 @@
+import { spellHours } from '@rollbook/contract/credits';
 import { valueInWords } from '@rollbook/contract/fields';
 import type { Change } from '@rollbook/contract/members';
 import { changeOf, FOR_LIFE, spellDay, statusOn } from '#features/members';
@@ -30,7 +31,7 @@ export function statusWordOf(today: string, person: Parameters<typeof statusOn>[
 export function changesOf(
   plan: Plan,
   known: Known,
-  around: Pick<Surroundings, 'today' | 'fields' | 'currency'>,
+  around: Pick<Surroundings, 'today' | 'fields' | 'currency' | 'creditKinds'>,
 ): Change[] {
   const after = { ...known, ...plan.details, expiresOn: plan.expiresOn };
   const earlier = plan.terms.filter(({ endsOn }) => endsOn !== plan.expiresOn);
@@ -59,6 +60,13 @@ export function changesOf(
       ),
     ...changeOf('Opted out', null, plan.optsOut ? 'Yes' : null),
     ...changeOf('Notes', null, plan.notes.length > 0 ? `${plan.notes.length} added` : null),
+    ...plan.credits.flatMap(({ kindId, hours }) =>
+      changeOf(
+        around.creditKinds.find(({ id }) => id === kindId)?.name ?? 'Credits',
+        null,
+        spellHours(hours),
+      ),
+    ),
     ...changeOf('Owes', null, plan.balance > 0 ? spellMoney(plan.balance, around) : null),
   ];
 }

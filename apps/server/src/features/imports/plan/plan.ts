@@ -28,7 +28,15 @@ export const NOBODY: Known = {
   ...{ id: '', userId: null, role: 'member', erased: false, categoryId: null, chapterId: null },
   ...{ name: '', email: null, phone: null, address: null, number: null, category: null, chapter: null },
   ...{ stage: 'guest', suspended: false, departure: null, joinedOn: NO_DAY, expiresOn: NO_DAY },
-  ...{ terms: [], notes: [], optOuts: [], values: {}, isBilled: false, hasCarriedBalance: false },
+  ...{
+    terms: [],
+    notes: [],
+    optOuts: [],
+    values: {},
+    isBilled: false,
+    hasCarriedBalance: false,
+    hasCarriedCredits: false,
+  },
 };
 
 /** Where the dates, the status word and the user's defaults put someone. It never takes anyone off the roll. */
@@ -100,6 +108,7 @@ export function planFor(person: Person, known: Known, settings: ImportSettings, 
     (note) => !`\n\n${known.notes.join('\n\n')}\n\n`.includes(`\n\n${note}\n\n`),
   );
   const optsOut = person.optedOut === true && !known.optOuts.includes('announcements');
+  const credits = known.hasCarriedCredits ? [] : (person.credits ?? []);
   const balance = known.hasCarriedBalance ? 0 : Math.max(0, person.balance ?? 0);
 
   const expiresOn = [known.expiresOn, terms.at(-1)?.endsOn ?? NO_DAY].sort()[1] ?? NO_DAY;
@@ -118,7 +127,7 @@ export function planFor(person: Person, known: Known, settings: ImportSettings, 
   if ((person.terms.at(-1)?.endsOn ?? FOR_LIFE) < known.expiresOn) remarks.push('keepsTerm');
 
   const isIdle =
-    [Object.keys(details), terms, values, notes].every(({ length }) => length === 0) &&
+    [Object.keys(details), terms, values, notes, credits].every(({ length }) => length === 0) &&
     !optsOut &&
     balance === 0;
   return {
@@ -129,6 +138,7 @@ export function planFor(person: Person, known: Known, settings: ImportSettings, 
     notes,
     optsOut,
     balance,
+    credits,
     isRenewal,
     remarks,
     isIdle,

@@ -99,6 +99,7 @@ export function rowReader(columns: Column[]) {
     for (const [key, most] of Object.entries(LONGEST))
       if ((person[key as keyof typeof LONGEST]?.length ?? 0) > most)
         return new Fault(`The ${key} is longer than ${most} characters.`);
+    if ((days.creditsOn ?? '') > glossary.today) return new Fault('The credits are dated in the future.');
     if (joinedOn && joinedOn > glossary.today) return new Fault('The joining date is in the future.');
     if (endsOn && (startsOn ?? joinedOn ?? '') > endsOn)
       return new Fault('The membership expires before it starts.');

@@ -20,7 +20,7 @@ export function isWithinReach({ membership }: Member, duty: Duty) {
 
 export const rollCatalogue = catalogue({
   table: 'memberships',
-  follows: { memberships: 'id', recordValues: 'id' },
+  follows: { memberships: 'id', recordValues: 'id', memberMarks: 'id' },
   usualOrder: 'sortName',
   async read(db, ids) {
     const people = await db
@@ -56,6 +56,14 @@ export const rollCatalogue = catalogue({
     for (const { membershipId, field, key } of values) {
       const entry = entries.get(membershipId);
       if (entry) ((entry[recordField(field)] ??= []) as string[]).push(key);
+    }
+    const marks = db
+      .selectFrom('memberMarks')
+      .select(['membershipId', 'mark', 'value'])
+      .where('membershipId', 'in', ids);
+    for (const { membershipId, mark, value } of await marks.execute()) {
+      const entry = entries.get(membershipId);
+      if (entry) ((entry[mark] ??= []) as string[]).push(value);
     }
     return [...entries.values()];
   },

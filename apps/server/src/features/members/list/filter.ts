@@ -6,6 +6,7 @@ import { match, unindexed, type Match, type Reader, type Tables } from '#platfor
 import { hasStatusOn } from '../status';
 import type { Criterion, FilterCriterion } from './criteria';
 import { fieldCriteria } from './field-criteria';
+import { filterCriteria } from './marks';
 
 const eb = expressionBuilder<Tables, 'memberships'>();
 
@@ -29,6 +30,7 @@ export async function criteriaOf(ctx: Reader, filter: MemberFilter) {
     criteria.push(between('expiresOn', expiresFrom ?? REAL_DAYS.first, expiresTo ?? REAL_DAYS.last));
   if (filter.account) criteria.push(hasAccount(filter.account));
   if (fields) criteria.push(...(await fieldCriteria(ctx, fields)));
+  for (const judge of ctx.provided(filterCriteria)) criteria.push(...(await judge(ctx, filter)));
   return criteria;
 }
 

@@ -1,6 +1,6 @@
 import { appLink, communityPath } from '@rollbook/contract/links';
 import { NOT_COMPLETED } from '@rollbook/contract/payments';
-import { presentCommunity } from '#features/communities';
+import { brandForPages } from '#features/communities';
 import { spellDay } from '#features/members';
 import { page, Refusal, type Context, type PlainAnswer, type PlainRoute } from '#platform';
 import { getBooks } from '../books';
@@ -20,11 +20,6 @@ interface Visit {
   backUrl: string | undefined;
 }
 
-const brandOf = ({ community }: Context) => ({
-  ...community,
-  logoUrl: presentCommunity(community).logo?.thumbUrl,
-});
-
 /** Every visit first asks the gateway about unfinished checkouts, so the page never asks for what is already paid. */
 const visiting =
   (answer: (ctx: Context, visit: Visit) => Promise<PlainAnswer>): PlainRoute['handle'] =>
@@ -33,7 +28,11 @@ const visiting =
       const paragraphs = ['Open it again from your e-mail, and check that none of it was cut off.'];
       return {
         status: 404,
-        html: page({ from: brandOf(ctx), title: 'This link does not lead to a bill', paragraphs }),
+        html: page({
+          from: brandForPages(ctx.community),
+          title: 'This link does not lead to a bill',
+          paragraphs,
+        }),
       };
     }
     for (const checkout of await checkoutsOf(ctx, id))
@@ -67,7 +66,10 @@ async function showBill(ctx: Context, { bill, checkouts, backUrl }: Visit, probl
   const money = (amount: number) => spellMoney(amount, bill);
   const rows = bill.lines.map((line): [string, string] => [line.description, money(line.total)]);
   if (bill.tax > 0) rows.push([`Of which ${taxName}`, money(bill.tax)]);
-  const common = { from: brandOf(ctx), links: backUrl ? [{ label: 'Back to the app', url: backUrl }] : [] };
+  const common = {
+    from: brandForPages(ctx.community),
+    links: backUrl ? [{ label: 'Back to the app', url: backUrl }] : [],
+  };
 
   const state =
     bill.state === 'open' && checkoutNews(ctx, checkouts) === 'processing' ? 'processing' : bill.state;

@@ -1,6 +1,6 @@
 import type { Input } from '@rollbook/contract/operation';
 import { METHOD_NAMES, type payments } from '@rollbook/contract/payments';
-import { logoForPrint } from '#features/communities';
+import { brandForPrint } from '#features/communities';
 import { describeDownload } from '#features/files';
 import { spellDay } from '#features/members';
 import { found, renderPdf, type Context, type Member, type RequestContext } from '#platform';
@@ -76,7 +76,7 @@ export async function renderDocument(ctx: Context, bill: BillRow, entry?: EntryR
     .select('details')
     .where('id', '=', bill.letterheadId)
     .executeTakeFirstOrThrow();
-  const brand = { color: ctx.community.brandColor, logo: await logoForPrint(ctx) };
+  const brand = await brandForPrint(ctx);
   const title = entry ? `${contents.heading} for bill ${bill.number}` : `Bill ${bill.number}`;
   return {
     filename: `${title}.pdf`,

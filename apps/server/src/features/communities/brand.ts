@@ -1,11 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { LRUCache } from 'lru-cache';
-import type { Context } from '#platform';
+import type { Brand, Community, Context } from '#platform';
+import { presentCommunity } from './present';
 
 const recent = new LRUCache<string, Buffer>({ max: 50 });
 
 /** The logo as a JPEG on white, which a PDF holds as it is. */
-export async function logoForPrint({ community: { logoId }, db, adapters }: Context) {
+async function logoForPrint({ community: { logoId }, db, adapters }: Context) {
   if (!logoId) return undefined;
   if (recent.has(logoId)) return recent.get(logoId);
   const file = await db.selectFrom('files').select('storagePath').where('id', '=', logoId).executeTakeFirst();
@@ -19,3 +20,14 @@ export async function logoForPrint({ community: { logoId }, db, adapters }: Cont
   recent.set(logoId, logo);
   return logo;
 }
+
+export const brandForPrint = async (ctx: Context): Promise<Brand> => ({
+  name: ctx.community.name,
+  color: ctx.community.brandColor,
+  logo: await logoForPrint(ctx),
+});
+
+export const brandForPages = (community: Community) => ({
+  ...community,
+  logoUrl: presentCommunity(community).logo?.thumbUrl,
+});

@@ -1,0 +1,64 @@
+import { randomInt } from 'node:crypto';
+import type { Certificate } from '@rollbook/contract/certificates';
+import type { Awards } from '@rollbook/contract/credits';
+import { grantCredits, nameAwards, statementOf, takeBackCredits } from '#features/credits';
+import { hintAbout, logActivity, nameOf } from '#features/members';
+import { notify } from '#features/notifications';
+import { conflict, newId, type Member, type Tx } from '#platform';
+import { findCertificate } from './queries';
+
+/** No two of these look alike. Twelve of them are beyond guessing. */
+const LETTERS = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+const newCode = () => 'xxxx-xxxx-xxxx'.replace(/x/g, () => LETTERS.charAt(randomInt(LETTERS.length)));
+
+interface Achievement extends Pick<Certificate, 'source' | 'title'> {
+  sourceId: string;
+  membershipId: string;
+  awards: Awards;
+  on: string;
+}
+
+/** Grants the credits and issues the certificate, once. Gives the certificate if this call made it. */
+export async function certify(tx: Tx, { awards, on, source, sourceId, title, membershipId }: Achievement) {
+  const credits = (await nameAwards(tx, awards)).map(({ kind, hours }) => ({ kind, hours }));
+  const certificate = await tx.db
+    .insertInto('certificates')
+    .values({
+      ...{ source, sourceId, title, membershipId, credits },
+      id: newId(),
+      code: newCode(),
+      name: await nameOf(tx, membershipId),
+      issuer: tx.community.name,
+      issuedOn: on,
+      statement: credits.length > 0 ? await statementOf(tx) : '',
+      reason: '',
+    })
+    .onConflict((earlier) => earlier.columns(['communityId', 'membershipId', 'sourceId']).doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (certificate && credits.length > 0)
+    await grantCredits(tx, certificate, [{ membershipId, awards, earnedOn: on }]);
+  return certificate;
+}
+
+export async function revokeCertificate(tx: Tx<Member>, { id, reason }: { id: string; reason: string }) {
+  const { membershipId, sourceId, title } = await findCertificate(tx, id);
+  const standing = tx.db
+    .updateTable('certificates')
+    .set({ revokedOn: tx.today, reason })
+    .where('id', '=', id)
+    .where('revokedOn', 'is', null);
+  if (!(await standing.returning('id').executeTakeFirst()))
+    throw conflict('This certificate is already revoked.');
+  await takeBackCredits(tx, sourceId, [membershipId]);
+  await logActivity(tx, membershipId, 'Certificate revoked', { detail: `${title}: ${reason}` });
+  await notify(tx, membershipId, {
+    type: 'certificate.revoked',
+    title: `Your certificate for ${title} is revoked`,
+    body: reason,
+    path: ['certificates', id],
+    byMail: true,
+  });
+  hintAbout(tx, membershipId);
+}
