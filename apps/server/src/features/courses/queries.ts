@@ -1,5 +1,6 @@
 import type { Course, courses, CourseTab } from '@rollbook/contract/courses';
 import type { Input } from '@rollbook/contract/operation';
+import { nameAwards } from '#features/credits';
 import { sql, type SqlBool } from 'kysely';
 import {
   decodeCursor,
