@@ -1,6 +1,6 @@
 import type { Change, members } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
-import { newId, readPage, type Member, type Reader, type Tx } from '#platform';
+import { insertAll, newId, readPage, type Member, type Reader, type Tx } from '#platform';
 import { getMember } from './queries';
 
 interface Entry {
@@ -27,7 +27,7 @@ export async function logActivities({ db, actor, now }: Tx, action: string, entr
     changes,
     at: now,
   }));
-  if (rows.length > 0) await db.insertInto('activityLog').values(rows).execute();
+  await insertAll(db, 'activityLog', rows);
 }
 
 export async function listActivity(ctx: Reader<Member>, input: Input<typeof members.activity>) {

@@ -5,9 +5,9 @@ import { applyRows } from './apply';
 import { keep, KEPT, undoRows } from './undo';
 
 /** A batch is sized to hold the database for about this long, and others get a moment between two. */
-const BATCH_MS = 60;
+const BATCH_MS = 80;
 const PAUSE_MS = 4;
-const BATCH_ROWS = { first: 100, most: 500 };
+const BATCH_ROWS = { first: 100, most: 1000 };
 
 /** Whoever started an import, as if they still could: once begun, it finishes even if they lose their duty. */
 export async function importerOf(ctx: Reader, id: string): Promise<Member> {

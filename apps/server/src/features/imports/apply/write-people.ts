@@ -106,7 +106,11 @@ async function draft(tx: Tx<Member>, around: Surroundings, works: Work[]) {
     if (category) stored.categoryId = categoryIds.get(category);
     if (chapter) stored.chapterId = chapterIds.get(chapter);
     return {
-      ...{ membershipId, known, plan, stored, terms },
+      membershipId,
+      known,
+      plan,
+      stored,
+      terms,
       notes: plan.notes.map((text) => ({
         id: newId(),
         membershipId,

@@ -48,7 +48,11 @@ function standingOf(
 ) {
   const { status, openFrom } = person;
   const remarks: Remark[] = status === 'unknown' ? ['unknownStatus'] : [];
-  const named = person.category ?? known.category ?? (settings.category || undefined);
+  const named =
+    person.category ??
+    known.category ??
+    categories.find(({ name }) => fold(name) === fold(settings.category ?? ''))?.name ??
+    (settings.category || undefined);
   let wanted = person.terms;
 
   const lastDay = wanted.at(-1)?.endsOn;
@@ -89,15 +93,13 @@ function standingOf(
 
 /** What an import does to one person. The rehearsal shows this, and applying works it out again and does it. */
 export function planFor(person: Person, known: Known, settings: ImportSettings, around: Surroundings) {
-  const { terms, remarks, ...standing } = standingOf(person, known, settings, around);
-  const wanted = { ...person, ...standing.details, name: person.name ?? (known.name || person.email) };
-  const differs = (key: keyof Details) =>
-    key === 'category' || key === 'chapter'
-      ? fold(wanted[key] ?? '') !== fold(known[key] ?? '')
-      : wanted[key] !== known[key];
-  const details: Partial<Details> = Object.fromEntries(
-    DETAILS.filter((key) => wanted[key] !== undefined && differs(key)).map((key) => [key, wanted[key]]),
-  );
+  const { terms, remarks, details: standing } = standingOf(person, known, settings, around);
+  const { name = known.name || person.email, email, phone, address, number, chapter } = person;
+  const wanted = Object.assign(standing, { name, email, phone, address, number, chapter });
+  const details: Partial<Details> = {};
+  for (const key of DETAILS)
+    if (wanted[key] !== undefined && wanted[key] !== known[key])
+      (details as Record<string, unknown>)[key] = wanted[key];
 
   const spell = (id: string, values: FieldValues = {}) => valueInWords({ id, kind: 'text' }, values, String);
   const values = Object.entries(person.values ?? {}).filter(

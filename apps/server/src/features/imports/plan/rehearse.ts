@@ -66,7 +66,7 @@ async function stage(ctx: Context, row: ImportRow, list: List, around: Surroundi
   let staged = 0;
   while (groups.length > 0) {
     const verdicts = await judge(groups.splice(0, PEOPLE_AT_ONCE));
-    const rows = verdicts.map((verdict) => ({ round: row.round, position: staged++, ...verdict }));
+    const rows = verdicts.map((verdict) => Object.assign(verdict, { round: row.round, position: staged++ }));
     for (const { outcome } of verdicts) tally.counts[outcome]++;
     const isCurrent = await ctx.transaction(async (tx) => {
       const goesOn = await note(tx, row, { done: staged, total: staged + groups.length });

@@ -41,7 +41,7 @@ export interface Glossary {
   chapter: (word: string) => string;
 }
 
-const LONGEST = { name: 200, phone: 40, address: 500, number: 40, category: 80, chapter: 80 };
+const LONGEST = Object.entries({ name: 200, phone: 40, address: 500, number: 40, category: 80, chapter: 80 });
 const SUMS_UP = /^(grand |sub-?)?totals?( members)?[:\d ]*$/i;
 const LONGEST_NOTE = 20_000;
 
@@ -56,7 +56,8 @@ export function rowReader(columns: Column[]) {
       .get(target)
       ?.map((at) => cells[at] ?? '')
       .filter(Boolean) ?? [];
-  const first = (cells: string[], target: Target) => oneLine(all(cells, target)[0]);
+  const first = (cells: string[], target: Target) =>
+    oneLine(cells[places.get(target)?.find((at) => cells[at]) ?? cells.length]);
 
   /** Enough to tell whose row it is. */
   function identify(cells: string[]) {
@@ -77,7 +78,7 @@ export function rowReader(columns: Column[]) {
       return new Fault(
         'This row has more cells than the header. Put quotation marks around text that holds the separator.',
       );
-    const person: Person = { ...identify(cells), terms: [] };
+    const person: Person = Object.assign(identify(cells), { terms: [] });
     if (!person.name && !person.email) return new Fault('This row has neither a name nor an e-mail address.');
     if (person.email && !Email.safeParse(person.email).success)
       return new Fault(`${quoted(person.email)} is not an e-mail address.`);
@@ -96,8 +97,8 @@ export function rowReader(columns: Column[]) {
     for (const credit of person.credits ?? []) credit.on = days.creditsOn;
     Object.assign(person, { joinedOn, openFrom: endsOn ? undefined : startsOn });
 
-    for (const [key, most] of Object.entries(LONGEST))
-      if ((person[key as keyof typeof LONGEST]?.length ?? 0) > most)
+    for (const [key, most] of LONGEST)
+      if ((person[key as 'name']?.length ?? 0) > most)
         return new Fault(`The ${key} is longer than ${most} characters.`);
     if ((days.creditsOn ?? '') > glossary.today) return new Fault('The credits are dated in the future.');
     if (joinedOn && joinedOn > glossary.today) return new Fault('The joining date is in the future.');

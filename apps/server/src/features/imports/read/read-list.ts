@@ -84,7 +84,6 @@ export async function readList(bytes: Buffer, settings: ImportSettings, around: 
     settle,
     people,
     read: (cells: string[]) => reader.read(cells, glossary),
-    nameCategory: glossary.category,
   };
 }
 

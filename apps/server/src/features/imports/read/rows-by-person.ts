@@ -1,6 +1,8 @@
 import { fold } from '#platform';
 import type { Person } from './person';
 
+const LONG_LIST = 5000;
+
 type Identity = Pick<Person, 'name' | 'email' | 'number' | 'phone' | 'address'>;
 
 /** Cells are kept as one string a row, which takes a fraction of the memory. */
@@ -60,6 +62,9 @@ export class RowsByPerson {
       rows.push(...(unnumbered.get(key)?.rows ?? []));
       unnumbered.delete(key);
     }
-    return [...numbered, ...unnumbered.values()].map(({ rows }) => rows);
+    // In the order of their names, each batch of a long list writes to a few pages of the indexes and not to hundreds.
+    const ordered = (some: Group[]) =>
+      some.length > LONG_LIST ? some.sort((a, b) => (a.name < b.name ? -1 : 1)) : some;
+    return [numbered, [...unnumbered.values()]].flatMap(ordered).map(({ rows }) => rows);
   }
 }

@@ -53,12 +53,9 @@ export async function createMemberships(tx: Tx, people: (Changes & { id: string;
     chapterId: null,
     departure: null,
   };
-  const rows = people.map((person) => ({
-    ...blank,
-    ...person,
-    sortName: fold(person.name),
-    createdAt: tx.now,
-  }));
+  const rows = people.map((person) =>
+    Object.assign({ sortName: fold(person.name), createdAt: tx.now }, blank, person),
+  );
   await insertAll(tx.db, 'memberships', rows);
   await insertAll(tx.db, 'memberWords', rows.flatMap(wordRowsOf));
   tx.hint(memberTopics.roll);

@@ -6,7 +6,7 @@ import type { MembershipRow } from '../tables';
 
 const FEW_MATCHES = 1500;
 
-/** Anyone may find a person by `name`. The office finds them by their `record`: name, number and address. */
+/** A `name` has a row for each word. A `record` has one row, with the words of its name, number and address. */
 type Kind = Tables['memberWords']['kind'];
 
 export function wordRowsOf({
@@ -17,18 +17,34 @@ export function wordRowsOf({
   email,
   erased,
 }: Pick<MembershipRow, 'id' | 'name' | 'sortName' | 'number' | 'email' | 'erased'>) {
-  const rows = (kind: Kind, text: string) =>
-    searchWords(text)
-      .sort()
-      .map((word, index, words) => ({
-        kind,
-        word,
-        wordBefore: words[index - 1] ?? '',
-        allWords: ` ${words.join(' ')}`,
-        personName: sortName,
-        personId: id,
-      }));
-  return [...rows('name', erased ? '' : name), ...rows('record', [name, number, email].join(' '))];
+  const row = (kind: Kind, words: string[], personName = '', word = '', wordBefore = '') => ({
+    kind,
+    word,
+    wordBefore,
+    allWords: ` ${words.join(' ')}`,
+    personName,
+    personId: id,
+  });
+  const ofName = erased ? [] : searchWords(name).sort();
+  return [
+    ...ofName.map((word, index) => row('name', ofName, sortName, word, ofName[index - 1])),
+    row('record', searchWords([name, number, email].join(' '))),
+  ];
+}
+
+const startsAWord = (prefix: string) => sql<string>`('% ' || ${prefix} || '%')`;
+
+/** The member list's search, for acting on all that it finds. The list itself is read from the catalogue. */
+export function recordsFoundBy({ db }: Reader, q = ''): Criterion | undefined {
+  const prefixes = prefixesIn(q);
+  if (prefixes.length === 0) return undefined;
+  const candidates = db
+    .selectFrom('memberWords')
+    .select('personId as id')
+    .where((words) => words.and({ kind: 'record', word: '', personName: '' }))
+    .where((words) => words.and(prefixes.map((prefix) => words('allWords', 'like', startsAWord(prefix)))));
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  return { condition: eb.exists(candidates.where('personId', '=', eb.ref('memberships.id'))) };
 }
 
 /** The ids of those whose name has just these words, in any order and whatever their case or accents. */
@@ -46,7 +62,7 @@ export interface Search extends Criterion {
 }
 
 /** Finds the people who have, for each word typed, a word that starts with it. With no word typed there is no search. */
-export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search | undefined> {
+export async function searchFor(ctx: Reader, kind: 'name', q = ''): Promise<Search | undefined> {
   const typed = prefixesIn(q).map((prefix) => {
     const range = ctx.db
       .selectFrom('memberWords')
@@ -61,8 +77,7 @@ export async function searchFor(ctx: Reader, kind: Kind, q = ''): Promise<Search
   // Someone with two words in the range is found under the first.
   let hits = lead.range.where('wordBefore', '<', lead.prefix);
   for (const { prefix } of typed)
-    if (prefix !== lead.prefix)
-      hits = hits.where('allWords', 'like', sql<string>`('% ' || ${prefix} || '%')`);
+    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', startsAWord(prefix));
   const candidates = hits.select('personId as id');
   const eb = expressionBuilder<Tables, 'memberships'>();
   return {

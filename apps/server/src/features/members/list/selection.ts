@@ -5,7 +5,7 @@ import { reachOf, unindexed, type Member, type Reader, type Tables } from '#plat
 import { withinReach } from '../access';
 import { narrowest, type Criterion } from './criteria';
 import { criteriaOf, meetsAll } from './filter';
-import { searchFor } from './search';
+import { recordsFoundBy } from './search';
 
 /** Counting reads every match, so looking candidates up beats walking the roll for longer than it does in a list. */
 const FEW_TO_COUNT = 20_000;
@@ -22,7 +22,7 @@ function reachCriteria({ db, actor }: Reader<Member>, duty: Duty): Criterion[] {
 }
 
 async function criteriaOfFilter(ctx: Reader<Member>, filter: MemberFilter): Promise<Criterion[]> {
-  const search = await searchFor(ctx, 'record', filter.q);
+  const search = recordsFoundBy(ctx, filter.q);
   return [
     // Who matches a condition on a record field gives its value away, and that is for the membership duty alone.
     ...(filter.fields ? reachCriteria(ctx, 'membership') : []),

@@ -2,7 +2,7 @@ import { addToDay } from '@rollbook/contract/calendar';
 import { sumOf, withTax, type Tax } from '@rollbook/contract/money';
 import type { Purpose } from '@rollbook/contract/payments';
 import { logActivities } from '#features/members';
-import { found, newId, type Tx } from '#platform';
+import { found, insertAll, newId, type Tx } from '#platform';
 import { lockBooks } from '../books';
 import { NEVER, openingPosition } from '../position';
 import type { BillRow, Letterhead } from '../tables';
@@ -97,12 +97,13 @@ export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]
     .updateTable('books')
     .set({ lastBill: books.lastBill + bills.length })
     .execute();
-  await db.insertInto('bills').values(bills).execute();
+  await insertAll(db, 'bills', bills);
   const opening = { kind: 'bill', on: today, actorId: tx.actor.membership?.id ?? null } as const;
-  await db
-    .insertInto('entries')
-    .values(bills.map(({ id, total, tax }) => ({ ...opening, id, billId: id, amount: total, tax })))
-    .execute();
+  await insertAll(
+    db,
+    'entries',
+    bills.map(({ id, total, tax }) => ({ id, billId: id, amount: total, tax, ...opening })),
+  );
   const rows = bills.map((bill) => ({ ...bill, communityId: community.id }));
   hintAboutBills(tx, rows);
   return rows;
