@@ -23,7 +23,7 @@ const readBy = <Value>(read: (text: string) => Value, rule: string) =>
       return read(text);
     } catch {
       ctx.addIssue(rule);
-      return z.NEVER;
+      return undefined;
     }
   });
 

@@ -8,9 +8,9 @@ const inBase64Url = (bytes: ArrayBuffer | null) =>
     .replaceAll('/', '_')
     .replaceAll('=', '');
 
-export const pushPermission: typeof Native.pushPermission = async ({ ask } = {}) => {
+export const pushPermission: typeof Native.pushPermission = async (options) => {
   if (!IS_AVAILABLE) return 'unavailable';
-  const permission = ask ? await Notification.requestPermission() : Notification.permission;
+  const permission = options?.ask ? await Notification.requestPermission() : Notification.permission;
   await navigator.serviceWorker.ready;
   return permission === 'default' ? 'undecided' : permission;
 };

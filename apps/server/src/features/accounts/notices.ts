@@ -3,7 +3,8 @@ import { job, letter, type Tx } from '#platform';
 export const sendNotice = job(
   'send security notice',
   { urgent: true, global: true },
-  async (ctx, { to, news }: { userId: string; to: string; news: string }) => {
+  async (ctx, notice: { userId: string; to: string; news: string }) => {
+    const { to, news } = notice;
     const advice =
       'If this was not you, reset your password at once, check the providers linked to your account, and tell whoever runs this server.';
     const link = { label: 'Open my account', url: `${ctx.settings.PUBLIC_URL}/account` };

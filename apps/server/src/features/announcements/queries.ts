@@ -6,6 +6,7 @@ import {
 } from '@rollbook/contract/announcements';
 import { Channel } from '@rollbook/contract/channels';
 import type { Input } from '@rollbook/contract/operation';
+import { sql, type NotNull } from 'kysely';
 import { presentDocument } from '#features/files';
 import { nameOf, namesOf, presentPerson, readFound, searchFor, selectPeople } from '#features/members';
 import { found, prepared, readPage, type Member, type Reader } from '#platform';
@@ -105,17 +106,25 @@ export async function getCommunication(ctx: Reader<Member>, { id }: { id: string
 export async function listDeliveries(ctx: Reader<Member>, input: Input<typeof communications.deliveries>) {
   const { id, channel, state, q } = input;
   await findManaged(ctx, id);
-  let query = selectPeople(ctx.db)
-    .innerJoin('deliveries', 'deliveries.membershipId', 'memberships.id')
+  const query = selectPeople(ctx.db)
+    .leftJoin('deliveries', (join) =>
+      join
+        .onRef('deliveries.membershipId', '=', 'memberships.id')
+        .on('announcementId', '=', id)
+        .on('channel', '=', channel),
+    )
     .select(['memberships.id', 'state', 'reason', 'tries'])
-    .where('announcementId', '=', id)
-    .where('channel', '=', channel);
-  if (state) query = query.where('state', '=', state);
+    .$narrowType<{ state: NotNull; tries: NotNull }>();
+  const states = state ? [state] : DeliveryState.options;
   const search = await searchFor(ctx, 'name', q);
   const { items, next } = search
-    ? await readFound(query, input, { search, present: (row) => row })
-    : await readPage(query, input, {
-        order: [...(state ? (['retryAt'] as const) : []), 'deliveries.membershipId'],
+    ? // `coalesce` keeps the join a left one, so that the search leads and the deliveries are only looked up.
+      await readFound(query.where(sql`coalesce(state, '')`, 'in', states), input, {
+        search,
+        present: (row) => row,
+      })
+    : await readPage(state ? query.where('state', '=', state) : query.where('channel', '=', channel), input, {
+        order: [...(state ? (['tries'] as const) : []), 'deliveries.membershipId'],
       });
   return { items: items.map((row) => ({ ...row, person: presentPerson(ctx, row) })), next };
 }

@@ -48,8 +48,6 @@ declare module '#platform' {
       state: DeliveryState;
       reason: string | null;
       tries: number;
-      /** Empty, except while it waits for another try. */
-      retryAt: string;
     };
   }
 }

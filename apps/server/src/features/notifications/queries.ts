@@ -1,5 +1,6 @@
 import { MAX_UNREAD } from '@rollbook/contract/notifications';
 import type { PageInput } from '@rollbook/contract/schemas';
+import { sql } from 'kysely';
 import { prepared, readPage, rowLimit, type Member, type Reader } from '#platform';
 import { presentNotification } from './present';
 
@@ -13,7 +14,7 @@ const readUnread = prepared((db, { membershipId }: { membershipId: string }) =>
     .selectFrom('notifications')
     .select('read')
     .where('membershipId', '=', membershipId)
-    .where('read', '=', false)
+    .where('read', '=', sql.lit(false))
     .limit(rowLimit(MAX_UNREAD)),
 );
 

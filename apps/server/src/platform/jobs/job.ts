@@ -7,7 +7,7 @@ export class FinalFailure extends Error {}
 const RETRY_AFTER_SECONDS = [15, 120, 900];
 
 /** The seconds to wait after a try has failed, or nothing if it was the last. */
-export const retryDelay = (error: unknown, tries: number) =>
+export const retryDelay = (tries: number, error?: unknown) =>
   error instanceof FinalFailure ? undefined : RETRY_AFTER_SECONDS[tries - 1];
 
 export interface AnyJob {

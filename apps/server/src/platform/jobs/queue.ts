@@ -83,7 +83,7 @@ export async function runJob(runtime: Runtime, row: JobRow) {
   } catch (error) {
     runtime.log.warn({ err: error, job: row.name, attempt: row.attempts }, 'A job failed');
     const lastError = withoutAddresses(String(error));
-    await postpone(runtime, row, retryDelay(error, row.attempts) ?? nextRound, { lastError });
+    await postpone(runtime, row, retryDelay(row.attempts, error) ?? nextRound, { lastError });
     return;
   }
 

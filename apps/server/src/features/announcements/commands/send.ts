@@ -20,8 +20,7 @@ import {
   type Tx,
 } from '#platform';
 import { isTargeted, targetOf } from '../audience';
-import { queueRecipients, senderOf } from '../delivery/queue';
-import { skipTheRest } from '../delivery/results';
+import { queueRecipients, senderOf, stopSending } from '../delivery/queue';
 import { channelsOf, selectManaged, statusOf } from '../queries';
 import type { Target } from '../tables';
 import { createDraft, lockDraft } from './save-draft';
@@ -42,7 +41,7 @@ async function checkSendable(ctx: Reader<Member>, id: string, target: Target) {
 
 async function begin(tx: Tx, id: string) {
   await updateAnnouncement(tx, id, { box: 'sent', sentAt: tx.now, reachedId: '' });
-  await queueRecipients.enqueue(tx, { id, afterId: '' });
+  await queueRecipients.enqueue(tx, { id });
 }
 
 async function dispatch(tx: Tx<Member>, id: string, target: Target, sendAt?: string) {
@@ -75,8 +74,7 @@ export async function cancel(tx: Tx<Member>, { id }: { id: string }) {
   const status = statusOf(row, await channelsOf(tx, id));
   if (status === 'scheduled') return returnToDrafts(tx, id, null);
   if (status !== 'sending') throw conflict('Nothing of this announcement is waiting to go out.');
-  await updateAnnouncement(tx, id, { cancelled: true, reachedId: null });
-  await skipTheRest.enqueue(tx, { id });
+  await stopSending(tx, id, null);
 }
 
 /** What held when it was scheduled may hold no longer, so all is checked again. */

@@ -21,32 +21,27 @@ const BATCH = 200;
 /** After this long a batch gives way, so that a slow provider holds up neither other announcements nor a shutdown. */
 const BATCH_MS = 5000;
 
-type Turn = Stream & { turn: number };
+/** Everyone gets a first try, and then, after a wait, those who need it get a second. `round` counts from 0. */
+type Turn = Stream & { turn: number; round: number };
 
 /** Addresses and choices are read now, since someone may have unsubscribed or left while they waited in the queue. */
-const readDue = (ctx: Context, stream: Stream, most: number) =>
+const readDue = (ctx: Context, stream: Stream, round: number, most: number) =>
   selectQueued(ctx.db, stream)
     .leftJoin('memberships', (join) =>
       join.onRef('memberships.id', '=', 'deliveries.membershipId').on(getsMessages()),
     )
-    .select(['membershipId', 'tries', 'name', 'userId', addressIn(stream.channel).as('to')])
+    .select(['membershipId', 'name', 'userId', addressIn(stream.channel).as('to')])
     .select(obstacleTo(ctx, stream.channel, 'announcements').as('obstacle'))
-    .where('retryAt', '<=', ctx.now)
+    .where('tries', '=', round)
     .limit(rowLimit(most))
     .execute();
 
-async function sendDue(ctx: Context, row: AnnouncementRow, stream: Stream, most: number) {
-  const waiting = await readDue(ctx, stream, most);
+async function sendDue(ctx: Context, row: AnnouncementRow, stream: Stream, round: number, most: number) {
+  const waiting = await readDue(ctx, stream, round, most);
   const deadline = performance.now() + BATCH_MS;
   let courier: ReturnType<typeof openCourier> | undefined;
 
-  async function attempt({
-    name,
-    to,
-    obstacle,
-    tries,
-    ...person
-  }: (typeof waiting)[number]): Promise<Result> {
+  async function attempt({ name, to, obstacle, ...person }: (typeof waiting)[number]): Promise<Result> {
     if (name === null) return { state: 'skipped', reason: 'Has left' };
     if (obstacle !== null || to === null) return { state: 'skipped', reason: obstacle };
     try {
@@ -55,10 +50,7 @@ async function sendDue(ctx: Context, row: AnnouncementRow, stream: Stream, most:
       return { state: 'sent' };
     } catch (error) {
       const reason = withoutAddresses((error as Error).message);
-      const seconds = retryDelay(error, tries + 1);
-      return seconds
-        ? { state: 'queued', reason, retryAt: later(ctx.now, { seconds }) }
-        : { state: 'failed', reason };
+      return { state: retryDelay(round + 1, error) ? 'queued' : 'failed', reason };
     }
   }
 
@@ -76,27 +68,24 @@ async function sendDue(ctx: Context, row: AnnouncementRow, stream: Stream, most:
   await Promise.all(hands);
 }
 
-async function passTurn(tx: Tx, { turn, ...stream }: Turn, notBefore: string) {
+async function passTurn(tx: Tx, { turn, round, ...stream }: Turn, notBefore: string) {
   const passed = await tx.db
     .updateTable('announcementChannels')
     .set({ turn: turn + 1 })
     .where((eb) => eb.and({ ...stream, turn }))
     .returning('turn')
     .executeTakeFirst();
-  const next = await selectQueued(tx.db, stream).select('retryAt').limit(rowLimit(1)).executeTakeFirst();
-  if (passed && next)
-    await deliverBatch.enqueue(
-      tx,
-      { ...stream, ...passed },
-      next.retryAt > notBefore ? next.retryAt : notBefore,
-    );
+  const next = await selectQueued(tx.db, stream).select('tries').limit(rowLimit(1)).executeTakeFirst();
+  if (!passed || !next) return;
+  const runAt = next.tries > round ? later(tx.now, { seconds: retryDelay(next.tries) }) : notBefore;
+  await deliverBatch.enqueue(tx, { ...stream, ...passed, round: next.tries }, runAt);
 }
 
 export const deliverBatch = job(
   'deliver announcement',
   { bulk: true },
   async (ctx, given: Turn): Promise<void> => {
-    const { turn, ...stream } = given;
+    const { turn, round, ...stream } = given;
     const row = await ctx.db
       .selectFrom('announcements')
       .innerJoin('announcementChannels', 'announcementId', 'announcements.id')
@@ -109,7 +98,7 @@ export const deliverBatch = job(
     const { allowed, nextAt } = perMinute
       ? await ctx.transaction((tx) => takeMailTurn(tx, perMinute, BATCH))
       : { allowed: BATCH, nextAt: ctx.now };
-    await sendDue(ctx, row, stream, allowed);
+    await sendDue(ctx, row, stream, round, allowed);
     await ctx.transaction((tx) => passTurn(tx, given, nextAt));
   },
 );

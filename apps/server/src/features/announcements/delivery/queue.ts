@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Channel } from '@rollbook/contract/channels';
 import { EVERY_INBOX } from '@rollbook/contract/notifications';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -15,6 +16,8 @@ import { addToCounts, skipTheRest } from './results';
 
 /** Few enough that a step holds the database for some tens of milliseconds. */
 const QUEUED_AT_ONCE = 1000;
+/** Between steps, so that work of many short turns, such as mailing a code, does not wait a step for each. */
+const REST_MS = 5;
 
 /** An announcement reaches only those whom its sender could write to at the moment that it goes. */
 export async function senderOf(ctx: Reader, authorId: string, { duty }: Target) {
@@ -23,6 +26,9 @@ export async function senderOf(ctx: Reader, authorId: string, { duty }: Target) 
     throw forbidden('Its sender no longer holds the duty that it needs.');
   return sender;
 }
+
+const selectAnnouncement = ({ db }: Reader, id: string) =>
+  db.selectFrom('announcements').selectAll().where('id', '=', id);
 
 async function addDeliveries(tx: Tx, announcementId: string, channel: Channel, who: Expression<SqlBool>) {
   const judged = tx.db
@@ -34,7 +40,7 @@ async function addDeliveries(tx: Tx, announcementId: string, channel: Channel, w
     .offset(rowLimit(0));
   const added = await tx.db
     .insertInto('deliveries')
-    .columns(['announcementId', 'channel', 'membershipId', 'reason', 'state', 'tries', 'retryAt'])
+    .columns(['announcementId', 'channel', 'membershipId', 'reason', 'state', 'tries'])
     .expression((eb) =>
       eb
         .selectFrom(judged.as('judged'))
@@ -45,7 +51,6 @@ async function addDeliveries(tx: Tx, announcementId: string, channel: Channel, w
           'judged.reason',
           sql`case when judged.reason is null then 'queued' else 'skipped' end`.as('state'),
           eb.lit(0).as('tries'),
-          sql.lit('').as('retryAt'),
         ]),
     )
     .returning('state')
@@ -54,42 +59,52 @@ async function addDeliveries(tx: Tx, announcementId: string, channel: Channel, w
   await addToCounts(tx, { announcementId, channel }, { queued, skipped: added.length - queued });
 }
 
+/** Says where the next stretch begins, if there is one. */
+async function queueStretch(tx: Tx, id: string, afterId: string, targeted: Expression<SqlBool>) {
+  // It may have been cancelled meanwhile, or its job may be running twice.
+  const row = await selectAnnouncement(tx, id)
+    .where('reachedId', '=', afterId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!row) return null;
+  const { lastId, isWithin } = await stretchAfter(tx, afterId, QUEUED_AT_ONCE);
+  const who = isWithin.and(targeted);
+  const added = await listForEach(tx, who, {
+    ...asParcel(row),
+    ...mergeEachName(row),
+    id: row.noticeId,
+    type: NOTICE_TYPE,
+  });
+  const channels = await channelsOf(tx, id);
+  if (added > 0) for (const { channel } of channels) await addDeliveries(tx, id, channel, who);
+  await updateAnnouncement(tx, id, { reachedId: lastId, recipients: row.recipients + added });
+  if (lastId) return lastId;
+
+  tx.hint(EVERY_INBOX);
+  await deliverBatch.enqueueAll(
+    tx,
+    channels.map(({ channel, turn }) => ({ announcementId: id, channel, turn, round: 0 })),
+  );
+  return null;
+}
+
 /** Gives each recipient their notification and their delivery rows, a stretch of the roll at a time. Then sending starts. */
-export const queueRecipients = job(
-  'queue announcement',
-  {},
-  async (ctx, { id, afterId }: { id: string; afterId: string }): Promise<void> => {
-    // It may have been cancelled meanwhile, or this job may be running twice.
-    const selectWaiting = ({ db }: Reader) =>
-      db.selectFrom('announcements').selectAll().where('id', '=', id).where('reachedId', '=', afterId);
-    const row = await selectWaiting(ctx).executeTakeFirst();
-    if (!row?.target) return;
-    const { target } = row;
-    const targeted = await senderOf(ctx, row.authorId, target)
-      .then((sender) => isTargeted(ctx.as(sender), target))
-      .catch((error: unknown) => {
-        if (error instanceof Refusal) return error;
-        throw error;
-      });
+export const queueRecipients = job('queue announcement', {}, async (ctx, { id }: { id: string }) => {
+  const { authorId, target, reachedId } = await selectAnnouncement(ctx, id).executeTakeFirstOrThrow();
+  if (!target || reachedId === null) return;
+  try {
+    const targeted = await isTargeted(ctx.as(await senderOf(ctx, authorId, target)), target);
+    for (let next: string | null = reachedId; next !== null; await setTimeout(REST_MS)) {
+      const afterId: string = next;
+      next = await ctx.transaction((tx) => queueStretch(tx, id, afterId, targeted));
+    }
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    await ctx.transaction((tx) => stopSending(tx, id, error.message));
+  }
+});
 
-    await ctx.transaction(async (tx) => {
-      if (!(await selectWaiting(tx).forUpdate().executeTakeFirst())) return;
-      if (targeted instanceof Refusal) {
-        await updateAnnouncement(tx, id, { cancelled: true, reachedId: null, problem: targeted.message });
-        return skipTheRest.enqueue(tx, { id });
-      }
-      const { lastId, isWithin } = await stretchAfter(tx, afterId, QUEUED_AT_ONCE);
-      const who = isWithin.and(targeted);
-      const notice = { ...asParcel(row), ...mergeEachName(row), id: row.noticeId, type: NOTICE_TYPE };
-      const added = await listForEach(tx, who, notice);
-      const channels = await channelsOf(tx, id);
-      if (added > 0) for (const { channel } of channels) await addDeliveries(tx, id, channel, who);
-      await updateAnnouncement(tx, id, { reachedId: lastId, recipients: row.recipients + added });
-      if (lastId) return queueRecipients.enqueue(tx, { id, afterId: lastId });
-
-      tx.hint(EVERY_INBOX);
-      for (const { channel, turn } of channels)
-        await deliverBatch.enqueue(tx, { announcementId: id, channel, turn });
-    });
-  },
-);
+export async function stopSending(tx: Tx, id: string, problem: string | null) {
+  await updateAnnouncement(tx, id, { cancelled: true, reachedId: null, problem });
+  await skipTheRest.enqueue(tx, { id });
+}

@@ -3,30 +3,28 @@ import {
   type DeliveryCounts,
   type DeliveryState,
 } from '@rollbook/contract/announcements';
-import type { Channel } from '@rollbook/contract/channels';
 import { sql } from 'kysely';
 import { deliveryReported } from '#features/notifications';
-import { job, prepared, rowLimit, unindexed, type Db, type Tx } from '#platform';
+import { job, prepared, rowLimit, unindexed, type Db, type Tables, type Tx } from '#platform';
 import { channelsOf } from '../queries';
 
 const SKIPPED_AT_ONCE = 2000;
 const NO_CHANGE = { queued: 0, sent: 0, delivered: 0, failed: 0, skipped: 0 };
 
 /** One announcement's way out through one channel. */
-export type Stream = { announcementId: string } & { channel: Channel };
+export type Stream = Pick<Tables['deliveries'], 'announcementId' | 'channel'>;
 type Key = Stream & { membershipId: string };
 
 export interface Result {
   state: DeliveryState;
   reason?: string | null;
-  retryAt?: string;
 }
 
 export const selectQueued = (db: Db, { announcementId, channel }: Stream) =>
   db
     .selectFrom('deliveries')
     .where((eb) => eb.and({ announcementId, channel, state: 'queued' }))
-    .orderBy('retryAt')
+    .orderBy('tries')
     .orderBy('membershipId');
 
 const addCounts = prepared((db, { announcementId, channel, ...changes }: Stream & DeliveryCounts) =>
@@ -68,7 +66,7 @@ const updateDelivery = prepared(
       channel,
       membershipId,
       ...result
-    }: Key & Required<Pick<Result, keyof Result>> & { tries: number },
+    }: Key & Pick<Tables['deliveries'], 'state' | 'reason' | 'tries'>,
   ) =>
     db
       .updateTable('deliveries')
@@ -83,12 +81,12 @@ export async function settle(
   tx: Tx,
   key: Key,
   from: readonly DeliveryState[],
-  { state, reason = null, retryAt = '' }: Result,
+  { state, reason = null }: Result,
 ) {
   const [before] = await lockDelivery(tx, key);
   if (!before || !from.includes(before.state)) return before?.state;
   const wasTried = before.state !== 'sent' && state !== 'skipped';
-  await updateDelivery(tx, { ...key, state, reason, retryAt, tries: before.tries + Number(wasTried) });
+  await updateDelivery(tx, { ...key, state, reason, tries: before.tries + Number(wasTried) });
   if (state !== before.state) await addToCounts(tx, key, { [before.state]: -1, [state]: 1 });
   return before.state;
 }
@@ -108,7 +106,7 @@ export const skipTheRest = job('skip cancelled deliveries', {}, async (ctx, { id
       skipped = await ctx.transaction(async (tx) => {
         const { length } = await tx.db
           .updateTable('deliveries')
-          .set({ state: 'skipped', reason: 'Cancelled', retryAt: '' })
+          .set({ state: 'skipped', reason: 'Cancelled' })
           .where((eb) => eb.and({ announcementId: id, channel: stream.channel }))
           .where(unindexed('state'), '=', 'queued')
           .where(

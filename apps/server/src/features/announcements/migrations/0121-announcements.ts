@@ -47,7 +47,7 @@ export default migration('0121-announcements', async (schema) => {
     },
     { key: ['announcementId', 'channel'], belongsTo },
   );
-  // No key to `memberships`: the index that it needs would scatter an announcement's writes over the whole table.
+  // No foreign keys: the index that one to `memberships` needs would scatter an announcement's writes over the whole table.
   await schema.communityTable(
     'deliveries',
     {
@@ -57,15 +57,14 @@ export default migration('0121-announcements', async (schema) => {
       state: 'text',
       reason: 'text?',
       tries: 'integer',
-      retryAt: 'text',
     },
-    { key: ['announcementId', 'channel', 'membershipId'], belongsTo },
+    { key: ['announcementId', 'channel', 'membershipId'] },
   );
   await schema.index('deliveries', 'byState', [
     'announcementId',
     'channel',
     'state',
-    'retryAt',
+    'tries',
     'membershipId',
   ]);
 });

@@ -7,7 +7,8 @@ export async function markRead(tx: Tx<Member>, which: { id?: string; deepLink?: 
   await tx.db
     .updateTable('notifications')
     .set({ read: true })
-    .where((eb) => eb.and({ membershipId, ...which, read: false }))
+    .where((eb) => eb.and({ membershipId, ...which }))
+    .where('read', '=', (eb) => eb.lit(false))
     .execute();
   tx.hint(inboxTopic(membershipId));
 }

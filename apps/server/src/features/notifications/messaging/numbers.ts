@@ -6,7 +6,7 @@ export async function readNumber(typed = '') {
   const parsed = parsePhoneNumberFromString(typed.replace(/^00/, '+'));
   if (!parsed?.isPossible())
     throw invalid({ number: 'Enter a mobile number with its country code, such as +44 7700 900123.' });
-  return parsed.number as string;
+  return parsed.number;
 }
 
 export async function optInToMessaging({ db, now }: Tx, membershipId: string, number: string) {

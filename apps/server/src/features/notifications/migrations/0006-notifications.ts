@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { migration } from '#platform';
 
 export default migration('0006-notifications', async (schema) => {
@@ -16,6 +17,11 @@ export default migration('0006-notifications', async (schema) => {
     },
     { key: ['membershipId', 'id'], belongsTo: { membershipId: 'memberships' } },
   );
-  await schema.index('notifications', 'bySubject', ['aboutId']);
-  await schema.index('notifications', 'unread', ['membershipId', 'read']);
+  // Partial, since an announcement adds a row for every member and would otherwise rewrite both whole.
+  await schema.run(
+    sql`create index notifications_by_subject on notifications (community_id, about_id) where about_id is not null`,
+  );
+  await schema.run(
+    sql`create index notifications_unread on notifications (community_id, membership_id, read) where read = false`,
+  );
 });
