@@ -22,13 +22,13 @@ export function AnnouncementScreen() {
 
   return (
     <Screen
-      title={data?.title ?? 'Announcement'}
+      title="Announcement"
       subtitle={data && formatInstant(data.sentAt)}
       back={path('announcements')}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<Skeleton blocks={[240]} />}>
-        {(announcement) => <Contents {...announcement} />}
+        {(announcement) => <Contents heading={announcement.title} {...announcement} />}
       </QueryView>
     </Screen>
   );
