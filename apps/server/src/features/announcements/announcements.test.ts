@@ -5,11 +5,11 @@ import { notifications } from '@rollbook/contract/notifications';
 import { privacy } from '@rollbook/contract/privacy';
 import { roll } from '@rollbook/contract/roll';
 import { expect, onTestFinished, test } from 'vitest';
+import { announceTo } from '#features/announcements';
 import { loadMember } from '#features/members';
 import { later } from '#platform';
 import { drawPdf, PASSWORD, testServer, times } from '#test';
 import { announce, giveDevice, NOTICE } from '../../../test/reaching';
-import { announceTo } from './commands/send';
 import { deliverBatch } from './delivery/deliver';
 
 const server = await testServer();
