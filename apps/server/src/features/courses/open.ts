@@ -32,8 +32,6 @@ export async function findCourse(ctx: Reader<Member>, id: string) {
   return course?.can.see ? course : undefined;
 }
 
-export type OpenedCourse = NonNullable<Awaited<ReturnType<typeof findCourse>>>;
-
 // Every way into a course leads through one of these. Each loads and authorizes in one step.
 
 /** For anyone who may see its front page. */

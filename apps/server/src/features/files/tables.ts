@@ -1,4 +1,5 @@
-import type { CommunityRow } from '#platform';
+import type { Cue, VideoFile } from '@rollbook/contract/video-files';
+import type { CommunityRow, Json } from '#platform';
 
 declare module '#platform' {
   interface Tables {
@@ -14,5 +15,17 @@ declare module '#platform' {
       isPublic: boolean;
       uploadedAt: string;
     };
+    /** What a file that is a video has besides. It shares the file's id. */
+    videoFiles: CommunityRow & {
+      id: string;
+      state: VideoFile['state'];
+      /** A kind of `videoUses`. Until it has one, it is its uploader's alone. */
+      usedAs: string | null;
+      durationSec: number;
+      hasPoster: boolean;
+      hasCaptions: boolean;
+    };
+    videoCaptions: CommunityRow & { id: string; cues: Json<Cue[]> };
+    videoPositions: CommunityRow & { fileId: string; userId: string; seconds: number };
   }
 }
