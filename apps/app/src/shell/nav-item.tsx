@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, RADIUS, TAP_TARGET, Text, Touchable, useColors, useWidth } from '@/ui';
 import type { Destination } from './destinations';
@@ -7,7 +8,7 @@ interface NavItemProps extends Destination {
 }
 
 /** A row of the sidebar, or an icon above its name in the rail and the tabs. */
-export function NavItem({ label, tab, icon, href, isCurrent, count = 0 }: NavItemProps) {
+export const NavItem = memo(function NavItem({ label, tab, icon, href, isCurrent, count = 0 }: NavItemProps) {
   const width = useWidth();
   const { tones } = useColors();
   const isRow = width === 'wide';
@@ -39,7 +40,7 @@ export function NavItem({ label, tab, icon, href, isCurrent, count = 0 }: NavIte
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   item: { alignItems: 'center', minHeight: TAP_TARGET, borderRadius: RADIUS.small },

@@ -14,10 +14,10 @@ export const formatTime = (instant: string) => DateTime.fromISO(instant).toLocal
 
 /** As short as its age allows: the time today, the day this year, and the whole date before that. */
 export function formatWhen(instant: string) {
-  const then = DateTime.fromISO(instant);
-  if (then.hasSame(DateTime.now(), 'day')) return formatTime(instant);
+  const [then, now] = [DateTime.fromISO(instant), DateTime.now()];
+  if (then.year !== now.year) return then.toLocaleString(DateTime.DATE_MED);
   return then.toLocaleString(
-    then.hasSame(DateTime.now(), 'year') ? { day: 'numeric', month: 'short' } : DateTime.DATE_MED,
+    then.ordinal === now.ordinal ? DateTime.TIME_SIMPLE : { day: 'numeric', month: 'short' },
   );
 }
 

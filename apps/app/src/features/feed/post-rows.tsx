@@ -1,10 +1,11 @@
 import type { Post } from '@rollbook/contract/feed';
 import { withNames } from '@rollbook/contract/mentions';
+import { memo } from 'react';
 import { useCommunity } from '@/platform/community';
 import { Avatar, dotted, formatCount, formatWhen, ListRow, RowsCard, type Glyph } from '@/ui';
 
 /** Posts in brief, for Home and for those that are pinned. */
-export function PostRows({ posts, icon }: { posts: Post[]; icon?: Glyph }) {
+export const PostRows = memo(function PostRows({ posts, icon }: { posts: Post[]; icon?: Glyph }) {
   const { path } = useCommunity();
   return (
     <RowsCard>
@@ -20,4 +21,4 @@ export function PostRows({ posts, icon }: { posts: Post[]; icon?: Glyph }) {
       ))}
     </RowsCard>
   );
-}
+});

@@ -7,15 +7,16 @@ import {
   type InfiniteData,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { Loaded, LoadedList } from '@/ui';
+import { useIsShown } from '../shown';
 import { KEPT_MS, keyOf, queryClient, shortenList, wasRefused } from './cache';
 import { call, type CallArgs } from './call';
 import { withFirstPage, type Pages } from './patch';
 import { useViewpoint } from './viewpoint';
 
 const PAGE_ROWS = 40;
+const PAUSE_AFTER_FAILURE_MS = 3000;
 const BRIEFLY_MS = 60_000;
 
 interface ReadOptions {
@@ -27,7 +28,7 @@ interface ReadOptions {
 
 /** A screen that is covered by another stops fetching, and catches up when it is shown again. */
 function useSharedOptions(args: { q?: string }, { save = !args.q, ...options }: ReadOptions) {
-  return { ...options, subscribed: useIsFocused(), gcTime: save ? KEPT_MS : BRIEFLY_MS };
+  return { ...options, subscribed: useIsShown(), gcTime: save ? KEPT_MS : BRIEFLY_MS };
 }
 
 export function useRead<Op extends Operation>(
@@ -113,7 +114,11 @@ export function useList<Op extends Operation>(
       ),
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()),
+    loadMore() {
+      const hasJustFailed = Date.now() - query.errorUpdatedAt < PAUSE_AFTER_FAILURE_MS;
+      if (query.hasNextPage && !query.isFetchingNextPage && !query.isPaused && !hasJustFailed)
+        void query.fetchNextPage();
+    },
   };
 }
 

@@ -1,8 +1,8 @@
 import type { Operation } from '@rollbook/contract/operation';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { refresh } from '../api/cache';
 import { useViewpoint } from '../api/viewpoint';
+import { useIsShown } from '../shown';
 import { LiveSocket } from './live-socket';
 
 /** Hints wait up to this long, so that a burst is one fetch and a thousand readers do not all fetch at once. */
@@ -20,13 +20,13 @@ export function useLive(
 ) {
   const { userId, slug } = useViewpoint();
   const spelled = [topics ?? []].flat().join(' ');
-  const isFocused = useIsFocused();
+  const isShown = useIsShown();
   const changed = useEffectEvent((ids: string[]) =>
     typeof onChange === 'function' ? onChange(ids) : void refresh(onChange, { unasked: true }),
   );
 
   useEffect(() => {
-    if (!spelled || !slug || !userId || !isFocused) return;
+    if (!spelled || !slug || !userId || !isShown) return;
     const socket = sockets.get(slug) ?? new LiveSocket(slug);
     sockets.set(slug, socket);
 
@@ -44,5 +44,5 @@ export function useLive(
       for (const stop of stops) stop();
       clearTimeout(timer);
     };
-  }, [spelled, slug, userId, isFocused]);
+  }, [spelled, slug, userId, isShown]);
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../basics/icon';
 import { Divider, Row } from '../basics/layout';
+import { styleFrom } from '../basics/style-from';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
 import { TickBox, type TickBoxProps } from '../forms/tick-box';
@@ -85,7 +86,7 @@ export function DataTable<Item extends { id: string }, Sort extends string = nev
   );
 }
 
-const sized = ({ width }: { width: number }) => ({ width, flexGrow: width });
+const sized = styleFrom((width: number) => ({ width, flexGrow: width }));
 
 function Header<Item, Sort extends string>({
   column,
@@ -106,7 +107,7 @@ function Header<Item, Sort extends string>({
     </Row>
   );
   return (
-    <View role="columnheader" aria-sort={direction} style={sized(column)}>
+    <View role="columnheader" aria-sort={direction} style={sized(column.width)}>
       {sort && sorting ? (
         <Touchable onPress={() => sorting.onChange(sort, direction === 'ascending')}>{name}</Touchable>
       ) : (
@@ -142,20 +143,23 @@ function TableRow<Item>({
       )}
       {columns.map((column, index) => {
         const value = column.cell(item);
-        const content = (
-          <Row gap={12} style={[styles.cell, column.isFigure && styles.figure]}>
-            {typeof value === 'string' ? (
-              <Text variant="small" numberOfLines={1}>
-                {value}
-              </Text>
-            ) : (
-              value
-            )}
-          </Row>
-        );
+        const content =
+          typeof value === 'string' ? (
+            <Text variant="small" numberOfLines={1}>
+              {value}
+            </Text>
+          ) : (
+            value
+          );
         return (
-          <View key={index} role="cell" style={sized(column)}>
-            {index === 0 ? <Touchable href={href}>{content}</Touchable> : content}
+          <View key={index} role="cell" style={[sized(column.width), index > 0 && styles.contents]}>
+            {index === 0 ? (
+              <Touchable href={href} style={styles.contents}>
+                {content}
+              </Touchable>
+            ) : (
+              content
+            )}
           </View>
         );
       })}
@@ -163,9 +167,11 @@ function TableRow<Item>({
   );
 }
 
+const CELL = { minHeight: TAP_TARGET, paddingHorizontal: 12, paddingVertical: 6 };
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   figure: { justifyContent: 'flex-end' },
   row: { flexDirection: 'row', alignItems: 'center' },
-  cell: { minHeight: TAP_TARGET, paddingHorizontal: 12, paddingVertical: 6 },
+  cell: CELL,
+  contents: { ...CELL, flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

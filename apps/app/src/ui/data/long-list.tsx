@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 
 export interface LongListHandle {
   scrollToOffset(to: { offset: number; animated: boolean }): void;
 }
 
 export interface LongListProps<Item> {
-  ref: Ref<never>;
+  ref: (handle: LongListHandle | null) => void;
   data: Item[] | undefined;
   keyExtractor: (item: Item) => string;
   renderItem: (row: { item: Item }) => ReactElement;

@@ -1,38 +1,117 @@
-import { memo, startTransition, useRef, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import {
+  memo,
+  startTransition,
+  useLayoutEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { ScrollView } from 'react-native';
 import type { LongListProps } from './long-list';
+import { ruler, stepTowards } from './stretch';
 
 const AT_REST_AFTER_MS = 200;
-const BATCHES_A_SCREEN = 7;
+const SCREENS_AROUND = 1;
+const STEPS_A_SCREEN = 5;
 
-/** Recycled rows would stand out of order in the page, and a keyboard or a screen reader follows that order. */
-export function LongList<Item>({ renderItem, rowsInView = 14, ...props }: LongListProps<Item>) {
-  const [isMoving, setMoving] = useState(false);
+/**
+ * Draws the rows near the view, in transitions, which React breaks off every few milliseconds to let the page scroll.
+ * They are not recycled, since they would then stand out of order, and a keyboard or a screen reader follows that order.
+ */
+export function LongList<Item>({
+  ref,
+  data = [],
+  keyExtractor,
+  renderItem,
+  rowsInView = 14,
+  ...props
+}: LongListProps<Item>) {
+  const scroller = useRef<ScrollView>(null);
+  const rows = useRef<HTMLDivElement>(null);
   const comingToRest = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const asked = useRef('');
+  const heights = useRef<number[]>([]);
+  const [drawn, setDrawn] = useState({ first: 0, end: rowsInView, above: 0, below: 0 });
+  const [isMoving, setMoving] = useState(false);
+  useImperativeHandle(ref, () => ({
+    scrollToOffset: ({ offset, animated }) => scroller.current?.scrollTo({ y: offset, animated }),
+  }));
+
+  function follow() {
+    const view = scroller.current?.getScrollableNode() as HTMLElement | undefined;
+    if (!view?.clientHeight || !rows.current || data.length === 0) return;
+    for (const row of rows.current.children as HTMLCollectionOf<HTMLElement>)
+      if (row.dataset.row) heights.current[Number(row.dataset.row)] = row.offsetHeight;
+    const top = view.scrollTop - rows.current.offsetTop;
+    const screensDown = (screens: number) => top + screens * view.clientHeight;
+    const { between, heightOf } = ruler(
+      heights.current,
+      data.length,
+      Math.ceil(view.clientHeight / rowsInView),
+    );
+    const { first, end } = stepTowards(
+      drawn,
+      between(screensDown(-SCREENS_AROUND), screensDown(1 + SCREENS_AROUND)),
+      between(top, screensDown(1)),
+      Math.ceil(rowsInView / STEPS_A_SCREEN),
+    );
+    const next = { first, end, above: heightOf(0, first), below: heightOf(end, data.length) };
+    if (asked.current !== JSON.stringify(next)) startTransition(() => setDrawn(next));
+    asked.current = JSON.stringify(next);
+    if (heightOf(0, data.length) < screensDown(1 + props.onEndReachedThreshold)) props.onEndReached();
+  }
+  useLayoutEffect(follow);
 
   function onScroll() {
-    setMoving(true);
+    if (!isMoving) startTransition(() => setMoving(true));
     clearTimeout(comingToRest.current);
     comingToRest.current = setTimeout(() => startTransition(() => setMoving(false)), AT_REST_AFTER_MS);
+    follow();
   }
 
   return (
-    <FlatList
-      {...props}
-      renderItem={({ item }) => (
-        <ListItem item={item} draw={() => renderItem({ item })} isMoving={isMoving} />
-      )}
+    <ScrollView
+      ref={scroller}
+      contentContainerStyle={props.contentContainerStyle}
+      onLayout={follow}
       onScroll={onScroll}
-      initialNumToRender={rowsInView}
-      maxToRenderPerBatch={Math.ceil(rowsInView / BATCHES_A_SCREEN)}
-      updateCellsBatchingPeriod={0}
-      windowSize={5}
-    />
+      scrollEventThrottle={16}
+    >
+      {props.ListHeaderComponent}
+      <div ref={rows}>
+        <div style={{ height: drawn.above, overflowAnchor: 'none' }} />
+        {data.slice(drawn.first, drawn.end).map((item, at) => (
+          <ListItem
+            key={keyExtractor(item)}
+            row={drawn.first + at}
+            item={item}
+            renderItem={renderItem}
+            isMoving={isMoving}
+          />
+        ))}
+        <div style={{ height: drawn.below, overflowAnchor: 'none' }} />
+      </div>
+      {props.ListFooterComponent}
+    </ScrollView>
   );
+}
+
+interface ListItemProps<Item> extends Pick<LongListProps<Item>, 'renderItem'> {
+  row: number;
+  item: Item;
+  isMoving: boolean;
 }
 
 /** Each page that arrives would draw every row again. While the list moves, a row whose item is the same waits. */
 const ListItem = memo(
-  (props: { item: unknown; draw: () => ReactElement; isMoving: boolean }) => props.draw(),
-  (before, now) => now.isMoving && before.item === now.item,
-);
+  ({ row, item, renderItem }: ListItemProps<unknown>) => (
+    <div data-row={row} style={{ contain: 'content' }}>
+      {renderItem({ item })}
+    </div>
+  ),
+  (before, now) =>
+    before.item === now.item &&
+    before.row === now.row &&
+    (now.isMoving || (!before.isMoving && before.renderItem === now.renderItem)),
+) as <Item>(props: ListItemProps<Item>) => ReactElement;

@@ -27,9 +27,7 @@ export function VirtualRows<Item extends { id: string }>({
   rowsInView,
 }: VirtualRowsProps<Item>) {
   const rows = useRef<LongListHandle>(null);
-  useEffect(() => {
-    rows.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [topKey]);
+  useEffect(() => () => rows.current?.scrollToOffset({ offset: 0, animated: false }), [topKey]);
   return (
     <LongList
       {...usePullToRefresh(list.refetch)}

@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
-import { useColors } from '../theme/theme';
+import { useColors, useWidth } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
 import { Badge } from './status-pill';
 
@@ -12,40 +13,54 @@ interface TabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** More than a phone has room for. The rest are drawn a moment later. */
+const AT_FIRST = 6;
+
 export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>) {
-  const colors = useColors();
+  const drawn = useDeferredValue(Infinity, useWidth() === 'narrow' ? AT_FIRST : Infinity);
+  const latest = useRef(onChange);
+  useEffect(() => void (latest.current = onChange));
+  const choose = useCallback((chosen: string) => latest.current(chosen as Value), []);
   return (
-    <View style={{ borderBottomWidth: 1, borderColor: colors.border }}>
+    <View style={{ borderBottomWidth: 1, borderColor: useColors().border }}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Row role="tablist">
-          {tabs.map((tab) => {
-            const selected = tab.value === value;
-            return (
-              <Touchable
-                key={tab.value}
-                role="tab"
-                aria-selected={selected}
-                onPress={() => onChange(tab.value)}
-              >
-                <Row
-                  gap={8}
-                  paddingX={12}
-                  style={{
-                    minHeight: TAP_TARGET,
-                    borderBottomWidth: 2,
-                    borderColor: selected ? colors.accent : 'transparent',
-                  }}
-                >
-                  <Text variant="small" weight="semibold" color={selected ? 'accent' : 'muted'}>
-                    {tab.label}
-                  </Text>
-                  <Badge count={tab.count ?? 0} />
-                </Row>
-              </Touchable>
-            );
-          })}
+          {tabs.slice(0, drawn).map((tab) => (
+            <Tab key={tab.value} {...tab} selected={tab.value === value} choose={choose} />
+          ))}
         </Row>
       </ScrollView>
     </View>
   );
 }
+
+type TabProps = TabsProps<string>['tabs'][number] & { selected: boolean; choose: (value: string) => void };
+
+const Tab = memo(function Tab({ value, label, count = 0, selected, choose }: TabProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => choose(value)}
+      style={[styles.tab, selected && { borderColor: colors.accent }]}
+    >
+      <Text variant="small" weight="semibold" color={selected ? 'accent' : 'muted'}>
+        {label}
+      </Text>
+      <Badge count={count} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    minHeight: TAP_TARGET,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+});

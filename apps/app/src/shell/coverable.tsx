@@ -1,3 +1,0 @@
-export { Fragment as Coverable } from 'react';
-
-export const PRESENTATION = 'card';

@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { ruler, stepTowards } from './stretch';
+
+test('from wherever it was, a list comes to draw what is wanted, a few rows at a time', () => {
+  const heights = fc.array(fc.option(fc.integer({ min: 1, max: 900 }), { nil: undefined }), {
+    maxLength: 80,
+    size: 'max',
+  });
+  fc.assert(
+    fc.property(heights, fc.nat(20_000), fc.nat(20_000), (measured, from, to) => {
+      const { between, heightOf } = ruler(measured, measured.length, 50);
+      const [wanted, inView] = [between(to - 800, to + 1600), between(to, to + 800)];
+      let drawn = between(from, from + 800);
+      for (let steps = 0; steps <= measured.length; steps++) {
+        const next = stepTowards(drawn, wanted, inView, 2);
+        const kept = Math.max(0, Math.min(next.end, drawn.end) - Math.max(next.first, drawn.first));
+        expect(next.end - next.first - kept).toBeLessThanOrEqual(2);
+        drawn = next;
+      }
+      expect(drawn).toEqual(wanted);
+      expect(heightOf(0, drawn.first)).toBeLessThanOrEqual(to);
+      expect(heightOf(0, drawn.end)).toBeGreaterThanOrEqual(Math.min(to + 800, heightOf(0, measured.length)));
+    }),
+  );
+});
