@@ -16,6 +16,9 @@ const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g'
 // Accents, and the vowel points of Hebrew and Arabic. The marks of Indic scripts are letters, and stay.
 const OPTIONAL_MARKS = /(?=\p{M})[\u0300-\u06ff]/gu;
 const WORD = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{M}\p{N}]){1,40}/gu;
+// Most text is plain, and gives the same words several times as fast this way.
+const IS_ASCII = /^[ -~]*$/;
+const ASCII_WORD = /[a-z0-9]{1,40}/g;
 
 /** Text without case or accents. Both engines compare it as bytes, and so agree on order and on matches. */
 export const fold = (text: string) =>
@@ -26,7 +29,9 @@ export const fold = (text: string) =>
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_FORMS[letter] ?? letter);
 
 /** The distinct words that text is found by. Chinese has no spaces, so each character is a word. */
-export const searchWords = (text: string) => [...new Set(fold(text).match(WORD))];
+export const searchWords = (text: string) => [
+  ...new Set(IS_ASCII.test(text) ? text.toLowerCase().match(ASCII_WORD) : fold(text).match(WORD)),
+];
 
 /** A search looks for no more words than this. */
 export const MAX_SEARCH_WORDS = 8;

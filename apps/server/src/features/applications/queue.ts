@@ -13,8 +13,10 @@ import {
   found,
   match,
   prefixesIn,
+  prepared,
   searchWords,
   type Context,
+  type Db,
   type Member,
   type Reader,
 } from '#platform';
@@ -22,13 +24,15 @@ import { mayDecide, mayReject, visibleTo } from './access';
 import { contentsOf, logOf } from './contents';
 import { incompleteBefore, presentProgress, PROGRESS } from './present';
 
-const selectQueue = ({ db, actor }: Reader<Member>) =>
+const selectQueue = (db: Db) =>
   selectPeople(db)
     .innerJoin('applications', 'applications.membershipId', 'memberships.id')
     .leftJoin('categories as wanted', 'wanted.id', 'applications.categoryId')
     .select(PROGRESS.map((column) => `applications.${column}` as const))
-    .select('wanted.name as wanted')
-    .where(visibleTo(actor));
+    .select('wanted.name as wanted');
+const readRows = prepared((db, { ids }: { ids: string[] }) =>
+  selectQueue(db).where('applications.id', 'in', ids),
+);
 
 const presentEntry = (ctx: Reader, row: InferResult<ReturnType<typeof selectQueue>>[number]): QueueEntry => ({
   ...presentProgress(row, row.wanted),
@@ -48,11 +52,9 @@ const queue = catalogue({
       .select(['currentStep', 'waitingFor', 'reachedFaculty', 'name', 'number', 'email', 'chapterId'])
       .where('applications.id', 'in', ids)
       .execute();
-    return rows.map(({ number, email, ...row }) => ({
-      ...row,
-      ...personFields({ ...row, number, email }),
-      name: searchWords(row.name),
-    }));
+    return rows.map((row) =>
+      Object.assign(row, personFields(row), { name: searchWords(row.name), number: null, email: null }),
+    );
   },
 });
 
@@ -60,10 +62,7 @@ export const listApplications = (ctx: Context<Member>, input: Input<typeof appli
   queue.page(ctx, input, {
     matching: matchOf(ctx, input),
     descending: input.waiting !== 'true',
-    read: async (ids) =>
-      (await selectQueue(ctx).where('applications.id', 'in', ids).execute()).map((row) =>
-        presentEntry(ctx, row),
-      ),
+    read: async (ids) => (await readRows(ctx, { ids })).map((row) => presentEntry(ctx, row)),
   });
 
 function matchOf(ctx: Reader<Member>, { q, status, step, categoryId, incomplete, waiting }: QueueFilter) {
@@ -86,7 +85,8 @@ function matchOf(ctx: Reader<Member>, { q, status, step, categoryId, incomplete,
 /** Loads and authorizes in one step. */
 export async function findApplication(ctx: Reader<Member>, id: string) {
   return found(
-    await selectQueue(ctx)
+    await selectQueue(ctx.db)
+      .where(visibleTo(ctx.actor))
       .selectAll('applications')
       .select(['email', 'phone', 'address'])
       .where('applications.id', '=', id)

@@ -1,30 +1,10 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { verification, VerificationReview } from '@rollbook/contract/verification';
-import {
-  isWithinReach,
-  personFields,
-  presentStanding,
-  selectStandings,
-  withinReach,
-} from '#features/members';
-import { catalogue, found, match, prefixesIn, type Context, type Member, type Reader } from '#platform';
+import { isWithinReach, presentStanding, selectStandings, withinReach } from '#features/members';
+import { found, match, prefixesIn, prepared, type Context, type Member, type Reader } from '#platform';
 import { permissions } from './access';
+import { rounds } from './catalogue';
 import { documentWith, verificationOf } from './queries';
-
-const rounds = catalogue({
-  table: 'memberships',
-  follows: { memberships: 'id', verifications: 'id' },
-  usualOrder: 'at',
-  async read(db, ids) {
-    const rows = await db
-      .selectFrom('memberships')
-      .innerJoin('verifications', 'verifications.membershipId', 'memberships.id')
-      .select(['id', 'name', 'number', 'email', 'chapterId', 'status', 'at'])
-      .where('id', 'in', ids)
-      .execute();
-    return rows.map((row) => ({ id: row.id, status: row.status, at: row.at, ...personFields(row) }));
-  },
-});
 
 export const listVerifications = (ctx: Context<Member>, input: Input<typeof verification.list>) =>
   rounds.page(ctx, input, {
@@ -38,13 +18,15 @@ export const listVerifications = (ctx: Context<Member>, input: Input<typeof veri
     read: (ids) => readRounds(ctx, ids),
   });
 
-async function readRounds(ctx: Reader<Member>, ids: string[]) {
-  const rows = await selectStandings(ctx.db)
+const readRows = prepared((db, { ids }: { ids: string[] }) =>
+  selectStandings(db)
     .innerJoin('verifications', 'verifications.membershipId', 'memberships.id')
     .select(['status', 'at'])
-    .where('memberships.id', 'in', ids)
-    .where(withinReach(ctx.actor, 'membership'))
-    .execute();
+    .where('memberships.id', 'in', ids),
+);
+
+async function readRounds(ctx: Reader, ids: string[]) {
+  const rows = await readRows(ctx, { ids });
   return rows.map((row) => ({
     id: row.membershipId,
     status: row.status,

@@ -114,6 +114,9 @@ test('after many changes it is read afresh, and loses none that come meanwhile',
   for (let hundreds = 1; hundreds <= 30; hundreds++) {
     await add(Array(100).fill('a'));
     expect(await chapters.count(ctx, match.is('words', 'a'))).toBe(100 * hundreds);
+    server.clock.advance({ seconds: 10 });
+    const afterAPause = server.runtime.context().within(ctx.community);
+    expect(await chapters.count(afterAPause, match.all())).toBe(100 * hundreds);
   }
   expect(chapters.read.mock.calls.map(([, ids]) => ids.length)).toContain(500);
 });

@@ -47,8 +47,16 @@ export function catalogue(source: Source) {
     return { items, next: null };
   }
 
+  /** For counting several things. */
+  async function counter(ctx: Context) {
+    const segments = await segmentsOf(ctx);
+    return (matching: Match) =>
+      segments.reduce((sum, segment) => sum + sizeOf(intersection(segment.live, matching(segment))), 0);
+  }
+
   return {
     hits,
+    counter,
 
     /** `read` gets a page's items from the database, in any order. One that it leaves out is not shown. */
     async page<Item extends { id: string }>(
@@ -62,13 +70,7 @@ export function catalogue(source: Source) {
       return { items: ids.map((id) => byId.get(id)).filter((item) => item !== undefined), next };
     },
 
-    async count(ctx: Context, matching: Match) {
-      const segments = await segmentsOf(ctx);
-      return segments.reduce(
-        (sum, segment) => sum + sizeOf(intersection(segment.live, matching(segment))),
-        0,
-      );
-    },
+    count: async (ctx: Context, matching: Match) => (await counter(ctx))(matching),
   };
 }
 

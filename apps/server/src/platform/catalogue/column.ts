@@ -20,33 +20,25 @@ export function bisect(count: number, isBefore: (place: number) => boolean) {
 
 /** One field of a segment: its distinct values in order, and the entries that hold each. A few flat arrays hold it all. */
 export class Column {
-  /** Entries by their value, and within a value by id. */
-  readonly holders: Uint16Array;
   readonly #text: string;
   readonly #textStarts: Uint32Array;
-  readonly #holderStarts: Uint32Array;
   readonly #count: number;
   #places: Uint16Array | undefined;
   #broad: LRUCache<number, Bits> | undefined;
 
-  /** `numbers` gives each entry's number in the segment. */
   constructor(
-    holdersByValue: Map<string, number[]>,
-    private readonly numbers: Uint16Array,
+    private readonly entries: number,
+    values: string[],
+    /** Entries by their value, and within a value by id. */
+    readonly holders: Uint16Array,
+    /** Where each value's holders begin. */
+    private readonly starts: Uint32Array,
   ) {
-    const values = [...holdersByValue.keys()].sort();
-    const holders: number[] = [];
     this.#count = values.length;
     this.#text = values.join(SEPARATOR);
     this.#textStarts = new Uint32Array(values.length + 1);
-    this.#holderStarts = new Uint32Array(values.length + 1);
     let characters = 0;
-    for (const [place, value] of values.entries()) {
-      for (const holder of holdersByValue.get(value) ?? []) holders.push(numbers[holder] ?? 0);
-      this.#textStarts[place + 1] = characters += value.length + 1;
-      this.#holderStarts[place + 1] = holders.length;
-    }
-    this.holders = new Uint16Array(holders);
+    values.forEach((value, place) => (this.#textStarts[place + 1] = characters += value.length + 1));
   }
 
   /** Both ends are included. */
@@ -56,12 +48,12 @@ export class Column {
     const end =
       from === to ? first + 1 : bisect(this.#count, (place) => place < first || this.#value(place) <= to);
     const holders = this.#holdersOf(first, end);
-    if (holders.length < BROAD) return bitsOf(this.numbers.length, holders);
+    if (holders.length < BROAD) return bitsOf(this.entries, holders);
 
     this.#broad ??= new LRUCache({ max: 100 });
     const key = first * (this.#count + 1) + end;
     let bits = this.#broad.get(key);
-    if (!bits) this.#broad.set(key, (bits = bitsOf(this.numbers.length, holders)));
+    if (!bits) this.#broad.set(key, (bits = bitsOf(this.entries, holders)));
     return bits;
   }
 
@@ -74,7 +66,7 @@ export class Column {
       if (this.#value(place) === value)
         for (const holder of this.#holdersOf(place, place + 1)) holders.push(holder);
     }
-    return bitsOf(this.numbers.length, holders);
+    return bitsOf(this.entries, holders);
   }
 
   containing(part: string): Bits {
@@ -85,7 +77,7 @@ export class Column {
       place = bisect(this.#count, (next) => (this.#textStarts[next] ?? 0) <= at) - 1;
       for (const holder of this.#holdersOf(place, place + 1)) holders.push(holder);
     }
-    return bitsOf(this.numbers.length, holders);
+    return bitsOf(this.entries, holders);
   }
 
   /** For a field of which an entry has at most one value. */
@@ -95,10 +87,10 @@ export class Column {
   }
 
   #placesOfEntries() {
-    const places = new Uint16Array(this.numbers.length).fill(NO_PLACE);
+    const places = new Uint16Array(this.entries).fill(NO_PLACE);
     let place = 0;
     this.holders.forEach((holder, position) => {
-      if (position === this.#holderStarts[place + 1]) place++;
+      if (position === this.starts[place + 1]) place++;
       places[holder] = place;
     });
     return places;
@@ -109,6 +101,6 @@ export class Column {
   }
 
   #holdersOf(first: number, end: number) {
-    return this.holders.subarray(this.#holderStarts[first], this.#holderStarts[end]);
+    return this.holders.subarray(this.starts[first], this.starts[end]);
   }
 }

@@ -1,14 +1,19 @@
+import { later } from '../clock';
 import type { Context } from '../context';
 import { catchUp, latestSerial, readEdition, type Edition, type Source } from './edition';
 
-/** When changes have added this many segments, the catalogue is read afresh while the old one goes on serving. */
-const SEGMENTS_ADDED = 20;
+/**
+ * When changes have added so many segments, the catalogue is read afresh while the old one goes on serving. That waits
+ * longer while they keep coming, as they do during an import.
+ */
+const SEGMENTS_ADDED = { whenQuiet: 10, atMost: 300 };
 
 /** One server's copy of one community's catalogue. */
 export class Copy {
   #edition: Edition | undefined;
   #updating: Promise<void> | undefined;
-  #renewAt = SEGMENTS_ADDED;
+  #isRenewing = false;
+  #quietFrom = '';
 
   constructor(private readonly source: Source) {}
 
@@ -16,18 +21,20 @@ export class Copy {
     const serial = await latestSerial(ctx.db);
     while (!this.#edition || this.#edition.serial < serial)
       await (this.#updating ??= this.#update(ctx).finally(() => (this.#updating = undefined)));
-    if (this.#edition.segments.length >= this.#renewAt) void this.#renew(ctx);
+    const allowed = ctx.now < this.#quietFrom ? SEGMENTS_ADDED.atMost : SEGMENTS_ADDED.whenQuiet;
+    if (this.#edition.added > allowed && !this.#isRenewing) void this.#renew(ctx);
     return this.#edition.segments;
   }
 
-  async #update({ db }: Context) {
+  async #update({ db, now }: Context) {
     const before = this.#edition;
     const edition = await (before ? catchUp(db, this.source, before) : readEdition(db, this.source));
     if (this.#edition === before) this.#edition = edition;
+    if (edition.added !== before?.added) this.#quietFrom = later(now, { seconds: 5 });
   }
 
   async #renew({ db, log }: Context) {
-    this.#renewAt = Infinity;
+    this.#isRenewing = true;
     try {
       let edition = await readEdition(db, this.source);
       const serial = await latestSerial(db);
@@ -36,6 +43,6 @@ export class Copy {
     } catch (error) {
       log.warn({ err: error }, 'A catalogue could not be read afresh');
     }
-    this.#renewAt = (this.#edition?.segments.length ?? 0) + SEGMENTS_ADDED;
+    this.#isRenewing = false;
   }
 }

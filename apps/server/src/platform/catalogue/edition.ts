@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Tables } from '#platform';
 import type { Db } from '../database/database';
 import { rowLimit } from '../database/paging';
@@ -6,6 +7,7 @@ import { Segment, type Entry } from './segment';
 
 const SEGMENT_ENTRIES = 25_000;
 const READ_AT_ONCE = 500;
+const CHANGES_AT_ONCE = 5000;
 /** A newest segment with fewer entries is read again with the next change, and not followed by another. */
 const SMALL = 100;
 
@@ -23,6 +25,8 @@ export interface Source {
 export interface Edition {
   serial: number;
   segments: Segment[];
+  /** How many of them changes have added. */
+  added: number;
 }
 
 const readLatest = prepared((db) =>
@@ -43,7 +47,7 @@ export async function readEdition(db: Db, source: Source): Promise<Edition> {
   const segments = [];
   do segments.push(await readSegment(db, source, nextBatches()));
   while (lastId);
-  return { serial, segments };
+  return { serial, segments, added: 0 };
 }
 
 /** Reads again the entries that have changed since. */
@@ -53,7 +57,7 @@ export async function catchUp(db: Db, source: Source, edition: Edition): Promise
     .select(['serial', 'tableName', 'id'])
     .where('serial', '>', edition.serial)
     .orderBy('serial')
-    .limit(rowLimit(10 * READ_AT_ONCE))
+    .limit(rowLimit(CHANGES_AT_ONCE))
     .execute();
   const serial = changes.at(-1)?.serial ?? edition.serial;
   // The log keeps only its latest rows.
@@ -81,7 +85,7 @@ export async function catchUp(db: Db, source: Source, edition: Edition): Promise
     );
     segments.push(await readSegment(db, source, batches));
   }
-  return { serial, segments };
+  return { serial, segments, added: edition.added + segments.length - edition.segments.length };
 }
 
 async function idsAfter(db: Db, { table }: Source, id: string) {
@@ -97,7 +101,11 @@ async function idsAfter(db: Db, { table }: Source, id: string) {
 
 function readSegment(db: Db, { read, usualOrder }: Source, batches: AsyncIterable<string[]> | string[][]) {
   async function* entries() {
-    for await (const ids of batches) yield (await read(db, ids)).sort((a, b) => (a.id < b.id ? -1 : 1));
+    for await (const ids of batches) {
+      yield (await read(db, ids)).sort((a, b) => (a.id < b.id ? -1 : 1));
+      // SQLite's queries block, so other requests get their turn here.
+      if (ids.length === READ_AT_ONCE) await setImmediate();
+    }
   }
   return Segment.of(entries(), usualOrder);
 }

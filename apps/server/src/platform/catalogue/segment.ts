@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { bitsOf, difference, has, NONE, type Bits } from './bits';
-import { bisect, Column } from './column';
+import { bisect, type Column } from './column';
+import { Draft } from './draft';
 
 /** Every field can be searched. Lists can be sorted by a field of which each entry has exactly one value. */
 export interface Entry {
@@ -41,7 +42,7 @@ export interface Order {
 export const isBefore = (one: Place, other: Place) =>
   one.key === other.key ? one.id < other.id : one.key < other.key;
 
-const NO_VALUES = new Column(new Map(), new Uint16Array());
+const NO_VALUES = new Draft().finish(new Uint16Array());
 
 /** Some thousands of entries, indexed by every field. An entry that changes is struck out here, and joins a newer segment. */
 export class Segment {
@@ -55,21 +56,19 @@ export class Segment {
 
   /** `batches` come in the order of their ids. Other requests get a turn between the steps. */
   static async of(batches: AsyncIterable<Entry[]>, usualOrder: string) {
-    const fields = new Map<string, Map<string, number[]>>();
+    const drafts = new Map<string, Draft>();
     let size = 0;
-    for await (const entries of batches) {
-      for (const entry of entries) addTo(fields, entry, size++);
-      await setImmediate();
-    }
+    for await (const entries of batches) for (const entry of entries) addTo(drafts, entry, size++);
 
-    const asRead = Uint16Array.from({ length: size }, (_, position) => position);
-    const { holders: inOrder } = new Column(fields.get(usualOrder) ?? new Map<never, never>(), asRead);
-    const numbers = new Uint16Array(size);
-    inOrder.forEach((position, number) => (numbers[position] = number));
+    const numbers = new Uint16Array(size).map((_, asRead) => asRead);
+    drafts
+      .get(usualOrder)
+      ?.finish(numbers)
+      .holders.forEach((asRead, number) => (numbers[asRead] = number));
     const columns = new Map<string, Column>();
-    for (const [field, holdersByValue] of fields) {
-      columns.set(field, new Column(holdersByValue, numbers));
-      if (holdersByValue.size > 1000) await setImmediate();
+    for (const [field, draft] of drafts) {
+      if (size > 1000) await setImmediate();
+      columns.set(field, draft.finish(numbers));
     }
     return new Segment(columns, usualOrder, size, bitsOf(size, numbers));
   }
@@ -106,12 +105,12 @@ function seek(found: Bits, holders: Uint16Array, from: number, step: number, may
   return -1;
 }
 
-function addTo(fields: Map<string, Map<string, number[]>>, entry: Entry, holder: number) {
+function addTo(drafts: Map<string, Draft>, entry: Entry, holder: number) {
   for (const field in entry) {
-    let holdersByValue = fields.get(field);
-    if (!holdersByValue) fields.set(field, (holdersByValue = new Map<string, number[]>()));
-    const held = entry[field] ?? [];
-    for (const value of Array.isArray(held) ? held : [String(held)])
-      if (!holdersByValue.get(value)?.push(holder)) holdersByValue.set(value, [holder]);
+    const held = entry[field] ?? null;
+    let draft = drafts.get(field);
+    if (!draft) drafts.set(field, (draft = new Draft()));
+    if (Array.isArray(held)) for (const value of held) draft.add(value, holder);
+    else if (held !== null) draft.add(String(held), holder);
   }
 }

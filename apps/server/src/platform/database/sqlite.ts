@@ -10,7 +10,7 @@ import { rowMaker } from './rows';
 import { fixStatistics } from './sqlite-statistics';
 import { isBusy, SqliteWriter } from './sqlite-writer';
 
-const CACHE_KB = 48_000;
+const CACHE_KB = { reading: 40_000, writing: 16_000 };
 
 // Strict tables allow few type names, but enough to tell the four kinds apart when rows are read.
 const columnTypes = { text: 'TEXT', integer: 'INTEGER', boolean: 'INT', json: 'ANY' };
@@ -40,8 +40,8 @@ export function openSqlite(folder: string): Engine {
     writing.pragma(pragma);
   }
   const reading = new Sqlite(path, { readonly: true });
-  for (const connection of [writing, reading])
-    connection.exec(`pragma cache_size = -${CACHE_KB}; pragma temp_store = memory`);
+  writing.exec(`pragma cache_size = -${CACHE_KB.writing}; pragma temp_store = memory`);
+  reading.exec(`pragma cache_size = -${CACHE_KB.reading}; pragma temp_store = memory`);
   const snapshot = sharedSnapshot(reading);
   const writer = new SqliteWriter(writing, snapshot.end);
   const write = runnerFor(writing);

@@ -5,37 +5,35 @@ import {
   type FieldValue,
   type FieldValues,
 } from '@rollbook/contract/fields';
-import { conflict, invalid, type Reader, type Tx } from '#platform';
+import { conflict, invalid, prepared, type Reader, type Tx } from '#platform';
 import { changeOf, spellDay } from '../words';
 import { keyOf } from './keys';
 
 const ROWS_A_STATEMENT = 1000;
 
+const readRows = prepared((db, { fieldIds, ids }: Record<'fieldIds' | 'ids', string[]>) =>
+  db
+    .selectFrom('recordValues')
+    .select(['membershipId', 'field', 'value'])
+    .where('field', 'in', fieldIds)
+    .where('membershipId', 'in', ids),
+);
+
 /** Reads these people's values of these record fields, and gives a way to look up each person's. */
-export async function readValues({ db }: Reader, fields: FieldDefinition[], membershipIds: string[]) {
-  const rows =
-    fields.length > 0 && membershipIds.length > 0
-      ? await db
-          .selectFrom('recordValues')
-          .select(['membershipId', 'field', 'value'])
-          .where(
-            'field',
-            'in',
-            fields.map(({ id }) => id),
-          )
-          .where('membershipId', 'in', membershipIds)
-          .execute()
-      : [];
-  const held = new Map<string, string[]>();
-  for (const { membershipId, field, value } of rows)
-    held.set(membershipId + field, [...(held.get(membershipId + field) ?? []), value]);
-  return (membershipId: string): FieldValues =>
-    Object.fromEntries(
-      fields.flatMap((field) => {
-        const texts = held.get(membershipId + field.id);
-        return texts ? [[field.id, fromTexts(field, texts)]] : [];
-      }),
-    );
+export async function readValues(ctx: Reader, fields: FieldDefinition[], ids: string[]) {
+  const fieldIds = fields.map(({ id }) => id);
+  const rows = fields.length > 0 && ids.length > 0 ? await readRows(ctx, { fieldIds, ids }) : [];
+  const held = new Map<string, typeof rows>(ids.map((id) => [id, []]));
+  for (const row of rows) held.get(row.membershipId)?.push(row);
+  return (membershipId: string): FieldValues => {
+    const own = held.get(membershipId) ?? [];
+    const values: [string, FieldValue][] = [];
+    for (const field of fields) {
+      const texts = own.filter((row) => row.field === field.id).map(({ value }) => value);
+      if (texts.length > 0) values.push([field.id, fromTexts(field, texts)]);
+    }
+    return Object.fromEntries(values);
+  };
 }
 
 function fromTexts({ kind, options }: FieldDefinition, texts: string[]): FieldValue {

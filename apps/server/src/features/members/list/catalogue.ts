@@ -1,6 +1,6 @@
 import { NO_CHAPTER } from '@rollbook/contract/members';
 import type { Duty } from '@rollbook/contract/roles';
-import { catalogue, match, reachOf, searchWords, type Entry, type Member } from '#platform';
+import { catalogue, match, prepared, reachOf, searchWords, type Entry, type Member } from '#platform';
 import { NO_DAY, statusOn } from '../status';
 import type { MembershipRow } from '../tables';
 
@@ -18,6 +18,14 @@ export function isWithinReach({ membership }: Member, duty: Duty) {
   return reach !== 'everywhere' && match.oneOf('chapterId', reach);
 }
 
+const readKeys = prepared((db, { field, ids }: { field: string; ids: string[] }) =>
+  db
+    .selectFrom('recordValues')
+    .select(['membershipId', 'key'])
+    .where('field', '=', field)
+    .where('membershipId', 'in', ids),
+);
+
 export const rollCatalogue = catalogue({
   table: 'memberships',
   follows: { memberships: 'id', recordValues: 'id', memberMarks: 'id' },
@@ -29,12 +37,7 @@ export const rollCatalogue = catalogue({
       .select(['stage', 'suspended', 'departure', 'joinedOn', 'expiresOn', 'userId', 'invited'])
       .where('id', 'in', ids)
       .execute();
-    const values = await db
-      .selectFrom('recordValues')
-      .select(['membershipId', 'field', 'key'])
-      .where('field', 'in', db.selectFrom('fields').select('id').where('scope', '=', 'record'))
-      .where('membershipId', 'in', ids)
-      .execute();
+    const fields = await db.selectFrom('fields').select('id').where('scope', '=', 'record').execute();
 
     const entries = new Map<string, Entry>();
     for (const row of people) {
@@ -53,9 +56,12 @@ export const rollCatalogue = catalogue({
         ...personFields(row),
       });
     }
-    for (const { membershipId, field, key } of values) {
-      const entry = entries.get(membershipId);
-      if (entry) ((entry[recordField(field)] ??= []) as string[]).push(key);
+    for (const { id: field } of fields) {
+      const name = recordField(field);
+      for (const { membershipId, key } of await readKeys({ db }, { field, ids })) {
+        const entry = entries.get(membershipId);
+        if (entry) ((entry[name] ??= []) as string[]).push(key);
+      }
     }
     const marks = db
       .selectFrom('memberMarks')

@@ -1,10 +1,9 @@
 import type { MemberFilter, members } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
-import { match, prefixesIn, type Context, type Member, type Reader } from '#platform';
+import { match, prefixesIn, prepared, type Context, type Member, type Reader } from '#platform';
 import { fieldsOf } from '../fields/definitions';
 import { readValues } from '../fields/values';
-import { presentRollEntry } from '../present';
-import { selectRoll } from '../queries';
+import { presentRollEntry, selectStandings } from '../present';
 import { isWithinReach, rollCatalogue } from './catalogue';
 import { criteriaOf } from './filter';
 
@@ -42,11 +41,12 @@ export async function pageOfRoll<Item extends { id: string }>(
   });
 }
 
+const readRows = prepared((db, { ids }: { ids: string[] }) =>
+  selectStandings(db).select(['email', 'phone', 'address', 'userId']).where('memberships.id', 'in', ids),
+);
+
 async function readMembers(ctx: Reader<Member>, ids: string[]) {
-  const rows = await selectRoll(ctx)
-    .select(['phone', 'address', 'userId'])
-    .where('memberships.id', 'in', ids)
-    .execute();
+  const rows = await readRows(ctx, { ids });
   const valuesOf = await readValues(ctx, await fieldsOf(ctx, 'record'), ids);
   return rows.map((row) => ({
     phone: row.phone,

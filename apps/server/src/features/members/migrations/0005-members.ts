@@ -59,15 +59,7 @@ export default migration('0005-members', async (schema) => {
   await schema.index('memberships', 'byNumber', ['number'], { unique: true });
   await schema.index('memberships', 'byPhoto', ['photoId']);
   await schema.index('memberships', 'byRole', ['role', 'sortName', 'id']);
-  await schema.index('memberships', 'byStage', [
-    'stage',
-    'id',
-    'suspended',
-    'departure',
-    'joinedOn',
-    'graceEndsOn',
-    'userId',
-  ]);
+  await schema.index('memberships', 'byStage', ['stage', 'id']);
   await schema.index('memberships', 'bySuspension', ['suspended', 'id']);
   await schema.index('memberships', 'byCategory', ['categoryId', 'id']);
   await schema.index('memberships', 'byChapter', ['chapterId', 'id']);

@@ -7,29 +7,27 @@ import {
   fold,
   found,
   invalid,
+  match,
   newId,
   wholeList,
   type Member,
-  type Reader,
+  type Context,
   type Tx,
 } from '#platform';
 import { bulkAction } from '../bulk/bulk-action';
 import { chooseChapter, moveToChapter } from '../commands/move-people';
 import { countSelected } from '../list/selection';
+import { rollCatalogue } from '../list/catalogue';
 import { listChapters } from '../queries';
 import { spellPeople } from '../words';
 import { claimName } from './claim-name';
 import { checkInNoAudience } from './audiences';
 
-export async function listChapterSizes(ctx: Reader) {
-  const sizes = await ctx.db
-    .selectFrom('memberships')
-    .select((eb) => ['chapterId', eb.fn.countAll<number>().as('people')])
-    .groupBy('chapterId')
-    .execute();
-  const sizeOf = new Map(sizes.map(({ chapterId, people }) => [chapterId, people]));
+export async function listChapterSizes(ctx: Context) {
+  const count = await rollCatalogue.counter(ctx);
+  const { items } = await listChapters(ctx);
   return wholeList(
-    (await listChapters(ctx)).items.map((chapter) => ({ ...chapter, people: sizeOf.get(chapter.id) ?? 0 })),
+    items.map((chapter) => ({ ...chapter, people: count(match.is('chapterId', chapter.id)) })),
   );
 }
 
