@@ -38,15 +38,15 @@ const NO_SPACES: Spaces = [];
 const shownOf = (spaces: Spaces, { spaceId }: Filter) => spaces.filter(({ id }) => id === (spaceId ?? id));
 
 export function FeedScreen() {
-  const { path, can } = useCommunity();
+  const { path } = useCommunity();
   const [filter, setFilter] = useAddressState(FeedFilter);
   const [isSearching, setSearching] = useState(false);
   const spaces = useRead(feed.spaces, {}).data?.items ?? NO_SPACES;
   useLive(feedTopics.spaces, [feed.spaces]);
 
-  const { spaceId, q, pinned } = filter;
+  const { spaceId, q } = filter;
   // Not by `memo`, inside which React 19.2 never updates an effect event, and `useLive` has one.
-  const posts = useMemo(() => <Posts {...{ spaces, spaceId, q, pinned }} />, [spaces, spaceId, q, pinned]);
+  const posts = useMemo(() => <Posts {...{ spaces, spaceId, q }} />, [spaces, spaceId, q]);
   const write = `${path('feed', 'write')}${filter.spaceId ? `?spaceId=${filter.spaceId}` : ''}`;
 
   return (

@@ -17,7 +17,7 @@ export function ruler(measured: (number | undefined)[], count: number, guess: nu
       first: rowAt(top),
       end: Math.min(count, rowAt(bottom) + 1),
     }),
-    heightOf(first: number, end: number) {
+    heightOf: (first: number, end: number) => {
       let height = 0;
       for (let row = first; row < end; row++) height += measured[row] ?? guess;
       return height;
