@@ -29,6 +29,7 @@ export { CALENDAR_MIME, toICalendar } from './icalendar';
 export type { IdentityProvider } from './identity-providers';
 export * from './ids';
 export { forgetJobsHolding } from './jobs/forget';
+export { giveWayToUrgentJobs } from './jobs/give-way';
 export { FinalFailure, job, recurringJob, retryDelay } from './jobs/job';
 export { letter } from './letter';
 export { topic } from './live/topic';

@@ -1,10 +1,18 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Channel } from '@rollbook/contract/channels';
 import { EVERY_INBOX } from '@rollbook/contract/notifications';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { loadMember } from '#features/members';
 import { listForEach, obstacleTo } from '#features/notifications';
-import { forbidden, hasDuty, job, Refusal, rowLimit, type Reader, type Tx } from '#platform';
+import {
+  forbidden,
+  giveWayToUrgentJobs,
+  hasDuty,
+  job,
+  Refusal,
+  rowLimit,
+  type Reader,
+  type Tx,
+} from '#platform';
 import { isTargeted, stretchAfter } from '../audience';
 import { updateAnnouncement } from '../commands/update-announcement';
 import { mergeEachName } from '../merge';
@@ -16,8 +24,6 @@ import { addToCounts, skipTheRest } from './results';
 
 /** Few enough that a step holds the database for some tens of milliseconds. */
 const QUEUED_AT_ONCE = 1000;
-/** Between steps, so that work of many short turns, such as mailing a code, does not wait a step for each. */
-const REST_MS = 5;
 
 /** An announcement reaches only those whom its sender could write to at the moment that it goes. */
 export async function senderOf(ctx: Reader, authorId: string, { duty }: Target) {
@@ -94,7 +100,7 @@ export const queueRecipients = job('queue announcement', {}, async (ctx, { id }:
   if (!target || reachedId === null) return;
   try {
     const targeted = await isTargeted(ctx.as(await senderOf(ctx, authorId, target)), target);
-    for (let next: string | null = reachedId; next !== null; await setTimeout(REST_MS)) {
+    for (let next: string | null = reachedId; next !== null; await giveWayToUrgentJobs(ctx)) {
       const afterId: string = next;
       next = await ctx.transaction((tx) => queueStretch(tx, id, afterId, targeted));
     }
