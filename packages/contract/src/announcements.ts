@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Channel, SetUp } from './channels';
+import { exportOf } from './exports';
 import { Document } from './files';
 import { Person } from './members';
 import { operations } from './operation';
@@ -209,4 +210,5 @@ export const communications = operations('communications', {
     input: PageInput.extend(DeliveryFilter.shape),
     output: pageOf(Delivery),
   },
+  exportDeliveries: exportOf('/c/:slug/communications/:id/deliveries', DeliveryFilter.shape),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportOf } from './exports';
 import { FieldDefinition, FieldValues, FormattedField, Key, keyedList } from './fields';
 import { Document } from './files';
 import { Person } from './members';
@@ -197,6 +198,7 @@ export const applications = operations('applications', {
     input: z.object({ note: prose().default('') }),
   },
 
+  export: exportOf('/c/:slug/applications', QueueFilter.shape),
   list: {
     method: 'GET',
     path: '/c/:slug/applications',

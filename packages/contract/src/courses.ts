@@ -172,7 +172,7 @@ export const courses = operations('courses', {
     path: '/c/:slug/courses/:courseId/classes/:id/calendar',
     summary: 'A live class as an iCalendar file',
     transfer: 'download',
-    takesPass: true,
+    takesPass: 'lasting',
   },
   reviews: {
     method: 'GET',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { exportOf } from './exports';
 import { FieldKind } from './fields';
+import { Document } from './files';
 import { Change, MemberFilter, MemberOrder } from './members';
 import { operations } from './operation';
 import { Created, Id, Instant, Named, optionalLine, pageOf, PageInput, PlausibleDay } from './schemas';
@@ -195,6 +196,19 @@ export const imports = operations('imports', {
   },
   undo: { method: 'POST', path: '/c/:slug/imports/:id/undo', summary: 'Start undoing an import' },
   exportRoll: exportOf('/c/:slug/members', { ...MemberFilter.shape, ...MemberOrder.shape }),
+  prepareCommunity: {
+    method: 'POST',
+    path: '/c/:slug/archive',
+    summary: 'A short-lived address for the download of the whole community',
+    output: Document.pick({ url: true, name: true, mime: true }),
+  },
+  community: {
+    method: 'GET',
+    path: '/c/:slug/archive',
+    summary: 'The whole community, records and files, as a ZIP archive. The download is logged',
+    transfer: 'download',
+    takesPass: 'brief',
+  },
   discard: {
     method: 'DELETE',
     path: '/c/:slug/imports/:id',

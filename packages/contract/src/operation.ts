@@ -15,7 +15,7 @@ interface Declaration {
   /** The app's outbox may send it again at any later time, so its idempotency keys are kept for ever. */
   queued?: true;
   /** For a player or a link, which can send no header: a `pass` in its address stands in for the access token. */
-  takesPass?: true;
+  takesPass?: 'lasting' | 'brief';
 }
 
 export interface Operation extends Declaration {

@@ -23,10 +23,10 @@ export const privacy = operations('privacy', {
   },
   archive: {
     method: 'GET',
-    path: '/archive',
-    summary: 'Fetch the archive by that address',
-    input: z.object({ ticket: z.string().max(400) }),
+    path: '/me/data/archive',
+    summary: 'That archive',
     transfer: 'download',
+    takesPass: 'brief',
   },
   deletionPreview: {
     method: 'GET',

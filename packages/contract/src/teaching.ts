@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { CourseStatus, EnrolmentState, LessonContent, LessonType, Ratings, Steps } from './courses';
-import { Person } from './members';
 import { Awards } from './credits';
+import { exportOf } from './exports';
+import { Person } from './members';
 import { Amount } from './money';
 import { operations } from './operation';
 import { markdown } from './rich-text';
@@ -110,6 +111,8 @@ export const teaching = operations('teaching', {
     input: PageInput.extend({ status: CourseStatus.optional() }),
     output: pageOf(CourseFigures),
   },
+  exportOverview: exportOf('/c/:slug/teaching/courses', { status: CourseStatus.optional() }),
+  exportLearners: exportOf('/c/:slug/teaching/learners', LearnerFilter.shape),
   learners: {
     method: 'GET',
     path: '/c/:slug/teaching/learners',

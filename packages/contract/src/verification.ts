@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportOf } from './exports';
 import { Document } from './files';
 import { Selection, Standing } from './members';
 import { operations } from './operation';
@@ -86,6 +87,7 @@ export const verification = operations('verification', {
     input: PageInput.extend(VerificationFilter.shape),
     output: pageOf(VerificationEntry),
   },
+  export: exportOf('/c/:slug/verifications', VerificationFilter.shape),
   get: {
     method: 'GET',
     path: '/c/:slug/members/:id/verification',

@@ -50,7 +50,7 @@ export const videoFiles = operations('videoFiles', {
     path: '/c/:slug/video-files/:id/stream',
     summary: 'A video as MP4, whole or by Range',
     transfer: 'download',
-    takesPass: true,
+    takesPass: 'lasting',
   },
   playback: {
     method: 'GET',

@@ -17,7 +17,7 @@ async function queriesOf(entry, world) {
   const input = await inputFor(entry, world, persona);
   const page = entry.operation.input?.shape?.limit && { limit: 100 };
   // The first use of a catalogue reads it, 500 entries at a time.
-  if (page) await world[persona].call(entry.operation, input);
+  if (page || entry.operation.input?.shape?.format) await world[persona].call(entry.operation, input);
   server.logs.length = 0;
   await world[persona].call(entry.operation, { ...input, ...page });
   return server.logs.filter((line) => line.includes('"sql":')).length;

@@ -5,6 +5,7 @@ import { Section as SectionName, SECTIONS } from '@rollbook/contract/sections';
 import { setup } from '@rollbook/contract/setup';
 import { useState } from 'react';
 import { ReachBanner } from '@/features/communities/reach-banner';
+import { DownloadPanel } from '@/features/imports/download-panel';
 import { ChannelsPanel } from '@/features/notifications/channels-panel';
 import { RetentionPanel } from '@/features/privacy/retention-panel';
 import { PublicPagePanel } from '@/features/profiles/public-page-panel';
@@ -46,6 +47,7 @@ export function SettingsScreen() {
             <ChannelsPanel />
             <PublicPagePanel />
             <RetentionPanel />
+            <DownloadPanel />
           </>
         )}
       </QueryView>

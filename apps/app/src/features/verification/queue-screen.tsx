@@ -8,6 +8,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { PersonCell } from '@/features/members/person-cell';
 import { useList, useLive, useRead } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Avatar,
@@ -56,12 +57,14 @@ export function QueueScreen() {
       fill
       back={useBackTo('admin')}
       actions={
-        policy &&
-        can(verification.setPolicy) && (
-          <SheetButton label="Proof and schedule">
-            {(close) => <PolicyForm policy={policy} close={close} />}
-          </SheetButton>
-        )
+        <>
+          <ExportButton operation={verification.export} filter={filter} name="Verifications" />
+          {policy && can(verification.setPolicy) && (
+            <SheetButton label="Proof and schedule">
+              {(close) => <PolicyForm policy={policy} close={close} />}
+            </SheetButton>
+          )}
+        </>
       }
     >
       <Tabs

@@ -8,7 +8,16 @@ import { Channel } from '@rollbook/contract/channels';
 import type { Input } from '@rollbook/contract/operation';
 import { sql, type NotNull } from 'kysely';
 import { presentDocument } from '#features/files';
-import { nameOf, namesOf, presentPerson, readFound, searchFor, selectPeople } from '#features/members';
+import {
+  exportTable,
+  numberCell,
+  nameOf,
+  namesOf,
+  presentPerson,
+  readFound,
+  searchFor,
+  selectPeople,
+} from '#features/members';
 import { found, prepared, readPage, type Member, type Reader } from '#platform';
 import { isManagedBy } from './access';
 import { mergeName } from './merge';
@@ -128,3 +137,12 @@ export async function listDeliveries(ctx: Reader<Member>, input: Input<typeof co
       });
   return { items: items.map((row) => ({ ...row, person: presentPerson(ctx, row) })), next };
 }
+
+export const exportDeliveries = exportTable('Deliveries', listDeliveries, () => ({
+  Member: ({ person }) => person.name,
+  Category: ({ person }) => person.category,
+  Chapter: ({ person }) => person.chapter,
+  Result: ({ state }) => state,
+  Reason: ({ reason }) => reason,
+  Tries: ({ tries }) => numberCell(tries),
+}));

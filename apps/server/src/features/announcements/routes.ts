@@ -8,7 +8,7 @@ import { audienceChoices, countReach } from './audience';
 import { attach, createDraft, detach, removeDraft, saveDraft } from './commands/save-draft';
 import { cancel, sendDraft } from './commands/send';
 import { sendTest } from './commands/send-test';
-import { getCommunication, listCommunications, listDeliveries } from './queries';
+import { exportDeliveries, getCommunication, listCommunications, listDeliveries } from './queries';
 import { getReceived, listReceived } from './received';
 
 export const routes = [
@@ -31,6 +31,7 @@ export const routes = [
   write(communications.send, announces, sendDraft),
   write(communications.cancel, announces, cancel),
   read(communications.deliveries, announces, listDeliveries),
+  read(communications.exportDeliveries, announces, exportDeliveries),
 ];
 
 export const topics = [topic(COMMUNICATIONS_TOPIC, announces)];

@@ -7,7 +7,15 @@ import {
 } from '@rollbook/contract/applications';
 import type { Input } from '@rollbook/contract/operation';
 import type { InferResult } from 'kysely';
-import { isWithinReach, keepsTheRoll, personFields, presentPerson, selectPeople } from '#features/members';
+import {
+  dayCell,
+  exportTable,
+  isWithinReach,
+  keepsTheRoll,
+  personFields,
+  presentPerson,
+  selectPeople,
+} from '#features/members';
 import {
   catalogue,
   found,
@@ -64,6 +72,16 @@ export const listApplications = (ctx: Context<Member>, input: Input<typeof appli
     descending: input.waiting !== 'true',
     read: async (ids) => (await readRows(ctx, { ids })).map((row) => presentEntry(ctx, row)),
   });
+
+export const exportApplications = exportTable('Applications', listApplications, (ctx) => ({
+  Applicant: ({ applicant }) => applicant.name,
+  Category: ({ category }) => category?.name,
+  Chapter: ({ applicant }) => applicant.chapter,
+  Status: ({ status }) => status,
+  Step: ({ steps, currentStep }) => steps[(currentStep ?? 0) - 1]?.name,
+  Begun: ({ createdAt }) => dayCell(ctx, createdAt),
+  Submitted: ({ submittedAt }) => dayCell(ctx, submittedAt),
+}));
 
 function matchOf(ctx: Reader<Member>, { q, status, step, categoryId, incomplete, waiting }: QueueFilter) {
   const { membership } = ctx.actor;

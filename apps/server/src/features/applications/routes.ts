@@ -11,7 +11,7 @@ import { saveDetails } from './commands/save-details';
 import { replyToRequest, submitApplication, turnToStep } from './commands/submit-application';
 import { listForms, saveForm } from './forms';
 import { getOwnApplication } from './own';
-import { getApplication, listApplications } from './queue';
+import { exportApplications, getApplication, listApplications } from './queue';
 
 export const routes = [
   read(applications.forms, reviews, listForms),
@@ -31,6 +31,7 @@ export const routes = [
   write(applications.reply, onRecord, replyToRequest),
 
   read(applications.list, reviews, listApplications),
+  read(applications.export, reviews, exportApplications),
   read(applications.get, reviews, getApplication),
   write(applications.startReview, reviews, startReview),
   write(applications.approve, reviews, decide('approved')),

@@ -20,6 +20,7 @@ import {
 import { downloadCalendar, listClasses } from './classes';
 import { enrol, enrolByHand, leaveCourse, withdrawLearner } from './commands/enrol';
 import { finishLesson, openLesson } from './commands/study';
+import { exportFigures, exportLearners } from './exports';
 import { listTeachers } from './faculty';
 import { getLesson } from './lessons';
 import { openCourse } from './open';
@@ -43,6 +44,8 @@ export const routes = [
 
   read(teaching.overview, mayTeach, listFigures),
   read(teaching.learners, mayTeach, listLearners),
+  read(teaching.exportOverview, mayTeach, exportFigures),
+  read(teaching.exportLearners, mayTeach, exportLearners),
   read(teaching.teachers, mayTeach, listTeachers),
   read(teaching.candidates, mayTeach, findCandidates),
   write(teaching.create, mayTeach, createCourse),

@@ -1,8 +1,9 @@
 import { IMPORT_LIMITS, imports, ImportSettings } from '@rollbook/contract/imports';
 import { receiveUnreadFile, recordFile } from '#features/files';
 import { designsCategories, keepsTheRoll } from '#features/members';
-import { read, write } from '#platform';
+import { isOwner, read, write } from '#platform';
 import { applyImport, createImport, discardImport, rehearseAgain, undoImport } from './commands';
+import { downloadCommunity, prepareCommunity } from './community/download';
 import { exportRoll } from './export-roll';
 import { rehearsing } from './jobs';
 import { downloadRefused, getImport, listImports, listRows } from './queries';
@@ -33,4 +34,6 @@ export const routes = [
   write(imports.undo, mayImport, undoImport),
   write(imports.discard, mayImport, discardImport),
   read(imports.exportRoll, keepsTheRoll, exportRoll),
+  read(imports.prepareCommunity, isOwner, prepareCommunity),
+  read(imports.community, isOwner, downloadCommunity),
 ];

@@ -4,11 +4,13 @@ import { describeDownload } from '#features/files';
 import {
   everyPage,
   toCsv,
+  todayIn,
   toXlsx,
   XLSX_MIME,
   type Batches,
   type Cell,
   type Member,
+  type Reader,
   type RequestContext,
 } from '#platform';
 import { logActivity } from './activity-log';
@@ -21,6 +23,13 @@ const FORMATS = {
 
 /** Each header with the way to its cell. */
 export type Columns<Item> = Record<string, (item: Item) => Cell>;
+
+export const numberCell = (value: number | null): Cell =>
+  value === null ? null : { decimal: String(value) };
+
+/** The community's day at an instant. */
+export const dayCell = ({ community }: Reader, instant: string | null): Cell =>
+  instant && { day: todayIn(community.timeZone, instant) };
 
 export async function* tableOf<Item>(
   columns: Columns<Item>,

@@ -48,7 +48,7 @@ export {
   memberRenamed,
   suspensionChanged,
 } from './facts';
-export { exportTable, sendTable, tableOf, type Columns } from './export-table';
+export { dayCell, exportTable, numberCell, sendTable, tableOf, type Columns } from './export-table';
 export { lockCommunity } from './commands/lock-community';
 export { criteriaOf } from './list/filter';
 export { pageOfRoll } from './list/list-members';

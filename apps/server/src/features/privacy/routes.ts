@@ -1,5 +1,5 @@
 import { privacy } from '@rollbook/contract/privacy';
-import { anyone, isOwner, onRecord, read, signedIn, write } from '#platform';
+import { isOwner, onRecord, read, signedIn, write } from '#platform';
 import { downloadArchive, prepareArchive } from './archive';
 import { confirmDeletion, deleteAccount } from './commands/delete-account';
 import { leaveCommunity } from './commands/leave-community';
@@ -9,7 +9,7 @@ import { getRetention, setRetention } from './retention';
 export const routes = [
   read(privacy.data, signedIn, (ctx) => gatherData(ctx, ctx.actor.user.id)),
   read(privacy.prepareArchive, signedIn, prepareArchive),
-  read(privacy.archive, anyone, downloadArchive),
+  read(privacy.archive, signedIn, downloadArchive),
   read(privacy.deletionPreview, signedIn, previewDeletion),
   write(privacy.deleteAccount, signedIn, { prepare: confirmDeletion, run: deleteAccount }),
   write(privacy.leave, onRecord, leaveCommunity),

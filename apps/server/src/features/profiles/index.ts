@@ -14,6 +14,7 @@ export const profilesFeature: Feature = {
 /** Apart from profiles, since author lines still lead to people's pages while the directory is switched off. */
 export const directoryFeature: Feature = { section: 'directory', routes: directoryRoutes };
 
+export { audienceOf, maySee } from './access';
 export { updateProfile } from './commands/update-profile';
 export { listingOf } from './directory/listing';
 export { saveSettings as saveDirectorySettings } from './directory/settings';

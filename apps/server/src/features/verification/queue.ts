@@ -1,6 +1,13 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { verification, VerificationReview } from '@rollbook/contract/verification';
-import { isWithinReach, presentStanding, selectStandings, withinReach } from '#features/members';
+import {
+  dayCell,
+  exportTable,
+  isWithinReach,
+  presentStanding,
+  selectStandings,
+  withinReach,
+} from '#features/members';
 import { found, match, prefixesIn, prepared, type Context, type Member, type Reader } from '#platform';
 import { permissions } from './access';
 import { rounds } from './catalogue';
@@ -48,3 +55,12 @@ export async function getReview(ctx: Reader<Member>, { id }: { id: string }): Pr
     can: permissions(ctx.actor, person, row?.status),
   };
 }
+
+export const exportVerifications = exportTable('Verifications', listVerifications, (ctx) => ({
+  Member: ({ member }) => member.name,
+  Number: ({ member }) => member.number,
+  Category: ({ member }) => member.category,
+  Chapter: ({ member }) => member.chapter,
+  Status: ({ status }) => status,
+  Since: ({ at }) => dayCell(ctx, at),
+}));

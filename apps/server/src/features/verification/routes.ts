@@ -7,7 +7,7 @@ import { asking, withdrawing } from './commands/ask-many';
 import { setDraft, submit } from './commands/respond';
 import { askMember, decide, withdrawRequest } from './commands/review';
 import { getOwnVerification, getPolicy } from './queries';
-import { getReview, listVerifications } from './queue';
+import { exportVerifications, getReview, listVerifications } from './queue';
 import { previewPolicy, setPolicy } from './schedule';
 
 export const routes = [
@@ -20,6 +20,7 @@ export const routes = [
   write(verification.submit, onRecord, submit),
 
   read(verification.list, keepsTheRoll, listVerifications),
+  read(verification.export, keepsTheRoll, exportVerifications),
   read(verification.get, keepsTheRoll, getReview),
   write(verification.ask, keepsTheRoll, askMember),
   write(verification.withdraw, keepsTheRoll, withdrawRequest),

@@ -15,6 +15,7 @@ export type Db = Omit<
   scopeKey: string;
   /** For statements that this handle has compiled. */
   run: Run;
+  keySql: Engine['keySql'];
 };
 
 export interface Database {
@@ -55,7 +56,11 @@ export async function openDatabase(
       createQueryCompiler: () => new Compiler(scope),
       createIntrospector: unsupported,
     };
-    return Object.assign(new Kysely<Tables>({ dialect }), { run, scopeKey: engine.name + keyOfScope(scope) });
+    return Object.assign(new Kysely<Tables>({ dialect }), {
+      run,
+      scopeKey: engine.name + keyOfScope(scope),
+      keySql: engine.keySql,
+    });
   }
 
   try {

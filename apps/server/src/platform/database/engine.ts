@@ -15,6 +15,8 @@ export interface Engine {
   tableOptions: { usual: string; mostlyKey: string };
   /** Selects `tableName`, `columnName` and `type` for every column. */
   columnsSql: string;
+  /** Selects the `name` of each column in the primary key of the table that is its parameter, in order. */
+  keySql: string;
   /** Keeps a second process from migrating at the same time. */
   migrationLockSql: string;
   /** Makes the triggers that add a table's changes to the change log. */

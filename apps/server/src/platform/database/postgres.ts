@@ -51,6 +51,9 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     tableOptions: { usual: '', mostlyKey: '' },
     columnsSql: `select table_name, column_name, data_type as type
       from information_schema.columns where table_schema = current_schema()`,
+    keySql: `select attname::text as name from pg_index
+      join pg_attribute on attrelid = indrelid and attnum = any(indkey)
+      where indrelid = to_regclass($1) and indisprimary order by array_position(indkey, attnum)`,
     logChangesSql: postgresTriggers,
     migrationLockSql: `select pg_advisory_xact_lock(hashtext('rollbook migrations'))`,
     read: runnerFor(pool),

@@ -54,6 +54,7 @@ export function openSqlite(folder: string): Engine {
     tableOptions: { usual: 'strict', mostlyKey: 'strict, without rowid' },
     columnsSql: `select t.name as table_name, c.name as column_name, c.type
       from sqlite_schema t, pragma_table_info(t.name) c where t.type = 'table'`,
+    keySql: 'select name from pragma_table_info(?) where pk > 0 order by pk',
     logChangesSql: sqliteTriggers,
     migrationLockSql: 'select 1',
     afterMigrating: () => fixStatistics(writing),

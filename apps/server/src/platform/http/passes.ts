@@ -5,20 +5,28 @@ import type { Reader } from '../context';
 import { forbidden } from '../refusal';
 import { signAccessToken } from './access-tokens';
 
-/** A pass lasts one to two windows, and is the same throughout one, so that a player keeps what it has fetched. */
+/** A lasting pass holds for one to two windows, and is the same throughout one, so that a player keeps what it has fetched. */
 const WINDOW_MS = 12 * 3600_000;
+const BRIEF_MS = 120_000;
 const PURPOSE = 'pass';
 const MARK = '?pass=';
 
 /** An address that makes this one call as the actor. Each use is judged afresh, and it ends with their sign-in. */
-export function addressWithPass<Op extends Operation & { takesPass: true }>(
-  { actor, community, keys, now }: Reader<SignedIn>,
+export function addressWithPass<Op extends Operation & { takesPass: string }>(
+  ctx: Reader<SignedIn>,
   operation: Op,
   args: Args<Op>,
 ) {
-  const { path } = toRequest(operation, args, { slug: community.slug });
-  const claim = `${actor.user.signInId}~${(Math.floor(Date.parse(now) / WINDOW_MS) + 2) * WINDOW_MS}`;
-  return `${path}${MARK}${claim}~${keys.sign(PURPOSE, `${path} ${claim}`)}`;
+  const { path } = toRequest(
+    operation,
+    args,
+    operation.path.includes(':slug') ? { slug: ctx.community.slug } : {},
+  );
+  const now = Date.parse(ctx.now);
+  const endsAt =
+    operation.takesPass === 'brief' ? now + BRIEF_MS : (Math.floor(now / WINDOW_MS) + 2) * WINDOW_MS;
+  const claim = `${ctx.actor.user.signInId}~${endsAt}`;
+  return `${path}${MARK}${claim}~${ctx.keys.sign(PURPOSE, `${path} ${claim}`)}`;
 }
 
 export function tokenForPass(ctx: Reader, address: string) {

@@ -1,6 +1,5 @@
-import { PassThrough, Readable } from 'node:stream';
 import escapeHtml from 'escape-html';
-import { ZipFile } from 'yazl';
+import { toZip } from '../zip';
 import type { Batches, Cell } from './cells';
 
 // One sheet of plain cells needs little of the format, and written directly it takes a fraction of a library's time.
@@ -75,14 +74,8 @@ async function* sheetXml(batches: Batches) {
   yield '</sheetData></worksheet>';
 }
 
-export function toXlsx(batches: Batches) {
-  const zip = new ZipFile();
-  const output = zip.outputStream.pipe(new PassThrough());
-  const sheet = Readable.from(sheetXml(batches), { objectMode: false }).on('error', (error) =>
-    output.destroy(error),
-  );
-  for (const [path, xml] of Object.entries(FIXED_PARTS)) zip.addBuffer(Buffer.from(xml), path);
-  zip.addReadStream(sheet, 'xl/worksheets/sheet1.xml', { compressionLevel: 2 });
-  zip.end();
-  return output.once('close', () => sheet.destroy());
-}
+export const toXlsx = (batches: Batches) =>
+  toZip([
+    ...Object.entries(FIXED_PARTS).map(([path, text]) => ({ path, text })),
+    { path: 'xl/worksheets/sheet1.xml', text: sheetXml(batches) },
+  ]);

@@ -26,11 +26,11 @@ export const cases = [
   { operation: communications.reach, allowed: ANNOUNCERS, input: () => ({ audience: {} }) },
   { operation: communications.create, allowed: ANNOUNCERS, input: () => NOTICE },
   { operation: communications.get, allowed: OFFICE, input: sent },
-  {
-    operation: communications.deliveries,
+  ...[communications.deliveries, communications.exportDeliveries].map((operation) => ({
+    operation,
     allowed: OFFICE,
     input: async (world) => ({ ...(await sent(world)), channel: 'push' }),
-  },
+  })),
   { operation: communications.save, allowed: OFFICE, input: draftWith({ ...NOTICE, audience: {} }) },
   { operation: communications.remove, allowed: OFFICE, input: newDraft },
   { operation: communications.attach, allowed: OFFICE, input: draftWith({ file }) },

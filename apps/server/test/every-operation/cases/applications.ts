@@ -48,6 +48,7 @@ export const cases = [
   },
 
   { operation: applications.list, allowed: REVIEWERS },
+  { operation: applications.export, allowed: REVIEWERS },
   { operation: applications.get, allowed: OFFICE, input: ({ submittedId }) => ({ id: submittedId }) },
   {
     operation: applications.get,

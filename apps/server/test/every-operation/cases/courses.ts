@@ -105,13 +105,19 @@ export const cases = [
   { operation: courses.leave, allowed: ['member'], input: joined },
   ...byTeachers.map(([operation, input]) => ({ operation, allowed: TEACHERS, input })),
   { operation: courses.enrol, allowed: TAKING_PART, input: plus(spare, () => ({ acceptTerms: true })) },
-  ...[teaching.overview, teaching.learners, teaching.teachers, teaching.candidates, teaching.create].map(
-    (operation) => ({
-      operation,
-      allowed: [...TEACHERS, 'officer'],
-      input: () => ({ title: 'New', q: 'p' }),
-    }),
-  ),
+  ...[
+    teaching.overview,
+    teaching.exportOverview,
+    teaching.learners,
+    teaching.exportLearners,
+    teaching.teachers,
+    teaching.candidates,
+    teaching.create,
+  ].map((operation) => ({
+    operation,
+    allowed: [...TEACHERS, 'officer'],
+    input: () => ({ title: 'New', q: 'p' }),
+  })),
   {
     operation: teaching.removeReview,
     allowed: RUNNING,

@@ -49,6 +49,8 @@ export const cases = [
     { operation: imports.apply, input: fresh },
     { operation: imports.undo, input: applied },
   ].map((entry) => ({ ...entry, allowed: OFFICE })),
+  { operation: imports.prepareCommunity, allowed: ['owner'] },
+  { operation: imports.community, allowed: ['owner'] },
   {
     operation: imports.exportRoll,
     allowed: [...OFFICE, 'officer'],

@@ -41,6 +41,7 @@ export const cases = [
   },
 
   { operation: verification.list, allowed: KEEPERS, input: () => ({ status: 'failed' }) },
+  { operation: verification.export, allowed: KEEPERS, input: () => ({ status: 'failed' }) },
   { operation: verification.get, allowed: OFFICE, input: ({ member }) => ({ id: member.id }) },
   { operation: verification.ask, allowed: OFFICE, input: aRecord },
   {

@@ -7,6 +7,7 @@ import {
 import { CHANNELS, type Channel } from '@rollbook/contract/channels';
 import { describePerson } from '@/features/members/words';
 import { useList } from '@/platform/api';
+import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Avatar,
@@ -86,7 +87,16 @@ export function Deliveries({ id, byChannel, recipients, status }: Communication)
           title={dotted(CHANNELS[opened].label, filter.state && RESULTS[filter.state].label)}
           onClose={() => open({ channel: undefined, state: undefined, q: undefined })}
         >
-          <SearchField label="Search by name" value={filter.q} onChange={(q) => open({ q })} />
+          <Row gap={8}>
+            <Column grow>
+              <SearchField label="Search by name" value={filter.q} onChange={(q) => open({ q })} />
+            </Column>
+            <ExportButton
+              operation={communications.exportDeliveries}
+              filter={{ id, channel: opened, ...filter }}
+              name="Deliveries"
+            />
+          </Row>
           <Recipients id={id} channel={opened} {...filter} />
         </Sheet>
       )}

@@ -10,6 +10,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { PersonCell } from '@/features/members/person-cell';
 import { useList, useLive, useRead } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Avatar,
@@ -73,7 +74,13 @@ export function QueueScreen() {
   const hrefOf = ({ id }: QueueEntry) => path('admin', 'applications', id);
 
   return (
-    <Screen title="Applications" width="full" fill back={useBackTo('admin')}>
+    <Screen
+      title="Applications"
+      width="full"
+      fill
+      back={useBackTo('admin')}
+      actions={<ExportButton operation={applications.export} filter={filter} name="Applications" />}
+    >
       <Tabs
         tabs={labelledOptions(VIEWS)}
         value={view}

@@ -4,6 +4,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { z } from 'zod';
 import { useList } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Button,
@@ -81,6 +82,7 @@ export function CourseTable() {
           value={filter.status}
           onChange={(status) => setFilter({ status })}
         />
+        <ExportButton operation={teaching.exportOverview} filter={filter} name="Courses" />
       </Toolbar>
       <DataTable
         label="Courses"

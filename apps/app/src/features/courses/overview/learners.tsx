@@ -6,6 +6,7 @@ import { PersonCell } from '@/features/members/person-cell';
 import { useList } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ConfirmWrite } from '@/platform/confirm-write';
+import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Avatar,
@@ -88,6 +89,7 @@ export function Learners({ courseId, children }: { courseId?: string; children?:
             onRemove={() => setFilter({ membershipId: '' })}
           />
         ) : null}
+        <ExportButton operation={teaching.exportLearners} filter={{ ...filter, courseId }} name="Learners" />
         {children}
       </Toolbar>
       {filter.only === 'stuck' && (
