@@ -73,14 +73,14 @@ export async function listLearners(ctx: Reader<Member>, input: Input<typeof teac
   const { courseId, membershipId, only } = input;
   if (courseId) await openToTeach(ctx, courseId);
 
+  // These two lists have an order of their own, whose index must lead.
+  const itsCourse = only === 'stuck' || input.q ? unindexed('courseId') : 'courseId';
   const matches = db
     .selectFrom('enrolments')
     .select('id')
     .where(isTaughtBy(actor, unindexed('enrolments.courseId')))
     .where((eb) => eb.and({ membershipId }))
-    .where((eb) =>
-      courseId ? eb(only === 'stuck' ? unindexed('courseId') : 'courseId', '=', courseId) : eb.lit(true),
-    )
+    .where((eb) => (courseId ? eb(itsCourse, '=', courseId) : eb.lit(true)))
     .where((eb) => (only ? isAmong(only, now) : eb('state', '!=', 'withdrawn')));
   const hits = (await searchFor(ctx, 'name', input.q))?.hits.select(['word', 'personName', 'personId']);
   // A search goes in the order of its index, so that a page costs the same however many match.
