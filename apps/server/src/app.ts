@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
+import { activitiesFeature } from '#features/activities';
 import { announcementsFeature } from '#features/announcements';
 import { applicationsFeature } from '#features/applications';
 import { cardsFeature, photoFeature } from '#features/cards';
@@ -23,6 +24,7 @@ import { notificationsFeature } from '#features/notifications';
 import { paymentsFeature } from '#features/payments';
 import { privacyFeature } from '#features/privacy';
 import { directoryFeature, profilesFeature } from '#features/profiles';
+import { questionsFeature } from '#features/questions';
 import { setupFeature } from '#features/setup';
 import { teamFeature } from '#features/team';
 import { verificationFeature } from '#features/verification';
@@ -63,6 +65,8 @@ export const features = [
   duesFeature,
   applicationsFeature,
   importsFeature,
+  activitiesFeature,
+  questionsFeature,
   certificatesFeature,
   feedFeature,
   videosFeature,

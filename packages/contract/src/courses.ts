@@ -174,6 +174,13 @@ export const courses = operations('courses', {
     transfer: 'download',
     takesPass: 'lasting',
   },
+  upload: {
+    method: 'POST',
+    path: '/c/:slug/course-files',
+    summary: 'Upload a file for work, a question or an answer. It is deleted unless it is used within a week',
+    transfer: 'upload',
+    output: Document,
+  },
   reviews: {
     method: 'GET',
     path: '/c/:slug/courses/:courseId/reviews',

@@ -45,6 +45,13 @@ export const Document = z.object({
 });
 export type Document = z.infer<typeof Document>;
 
+export const MOST_ATTACHED = 10;
+/** Files that were uploaded beforehand, or that it has already. */
+export const Attached = z
+  .array(z.object({ id: Id }))
+  .max(MOST_ATTACHED)
+  .default([]);
+
 export const files = operations('files', {
   download: {
     method: 'GET',

@@ -4,7 +4,7 @@ import { Person } from './members';
 import { operations } from './operation';
 import { Id, Instant, pageOf, PageInput, prose } from './schemas';
 
-export const ReportKind = z.enum(['post', 'comment', 'message', 'person']);
+export const ReportKind = z.enum(['post', 'comment', 'question', 'answer', 'message', 'person']);
 export type ReportKind = z.infer<typeof ReportKind>;
 
 const Decision = z.object({

@@ -6,7 +6,7 @@ import { Person } from './members';
 import { Amount } from './money';
 import { operations } from './operation';
 import { markdown } from './rich-text';
-import { Created, Id, Instant, line, Moment, optionalLine, pageOf, PageInput, prose } from './schemas';
+import { Created, Id, Instant, line, Moment, Named, optionalLine, pageOf, PageInput, prose } from './schemas';
 
 export const COURSE_LIMITS = { lessons: 300, classes: 200, faculty: 50, enrolledAtOnce: 200 };
 export const STUCK_AFTER_DAYS = 14;
@@ -110,6 +110,12 @@ export const teaching = operations('teaching', {
     summary: 'The courses that I teach, newest first, with their figures',
     input: PageInput.extend({ status: CourseStatus.optional() }),
     output: pageOf(CourseFigures),
+  },
+  titles: {
+    method: 'GET',
+    path: '/c/:slug/teaching/titles',
+    summary: 'The courses that I teach, by title',
+    output: pageOf(Named),
   },
   exportOverview: exportOf('/c/:slug/teaching/courses', { status: CourseStatus.optional() }),
   exportLearners: exportOf('/c/:slug/teaching/learners', LearnerFilter.shape),

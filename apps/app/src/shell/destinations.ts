@@ -20,6 +20,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import BookUser from 'lucide-react-native/icons/book-user';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
@@ -32,6 +33,7 @@ import Library from 'lucide-react-native/icons/library';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Receipt from 'lucide-react-native/icons/receipt-text';
@@ -177,6 +179,20 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       icon: BookOpen,
       path: ['learning'],
       needs: { id: 'teaching.overview' },
+    },
+    {
+      label: 'Evaluation',
+      hint: 'Assignments and log books to mark',
+      icon: ClipboardCheck,
+      path: ['evaluation'],
+      needs: { id: 'evaluation.list' },
+    },
+    {
+      label: 'Q&A Manager',
+      hint: "Answer learners' questions",
+      icon: MessageCircleQuestion,
+      path: ['questions'],
+      needs: { id: 'questions.queue' },
     },
     {
       label: 'Credit claims',

@@ -13,5 +13,5 @@ export const commentsFeature: Feature = {
 export { dropThreads } from './commands/drop-comments';
 export { asPlainText, writingPresenter } from './present';
 export { COUNTED } from './tallies';
-export { tellMentioned } from './tell-readers';
+export { tellMentioned, tellReaders } from './tell-readers';
 export { commentable } from './threads';

@@ -28,7 +28,8 @@ export async function tellReaders(
   if (others.length === 0) return;
   const people = await readListeners(tx, { ids: others, aboutId, today: tx.today });
   const readers = people.filter((person) => isInAudience(setting.audience, person)).map(({ id }) => id);
-  await notify(tx, readers, {
+  if (readers.length === 0) return;
+  await notify(tx, (await setting.narrow?.(readers)) ?? readers, {
     ...news,
     aboutId,
     title: `${await nameOf(tx, aboutId)} ${deed}`,

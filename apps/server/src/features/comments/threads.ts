@@ -8,12 +8,16 @@ export interface Setting {
   description: string;
   path: string[];
   audience: Audience;
+  /** Where not all of the audience may read it: those of some people who may. */
+  narrow?: (ids: string[]) => Promise<string[]>;
 }
 
 export interface Thread extends Setting {
   authorId: string | null;
   /** Told the thread's id whenever its counts change. */
   topic: string;
+  /** Why it takes no more comments. */
+  closedBecause?: string | undefined;
 }
 
 /** What can be commented on and reacted to. `open` refuses unless the actor may read it. */

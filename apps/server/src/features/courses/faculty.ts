@@ -45,3 +45,8 @@ export function isTaughtBy(actor: Member, courseId: Expression<string>) {
     ? eb.lit(true)
     : eb(courseId, 'in', own.where('courseFaculty.membershipId', '=', actor.membership.id));
 }
+
+export async function listTaught({ db, actor }: Reader<Member>) {
+  const taught = db.selectFrom('courses').where((eb) => isTaughtBy(actor, eb.ref('courses.id')));
+  return wholeList(await taught.select(['id', 'title as name']).orderBy('sortTitle').execute());
+}

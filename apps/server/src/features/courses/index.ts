@@ -25,4 +25,12 @@ export { checkCompletion, lockEnrolment, recheckCourse } from './commands/check-
 export { coursework, type Task } from './coursework';
 export { courseCompleted, courseCopied, deletingCourse } from './facts';
 export { isTaughtBy } from './faculty';
-export { checkNotArchived, openCourse, openToLearn, openToRead, openToTeach, teachersOf } from './open';
+export {
+  checkNotArchived,
+  openCourse,
+  openToLearn,
+  openToRead,
+  openToTeach,
+  readersAmong,
+  teachersOf,
+} from './open';

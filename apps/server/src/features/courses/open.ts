@@ -1,6 +1,6 @@
 import { holdersOf, takesPart } from '#features/members';
 import { conflict, forbidden, found, notFound, prepared, type Member, type Reader } from '#platform';
-import { permissionsIn } from './access';
+import { ENROLLED, permissionsIn } from './access';
 import { selectFaculty } from './faculty';
 import type { CourseRow } from './tables';
 
@@ -61,6 +61,21 @@ export async function openToTeach(ctx: Reader<Member>, id: string) {
 export function checkNotArchived<Course extends Pick<CourseRow, 'status'>>(course: Course) {
   if (course.status === 'archived') throw conflict('This course is archived, so nothing in it can change.');
   return course;
+}
+
+/** Those of these people who are enrolled in the course, or teach it. */
+export async function readersAmong(ctx: Reader, courseId: string, ids: string[]) {
+  const learners = await ctx.db
+    .selectFrom('enrolments')
+    .select('membershipId')
+    .where('courseId', '=', courseId)
+    .where('membershipId', 'in', ids)
+    .where('state', 'in', ENROLLED)
+    .execute();
+  const teachers = [...(await teachersOf(ctx, courseId)), ...(await holdersOf(ctx, 'learning', null))];
+  return ids.filter(
+    (id) => teachers.includes(id) || learners.some(({ membershipId }) => membershipId === id),
+  );
 }
 
 /** Whom to tell of work in a course: its faculty or, where it has none, the staff who run learning. */

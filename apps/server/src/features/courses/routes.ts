@@ -1,7 +1,7 @@
 import { courses } from '@rollbook/contract/courses';
 import { OFFICE_DOCUMENTS } from '@rollbook/contract/files';
 import { teaching } from '@rollbook/contract/teaching';
-import { receiveStaffFile } from '#features/files';
+import { keepLoose, presentDocument, receiveFile, receiveStaffFile } from '#features/files';
 import { takesPart } from '#features/members';
 import { read, topic, write } from '#platform';
 import { mayTeach, runsLearning } from './access';
@@ -21,7 +21,7 @@ import { downloadCalendar, listClasses } from './classes';
 import { enrol, enrolByHand, leaveCourse, withdrawLearner } from './commands/enrol';
 import { finishLesson, openLesson } from './commands/study';
 import { exportFigures, exportLearners } from './exports';
-import { listTeachers } from './faculty';
+import { listTaught, listTeachers } from './faculty';
 import { getLesson } from './lessons';
 import { openCourse } from './open';
 import { listFigures, listLearners } from './overview';
@@ -39,6 +39,10 @@ export const routes = [
   write(courses.finishLesson, takesPart, finishLesson),
   read(courses.classes, takesPart, listClasses),
   read(courses.calendar, takesPart, downloadCalendar),
+  write(courses.upload, takesPart, {
+    prepare: receiveFile({ kinds: OFFICE_DOCUMENTS }),
+    run: async (tx, _, file) => presentDocument(tx, await keepLoose(tx, file)),
+  }),
   read(courses.reviews, takesPart, listReviews),
   write(courses.rate, takesPart, rateCourse),
 
@@ -46,6 +50,7 @@ export const routes = [
   read(teaching.learners, mayTeach, listLearners),
   read(teaching.exportOverview, mayTeach, exportFigures),
   read(teaching.exportLearners, mayTeach, exportLearners),
+  read(teaching.titles, mayTeach, listTaught),
   read(teaching.teachers, mayTeach, listTeachers),
   read(teaching.candidates, mayTeach, findCandidates),
   write(teaching.create, mayTeach, createCourse),

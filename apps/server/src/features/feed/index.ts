@@ -1,5 +1,5 @@
 import type { Feature } from '#platform';
-import { dropLooseImages, emptySpace } from './jobs';
+import { emptySpace } from './jobs';
 import createFeed from './migrations/0082-feed';
 import { provisions } from './provisions';
 import { routes, topics } from './routes';
@@ -10,7 +10,7 @@ export const feedFeature: Feature = {
   migrations: [createFeed],
   routes,
   topics,
-  jobs: [emptySpace, dropLooseImages, fileWords],
+  jobs: [emptySpace, fileWords],
   provides: provisions,
 };
 

@@ -1,6 +1,4 @@
-import { inEachCommunity } from '#features/communities';
-import { deleteFiles } from '#features/files';
-import { job, later, recurringJob, rowLimit, type Tx } from '#platform';
+import { job, rowLimit, type Tx } from '#platform';
 import { dropPosts } from './commands/drop-posts';
 
 const POSTS_A_BATCH = 50;
@@ -25,25 +23,3 @@ async function deleteSome(tx: Tx, spaceId: string) {
 export const emptySpace = job('empty a deleted space', {}, async (ctx, { id }: { id: string }) => {
   while (await ctx.transaction((tx) => deleteSome(tx, id)));
 });
-
-export const dropLooseImages = recurringJob(
-  'drop images that were never posted',
-  { everyMinutes: 6 * 60 },
-  async (ctx) => {
-    const old = await ctx.dbAcrossCommunities
-      .selectFrom('looseImages')
-      .selectAll()
-      .where('uploadedAt', '<', later(ctx.now, { days: -7 }))
-      .execute();
-    await inEachCommunity(ctx, old, (within, { fileId }) =>
-      within.transaction(async (tx) => {
-        const stillLoose = await tx.db
-          .deleteFrom('looseImages')
-          .where('fileId', '=', fileId)
-          .returning('fileId')
-          .executeTakeFirst();
-        await deleteFiles(tx, [stillLoose?.fileId]);
-      }),
-    );
-  },
-);

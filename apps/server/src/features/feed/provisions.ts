@@ -33,7 +33,7 @@ export const provisions = [
   }),
 
   personalData.provide({
-    tables: ['posts', 'pollVotes', 'looseImages'],
+    tables: ['posts', 'pollVotes'],
     export: async ({ db }, id) => ({
       posts: await db
         .selectFrom('posts')
@@ -49,15 +49,10 @@ export const provisions = [
     // Their posts stay, as a former member's, without the pictures.
     async erase(tx, id) {
       const posts = await tx.db.selectFrom('posts').select('images').where('authorId', '=', id).execute();
-      const loose = await tx.db
-        .selectFrom('looseImages')
-        .select('fileId as id')
-        .where('authorId', '=', id)
-        .execute();
       await tx.db.updateTable('posts').set({ images: [] }).where('authorId', '=', id).execute();
       await deleteFiles(
         tx,
-        [...posts.flatMap(({ images }) => images), ...loose].map((file) => file.id),
+        posts.flatMap(({ images }) => images).map((file) => file.id),
       );
       await tx.db.deleteFrom('pollVotes').where('voterId', '=', id).execute();
     },

@@ -31,7 +31,5 @@ declare module '#platform' {
     /** Each word has a space on both sides. */
     unfiledWords: CommunityRow & { postId: string; words: string };
     pollVotes: CommunityRow & { postId: string; voterId: string; option: number };
-    /** Uploaded, and not yet part of a post. */
-    looseImages: CommunityRow & { fileId: string; authorId: string; uploadedAt: string };
   }
 }

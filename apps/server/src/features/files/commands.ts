@@ -9,7 +9,7 @@ import { removeBytes, type StoredFile } from './store';
 export async function recordFile(
   { db, actor, now }: Tx,
   file: StoredFile,
-  { isPublic = false, isOwn = true } = {},
+  { isPublic = false, isOwn = true, isLoose = false } = {},
 ): Promise<string> {
   await db
     .insertInto('files')
@@ -18,6 +18,7 @@ export async function recordFile(
       ownerId: isOwn ? actor.user?.id : null,
       byStranger: isStranger(actor),
       isPublic,
+      isLoose,
       uploadedAt: now,
     })
     .execute();
@@ -41,6 +42,15 @@ export const removeStoredFiles = job(
 );
 
 /** What a deleted account uploaded for the community, such as its logo, stays and belongs to nobody. */
-export async function disownFiles({ db }: Tx, userId: string) {
-  await db.updateTable('files').set({ ownerId: null }).where('ownerId', '=', userId).execute();
+export async function disownFiles(tx: Tx, userId: string) {
+  const loose = await tx.db
+    .selectFrom('files')
+    .select('id')
+    .where((eb) => eb.and({ ownerId: userId, isLoose: true }))
+    .execute();
+  await deleteFiles(
+    tx,
+    loose.map(({ id }) => id),
+  );
+  await tx.db.updateTable('files').set({ ownerId: null }).where('ownerId', '=', userId).execute();
 }

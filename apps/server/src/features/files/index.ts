@@ -2,6 +2,7 @@ import { files } from '@rollbook/contract/files';
 import { anyone, read, type Feature } from '#platform';
 import { removeStoredFiles } from './commands';
 import { downloadFile } from './download';
+import { dropIfUnattached } from './loose';
 import createFiles from './migrations/0004-files';
 import createVideoFiles from './migrations/0140-video-files';
 import { dropIfLoose, prepareVideo } from './video/jobs';
@@ -10,11 +11,12 @@ import { videoRoutes } from './video/routes';
 export const filesFeature: Feature = {
   migrations: [createFiles, createVideoFiles],
   routes: [read(files.download, anyone, downloadFile), ...videoRoutes],
-  jobs: [removeStoredFiles, prepareVideo, dropIfLoose],
+  jobs: [removeStoredFiles, dropIfUnattached, prepareVideo, dropIfLoose],
 };
 
 export { deleteFiles, disownFiles, recordFile } from './commands';
 export { describeDownload } from './download';
+export { attachFiles, idsOnlyIn, keepLoose, takeLoose, type Attachment } from './loose';
 export { presentDocument, presentPicture, presentPublicPicture } from './present';
 export { receiveFile, receiveStaffFile, receiveUnreadFile } from './receive';
 export { storeFile, type StoredFile } from './store';

@@ -1,4 +1,5 @@
 import type { Cue, VideoFile } from '@rollbook/contract/video-files';
+import type { Generated } from 'kysely';
 import type { CommunityRow, Json } from '#platform';
 
 declare module '#platform' {
@@ -13,6 +14,8 @@ declare module '#platform' {
       sizeBytes: number;
       storagePath: string;
       isPublic: boolean;
+      /** Uploaded, and not yet attached to anything. */
+      isLoose: Generated<boolean>;
       uploadedAt: string;
     };
     /** What a file that is a video has besides. It shares the file's id. */

@@ -29,6 +29,7 @@ export const cases = [
   ...[communications.deliveries, communications.exportDeliveries].map((operation) => ({
     operation,
     allowed: OFFICE,
+    readsInBatches: operation.transfer === 'download',
     input: async (world) => ({ ...(await sent(world)), channel: 'push' }),
   })),
   { operation: communications.save, allowed: OFFICE, input: draftWith({ ...NOTICE, audience: {} }) },

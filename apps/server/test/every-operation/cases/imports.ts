@@ -50,7 +50,7 @@ export const cases = [
     { operation: imports.undo, input: applied },
   ].map((entry) => ({ ...entry, allowed: OFFICE })),
   { operation: imports.prepareCommunity, allowed: ['owner'] },
-  { operation: imports.community, allowed: ['owner'] },
+  { operation: imports.community, allowed: ['owner'], readsInBatches: true },
   {
     operation: imports.exportRoll,
     allowed: [...OFFICE, 'officer'],

@@ -1,7 +1,7 @@
 import { threadTopic, type comments } from '@rollbook/contract/comments';
 import type { Input } from '@rollbook/contract/operation';
 import { requireVoice } from '#features/moderation';
-import { forbidden, newId, type Member, type Tx } from '#platform';
+import { conflict, forbidden, newId, type Member, type Tx } from '#platform';
 import { addToTally } from '../tallies';
 import { tellMentioned, tellReaders } from '../tell-readers';
 import { openComment, openThread } from '../threads';
@@ -10,6 +10,7 @@ import { dropComment } from './drop-comments';
 export async function addComment(tx: Tx<Member>, { text, ...target }: Input<typeof comments.add>) {
   await requireVoice(tx);
   const thread = await openThread(tx, target);
+  if (thread.closedBecause) throw conflict(thread.closedBecause);
   const id = newId();
   await tx.db
     .insertInto('comments')

@@ -1,9 +1,9 @@
 import { feedTopics, type feed, type PostContent } from '@rollbook/contract/feed';
 import type { Input } from '@rollbook/contract/operation';
 import { tellMentioned } from '#features/comments';
-import { deleteFiles, recordFile, type StoredFile } from '#features/files';
+import { deleteFiles, idsOnlyIn, keepLoose, takeLoose, type StoredFile } from '#features/files';
 import { requireVoice } from '#features/moderation';
-import { forbidden, found, invalid, newId, type Member, type Tx } from '#platform';
+import { forbidden, found, newId, type Member, type Tx } from '#platform';
 import { mayPostIn } from '../access';
 import { revisePoll } from '../polls';
 import { threadOf } from '../queries';
@@ -13,11 +13,7 @@ import { dropPosts } from './drop-posts';
 
 export async function keepImage(tx: Tx<Member>, file: StoredFile) {
   await requireVoice(tx);
-  await tx.db
-    .insertInto('looseImages')
-    .values({ fileId: await recordFile(tx, file), authorId: tx.actor.membership.id, uploadedAt: tx.now })
-    .execute();
-  return { id: file.id };
+  return keepLoose(tx, file);
 }
 
 export async function publishPost(tx: Tx<Member>, { spaceId, text, images, poll }: Input<typeof feed.post>) {
@@ -86,17 +82,6 @@ async function lockOwnPost(tx: Tx<Member>, id: string) {
 
 /** A post can take only images that its author uploaded and no other post has. */
 async function swapImages(tx: Tx<Member>, before: PostContent['images'], after: PostContent['images']) {
-  const only = (these: typeof before, others: typeof before) =>
-    these.map(({ id }) => id).filter((id) => !others.some((other) => other.id === id));
-  await deleteFiles(tx, only(before, after));
-  const added = only(after, before);
-  if (added.length === 0) return;
-  const taken = await tx.db
-    .deleteFrom('looseImages')
-    .where('fileId', 'in', added)
-    .where('authorId', '=', tx.actor.membership.id)
-    .returning('fileId')
-    .execute();
-  if (taken.length < added.length)
-    throw invalid({ images: 'An image is no longer on the server. Add it again.' });
+  await deleteFiles(tx, idsOnlyIn(before, after));
+  await takeLoose(tx, idsOnlyIn(after, before), 'images');
 }

@@ -38,9 +38,4 @@ export default migration('0082-feed', async (schema) => {
     { key: ['postId', 'voterId'], belongsTo: { postId: 'posts', voterId: 'memberships' } },
   );
   await schema.index('pollVotes', 'byVoter', ['voterId']);
-  await schema.communityTable(
-    'looseImages',
-    { fileId: 'text', authorId: 'text', uploadedAt: 'text' },
-    { key: ['fileId'], belongsTo: { fileId: 'files', authorId: 'memberships' } },
-  );
 });

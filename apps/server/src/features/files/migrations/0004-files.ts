@@ -12,6 +12,7 @@ export default migration('0004-files', async (schema) => {
     isPublic: 'boolean',
     uploadedAt: 'text',
   });
+  await schema.addColumn('files', 'isLoose', 'boolean', false);
   await schema.index('files', 'byOwner', ['ownerId', 'sizeBytes']);
   await schema.index('files', 'byStrangers', ['byStranger', 'uploadedAt', 'sizeBytes']);
 });

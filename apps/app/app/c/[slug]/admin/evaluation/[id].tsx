@@ -1,0 +1,1 @@
+export { SubmissionScreen as default } from '@/features/activities/faculty/submission-screen';

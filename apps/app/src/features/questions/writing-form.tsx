@@ -1,0 +1,33 @@
+import type { Args } from '@rollbook/contract/operation';
+import type { questions } from '@rollbook/contract/questions';
+import { FilesField, useUploads } from '@/features/courses/attachments';
+import { useForm } from '@/platform/api';
+import { Field, Form } from '@/ui';
+
+type Writes = (typeof questions)['ask' | 'edit' | 'answer' | 'editAnswer'];
+
+interface WritingFormProps {
+  operation: Writes;
+  initial: Partial<Args<Writes>>;
+  label: string;
+  hint?: string;
+  submitLabel?: string;
+  onDone: () => void;
+}
+
+export function WritingForm({
+  operation,
+  initial,
+  submitLabel = 'Save',
+  onDone,
+  ...labelling
+}: WritingFormProps) {
+  const form = useForm(operation, { initial, onDone });
+  const uploads = useUploads(form.field('files'));
+  return (
+    <Form form={{ ...form, busy: form.busy || uploads.busy }} submitLabel={submitLabel}>
+      <Field {...labelling} kind="multiline" {...form.field('text')} />
+      <FilesField {...uploads} />
+    </Form>
+  );
+}
