@@ -1,7 +1,9 @@
+import { activities } from '@rollbook/contract/activities';
 import { courses } from '@rollbook/contract/courses';
 import { teaching } from '@rollbook/contract/teaching';
 import { videoFiles } from '@rollbook/contract/video-files';
 import { readClip } from '../dev/clips';
+import { drawPdf } from '../dev/pictures';
 
 /** An upload whose bytes have all arrived. */
 export async function sendVideo(uploader, bytes = readClip(), name = 'Beam.mp4') {
@@ -34,6 +36,19 @@ export async function publishCourse(teacher, { lessons = ['Loads'], learners = [
   for (const learner of learners) await learner.call(courses.enrol, { id: courseId, acceptTerms: true });
   return { id: courseId, courseId, lessonIds };
 }
+
+export async function addActivity(teacher, { courseId }, details) {
+  const { id } = await teacher.call(activities.create, {
+    courseId,
+    kind: 'assignment',
+    title: 'Essay',
+    ...details,
+  });
+  return { courseId, activityId: id };
+}
+
+export const attach = (person, name = 'Work') =>
+  person.call(courses.upload, { file: { name: `${name}.pdf`, bytes: drawPdf('Work') } });
 
 export async function finishLessons(learner, { courseId, lessonIds }) {
   for (const id of lessonIds) await learner.call(courses.finishLesson, { courseId, id });

@@ -12,6 +12,7 @@ import type { Runtime } from '../../src/platform/runtime';
 import { storeClip } from '../clips/store';
 import { drawPdf } from '../pictures';
 import { CATALOGUE, REVIEWS, type SampleCourse } from './course-catalogue';
+import { seedCoursework } from './coursework';
 import type { Demo } from './roll';
 import { visitsTo } from './visit';
 
@@ -22,7 +23,13 @@ async function build(
   thisHour: string,
   { lessons, classes = [], ...details }: SampleCourse,
 ) {
+  const kind = details.title === CATALOGUE.ethics.title ? 'Ethics' : 'Technical';
+  const kinds = await teacher.db.selectFrom('creditKinds').select('id').where('name', '=', kind).execute();
+  const credits = kinds.map(({ id }) => ({ kindId: id, hours: lessons.length }));
   const { id: courseId } = await teacher.transaction((tx) => createCourse(tx, details));
+  await teacher.transaction(({ db }) =>
+    db.updateTable('courses').set({ credits }).where('id', '=', courseId).execute(),
+  );
   const lessonIds = [];
   for (const { opensInDays, ...lesson } of lessons) {
     const accessibleFrom = opensInDays ? later(thisHour, { days: opensInDays }) : null;
@@ -83,10 +90,12 @@ export async function seedCourses({ ctx, people, crowd }: Demo, runtime: Runtime
     .where('id', 'not in', ctx.db.selectFrom('verifications').select('membershipId'))
     .where(isCurrentOn(ctx.today))
     .execute();
+  const learners = [];
   for (const [index, { id }] of others.entries()) {
     // They have no accounts, so each borrows a member's visit.
     const borrowed = await visit(people.colleague.userId, (index * 7) % 19);
     const learner = borrowed.as({ ...borrowed.actor, membership: { ...borrowed.actor.membership, id } });
+    learners.push(learner);
     await study(learner, inspection, index % 5);
     if (index % 2 === 1) continue;
     await study(learner, ethics);
@@ -95,4 +104,5 @@ export async function seedCourses({ ctx, people, crowd }: Demo, runtime: Runtime
         rateCourse(tx, { id: ethics.courseId, ...found(REVIEWS[index / 2]) }),
       );
   }
+  await seedCoursework(teacher, inspection.courseId, await visit(people.member.userId, 1), learners.slice(1));
 }

@@ -26,12 +26,13 @@ export function HandIn({ work: { activity, attempts, entries, can } }: { work: O
   const outbox = useOutbox<Draft>(activities.submit, { data: attempts, catchUp: () => refresh() });
   const unsent = outbox.items.find(({ lane }) => lane === activity.id);
   const [draft, setDraft] = useDraft(`work on ${activity.id}`, BLANK);
+  const [visit] = useState(randomId);
 
   const submit = () =>
     void outbox
       .add({
         // The same for every tap, so that a second one takes the place of the first.
-        id: `${activity.id}.${attempts.length + 1}`,
+        id: unsent?.id ?? `${visit}.${attempts.length}`,
         lane: activity.id,
         args: { activityId: activity.id, text: draft.text },
         attachments: draft.files.map(({ id: key, name }) => ({
