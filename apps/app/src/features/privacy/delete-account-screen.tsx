@@ -54,7 +54,7 @@ function Consequences({ communities }: Preview) {
             {communities.map(({ slug, name, keptYears }) => (
               <Text key={slug}>
                 <Text weight="semibold">{name}</Text>
-                {' keeps your number, terms, bills and suspensions. '}
+                {' keeps your number, terms, bills, credits and suspensions. '}
                 {keptYears > 0
                   ? `Its office sees your name on them for ${formatCount(keptYears, 'year')}.`
                   : 'Your name is taken off them.'}

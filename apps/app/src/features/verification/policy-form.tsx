@@ -44,7 +44,7 @@ function Preview(interval: { everyMonths: number }) {
   return count > 0 ? (
     <Banner
       tone="warn"
-      text={`Saving asks ${formatCount(count, 'member')} at once. They cannot post or chat until they submit.`}
+      text={`Saving asks ${formatCount(count, 'member')} at once. They cannot post, chat, enrol or register until they submit.`}
     />
   ) : (
     <Banner tone="neutral" text="Nobody is due yet." />

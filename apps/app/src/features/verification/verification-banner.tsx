@@ -4,7 +4,7 @@ import { useCommunity } from '@/platform/community';
 import { Banner, Button } from '@/ui';
 
 const DUE = {
-  pending: { tone: 'warn', text: 'Verify your membership to post and chat.' },
+  pending: { tone: 'warn', text: 'Verify your membership to keep taking part.' },
   failed: { tone: 'bad', text: 'Your verification did not pass. Send another proof to take part again.' },
 } as const;
 

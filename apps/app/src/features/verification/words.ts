@@ -10,7 +10,7 @@ export const STATUSES: Record<VerificationStatus, Status> = {
 };
 
 export const WHAT_ASKING_DOES =
-  'They are told at once. Until they submit a proof they can read, but not post or chat.';
+  'They are told at once. Until they submit a proof they can read, but not post, chat, enrol or register.';
 
 export const NOTE_FIELD = {
   label: 'Message',

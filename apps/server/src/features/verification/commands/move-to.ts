@@ -4,7 +4,7 @@ import { hintAbout, logActivities } from '#features/members';
 import { notify } from '#features/notifications';
 import type { Tx } from '#platform';
 
-const ON_HOLD = 'Until you submit, you can read, but not post or chat.';
+const ON_HOLD = 'Until you submit, you can read, but not post, chat, enrol or register.';
 
 const WORDS: Record<VerificationStatus, { logged: string; title?: string; body?: string }> = {
   pending: {
