@@ -35,8 +35,13 @@ test.each(cases)('who may call $operation.id, and what it gives away', async (en
   const { operation, allowed } = entry;
   const world = entry.damages ? await buildWorld(server) : shared;
   const answers = {};
-  for (const persona of EVERYONE)
-    answers[persona] = await world[persona].send(operation, await inputFor(entry, world, persona));
+  let unused;
+  for (const persona of EVERYONE) {
+    const input = unused ?? (await inputFor(entry, world, persona));
+    answers[persona] = await world[persona].send(operation, input);
+    // A refused call uses nothing up, so an input that was not made for its caller serves again.
+    unused = answers[persona].status >= 400 && entry.input?.length < 2 ? input : undefined;
+  }
 
   expect
     .soft(byPersona((persona) => verdictOf(answers[persona])))

@@ -167,11 +167,11 @@ test('removing an activity loses no work, and a copy of the course moves the due
 
 test('a deleted account takes its work and its unattached uploads with it', async () => {
   const { ada, submit, log } = await setUp({ kind: 'logbook' });
-  await ada.call(activities.addEntry, log({ text: 'Quagmire', files: [await attach(ada, 'Quagmire')] }));
-  await submit({ text: 'Quagmire' });
-  await attach(ada, 'Quagmire');
-  expect((await tablesHolding(server, 'Quagmire')).length).toBeGreaterThan(2);
+  await ada.call(activities.addEntry, log({ text: 'quagmire', files: [await attach(ada, 'quagmire')] }));
+  await submit({ text: 'quagmire' });
+  await attach(ada, 'quagmire');
+  expect((await tablesHolding(server, 'quagmire')).length).toBeGreaterThan(2);
   await ada.call(privacy.deleteAccount, { email: ada.email, password: PASSWORD });
   await server.runJobs();
-  expect(await tablesHolding(server, 'Quagmire')).toEqual([]);
+  expect(await tablesHolding(server, 'quagmire')).toEqual([]);
 });

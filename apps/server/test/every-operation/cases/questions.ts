@@ -23,7 +23,7 @@ async function discuss(world) {
   const rows = world.questionRows ?? 1;
   const [question] = await times(rows, () => asked(world));
   await times(rows, () => world.member.call(questions.answer, question));
-  return question;
+  return { ...question, following: true };
 }
 const discussed = (world) => (world.discussedQuestion ??= discuss(world));
 
