@@ -48,6 +48,7 @@ test('a requirement is set, outside learning is claimed and approved, and a cert
   await button(page, 'Send the claim').click();
   await office.goBack();
   await link(office, 'Ada Quill').click();
+  await see(office, 'The college');
   await checkpoint(office, 'credits-review');
   await button(office, 'Approve').click();
   await see(page, '7.5 of 10 hours');

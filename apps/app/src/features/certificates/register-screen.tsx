@@ -35,7 +35,7 @@ export function RegisterScreen() {
       width="full"
       fill
       back={useBackTo('admin')}
-      actions={<ExportButton operation={certificates.export} filter={filter} name="Certificates" />}
+      menu={<ExportButton operation={certificates.export} filter={filter} name="Certificates" />}
     >
       <SearchField label="Search by name or code" value={filter.q} onChange={(q) => change({ q })} />
       <DataTable

@@ -39,7 +39,7 @@ export function ManagerScreen() {
       width="full"
       fill
       back={useBackTo('admin')}
-      actions={<ExportButton operation={questions.export} filter={filter} name="Questions" />}
+      menu={<ExportButton operation={questions.export} filter={filter} name="Questions" />}
     >
       <Tabs
         tabs={labelledOptions({ ...STATUSES, open: { label: 'Unanswered' } })}

@@ -56,15 +56,14 @@ export function QueueScreen() {
       width="full"
       fill
       back={useBackTo('admin')}
+      menu={<ExportButton operation={verification.export} filter={filter} name="Verifications" />}
       actions={
-        <>
-          <ExportButton operation={verification.export} filter={filter} name="Verifications" />
-          {policy && can(verification.setPolicy) && (
-            <SheetButton label="Proof and schedule">
-              {(close) => <PolicyForm policy={policy} close={close} />}
-            </SheetButton>
-          )}
-        </>
+        policy &&
+        can(verification.setPolicy) && (
+          <SheetButton label="Proof and schedule">
+            {(close) => <PolicyForm policy={policy} close={close} />}
+          </SheetButton>
+        )
       }
     >
       <Tabs

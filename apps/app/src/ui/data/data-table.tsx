@@ -152,7 +152,11 @@ function TableRow<Item>({
             value
           );
         return (
-          <View key={index} role="cell" style={[sized(column.width), index > 0 && styles.contents]}>
+          <View
+            key={index}
+            role="cell"
+            style={[sized(column.width), index > 0 && styles.contents, column.isFigure && styles.figure]}
+          >
             {index === 0 ? (
               <Touchable href={href} style={styles.contents}>
                 {content}

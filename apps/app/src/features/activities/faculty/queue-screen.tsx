@@ -52,7 +52,7 @@ export function QueueScreen() {
       width="full"
       fill
       back={useBackTo('admin')}
-      actions={<ExportButton operation={evaluation.export} filter={filter} name="Submissions" />}
+      menu={<ExportButton operation={evaluation.export} filter={filter} name="Submissions" />}
     >
       <Tabs
         tabs={labelledOptions({ ...RESULTS, submitted: { label: 'Waiting' } })}

@@ -79,7 +79,7 @@ export function QueueScreen() {
       width="full"
       fill
       back={useBackTo('admin')}
-      actions={<ExportButton operation={applications.export} filter={filter} name="Applications" />}
+      menu={<ExportButton operation={applications.export} filter={filter} name="Applications" />}
     >
       <Tabs
         tabs={labelledOptions(VIEWS)}

@@ -42,9 +42,9 @@ export function ClaimsScreen() {
       width="full"
       fill
       back={useBackTo('admin')}
+      menu={<ExportButton operation={credits.exportClaims} filter={filter} name="Claims" />}
       actions={
         <>
-          <ExportButton operation={credits.exportClaims} filter={filter} name="Claims" />
           {can({ id: 'members.list' }) && (
             <Button label="Who is short" href={`${path('admin', 'members')}?credits=short`} />
           )}

@@ -66,9 +66,9 @@ function Bills() {
       width="full"
       fill
       back={useBackTo('admin')}
+      menu={<ExportButton operation={payments.export} filter={filter} name="Bills" />}
       actions={
         <>
-          <ExportButton operation={payments.export} filter={filter} name="Bills" />
           <RemindButton selection={ticked.count > 0 ? ticked.selection : { filter }} onDone={ticked.clear} />
           <Button kind="primary" icon={Plus} label="Raise a bill" href={path('admin', 'payments', 'new')} />
         </>
