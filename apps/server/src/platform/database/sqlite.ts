@@ -10,7 +10,7 @@ import { rowMaker } from './rows';
 import { fixStatistics } from './sqlite-statistics';
 import { isBusy, SqliteWriter } from './sqlite-writer';
 
-const CACHE_KB = { reading: 40_000, writing: 16_000 };
+const CACHE_KB = { reading: 40_000, writing: 32_000 };
 
 // Strict tables allow few type names, but enough to tell the four kinds apart when rows are read.
 const columnTypes = { text: 'TEXT', integer: 'INTEGER', boolean: 'INT', json: 'ANY' };
