@@ -65,7 +65,7 @@ export function QuestionScreen() {
             {question.can.answer && (
               <Card>
                 <WritingForm
-                  key={id + written}
+                  key={`${id} ${written}`}
                   operation={questions.answer}
                   initial={{ id }}
                   label="Your answer"

@@ -6,21 +6,22 @@ import type { Labelling } from './labelled';
 interface NumberProps extends Labelling {
   value: number | null | undefined;
   /** Null while it is empty, and `NaN`, which no schema accepts, while it cannot be read. */
-  onChange(this: void, value: number | null | undefined): void;
+  onChange(value: number | null | undefined): void;
 }
 
 /** Keeps what was typed for as long as it stands for the value. */
 function useTyped(
-  { value = null, onChange }: NumberProps,
+  props: NumberProps,
   write: (value: number) => string,
   read: (text: string) => number | null,
 ) {
+  const { value = null } = props;
   const [typed, setTyped] = useState<{ text: string; value: number | null }>();
   const written = value === null || Number.isNaN(value) ? '' : write(value);
   function change(text: string) {
     const next = read(text);
     setTyped({ text, value: next });
-    onChange(next);
+    props.onChange(next);
   }
   return { value: typed && Object.is(typed.value, value) ? typed.text : written, onChange: change };
 }

@@ -37,7 +37,7 @@ export function guessTargets(headers: string[], choices: Named[]): Target[] {
   const taken = new Set<Target>();
 
   function guess(header: string, at: number): Target {
-    const [{ label, kind }, sense = 'skip'] = [fieldInHeader(header), senses[at]];
+    const [{ kind }, sense = 'skip'] = [fieldInHeader(header), senses[at]];
     if (kind) return `new:${kind}`;
     if (sense === 'organization') return named(header) ?? 'new:text';
     if (sense === 'credits')

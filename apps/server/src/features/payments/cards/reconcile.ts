@@ -27,7 +27,10 @@ export const findCheckout = ({ db }: Reader, by: 'id' | 'ref' | 'paymentRef', va
  * the payment, if anything is.
  */
 export async function reconcile(ctx: Context, checkout: CheckoutRow): Promise<string | undefined> {
-  if (checkout.paymentRef) return void (await reconcileRefunds(ctx, checkout, checkout.paymentRef));
+  if (checkout.paymentRef) {
+    await reconcileRefunds(ctx, checkout, checkout.paymentRef);
+    return undefined;
+  }
   const report = await (await gatewayOf(ctx, checkout.gateway)).findCheckout(checkout.ref);
   return ctx.transaction(async (tx) => {
     const problem = await applyCheckoutReport(tx, checkout, report);
@@ -46,7 +49,10 @@ async function applyCheckoutReport(tx: Tx, { id, billId }: CheckoutRow, report: 
     tx.db.updateTable('checkouts').set(changes).where('id', '=', id).execute();
 
   hintAboutBills(tx, [bill]);
-  if (report?.state !== 'paid') return void (await update({ state }));
+  if (report?.state !== 'paid') {
+    await update({ state });
+    return undefined;
+  }
   if (report.amount !== checkout.amount || report.currency !== checkout.currency) {
     const asked = spellMoney(checkout.amount, checkout);
     const problem = `Bill ${bill.number} asked for ${asked}, but the gateway took ${spellMoney(report.amount, report)}.`;
@@ -57,7 +63,8 @@ async function applyCheckoutReport(tx: Tx, { id, billId }: CheckoutRow, report: 
   const { paymentRef } = report;
   if (!paymentRef) throw new Error('The gateway has not yet named the payment');
   const { entry } = await post(tx, bill, 'receipt', report.amount, { method: 'card', reference: paymentRef });
-  return void (await update({ state, paymentRef, receiptId: entry.id }));
+  await update({ state, paymentRef, receiptId: entry.id });
+  return undefined;
 }
 
 async function reconcileRefunds(ctx: Context, checkout: CheckoutRow, paymentRef: string) {
