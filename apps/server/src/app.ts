@@ -12,6 +12,7 @@ import { communitiesFeature, loadCommunity } from '#features/communities';
 import { coursesFeature } from '#features/courses';
 import { creditsFeature } from '#features/credits';
 import { duesFeature } from '#features/dues';
+import { eventsFeature } from '#features/events';
 import { feedFeature } from '#features/feed';
 import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
@@ -63,6 +64,7 @@ export const features = [
   chatFeature,
   coursesFeature,
   duesFeature,
+  eventsFeature,
   applicationsFeature,
   importsFeature,
   activitiesFeature,

@@ -5,7 +5,7 @@ import { Id, Instant, line, pageOf, PageInput } from './schemas';
 
 export const CARD_REFRESH_MS = 60_000;
 /** The most that any QR code holds, so that whatever a camera reads gets an answer. */
-const MAX_QR_LENGTH = 7089;
+export const MAX_QR_LENGTH = 7089;
 
 export const IdCard = Standing.extend({
   code: z.string().describe('What the QR code holds. It scans green for five minutes.'),

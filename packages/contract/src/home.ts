@@ -3,6 +3,7 @@ import { User } from './accounts';
 import { ApplicationStatus } from './applications';
 import { Community } from './communities';
 import { Renewal } from './dues';
+import { EventSummary } from './event-summary';
 import { Post } from './feed';
 import { Standing } from './members';
 import { LearningNews } from './next-step';
@@ -41,6 +42,7 @@ export const home = operations('home', {
         .describe('My unpaid bills, apart from that of `renewal`.'),
       posts: z.array(Post),
       learning: LearningNews,
+      events: z.array(EventSummary),
       application: z.object({ status: z.enum(['not_started', ...ApplicationStatus.options]) }).nullable(),
     }),
   },

@@ -79,6 +79,7 @@ export const MemberFilter = z.object({
     .enum(['met', 'on_track', 'short'])
     .optional()
     .describe('Active members, by this cycle’s requirement.'),
+  eventId: Id.optional().describe('Those who have a seat at this event, and its speakers.'),
   fields: FieldConditions.optional(),
 });
 export type MemberFilter = z.infer<typeof MemberFilter>;

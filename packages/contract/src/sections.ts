@@ -7,6 +7,7 @@ export const SECTIONS = {
   cards: { name: 'ID cards', description: 'Members carry a card that staff can scan.' },
   feed: { name: 'Feed', description: 'Members post, vote and comment in spaces.' },
   chat: { name: 'Chat', description: 'Members write to each other in private.' },
+  events: { name: 'Events', description: 'Members register, pay and are checked in at the door.' },
   courses: { name: 'Courses', description: 'Members enrol, learn and join live classes.' },
   videos: { name: 'Videos', description: 'Members watch and discuss the videos that staff publish.' },
   credits: { name: 'Credits', description: 'Members earn professional credits, and keep a transcript.' },

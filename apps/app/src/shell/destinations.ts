@@ -19,6 +19,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hash from 'lucide-react-native/icons/hash';
 import BookUser from 'lucide-react-native/icons/book-user';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -71,6 +72,13 @@ const FOR_MEMBERS: Entry[] = [
   { label: 'Courses', tab: 'Learn', icon: GraduationCap, path: ['courses'], needs: { id: 'courses.list' } },
   { label: 'Chat', tab: 'Chat', icon: MessageCircle, path: ['conversations'], needs: chat.list },
   { label: 'ID Card', isOnHome: true, icon: IdCard, path: ['card'], needs: cards.get },
+  {
+    label: 'Events',
+    hint: 'What is on, and my tickets',
+    icon: CalendarDays,
+    path: ['events'],
+    needs: { id: 'events.list' },
+  },
   {
     label: 'Videos',
     hint: 'Talks and recordings',
@@ -210,6 +218,13 @@ const ADMIN_HUB: Record<string, Entry[]> = {
     },
   ],
   Community: [
+    {
+      label: 'Event planning',
+      hint: 'Tickets, attendees and the door',
+      icon: CalendarDays,
+      path: ['events'],
+      needs: { id: 'organizing.list' },
+    },
     {
       label: 'Communications',
       hint: 'Announcements by push, e-mail and messaging',

@@ -6,6 +6,7 @@ import { seedApplications } from './applications';
 import { seedScans } from './cards';
 import { seedCourses } from './courses';
 import { seedCredits } from './credits';
+import { seedEvents } from './events';
 import { seedLibrary } from './library';
 import { seedMoney } from './money';
 import { seedProfiles } from './profiles';
@@ -30,6 +31,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedApplications,
   seedTalk,
   seedCourses,
+  seedEvents,
   seedVideos,
 ];
 

@@ -7,6 +7,7 @@ import { WaitingPanel } from '@/features/applications/review/waiting-panel';
 import { ShowCardButton } from '@/features/cards/show-card-button';
 import { RenewalBanner } from '@/features/dues/renewal-banner';
 import { LearningPanels } from '@/features/courses/home-panels';
+import { EventsPanel } from '@/features/events/home-panel';
 import { PostRows } from '@/features/feed/post-rows';
 import { DebtBanner } from '@/features/payments/debt-banner';
 import { useRead } from '@/platform/api';
@@ -30,7 +31,7 @@ export function HomeScreen() {
   return (
     <Screen title="Home" onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<Skeleton blocks={[160, 104]} />}>
-        {({ membership, application, renewal, debt, learning, posts }) => (
+        {({ membership, application, renewal, debt, learning, events, posts }) => (
           <>
             {application && <ApplicationBanner status={application.status} />}
             {renewal && <RenewalBanner renewal={renewal} />}
@@ -42,6 +43,7 @@ export function HomeScreen() {
             {visit.can(applications.list) && <WaitingPanel />}
             <SetupPanel />
             <LearningPanels {...learning} />
+            <EventsPanel events={events} />
             <MoreDestinations />
             {posts.length > 0 && (
               <Section

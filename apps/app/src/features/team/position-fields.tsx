@@ -21,7 +21,7 @@ import {
   Select,
   type ControlProps,
 } from '@/ui';
-import { DUTIES, IDLE_DUTIES } from './words';
+import { DUTIES } from './words';
 
 type Position = Omit<Args<typeof team.appoint>, 'id'>;
 type Grant = NonNullable<Position['duties']>[number];
@@ -38,9 +38,6 @@ interface PositionFieldsProps {
 
 export function PositionFields({ role, duties: { value, onChange: setGrants, error } }: PositionFieldsProps) {
   const grants = value ?? [];
-  const [offered] = useState(() =>
-    Duty.options.filter((duty) => !IDLE_DUTIES.includes(duty) || grants.some((held) => held.duty === duty)),
-  );
 
   function changeRole(next: Position['role']) {
     role.onChange(next);
@@ -53,7 +50,7 @@ export function PositionFields({ role, duties: { value, onChange: setGrants, err
       {role.value === 'staff' && (
         <Labelled label="Duties" error={error}>
           <RowsCard>
-            {offered.map((duty) => (
+            {Duty.options.map((duty) => (
               <DutyChoice
                 key={duty}
                 duty={duty}

@@ -10,11 +10,8 @@ export const DUTIES: Record<Duty, { label: string; hint: string }> = {
   learning: { label: 'Learning', hint: 'Courses and credits' },
   communications: { label: 'Communications', hint: 'Announcements, spaces and the library' },
   moderation: { label: 'Moderation', hint: 'Reported posts and messages' },
-  door: { label: 'Door', hint: 'Scanning ID cards' },
+  door: { label: 'Door', hint: 'Scanning ID cards and tickets' },
 };
-
-/** These open no screen, so they are shown only for someone who holds them. */
-export const IDLE_DUTIES: Duty[] = ['events'];
 
 export const describeDuties = ({ duties }: Teammate) =>
   dotted(

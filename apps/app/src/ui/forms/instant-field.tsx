@@ -1,48 +1,23 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import Clock from 'lucide-react-native/icons/clock';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
-import { Platform } from 'react-native';
-import { Button } from '../basics/button';
-import { Column } from '../basics/layout';
-import { formatTime } from '../format';
-import { DateField } from './date-field';
 import type { ControlProps } from './labelled';
+import { LocalTimeField } from './local-time-field';
+
+const instantOf = (local: string | null) => local && DateTime.fromISO(local).toUTC().toISO();
+const localOf = (instant: string) => DateTime.fromISO(instant).toISO()?.slice(0, 'YYYY-MM-DDTHH:MM'.length);
 
 /** A date and a time of day, in the device's zone. Null when empty. */
-export function InstantField({ value, onChange, ...labelling }: ControlProps<string | null>) {
-  const [isOpen, setOpen] = useState(false);
-  const current = value ? DateTime.fromISO(value) : undefined;
-  const change = (day: string, time: DateTime) =>
-    onChange(DateTime.fromISO(day).set({ hour: time.hour, minute: time.minute }).toUTC().toISO());
-
+export function InstantField({ value = null, onChange, ...labelling }: ControlProps<string | null>) {
+  // What is half typed stays as it is, though it may name a time that a clock change skips.
+  const [typed, setTyped] = useState<string | null>(null);
   return (
-    <Column gap={8}>
-      <DateField
-        {...labelling}
-        value={current?.toISODate()}
-        onChange={(day) => change(day, current ?? DateTime.fromObject({ hour: 9 }))}
-      />
-      {value ? (
-        <Button
-          label={formatTime(value)}
-          aria-label={`${labelling.label}, at ${formatTime(value)}`}
-          icon={Clock}
-          onPress={() => setOpen(!isOpen)}
-        />
-      ) : null}
-      {current && isOpen && (
-        <DateTimePicker
-          mode="time"
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          value={current.toJSDate()}
-          onValueChange={(_, time) => {
-            setOpen(Platform.OS === 'ios');
-            change(current.toISODate() ?? '', DateTime.fromJSDate(time));
-          }}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
-    </Column>
+    <LocalTimeField
+      {...labelling}
+      value={instantOf(typed) === value ? typed : localOf(value ?? '')}
+      onChange={(local) => {
+        setTyped(local);
+        onChange(instantOf(local));
+      }}
+    />
   );
 }

@@ -12,3 +12,5 @@ export const cardsFeature: Feature = {
   routes,
   provides: [scanData],
 };
+
+export { readCode } from './code';

@@ -2,6 +2,7 @@ import { certificates } from '@rollbook/contract/certificates';
 import { courseCompleted } from '#features/courses';
 import { personalData } from '#features/members';
 import { anyone, onRecord, read, write, type Feature } from '#platform';
+import { followAttendance, mailCertificate } from './attendance';
 import { checkPage } from './check-page';
 import { certify, revokeCertificate } from './commands';
 import { downloadCertificate } from './download';
@@ -19,7 +20,9 @@ export const certificatesFeature: Feature = {
     write(certificates.revoke, keepsCertificates, revokeCertificate),
   ],
   plainRoutes: [checkPage],
+  jobs: [mailCertificate],
   provides: [
+    ...followAttendance,
     courseCompleted.handle(async (tx, { courseId, ...completion }) => {
       await certify(tx, { ...completion, source: 'course', sourceId: courseId, on: tx.today });
     }),

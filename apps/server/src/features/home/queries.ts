@@ -2,6 +2,7 @@ import { applicationNews } from '#features/applications';
 import { presentCommunity } from '#features/communities';
 import { moneyNews } from '#features/dues';
 import { learningNews } from '#features/courses';
+import { upcomingEvents } from '#features/events';
 import { listPosts } from '#features/feed';
 import { ownMemberships, standingOf } from '#features/members';
 import { verificationOf } from '#features/verification';
@@ -30,5 +31,6 @@ export async function getHome(ctx: Reader<Member>) {
     posts: (await listPosts(ctx, { limit: 3 })).items,
     application: await applicationNews(ctx),
     learning: await learningNews(ctx),
+    events: await upcomingEvents(ctx),
   };
 }

@@ -21,6 +21,7 @@ export const paymentsFeature: Feature = {
 
 export { handles, handlesBills, keepsTheBooks } from './access';
 export { getBooks, lockBooks } from './books';
+export { payUrlOf } from './cards/links';
 export { CARRIED_OVER, carriedBillsOf, carryOverBalances, removeCarriedBills } from './commands/carry-over';
 export { cancelBill } from './commands/forgive';
 export { raiseBill, raiseBills, type BillDraft } from './commands/raise-bills';

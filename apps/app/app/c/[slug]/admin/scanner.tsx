@@ -1,1 +1,1 @@
-export { ScannerScreen as default } from '@/features/cards/scanner-screen';
+export { ScannerScreen as default } from '@/features/events/door/scanner-screen';

@@ -56,6 +56,9 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
           onChange={(credits) => change({ credits })}
         />
       )}
+      {view.eventId ? (
+        <RemovableChip label="Attends the event" onRemove={() => change({ eventId: undefined })} />
+      ) : null}
       <FilterChip
         label="Expiry"
         options={[...new Set(EXPIRIES.concat(view.expiresWithin ?? []))].map((days) => ({

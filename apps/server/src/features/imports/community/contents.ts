@@ -108,6 +108,9 @@ export const CONTENTS: { [Name in CommunityTable]: Rule<Selectable<Tables[Name]>
   videoFiles: 'working',
   videoPositions: 'private',
 
+  events: 'whole',
+  registrations: 'whole',
+
   creditKinds: 'whole',
   creditRequirements: 'whole',
   accreditation: 'whole',

@@ -27,11 +27,14 @@ export async function attachByAddress(outside: Tx, { userId, email }: { userId: 
 }
 
 export async function attachHere(tx: Tx, userId: string, email: string) {
-  const [only, another] = await tx.db
+  const records = await tx.db
     .selectFrom('memberships')
-    .select('id')
+    .select(['id', 'stage', 'role'])
     .where('email', '=', email)
     .execute();
+  // Anyone can leave a guest's record at any address, on an event's public page. It must not stand in a member's way.
+  const lasting = records.filter(({ stage, role }) => stage !== 'guest' || role !== 'member');
+  const [only, another] = lasting.length > 0 ? lasting : records;
   if (!only || another) return false;
   const record = await lockMembership(tx, only.id);
   const isFree = !record.userId && record.role === 'member' && record.departure !== 'died';

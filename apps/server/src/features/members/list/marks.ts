@@ -1,6 +1,6 @@
 import type { MemberFilter } from '@rollbook/contract/members';
 import { expressionBuilder } from 'kysely';
-import { insertAll, match, slot, type Reader, type Tables, type Tx } from '#platform';
+import { insertAll, match, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
 import type { FilterCriterion } from './criteria';
 
 // How a feature on a higher floor adds to the member filter: it marks people, and says which marks a filter asks for.
@@ -36,6 +36,16 @@ export const criterion = {
         .where('mark', '=', mark)
         .where((marks) => marks.between('value', from, to)),
     ),
+  }),
+  /** For a group that one index finds, and that needs no mark. The query gives each person once. */
+  isAmong: async (candidates: NonNullable<FilterCriterion['candidates']>): Promise<FilterCriterion> => ({
+    matching: match.oneOf(
+      'id',
+      (await candidates.execute()).map(({ id }) => id),
+    ),
+    condition: eb(unindexed('memberships.id'), 'in', candidates),
+    candidates,
+    isExact: true,
   }),
   all: (...all: FilterCriterion[]): FilterCriterion => ({
     matching: match.all(...all.map(({ matching }) => matching)),

@@ -1,26 +1,19 @@
 import { cards } from '@rollbook/contract/cards';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
-import { refresh } from '@/platform/api';
-import { useBackTo, useCommunity } from '@/platform/community';
+import { useCommunity } from '@/platform/community';
 import { Camera } from '@/platform/device/camera';
-import { Card, Column, EmptyState, Field, Form, NoAccess, Screen, useWidth, WithAside } from '@/ui';
+import { Card, Column, EmptyState, Field, Form, NoAccess, useWidth, WithAside } from '@/ui';
 import { RecentScans } from './recent-scans';
 import { useScanner, type Scanner } from './use-scanner';
 import { Verdict } from './verdict';
 
-export function ScannerScreen() {
-  const { can } = useCommunity();
+export function CardScanner() {
+  if (!useCommunity().can(cards.scan)) return <NoAccess />;
   return (
-    <Screen title="Scanner" width="page" back={useBackTo('admin')} onRefresh={refresh}>
-      {can(cards.scan) ? (
-        <WithAside aside={<RecentScans />}>
-          <Door />
-        </WithAside>
-      ) : (
-        <NoAccess />
-      )}
-    </Screen>
+    <WithAside aside={<RecentScans />}>
+      <Door />
+    </WithAside>
   );
 }
 

@@ -1,0 +1,1 @@
+export { OfficeEventScreen as default } from '@/features/events/office/event-screen';

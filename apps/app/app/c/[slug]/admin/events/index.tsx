@@ -1,0 +1,1 @@
+export { OfficeEventsScreen as default } from '@/features/events/office/events-screen';

@@ -1,0 +1,1 @@
+export { PublicEventScreen as default } from '@/features/events/guest-screens';

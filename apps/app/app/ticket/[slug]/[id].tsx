@@ -1,0 +1,1 @@
+export { GuestTicketScreen as default } from '@/features/events/guest-screens';

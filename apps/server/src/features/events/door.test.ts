@@ -1,0 +1,103 @@
+import { cards } from '@rollbook/contract/cards';
+import { certificates } from '@rollbook/contract/certificates';
+import { credits } from '@rollbook/contract/credits';
+import { door, doorTopic } from '@rollbook/contract/door';
+import { events } from '@rollbook/contract/events';
+import { organizing } from '@rollbook/contract/organizing';
+import { expect, test } from 'vitest';
+import { testServer, times } from '#test';
+import { publishEvent, ticketAt } from '../../../test/attending';
+import { creditKind } from '../../../test/earning';
+import { payOffline } from '../../../test/paying';
+import { textOfPdf } from '../../../test/pdf-text';
+
+const server = await testServer();
+const guild = await server.community();
+const { owner } = guild;
+const [keeper, kindId] = [await guild.staff('door'), await creditKind(guild)];
+
+const giving = (hours) => ({ credits: [{ kindId, hours }] });
+const cardOf = async (person) => (await person.call(cards.get)).code;
+const ticketOf = async (person, id) => (await person.call(events.get, { id })).registration.code;
+const earnedBy = async (person) => ({
+  hours: (await person.call(credits.list, { membershipId: person.id })).items.map(({ hours }) => hours),
+  certificates: (await person.call(certificates.mine)).items.length,
+});
+
+test('the door tells people apart, admits walk-ins while seats last, and shares one count', async () => {
+  const { id } = await publishEvent(guild, { inHours: 1, capacity: 3, tickets: [ticketAt(5000)] });
+  const elsewhere = await publishEvent(guild);
+  const [paid, unpaid, walkIn] = await times(3, (index) => guild.member({ name: `Dörte ${index}` }));
+  await payOffline(guild, (await paid.call(events.register, { id })).billId);
+  await unpaid.call(events.register, { id });
+  await walkIn.call(events.register, { id: elsewhere.id });
+  const otherDoor = await owner.listen(doorTopic(id));
+  const scan = async (code) => (await keeper.call(door.check, { id, code: await code })).finding;
+
+  const screenshot = await cardOf(paid);
+  server.clock.advance({ minutes: 6 });
+  expect(await scan(screenshot)).toBe('old_code');
+  expect(await scan(`${await ticketOf(paid, id)}x`)).toBe('unknown_code');
+  expect(await scan(ticketOf(paid, id))).toBe('checked_in');
+  expect(await scan(cardOf(paid))).toBe('already_in');
+  expect(await scan(cardOf(unpaid))).toBe('unpaid');
+  expect(await scan(cardOf(walkIn))).toBe('not_registered');
+  expect(await scan(ticketOf(walkIn, elsewhere.id))).toBe('other_event');
+  const { items } = await keeper.call(door.find, { id, q: 'dorte' });
+  expect(items.map(({ status }) => status)).toEqual(['registered', 'unpaid', null]);
+
+  expect(await keeper.call(door.admit, { id, membershipId: walkIn.id })).toMatchObject({
+    finding: 'checked_in',
+    person: { status: 'unpaid' },
+  });
+  expect((await keeper.refusal(door.admit, { id, name: 'One More' })).message).toMatch(
+    /^Every seat is taken/,
+  );
+  expect((await keeper.call(door.events)).items).toMatchObject([
+    { id, checkedInCount: 2, registeredCount: 3 },
+  ]);
+  await expect.poll(otherDoor.hints).not.toEqual([]);
+  await keeper.refusal(door.check, { id: elsewhere.id, membershipId: walkIn.id });
+});
+
+test('two doors at once grant the credits and the certificate once, and undoing takes them back', async () => {
+  const { id } = await publishEvent(guild, { inHours: 1, hours: 4, ...giving(3.5) });
+  const ada = await guild.member();
+  const arrival = { id, membershipId: ada.id };
+  await ada.call(events.register, { id });
+  const answers = await Promise.all([keeper, owner].map((one) => one.call(door.check, arrival)));
+  expect(answers.map(({ finding }) => finding).sort()).toEqual(['already_in', 'checked_in']);
+  expect(await earnedBy(ada)).toEqual({ hours: [3.5], certificates: 1 });
+  await keeper.call(door.undo, arrival);
+  expect(await earnedBy(ada)).toEqual({ hours: [], certificates: 0 });
+  await keeper.call(door.check, arrival);
+  expect(await earnedBy(ada)).toEqual({ hours: [3.5], certificates: 1 });
+});
+
+test('at an event of over four hours, those checked in declare their hours, once and up to its most', async () => {
+  const { id } = await publishEvent(guild, { inHours: -1, hours: 8, ...giving(6) });
+  const ada = await guild.member();
+  const whyNot = async (hours) => (await ada.refusal(events.declare, { id, ...giving(hours) })).message;
+  expect(await whyNot(2)).toMatch(/checked in/);
+  await keeper.call(door.admit, { id, membershipId: ada.id });
+  expect(await earnedBy(ada)).toEqual({ hours: [], certificates: 0 });
+  expect(await whyNot(6.25)).toMatch(/at most 6 hours/);
+  await ada.call(events.declare, { id, ...giving(4.25) });
+  expect(await whyNot(6)).toMatch(/already/);
+  expect(await earnedBy(ada)).toEqual({ hours: [4.25], certificates: 1 });
+});
+
+test('a speaker takes no seat, and gets a ticket, a badge and a certificate', async () => {
+  const { id } = await publishEvent(guild, { inHours: 1, capacity: 1, ...giving(2) });
+  await owner.call(events.register, { id });
+  const speaker = { name: 'Łucja Σοφία', email: 'lucja@example.org' };
+  const { membershipId, status } = await owner.call(organizing.add, { id, ...speaker, as: 'speaker' });
+  expect(status).toBe('registered');
+  expect(await textOfPdf(await owner.call(organizing.badges, { id }))).toContain(speaker.name);
+
+  await keeper.call(door.check, { id, membershipId });
+  expect(await server.mailTo(speaker.email)).toMatchObject([{ text: expect.stringContaining('/ticket/') }]);
+  server.clock.advance({ hours: 3 });
+  const [address] = (await server.mailTo(speaker.email)).at(-1).text.match(/http\S+/);
+  expect(await textOfPdf((await guild.visitor.download(address)).bytes)).toContain('2 hours of CPD');
+});

@@ -1,0 +1,65 @@
+import type { Arrival, door } from '@rollbook/contract/door';
+import type { Input } from '@rollbook/contract/operation';
+import type { InferResult } from 'kysely';
+import {
+  isCurrentOn,
+  presentPerson,
+  readFound,
+  searchFor,
+  selectPeople,
+  withinReach,
+} from '#features/members';
+import { prepared, wholeList, type Db, type Member, type Reader } from '#platform';
+import { allowed, DOOR_DUTIES, mayKeepDoor } from '../access';
+import { findEvent } from '../open';
+import { DOOR_HOURS } from '../rules';
+import { earliestStartOfCurrent, hoursAfter } from '../times';
+import type { Outcome } from './commands';
+
+const selectArrivals = (db: Db, eventId: string) =>
+  selectPeople(db)
+    .leftJoin('registrations', (join) =>
+      join.onRef('registrations.membershipId', '=', 'memberships.id').on('eventId', '=', eventId),
+    )
+    .select(['status', 'ticket', 'checkedInAt']);
+
+const readArrival = prepared((db, { id, membershipId }: Record<'id' | 'membershipId', string>) =>
+  selectArrivals(db, id).where('memberships.id', '=', membershipId),
+);
+
+function presentArrival(ctx: Reader, row: InferResult<ReturnType<typeof selectArrivals>>[number]): Arrival {
+  const { status, ticket, checkedInAt } = row;
+  return { status, ticket: status === 'cancelled' ? null : ticket, checkedInAt, ...presentPerson(ctx, row) };
+}
+
+export async function answerAtDoor(ctx: Reader, { finding, membershipId }: Outcome, { id }: { id: string }) {
+  const [row] = membershipId ? await readArrival(ctx, { id, membershipId }) : [];
+  return { finding, person: row ? presentArrival(ctx, row) : null };
+}
+
+export const openDoor = async (ctx: Reader, id: string) =>
+  allowed(ctx.actor, mayKeepDoor, await findEvent(ctx, id));
+
+export async function listDoors({ db, actor, now }: Reader<Member>) {
+  const yesterday = hoursAfter(now, -DOOR_HOURS);
+  const near = await db
+    .selectFrom('events')
+    .selectAll()
+    .where((eb) => eb.between('startsAt', earliestStartOfCurrent(yesterday), hoursAfter(now, DOOR_HOURS)))
+    .where('endsAt', '>=', yesterday)
+    .where('status', '=', 'published')
+    .orderBy('startsAt')
+    .execute();
+  return wholeList(near.filter((event) => mayKeepDoor(actor, event)));
+}
+
+export async function findArrivals(ctx: Reader<Member>, input: Input<typeof door.find>) {
+  const { id } = await openDoor(ctx, input.id);
+  const search = await searchFor(ctx, 'name', input.q);
+  if (!search) return wholeList([]);
+  const inReach = DOOR_DUTIES.map((duty) => withinReach(ctx.actor, duty));
+  const people = selectArrivals(ctx.db, id).where((eb) =>
+    eb.or([eb('status', 'is not', null), eb.and([isCurrentOn(ctx.today), eb.or(inReach)])]),
+  );
+  return readFound(people, input, { search, present: (row) => presentArrival(ctx, row) });
+}

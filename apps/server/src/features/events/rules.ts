@@ -1,0 +1,63 @@
+import type { RegistrationStatus } from '@rollbook/contract/event-summary';
+import { HOURS_GRANTED_AT_THE_DOOR, type TicketKind } from '@rollbook/contract/organizing';
+import type { EventRow, RegistrationRow } from './tables';
+import { hoursAfter, spellTime } from './times';
+
+export const OWING: RegistrationStatus[] = ['unpaid', 'offered'];
+export const SEATED: RegistrationStatus[] = ['registered', ...OWING];
+export const DOOR_HOURS = 24;
+export const IS_SUSPENDED = 'Your membership is suspended.';
+export const IS_CANCELLED = 'This event is cancelled.';
+
+/** A member whom the event is for, or null for anyone else. */
+export type Buyer = { categoryId: string | null } | null;
+
+export const isLive = (registration?: RegistrationRow) =>
+  registration !== undefined && registration.status !== 'cancelled';
+
+export const isPriced = ({ tickets }: Pick<EventRow, 'tickets'>) => tickets.some(({ price }) => price > 0);
+export const hasSeat = ({ capacity, registeredCount }: EventRow) =>
+  capacity === null || registeredCount < capacity;
+/** To a newcomer, who never passes the waitlist. */
+export const isFull = (event: EventRow) => !hasSeat(event) || event.waitingCount > 0;
+export const refundDeadline = ({ refundUntil, startsAt }: EventRow) => refundUntil ?? startsAt;
+
+export const hasDoorClosed = ({ endsAt }: EventRow, now: string) => endsAt < hoursAfter(now, -DOOR_HOURS);
+export const hasDoorOpened = ({ status, startsAt }: EventRow, now: string) =>
+  status === 'published' && startsAt <= hoursAfter(now, DOOR_HOURS);
+
+export const declaresHours = ({ credits, creditRule, startsAt, endsAt }: EventRow) =>
+  credits.length > 0 &&
+  (creditRule === 'by_length'
+    ? endsAt > hoursAfter(startsAt, HOURS_GRANTED_AT_THE_DOOR)
+    : creditRule === 'declared');
+
+export function priced({ earlyUntil }: EventRow, { id, name, price, earlyPrice }: TicketKind, now: string) {
+  const isEarly = earlyPrice !== null && earlyUntil !== null && now < earlyUntil;
+  return { id, name, price: isEarly ? earlyPrice : price, isEarly };
+}
+
+const isOpenTo = (buyer: Buyer, { forGuests, categoryIds }: TicketKind) =>
+  forGuests || (buyer !== null && (categoryIds.length === 0 || categoryIds.includes(buyer.categoryId ?? '')));
+
+/** The cheapest first. */
+export const ticketsFor = (event: EventRow, buyer: Buyer, now: string) =>
+  event.tickets
+    .filter((kind) => isOpenTo(buyer, kind))
+    .map((kind) => priced(event, kind, now))
+    .sort((a, b) => a.price - b.price);
+
+export function whyClosed(event: EventRow, buyer: Buyer, now: string) {
+  const { status, opensAt, closesAt, startsAt } = event;
+  if (status !== 'published') return status === 'draft' ? 'This event is not published yet.' : IS_CANCELLED;
+  if (now >= (closesAt ?? startsAt)) return 'Registration has closed.';
+  if (opensAt && now < opensAt) return `Registration opens on ${spellTime(event, opensAt)}.`;
+  if (now >= startsAt && isFull(event)) return 'This event is full, and has begun.';
+  return event.tickets.some((kind) => isOpenTo(buyer, kind)) ? null : 'None of its tickets is open to you.';
+}
+
+export function whyNotCancel(event: EventRow, registration: RegistrationRow | undefined, now: string) {
+  if (!isLive(registration)) return 'You are not registered for this event.';
+  if (registration?.checkedInAt) return 'You have been checked in already.';
+  return now >= event.startsAt ? 'This event has begun.' : null;
+}

@@ -1,0 +1,116 @@
+import { events } from '@rollbook/contract/events';
+import { aPlan, FOR_GUESTS, publishEvent } from '../apps/server/test/attending';
+import { creditKind } from '../apps/server/test/earning';
+import { payOffline, takeCards } from '../apps/server/test/paying';
+import { button, checkpoint, dialog, downloaded, expect, field, fill, link, see, text } from './support';
+import { test } from './support/camera';
+
+test.use({ permissions: ['camera'] });
+
+const qrCode = (page) => page.getByRole('img', { name: 'QR code of this ticket' });
+
+test('a paid event, from its creation through a full house and the door to the transcript', async ({
+  server,
+  guild,
+  open,
+  holdUp,
+}) => {
+  test.slow();
+  await Promise.all([creditKind(guild), takeCards(server, guild)]);
+  const [ada, ben] = await Promise.all(['Ada Quill', 'Ben Okri'].map((name) => guild.member({ name })));
+  const { startsAt, endsAt } = aPlan(guild, { inHours: 6 });
+
+  const office = await open('/c/guild/admin/events', guild.owner);
+  await link(office, 'New event').click();
+  await button(office, 'Add a question').click();
+  await fill(office, {
+    Title: 'Timber at height',
+    'CPD (hours)': '1.5',
+    Starts: startsAt.slice(0, 16),
+    Ends: '2020-01-01T09:00',
+    Venue: 'Institute House',
+    Seats: '1',
+    Price: '45',
+    Question: 'Dietary needs',
+  });
+  await checkpoint(office, 'events-plan-tickets');
+  await button(office, 'Save as a draft').click();
+  await see(office, 'The event must end after it starts.');
+  await fill(office, { Ends: endsAt.slice(0, 16) });
+  await checkpoint(office, 'events-plan');
+  await button(office, 'Save as a draft').click();
+  await button(office, 'Publish').click();
+  await see(office, '0 of 1');
+  const id = office.url().split('/').at(-1);
+  await payOffline(guild, (await ben.call(events.register, { id })).billId);
+
+  const page = await open('/c/guild', ada);
+  await see(page, 'Upcoming events');
+  await checkpoint(page, 'events-home');
+  await link(page, 'All events').click();
+  await see(page, 'Mine');
+  await checkpoint(page, 'events-list');
+  await link(page, 'Timber at height').click();
+  await see(page, 'Every seat is taken');
+  await checkpoint(page, 'events-full');
+  await button(page, 'Join the waitlist').click();
+  await fill(page, { 'Dietary needs': 'No nuts' });
+  await button(dialog(page), 'Join the waitlist').click();
+  await see(page, 'You are number 1 on the waitlist');
+
+  await ben.call(events.cancel, { id });
+  await see(page, 'A seat is yours if you pay by');
+  await see(office, 'No nuts');
+  await see(office, 'Refunds are owed');
+  await checkpoint(office, 'events-attendees');
+  await link(page, 'Pay for my seat').click();
+  await button(page, 'Pay by card').click();
+  await button(page, 'Pay $45.00 by card').click();
+  await button(page, 'Pay with a good card').click();
+  await see(page, 'Receipt (PDF)');
+  await page.goto(`/c/guild/events/${id}`);
+  await holdUp(await qrCode(page).screenshot());
+  await checkpoint(page, 'events-ticket');
+
+  await button(office, 'Options for this event').click();
+  await text(dialog(office), 'Print badges').click();
+  expect(await downloaded(office, 'Badges (PDF)')).toMatch(/^%PDF/);
+  await office.keyboard.press('Escape');
+  await link(office, 'Open the door').click();
+  const result = office.getByRole('status', { name: 'Result' });
+  await see(result, 'Checked in');
+  await see(office, '1 of 1 in');
+  await checkpoint(office, 'events-door');
+  await field(office, 'Search by name').fill('ben');
+  await office.getByRole('button', { name: /^(BO )?Ben Okri/ }).click();
+  await see(result, 'Not registered');
+  await checkpoint(office, 'events-walk-in');
+
+  await see(page, 'Your certificate');
+  await page.goto('/c/guild/credits');
+  await see(page, 'Timber at height');
+  await see(page, '1.5');
+});
+
+test('a guest registers on the public page, sees the venue’s time, and gives the ticket up', async ({
+  guild,
+  open,
+}) => {
+  const { id } = await publishEvent(guild, {
+    isPublic: true,
+    tickets: [FOR_GUESTS],
+    timeZone: 'Asia/Kathmandu',
+  });
+  const page = await open(`/event/guild/${id}`);
+  await see(page, '(Asia/Kathmandu)');
+  await fill(page, { 'Full name': 'Owen Pryce', 'E-mail address': 'owen@example.org' });
+  await checkpoint(page, 'events-public');
+  await button(page, 'Register').click();
+  await expect(qrCode(page)).toBeVisible();
+  await page.reload();
+  expect(await downloaded(page, 'Add to calendar')).toContain('SUMMARY:Spring lecture');
+  await checkpoint(page, 'events-guest-ticket');
+  await button(page, 'Give up my seat').click();
+  await button(dialog(page), 'Give up my seat').click();
+  await see(page, 'This ticket is cancelled.');
+});

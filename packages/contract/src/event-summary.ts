@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { Id, Instant } from './schemas';
+
+// Apart from `events`, so that Home loads no more than this.
+
+export const RegistrationStatus = z
+  .enum(['registered', 'unpaid', 'offered', 'waitlisted', 'cancelled'])
+  .describe('`unpaid` and `offered` hold a seat while its bill is open.');
+export type RegistrationStatus = z.infer<typeof RegistrationStatus>;
+
+export const EventSummary = z.object({
+  id: Id,
+  title: z.string(),
+  startsAt: Instant,
+  endsAt: Instant,
+  timeZone: z.string(),
+  isOnline: z.boolean(),
+  location: z.string(),
+  capacity: z.number().nullable(),
+  registeredCount: z.number().describe('Seats taken or held. Speakers take none.'),
+  myStatus: RegistrationStatus.nullable(),
+});
+export type EventSummary = z.infer<typeof EventSummary>;
