@@ -27,7 +27,8 @@ async function pass(duration) {
 
 async function rush(capacity, count, servers) {
   const { id } = await publishEvent(guild, { capacity });
-  const crowd = await times(count, () => guild.member());
+  const crowd = [];
+  while (crowd.length < count) crowd.push(...(await times(50, () => guild.member())));
   const answers = await Promise.all(
     crowd.map((one, index) => one.on(servers[index % servers.length]).call(events.register, { id })),
   );

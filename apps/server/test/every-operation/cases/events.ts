@@ -35,6 +35,12 @@ const attended = (world) => ({ id: world.event.id, membershipId: world.member.id
 const aGuest = () => ({ name: 'Gus Guest', email: `${newId()}@example.org` });
 const aTicket = async (world, event = open) =>
   world.visitor.call(guests.register, { ...(await event(world)), ...aGuest() });
+async function aUsedTicket(world) {
+  const key = await aTicket(world, toDeclare);
+  const { id, registration } = (await world.visitor.call(guests.ticket, key)).event;
+  await world.owner.call(door.check, { id, code: registration.code });
+  return key;
+}
 const theTicket = (world) => (world.ticket ??= aTicket(world));
 
 /** Those who will be refused need nothing fresh. */
@@ -85,7 +91,7 @@ export const cases = [
     [guests.cancel, (world) => aTicket(world)],
     [
       guests.declare,
-      async (world) => ({ ...(await aTicket(world, toDeclare)), credits: await anHour(world) }),
+      async (world) => ({ ...(await aUsedTicket(world)), credits: await anHour(world) }),
     ],
   ].map(([operation, input]) => ({ operation, allowed: EVERYONE, input })),
 
