@@ -47,6 +47,7 @@ export async function generateChat({ ctx, random, scaled, instantIn, active }: A
       conversationId: id,
       box: 'messages' as const,
       lastMessageId,
+      lastPosition: length,
       unread: 0,
       readUpTo: length,
     };

@@ -19,6 +19,7 @@ export { insertAll } from './database/insert-all';
 export { migration } from './database/migrate';
 export * from './database/paging';
 export * from './database/prepared';
+export { readTogether } from './database/read-together';
 export type * from './feature';
 export { groupBy } from './group-by';
 export { ACCESS_TOKEN_SECONDS, signAccessToken } from './http/access-tokens';

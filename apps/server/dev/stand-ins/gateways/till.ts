@@ -111,7 +111,8 @@ export class Till {
   /** Moves a checkout or a refund on, and gives the answers to the webhooks that tell of it. */
   change<Subject extends Checkout | Refund>(subject: Subject, state: Subject['state']) {
     subject.state = state;
-    const { name, webhookSecret, webhookUrls } = ('checkout' in subject ? subject.checkout : subject).account;
+    const either: Checkout | Refund = subject;
+    const { name, webhookSecret, webhookUrls } = ('checkout' in either ? either.checkout : either).account;
     const { eventsFor, headersFor } = this.voices[name];
     const webhooks = eventsFor(subject).flatMap((event) => {
       const body = JSON.stringify(event, null, 1);

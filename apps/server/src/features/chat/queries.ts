@@ -12,7 +12,11 @@ const readBox = prepared(
   (db, { me, box, before, limit }: Range & { box: 'messages' | 'requests'; before: string }) =>
     selectPeople(db)
       .innerJoin('conversationSides', 'otherId', 'memberships.id')
-      .innerJoin('messages', 'messages.id', 'lastMessageId')
+      .innerJoin('messages', (join) =>
+        join
+          .onRef('messages.conversationId', '=', 'conversationSides.conversationId')
+          .onRef('position', '=', 'lastPosition'),
+      )
       .select(['lastMessageId', 'unread', 'senderId', 'text', 'messages.createdAt'])
       .where('ownerId', '=', me)
       .where('box', '=', box)

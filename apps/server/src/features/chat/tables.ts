@@ -12,6 +12,7 @@ declare module '#platform' {
       conversationId: string;
       box: 'messages' | 'requests' | 'declined';
       lastMessageId: string;
+      lastPosition: number;
       unread: number;
       readUpTo: number;
     };

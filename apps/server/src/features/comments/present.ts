@@ -5,7 +5,7 @@ import type { Reader } from '#platform';
 
 type WritingRow = Parameters<typeof presentPerson>[1] &
   Pick<Writing, 'id' | 'text' | 'createdAt' | 'edited'> &
-  Record<ReactionKind, number | null> & { reaction: ReactionKind | null };
+  Record<ReactionKind, number | null>;
 
 /** Makes the presenter for these rows, having looked up everyone whom they mention at once. */
 export async function writingPresenter(ctx: Reader, rows: WritingRow[]) {
@@ -13,7 +13,7 @@ export async function writingPresenter(ctx: Reader, rows: WritingRow[]) {
     ctx,
     rows.flatMap(({ text }) => mentionedIn(text)),
   );
-  return (row: WritingRow): Writing => ({
+  return (row: WritingRow, myReaction: ReactionKind | null): Writing => ({
     id: row.id,
     author: presentPerson(ctx, row),
     text: row.text,
@@ -27,7 +27,7 @@ export async function writingPresenter(ctx: Reader, rows: WritingRow[]) {
       celebrate: row.celebrate ?? 0,
       support: row.support ?? 0,
     },
-    myReaction: row.reaction,
+    myReaction,
   });
 }
 

@@ -40,7 +40,7 @@ export async function listComments(ctx: Reader<Member>, input: Input<typeof comm
   const present = await writingPresenter(ctx, items);
   return {
     items: items.map((row) =>
-      Object.assign(present(row), { can: { change: row.membershipId === viewerId } }),
+      Object.assign(present(row, row.reaction), { can: { change: row.membershipId === viewerId } }),
     ),
     next,
   };

@@ -37,6 +37,23 @@ const aPoll = (options = ['Tea', 'Coffee']) => ({
 const upload = async (author, bytes) =>
   author.call(feed.uploadImage, { file: { name: 'site.jpg', bytes: bytes ?? (await drawPortrait()) } });
 
+test('readers who are served together each get their own posts, reactions and votes', async () => {
+  const other = await server.community();
+  const elsewhere = await other.owner.call(feed.createSpace, { name: 'General' });
+  await post(other.owner, { spaceId: elsewhere.id, text: 'Elsewhere' });
+  const polled = await post(ada, { poll: aPoll() });
+  await ada.call(comments.react, { ...polled, reaction: 'love' });
+  await ben.call(feed.vote, { ...polled, option: 1 });
+  const readAll = () => Promise.all([ada, ben, other.owner].map((reader) => reader.call(feed.list)));
+  for (const pages of await times(5, readAll)) {
+    expect(pages.map(({ items }) => items)).toMatchObject([
+      [{ myReaction: 'love', poll: { myVote: null } }],
+      [{ myReaction: null, poll: { myVote: 1 } }],
+      [{ text: 'Elsewhere' }],
+    ]);
+  }
+});
+
 describe('spaces', () => {
   test('one for a chapter and a category is read only by those in both, by any way in', async () => {
     const chapterId = await guild.chapter();

@@ -1,5 +1,6 @@
 import { feedTopics, type feed, type Post } from '@rollbook/contract/feed';
 import type { Input } from '@rollbook/contract/operation';
+import type { SelectQueryBuilder } from 'kysely';
 import { COUNTED, writingPresenter } from '#features/comments';
 import { presentPicture } from '#features/files';
 import { selectPeople } from '#features/members';
@@ -8,45 +9,42 @@ import {
   found,
   prepared,
   readNewestFirst,
+  readTogether,
   rowLimit,
   wholeList,
   type Db,
   type Member,
   type Reader,
+  type Tables,
 } from '#platform';
 import { keepsTheSpaces } from './access';
 import { postsWithEachWord } from './search';
 import { openSpace, readableSpaces } from './spaces';
 import type { PostRow, SpaceRow } from './tables';
 
-const selectPosts = (db: Db, viewerId: string) =>
-  selectPeople(db)
-    .innerJoin('posts', 'posts.authorId', 'memberships.id')
-    .leftJoin('tallies', 'tallies.targetId', 'posts.id')
-    .leftJoin('reactions', (join) =>
-      join.onRef('reactions.targetId', '=', 'posts.id').on('reactorId', '=', viewerId),
-    )
-    .leftJoin('pollVotes', (join) =>
-      join
-        .on('pollVotes.postId', '=', (eb) =>
-          eb.case().when('poll', 'is not', null).then(eb.ref('posts.id')).end(),
-        )
-        .on('voterId', '=', viewerId),
-    )
-    .select([
-      'posts.id',
-      'spaceId',
-      'text',
-      'images',
-      'poll',
-      'pinned',
-      'edited',
-      'posts.createdAt',
-      'reaction',
-      'option',
-      ...COUNTED,
-    ])
-    .orderBy('posts.id', 'desc');
+const readPosts = readTogether(
+  prepared((db, { ids }: { ids: string[] }) =>
+    selectPeople(db)
+      .innerJoin('posts', 'posts.authorId', 'memberships.id')
+      .leftJoin('tallies', 'tallies.targetId', 'posts.id')
+      .select(['posts.id', 'spaceId', 'text', 'images', 'poll', 'pinned', 'edited', 'posts.createdAt'])
+      .select(COUNTED)
+      .where('posts.id', 'in', ids),
+  ),
+);
+
+/** The chosen posts, newest first, with all that differs from one viewer to the next. */
+const selectOwnParts = (
+  db: Db,
+  chosen: SelectQueryBuilder<Tables, 'posts', { id: string }>,
+  viewerId: string,
+) =>
+  db
+    .selectFrom(chosen.as('chosen'))
+    .leftJoin('reactions', (join) => join.onRef('targetId', '=', 'chosen.id').on('reactorId', '=', viewerId))
+    .leftJoin('pollVotes', (join) => join.onRef('postId', '=', 'chosen.id').on('voterId', '=', viewerId))
+    .select(['chosen.id', 'reaction', 'option'])
+    .orderBy('chosen.id', 'desc');
 
 type Range = { viewerId: string; spaceIds: string[]; before: string; limit: number };
 
@@ -61,11 +59,9 @@ const newestIds = (db: Db, { viewerId, spaceIds, before, limit }: Range) =>
     .orderBy('id', 'desc')
     .limit(rowLimit(limit));
 
-const readNewest = prepared((db, range: Range) =>
-  selectPosts(db, range.viewerId).where('posts.id', 'in', newestIds(db, range)),
-);
+const readNewest = prepared((db, range: Range) => selectOwnParts(db, newestIds(db, range), range.viewerId));
 const readOne = prepared((db, { id, viewerId }: { id: string; viewerId: string }) =>
-  selectPosts(db, viewerId).where('posts.id', '=', id),
+  selectOwnParts(db, db.selectFrom('posts').select('id').where('id', '=', id), viewerId),
 );
 const readRow = prepared((db, { id }: { id: string }) =>
   db.selectFrom('posts').selectAll().where('id', '=', id),
@@ -74,7 +70,7 @@ const readRow = prepared((db, { id }: { id: string }) =>
 function readFiltered({ db }: Reader, range: Range, { q = '', pinned }: Input<typeof feed.list>) {
   let ids = newestIds(db, range).$if(Boolean(pinned), (all) => all.where('pinned', '=', true));
   for (const withWord of postsWithEachWord(db, q)) ids = ids.where('id', 'in', withWord);
-  return selectPosts(db, range.viewerId).where('posts.id', 'in', ids).execute();
+  return selectOwnParts(db, ids, range.viewerId).execute();
 }
 
 export async function listPosts(ctx: Reader<Member>, input: Input<typeof feed.list>) {
@@ -109,16 +105,27 @@ export const threadOf = ({ id, authorId }: Pick<PostRow, 'id' | 'authorId'>, spa
 /** A post that is in none of `spaces` is refused. */
 async function presentPosts(
   ctx: Reader<Member>,
-  rows: Awaited<ReturnType<typeof readOne>>,
+  chosen: Awaited<ReturnType<typeof readOne>>,
   spaces: SpaceRow[],
 ): Promise<Post[]> {
-  const presentWriting = await writingPresenter(ctx, rows);
+  const posts = await readPosts(
+    ctx,
+    chosen.map(({ id }) => id),
+  );
+  // One may have been deleted in between.
+  const shown = chosen
+    .filter(({ id }) => posts.has(id))
+    .map((own) => ({ own, row: found(posts.get(own.id)) }));
+  const presentWriting = await writingPresenter(
+    ctx,
+    shown.map(({ row }) => row),
+  );
   const pin = keepsTheSpaces(ctx.actor);
-  return rows.map((row) =>
-    Object.assign(presentWriting(row), {
+  return shown.map(({ own, row }) =>
+    Object.assign(presentWriting(row, own.reaction), {
       space: found(spaces.find(({ id }) => id === row.spaceId)),
       images: row.images.map(({ id, alt }) => ({ alt, ...presentPicture(ctx, id) })),
-      poll: row.poll && { ...row.poll, closed: row.poll.closesAt <= ctx.now, myVote: row.option },
+      poll: row.poll && { ...row.poll, closed: row.poll.closesAt <= ctx.now, myVote: own.option },
       commentCount: row.commentCount ?? 0,
       pinned: row.pinned,
       can: { change: row.membershipId === ctx.actor.membership.id, pin },

@@ -46,7 +46,7 @@ function permissions({ actor }: Reader<Member>, { can }: OpenedQuestion, { autho
 async function present(ctx: Reader<Member>, opened: OpenedQuestion, rows: AnswerRow[]): Promise<Answer[]> {
   const presentWriting = await writingPresenter(ctx, rows);
   return rows.map((row) => ({
-    ...presentWriting(row),
+    ...presentWriting(row, row.reaction),
     questionId: row.questionId,
     isFaculty: row.isFaculty,
     files: row.files.map((file) => presentDocument(ctx, file)),

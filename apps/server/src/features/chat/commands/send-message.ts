@@ -34,6 +34,7 @@ const putInBox = prepared((db, side: Omit<NewRow<'conversationSides'>, 'readUpTo
       existing.columns(['communityId', 'ownerId', 'otherId']).doUpdateSet((eb) => ({
         box: side.box,
         lastMessageId: side.lastMessageId,
+        lastPosition: side.lastPosition,
         unread: eb('conversationSides.unread', '+', side.unread),
       })),
     ),
@@ -60,12 +61,12 @@ export async function sendMessage(tx: Tx<Member>, { id: to, text }: Input<typeof
     withheld,
     createdAt: tx.now,
   });
+  const last = { conversationId, lastMessageId: id, lastPosition: conversation.length };
   await putInBox(tx, {
     ownerId: me,
     otherId: to,
-    conversationId,
+    ...last,
     box: 'messages',
-    lastMessageId: id,
     unread: 0,
   });
   tx.hint(chatTopic(me), to);
@@ -74,9 +75,8 @@ export async function sendMessage(tx: Tx<Member>, { id: to, text }: Input<typeof
   await putInBox(tx, {
     ownerId: to,
     otherId: me,
-    conversationId,
+    ...last,
     box: request.accepted ? 'messages' : 'requests',
-    lastMessageId: id,
     unread: 1,
   });
   tx.hint(chatTopic(to), me);

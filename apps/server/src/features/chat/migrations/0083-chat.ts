@@ -27,9 +27,14 @@ export default migration('0083-chat', async (schema) => {
       createdAt: 'text',
       text: 'text?',
     },
-    { belongsTo: { conversationId: 'conversations' }, references: { senderId: 'memberships' } },
+    {
+      key: ['conversationId', 'position'],
+      readByKey: true,
+      belongsTo: { conversationId: 'conversations' },
+      references: { senderId: 'memberships' },
+    },
   );
-  await schema.index('messages', 'inOrder', ['conversationId', 'position'], { unique: true });
+  await schema.index('messages', 'byId', ['id'], { unique: true });
 
   await schema.communityTable(
     'conversationSides',
@@ -39,6 +44,7 @@ export default migration('0083-chat', async (schema) => {
       conversationId: 'text',
       box: 'text',
       lastMessageId: 'text',
+      lastPosition: 'integer',
       unread: 'integer',
       readUpTo: 'integer',
     },
