@@ -48,9 +48,14 @@ const FIRST_DAY = '1900-03-01';
 /** XML cannot hold control characters, so Excel spells them `_x0001_`. */
 const escape = (text: string) =>
   escapeHtml(text).replace(
-    /[^\P{Cc}\n\t]|[\ufffe\uffff]|_(?=x[\da-f]{4}_)/giu,
+    /[^\P{Cc}\n\t]|[\ufffe\uffff]|_(?=[xX][\da-fA-F]{4}_)/gu,
     (character) => `_x${character.charCodeAt(0).toString(16).padStart(4, '0').toUpperCase()}_`,
   );
+
+const NEEDS_CARE = /[^ -\ufffd]|[\x7f-\x9f&<>_]|^\s|\s$/;
+
+const textXml = (text: string) =>
+  NEEDS_CARE.test(text) ? `<t xml:space="preserve">${escape(text)}</t>` : `<t>${text}</t>`;
 
 const columnName = (index: number): string =>
   (index >= 26 ? columnName(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
@@ -61,8 +66,8 @@ function cellXml(cell: Cell, column: number, line: number) {
   if (typeof cell !== 'string' && 'decimal' in cell) return `${start}><v>${cell.decimal}</v></c>`;
   if (typeof cell !== 'string' && cell.day >= FIRST_DAY)
     return `${start} s="${AS_DATE}"><v>${DAY_OF_1970 + Date.parse(cell.day) / 86_400_000}</v></c>`;
-  const text = escape(typeof cell === 'string' ? cell : cell.day);
-  return `${start} s="${line === 1 ? AS_HEADER : AS_TEXT}" t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
+  const text = textXml(typeof cell === 'string' ? cell : cell.day);
+  return `${start} s="${line === 1 ? AS_HEADER : AS_TEXT}" t="inlineStr"><is>${text}</is></c>`;
 }
 
 async function* sheetXml(batches: Batches) {

@@ -53,7 +53,14 @@ export default migration('0100-bills', async (schema) => {
   const order = ['issuedOn', 'number'];
   await schema.index('bills', 'byDay', order);
   await schema.index('bills', 'byMember', ['membershipId', ...order, 'state']);
-  await schema.index('bills', 'byState', ['state', ...order, 'dueOn', 'purpose', 'membershipId']);
+  await schema.index('bills', 'byState', [
+    'state',
+    ...order,
+    'dueOn',
+    'purpose',
+    'membershipId',
+    'remindedAt',
+  ]);
   await schema.index('bills', 'byPurpose', ['purpose', ...order, 'state']);
   await schema.index('bills', 'byChapter', ['chapterId', ...order, 'purpose']);
   await schema.index('bills', 'byChapterAndState', ['chapterId', 'state', ...order, 'dueOn', 'purpose']);
