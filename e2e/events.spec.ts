@@ -9,13 +9,17 @@ test.use({ permissions: ['camera'] });
 
 const qrCode = (page) => page.getByRole('img', { name: 'QR code of this ticket' });
 
+async function choose(office, option) {
+  await button(office, 'Options for this event').click();
+  await text(dialog(office), option).click();
+}
+
 test('a paid event, from its creation through a full house and the door to the transcript', async ({
   server,
   guild,
   open,
   holdUp,
 }) => {
-  test.slow();
   await Promise.all([creditKind(guild), takeCards(server, guild)]);
   const [ada, ben] = await Promise.all(['Ada Quill', 'Ben Okri'].map((name) => guild.member({ name })));
   const { startsAt, endsAt } = aPlan(guild, { inHours: 6 });
@@ -30,7 +34,7 @@ test('a paid event, from its creation through a full house and the door to the t
     Ends: '2020-01-01T09:00',
     Venue: 'Institute House',
     Seats: '1',
-    Price: '45',
+    'Price (USD)': '45',
     Question: 'Dietary needs',
   });
   await checkpoint(office, 'events-plan-tickets');
@@ -72,8 +76,7 @@ test('a paid event, from its creation through a full house and the door to the t
   await holdUp(await qrCode(page).screenshot());
   await checkpoint(page, 'events-ticket');
 
-  await button(office, 'Options for this event').click();
-  await text(dialog(office), 'Print badges').click();
+  await choose(office, 'Print badges');
   expect(await downloaded(office, 'Badges (PDF)')).toMatch(/^%PDF/);
   await office.keyboard.press('Escape');
   await link(office, 'Open the door').click();
@@ -92,7 +95,7 @@ test('a paid event, from its creation through a full house and the door to the t
   await see(page, '1.5');
 });
 
-test('a guest registers on the public page, sees the venue’s time, and gives the ticket up', async ({
+test('a guest registers on the public page, and the office adds a speaker, writes, moves and cancels', async ({
   guild,
   open,
 }) => {
@@ -110,7 +113,34 @@ test('a guest registers on the public page, sees the venue’s time, and gives t
   await page.reload();
   expect(await downloaded(page, 'Add to calendar')).toContain('SUMMARY:Spring lecture');
   await checkpoint(page, 'events-guest-ticket');
+
+  const office = await open(`/c/guild/admin/events/${id}`, await guild.staff('events'));
+  await button(office, 'Add someone').click();
+  await fill(office, { 'Or a guest’s name': 'Ingrid Solheim' });
+  await office.getByRole('radio', { name: 'Speaker' }).click();
+  await checkpoint(office, 'events-add');
+  await button(office, 'Add').click();
+  await see(office, 'Ingrid Solheim');
+  await choose(office, 'Write to attendees');
+  await fill(office, { Subject: 'Parking', Message: 'At the back.' });
+  await checkpoint(office, 'events-write');
+  await button(office, 'Send').click();
+  await see(office, 'Your message is on its way.');
+  await choose(office, 'Edit or move');
+  await fill(office, { Venue: 'The Annexe' });
+  await button(office, 'Save').click();
+  await see(office, 'The event is saved.');
+  await page.reload();
+  await see(page, 'The Annexe');
+
   await button(page, 'Give up my seat').click();
   await button(dialog(page), 'Give up my seat').click();
   await see(page, 'This ticket is cancelled.');
+  await choose(office, 'Cancel the event');
+  await fill(office, { Reason: 'Snow' });
+  await button(dialog(office), 'Cancel the event').click();
+  await see(office, 'Nobody is registered');
+  await choose(office, 'Make a copy');
+  await see(office, 'This is a draft');
+  await checkpoint(office, 'events-draft');
 });

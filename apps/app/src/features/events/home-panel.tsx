@@ -44,12 +44,15 @@ export function DateTile({ instant }: { instant: string }) {
 
 export function EventRow({ event, isPast }: { event: EventSummary; isPast?: boolean }) {
   const { id, title, startsAt, myStatus, capacity, registeredCount } = event;
+  const when = isPast
+    ? formatInstant(startsAt)
+    : DateTime.fromISO(startsAt).toLocaleString({ weekday: 'short', ...DateTime.TIME_SIMPLE });
   const isFull = !isPast && capacity !== null && registeredCount >= capacity;
   return (
     <ListRow
       leading={<DateTile instant={startsAt} />}
       title={title}
-      subtitle={dotted(formatInstant(startsAt), placeOf(event), isFull && 'Full')}
+      subtitle={dotted(when, placeOf(event), isFull && 'Full')}
       href={useCommunity().path('events', id)}
     >
       {myStatus && myStatus !== 'cancelled' && (

@@ -1,11 +1,13 @@
 import { randomInt } from 'node:crypto';
 import type { Certificate } from '@rollbook/contract/certificates';
 import type { Awards } from '@rollbook/contract/credits';
+import { sql } from 'kysely';
 import { grantCredits, nameAwards, statementOf, takeBackCredits } from '#features/credits';
 import { hintAbout, logActivity, nameOf } from '#features/members';
 import { notify } from '#features/notifications';
-import { conflict, newId, type Member, type Tx } from '#platform';
+import { conflict, newId, prepared, type Member, type Tx } from '#platform';
 import { findCertificate } from './queries';
+import type { CertificateRow } from './tables';
 
 /** No two of these look alike. Twelve of them are beyond guessing. */
 const LETTERS = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -19,24 +21,30 @@ interface Achievement extends Pick<Certificate, 'source' | 'title'> {
   on: string;
 }
 
+type Issued = Omit<CertificateRow, 'communityId' | 'revokedOn' | 'credits'> & { credits: string };
+
+const insertOnce = prepared((db, row: Issued) =>
+  db
+    .insertInto('certificates')
+    .values({ ...row, credits: sql`${row.credits}` })
+    .onConflict((earlier) => earlier.columns(['communityId', 'membershipId', 'sourceId']).doNothing())
+    .returningAll(),
+);
+
 /** Grants the credits and issues the certificate, once. Gives the certificate if this call made it. */
 export async function certify(tx: Tx, { awards, on, source, sourceId, title, membershipId }: Achievement) {
   const credits = (await nameAwards(tx, awards)).map(({ kind, hours }) => ({ kind, hours }));
-  const certificate = await tx.db
-    .insertInto('certificates')
-    .values({
-      ...{ source, sourceId, title, membershipId, credits },
-      id: newId(),
-      code: newCode(),
-      name: await nameOf(tx, membershipId),
-      issuer: tx.community.name,
-      issuedOn: on,
-      statement: credits.length > 0 ? await statementOf(tx) : '',
-      reason: '',
-    })
-    .onConflict((earlier) => earlier.columns(['communityId', 'membershipId', 'sourceId']).doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  const [certificate] = await insertOnce(tx, {
+    ...{ source, sourceId, title, membershipId },
+    id: newId(),
+    code: newCode(),
+    name: await nameOf(tx, membershipId),
+    issuer: tx.community.name,
+    issuedOn: on,
+    credits: JSON.stringify(credits),
+    statement: credits.length > 0 ? await statementOf(tx) : '',
+    reason: '',
+  });
   if (certificate && credits.length > 0)
     await grantCredits(tx, certificate, [{ membershipId, awards, earnedOn: on }]);
   return certificate;

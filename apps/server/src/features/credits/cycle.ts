@@ -1,13 +1,24 @@
 import { parseDay } from '@rollbook/contract/calendar';
 import { IN_ALL, type CreditStanding, type Requirement } from '@rollbook/contract/credits';
+import { LRUCache } from 'lru-cache';
 
 /** Shares are in thousandths. */
 export const WHOLE = 1000;
 
-export type Cycle = ReturnType<typeof cycleOn>;
+export type Cycle = ReturnType<typeof findCycle>;
+
+// Calendar arithmetic is slow, and every scan at a door needs each requirement's cycle.
+const known = new LRUCache<string, Cycle>({ max: 1000 });
 
 /** The cycle that holds a day, and the share of the requirement that its whole months so far call for. */
-export function cycleOn(today: string, { years, startsOn }: Requirement) {
+export function cycleOn(today: string, requirement: Requirement): Cycle {
+  const key = `${today} ${requirement.years} ${requirement.startsOn}`;
+  let cycle = known.get(key);
+  if (!cycle) known.set(key, (cycle = findCycle(today, requirement)));
+  return cycle;
+}
+
+function findCycle(today: string, { years, startsOn }: Requirement) {
   const [anchor, day] = [parseDay(startsOn), parseDay(today)];
   const startOf = (cycles: number) => anchor.plus({ years: cycles * years });
   let cycles = Math.floor((day.year - anchor.year) / years);

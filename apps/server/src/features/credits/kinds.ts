@@ -1,15 +1,17 @@
 import { IN_ALL, type Awards } from '@rollbook/contract/credits';
 import { perRevision } from '#features/communities';
-import { invalid, type Reader } from '#platform';
+import { invalid, prepared, type Reader } from '#platform';
 
-export const readKinds = ({ db }: Reader) =>
-  db.selectFrom('creditKinds').select(['id', 'name']).orderBy('id').execute();
+const selectKinds = prepared((db) => db.selectFrom('creditKinds').select(['id', 'name']).orderBy('id'));
+const selectRequirements = prepared((db) => db.selectFrom('creditRequirements').selectAll());
+const selectStatement = prepared((db) => db.selectFrom('accreditation').select('statement'));
+
+export const readKinds = (ctx: Reader) => selectKinds(ctx, {});
 export const kindsOf = perRevision(readKinds);
 
-export const requirementsOf = ({ db }: Reader) => db.selectFrom('creditRequirements').selectAll().execute();
+export const requirementsOf = (ctx: Reader) => selectRequirements(ctx, {});
 
-export const statementOf = async ({ db }: Reader) =>
-  (await db.selectFrom('accreditation').select('statement').executeTakeFirst())?.statement ?? '';
+export const statementOf = async (ctx: Reader) => (await selectStatement(ctx, {}))[0]?.statement ?? '';
 
 /** Adds each kind's name. A kind that has since been deleted is left out. */
 export async function nameAwards<Award extends { kindId: string }>(ctx: Reader, awards: Award[]) {

@@ -1,6 +1,6 @@
 import type { MemberFilter } from '@rollbook/contract/members';
 import { criteriaOf, criterion, setMarks } from '#features/members';
-import { groupBy, job, rowLimit, type Reader, type Tx } from '#platform';
+import { groupBy, job, prepared, rowLimit, type Reader, type Tx } from '#platform';
 import { cycleOn, measure, WHOLE, type Cycle } from './cycle';
 import { requirementsOf } from './kinds';
 
@@ -13,24 +13,23 @@ const PEOPLE_A_JOB = 200;
 const valueOf = (categoryId: string, { startsOn }: Cycle, share: number) =>
   `${categoryId} ${startsOn} ${String(share).padStart(4, '0')}`;
 
+const lockPeople = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('memberships').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate(),
+);
+const readCredits = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('credits')
+    .select(['membershipId', 'kindId', 'quarters', 'earnedOn'])
+    .where('membershipId', 'in', ids),
+);
+
 /** Call once these people's credits have changed. */
 export async function markStandings(tx: Tx, ids: string[]) {
   const requirements = (await requirementsOf(tx)).map((one) => ({ ...one, cycle: cycleOn(tx.today, one) }));
   if (requirements.length === 0 || ids.length === 0) return;
   // Of two grants at once, the second waits here, and then counts both.
-  await tx.db
-    .selectFrom('memberships')
-    .select('id')
-    .where('id', 'in', ids)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  const credits = await tx.db
-    .selectFrom('credits')
-    .select(['membershipId', 'kindId', 'quarters', 'earnedOn'])
-    .where('membershipId', 'in', ids)
-    .execute();
-  const earned = groupBy(credits, ({ membershipId }) => membershipId);
+  await lockPeople(tx, { ids });
+  const earned = groupBy(await readCredits(tx, { ids }), ({ membershipId }) => membershipId);
   const valuesOf = (id: string) =>
     requirements.flatMap(({ categoryId, needs, cycle }) => {
       const { share } = measure(needs, cycle, earned.get(id) ?? []);

@@ -32,9 +32,9 @@ const COLUMNS: TableColumn<OfficeEvent>[] = [
   { title: 'Starts', width: 180, cell: ({ startsAt }) => formatInstant(startsAt) },
   { title: 'Place', width: 150, cell: placeOf },
   { title: 'Status', width: 124, cell: ({ status }) => <StatusPill {...EVENT_STATUSES[status]} /> },
-  { title: 'Seats', width: 100, cell: describeSeats },
-  { title: 'Waiting', width: 88, cell: ({ waitingCount }) => String(waitingCount) },
-  { title: 'Came', width: 72, cell: ({ checkedInCount }) => String(checkedInCount) },
+  { title: 'Seats', width: 100, isFigure: true, cell: describeSeats },
+  { title: 'Waiting', width: 88, isFigure: true, cell: ({ waitingCount }) => String(waitingCount) },
+  { title: 'Came', width: 72, isFigure: true, cell: ({ checkedInCount }) => String(checkedInCount) },
 ];
 
 export function OfficeEventsScreen() {

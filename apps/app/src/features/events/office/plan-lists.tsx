@@ -96,7 +96,12 @@ function TicketKindFields({ form, index }: { form: PlanForm; index: number }) {
           {...price}
           onChange={(amount) => price.onChange(amount as number)}
         />
-        <MoneyField label="Early price" currency={currency} {...form.field(`tickets.${index}.earlyPrice`)} />
+        <MoneyField
+          label="Early price"
+          optional
+          currency={currency}
+          {...form.field(`tickets.${index}.earlyPrice`)}
+        />
       </Columns>
       <Checkbox label="Open to guests" {...forGuests} />
       {!forGuests.value && categories.length > 1 && (

@@ -31,7 +31,11 @@ import { CodeFields, LimitField, QuestionFields, TicketFields, type PlanForm } f
 const USUAL_LENGTH_MS = 2 * 3600_000;
 const EVERYONE = { value: 'everyone', label: 'All members' };
 const CREDIT_RULES = [
-  { value: 'by_length', label: `At check-in, or as declared if over ${HOURS_GRANTED_AT_THE_DOOR} hours` },
+  {
+    value: 'by_length',
+    label: 'By the event’s length',
+    hint: `At check-in, or as declared if over ${HOURS_GRANTED_AT_THE_DOOR} hours`,
+  },
   { value: 'at_check_in', label: 'In full at check-in' },
   { value: 'declared', label: 'As each attendee declares' },
 ] as const;

@@ -1,6 +1,6 @@
 import type { Awards, CreditSource } from '@rollbook/contract/credits';
 import { memberTopics } from '@rollbook/contract/members';
-import { insertAll, type Tx } from '#platform';
+import { insertAll, prepared, type Tx } from '#platform';
 import { readKinds } from '../kinds';
 import { markStandings } from '../standings';
 
@@ -9,6 +9,14 @@ interface Origin {
   sourceId: string;
   title: string;
 }
+
+const deleteGiven = prepared((db, { ids, sourceId }: { ids: string[]; sourceId: string }) =>
+  db
+    .deleteFrom('credits')
+    .where('membershipId', 'in', ids)
+    .where('sourceId', '=', sourceId)
+    .returning('membershipId'),
+);
 
 /** Sets what one course, event or claim has given these people, so doing it twice grants nothing twice. */
 export async function grantCredits(
@@ -31,24 +39,15 @@ export async function grantCredits(
         earnedOn,
       })),
   );
-  await tx.db
-    .deleteFrom('credits')
-    .where('membershipId', 'in', ids)
-    .where('sourceId', '=', sourceId)
-    .execute();
+  await deleteGiven(tx, { ids, sourceId });
   await insertAll(tx.db, 'credits', rows);
   await afterChange(tx, ids);
 }
 
 export async function takeBackCredits(tx: Tx, sourceId: string, membershipIds: string[]) {
   if (membershipIds.length === 0) return;
-  const given = tx.db
-    .deleteFrom('credits')
-    .where('membershipId', 'in', membershipIds)
-    .where('sourceId', '=', sourceId);
-  const holders = new Set(
-    (await given.returning('membershipId').execute()).map(({ membershipId }) => membershipId),
-  );
+  const given = await deleteGiven(tx, { ids: membershipIds, sourceId });
+  const holders = new Set(given.map(({ membershipId }) => membershipId));
   if (holders.size > 0) await afterChange(tx, [...holders]);
 }
 

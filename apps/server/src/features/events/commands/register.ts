@@ -80,7 +80,7 @@ export async function enter(
     eventId: event.id,
     status: 'waitlisted' as const,
     registeredAt: tx.now,
-    billId: earlier?.billId ?? null,
+    billId: earlier && earlier.price >= order.price ? earlier.billId : null,
   };
   const seat = !waits && (await termsOfSeat(tx, event, waiting, 'unpaid'));
   return addRegistration(tx, event, { ...waiting, ...seat });
@@ -107,7 +107,7 @@ export async function register(tx: Tx<Member>, { id, ...request }: Input<typeof 
   return { status, billId: status === 'unpaid' ? billId : null };
 }
 
-/** After the refund deadline a paid bill stands, and serves again if its payer comes back. */
+/** After the refund deadline a paid bill stands, and serves again for a ticket that is no dearer. */
 export async function giveUp(tx: Tx, event: EventRow, own: RegistrationRow | undefined) {
   const obstacle = whyNotCancel(event, own, tx.now);
   if (obstacle) throw conflict(obstacle);

@@ -1,6 +1,6 @@
 import type { MemberFilter } from '@rollbook/contract/members';
 import { expressionBuilder } from 'kysely';
-import { insertAll, match, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
+import { insertAll, match, prepared, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
 import type { FilterCriterion } from './criteria';
 
 // How a feature on a higher floor adds to the member filter: it marks people, and says which marks a filter asks for.
@@ -10,14 +10,14 @@ export const filterCriteria =
 
 const eb = expressionBuilder<Tables, 'memberships'>();
 
+const deleteMarks = prepared((db, { ids, mark }: { ids: string[]; mark: string }) =>
+  db.deleteFrom('memberMarks').where('membershipId', 'in', ids).where('mark', '=', mark),
+);
+
 /** Replaces the values that each of these people has under a mark. */
 export async function setMarks({ db }: Tx, mark: string, people: Map<string, string[]>) {
   if (people.size === 0) return;
-  await db
-    .deleteFrom('memberMarks')
-    .where('membershipId', 'in', [...people.keys()])
-    .where('mark', '=', mark)
-    .execute();
+  await deleteMarks({ db }, { ids: [...people.keys()], mark });
   await insertAll(
     db,
     'memberMarks',
