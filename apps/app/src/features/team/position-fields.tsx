@@ -4,7 +4,6 @@ import { Duty } from '@rollbook/contract/roles';
 import type { team } from '@rollbook/contract/team';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useRead } from '@/platform/api';
 import {
   Button,

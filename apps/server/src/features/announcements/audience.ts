@@ -63,11 +63,12 @@ export async function targetOf(ctx: Reader<Member>, audience: AnnouncementAudien
 }
 
 /** A condition on `memberships`. */
-export async function isTargeted(ctx: Reader<Member>, { groups, duty }: Target) {
+export async function isTargeted(ctx: Reader<Member>, { groups, duty, inAnyChapter }: Target) {
+  const reach = inAnyChapter ? null : duty;
   const eb = expressionBuilder<Tables, 'memberships'>();
   const conditions = [];
   for (const group of groups)
-    conditions.push(eb.or(await Promise.all(group.map((selection) => isSelected(ctx, selection, duty)))));
+    conditions.push(eb.or(await Promise.all(group.map((selection) => isSelected(ctx, selection, reach)))));
   return eb.and([getsMessages(), ...conditions]);
 }
 

@@ -12,6 +12,8 @@ export type AnnouncementRow = Selectable<Tables['announcements']>;
 export interface Target {
   name: string;
   duty: Duty;
+  /** They are the sender's to write to in whatever chapter they are, as an event's attendees are its organizer's. */
+  inAnyChapter?: boolean;
   groups: Selection[][];
 }
 

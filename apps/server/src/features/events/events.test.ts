@@ -202,3 +202,19 @@ test('a guest who types a member’s address gets a guest’s price and record, 
   await guild.transaction((tx) => attachHere(tx, maya.userId, maya.email));
   expect((await maya.in(guild).call(home.visit)).membership.id).toBe(memberId);
 });
+
+test('a chapter’s organizer runs its events alone, and writes to all who come to them', async () => {
+  const chapterId = await guild.chapter();
+  const organizer = await guild.staff({ duty: 'events', chapterId });
+  expect((await organizer.refusal(organizing.create, aPlan(guild))).fields).toHaveProperty('chapterId');
+  const { id } = await publishEvent(guild, { chapterId });
+  expect((await organizer.call(organizing.list)).items).toMatchObject([{ id }]);
+
+  const speaker = { name: 'Ingrid Solheim', email: 'ingrid@example.org' };
+  await organizer.call(organizing.add, { id, ...speaker, as: 'speaker' });
+  await organizer.call(organizing.write, { id, title: 'Parking', body: 'At the back.', channels: ['email'] });
+  await server.runJobs();
+  expect(server.smtp.received.filter(({ subject }) => subject === 'Parking')).toMatchObject([
+    { to: speaker.email },
+  ]);
+});

@@ -6,7 +6,6 @@ import {
 import { CHANNELS } from '@rollbook/contract/channels';
 import type { Selection } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
-import type { Duty } from '@rollbook/contract/roles';
 import { channelsSetUp, notify } from '#features/notifications';
 import {
   conflict,
@@ -61,11 +60,11 @@ export async function sendDraft(tx: Tx<Member>, { id, sendAt }: Input<typeof com
 /** For a feature that writes to its own people, such as an event's attendees. It joins the office's sent items. */
 export async function announceTo(
   tx: Tx<Member>,
-  { name, selection, duty }: { name: string; selection: Selection; duty: Duty },
+  { selection, ...target }: Omit<Target, 'groups'> & { selection: Selection },
   composition: Composition,
 ) {
   const { id } = await createDraft(tx, { ...composition, audience: AnnouncementAudience.parse({}) });
-  await dispatch(tx, id, { name, duty, groups: [[selection]] });
+  await dispatch(tx, id, { ...target, groups: [[selection]] });
   return { id };
 }
 

@@ -72,5 +72,6 @@ export async function writeToAttendees(
   { id, ...composition }: Input<typeof organizing.write>,
 ) {
   const name = `Attendees of ${(await openToManage(tx, id)).title}`;
-  return announceTo(tx, { name, selection: { filter: { eventId: id } }, duty: 'events' }, composition);
+  const selection = { filter: { eventId: id } };
+  return announceTo(tx, { name, selection, duty: 'events', inAnyChapter: true }, composition);
 }

@@ -34,10 +34,10 @@ async function criteriaOfFilter(ctx: Reader<Member>, filter: MemberFilter): Prom
 async function criteriaOfSelection(
   ctx: Reader<Member>,
   selection: Selection,
-  duty: Duty,
+  duty: Duty | null,
 ): Promise<Criterion[]> {
   const eb = expressionBuilder<Tables, 'memberships'>();
-  const reach = reachCriteria(ctx, duty);
+  const reach = duty ? reachCriteria(ctx, duty) : [];
   if ('ids' in selection) return [{ condition: meetsAll(reach).and('memberships.id', 'in', selection.ids) }];
   return [
     ...reach,
@@ -52,8 +52,8 @@ async function conditionOf(ctx: Reader, criteria: Criterion[]) {
   return lead?.candidates ? rest.and('memberships.id', 'in', lead.candidates) : rest;
 }
 
-/** A condition on `memberships`: those of the selection over whom the actor holds the duty. */
-export const isSelected = async (ctx: Reader<Member>, selection: Selection, duty: Duty) =>
+/** A condition on `memberships`: those of the selection over whom the actor holds the duty, or with none all of it. */
+export const isSelected = async (ctx: Reader<Member>, selection: Selection, duty: Duty | null) =>
   conditionOf(ctx, await criteriaOfSelection(ctx, selection, duty));
 
 /** Asked of everyone, a look-up for each costs more than reading the candidates once. */
