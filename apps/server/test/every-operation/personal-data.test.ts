@@ -27,6 +27,21 @@ test.skipIf(onPostgres)('every table that points at a person has a rule for expo
   expect(pointing.filter((table) => !ruled.includes(table))).toEqual([]);
 });
 
+test.skipIf(onPostgres)(
+  'every key that points at a person has an index, or undoing an import would take hours',
+  async () => {
+    const { rows } = await runtime.database.engine.read(
+      `select t.name || '.' || k."from" as name, exists (
+       select 1 from pragma_index_list(t.name) i, pragma_index_info(i.name) c where c.name = k."from" and c.seqno <= 1
+     ) as has_index
+     from sqlite_schema t, pragma_foreign_key_list(t.name) k where k."table" = 'memberships'`,
+      [],
+    );
+    expect(rows).toContainEqual({ name: 'notes.author_id', hasIndex: 1 });
+    expect(rows.filter(({ hasIndex }) => !hasIndex)).toEqual([]);
+  },
+);
+
 test("once the member's account is deleted, no table holds a value that was marked as theirs", async () => {
   const { member, secrets } = await buildWorld(server);
   const theirs = secrets.filter(({ erased }) => erased).map(({ text }) => text);

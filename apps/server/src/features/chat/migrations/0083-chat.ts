@@ -1,19 +1,16 @@
 import { migration } from '#platform';
 
+// Both people own a side, whose key holds them on the roll. A key from each message would need an index that slows sending.
 export default migration('0083-chat', async (schema) => {
-  await schema.communityTable(
-    'conversations',
-    {
-      id: 'text',
-      pair: 'text',
-      accepted: 'boolean',
-      requestedBy: 'text?',
-      requestedAt: 'text?',
-      declinedAt: 'text?',
-      length: 'integer',
-    },
-    { references: { requestedBy: 'memberships' } },
-  );
+  await schema.communityTable('conversations', {
+    id: 'text',
+    pair: 'text',
+    accepted: 'boolean',
+    requestedBy: 'text?',
+    requestedAt: 'text?',
+    declinedAt: 'text?',
+    length: 'integer',
+  });
   await schema.index('conversations', 'byPair', ['pair'], { unique: true });
 
   await schema.communityTable(
@@ -31,7 +28,6 @@ export default migration('0083-chat', async (schema) => {
       key: ['conversationId', 'position'],
       readByKey: true,
       belongsTo: { conversationId: 'conversations' },
-      references: { senderId: 'memberships' },
     },
   );
   await schema.index('messages', 'byId', ['id'], { unique: true });
@@ -50,7 +46,7 @@ export default migration('0083-chat', async (schema) => {
     },
     {
       key: ['ownerId', 'otherId'],
-      references: { ownerId: 'memberships', otherId: 'memberships' },
+      references: { ownerId: 'memberships' },
       readByKey: true,
     },
   );

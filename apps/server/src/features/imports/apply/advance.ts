@@ -7,7 +7,7 @@ import { keep, KEPT, undoRows } from './undo';
 /** A batch is sized to hold the database for about this long, and others get a moment between two. */
 const BATCH_MS = 80;
 const PAUSE_MS = 4;
-const BATCH_ROWS = { first: 100, most: 1000 };
+const BATCH_ROWS = { first: 100, enough: 250, most: 1000 };
 
 /** Whoever started an import, as if they still could: once begun, it finishes even if they lose their duty. */
 export async function importerOf(ctx: Reader, id: string): Promise<Member> {
@@ -63,11 +63,9 @@ export async function carryOn(outside: Context, id: string) {
     const startedAt = performance.now();
     try {
       isMoreLeft = await advance(ctx, id, size);
-      size = Math.min(
-        BATCH_ROWS.most,
-        size * 2,
-        Math.ceil((size * BATCH_MS) / (performance.now() - startedAt)) + 10,
-      );
+      // On a slow disk most of the time is the commit's, which a smaller batch would not shorten.
+      const fitting = Math.ceil((size * BATCH_MS) / (performance.now() - startedAt));
+      size = Math.min(BATCH_ROWS.most, size * 2, Math.max(BATCH_ROWS.enough, fitting));
     } catch (error) {
       // Any feature may have come to refer to one of these people. Halving finds which.
       if (row.state !== 'undoing' || !brokeConstraint(error)) throw error;

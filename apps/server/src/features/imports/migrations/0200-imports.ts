@@ -45,7 +45,11 @@ export default migration('0200-imports', async (schema) => {
   await schema.index('importRows', 'byMember', ['membershipId']);
 
   // An undo deletes people, and for each the database looks through every column that may point at them.
-  await schema.index('activityLog', 'byActor', ['actorId']);
-  await schema.index('notes', 'byAuthor', ['authorId']);
-  await schema.index('entries', 'byActor', ['actorId']);
+  for (const table of ['activityLog', 'applicationLog', 'entries', 'cardRefunds'])
+    await schema.index(table, 'byActor', ['actorId']);
+  for (const table of ['notes', 'reports', 'videos']) await schema.index(table, 'byAuthor', ['authorId']);
+  for (const table of ['recordValues', 'savedLists', 'bulkRuns', 'imports'])
+    await schema.index(table, 'byPerson', ['membershipId']);
+  await schema.index('reports', 'byReporter', ['reporterId']);
+  await schema.index('blocks', 'byBlocked', ['blockedId']);
 });
