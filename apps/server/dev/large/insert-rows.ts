@@ -1,7 +1,6 @@
 import type { Insertable } from 'kysely';
-import type { Context, Tables } from '#platform';
+import { insertAll, type Context, type Tables } from '#platform';
 
-const ROWS_A_STATEMENT = 500;
 const ROWS_A_TRANSACTION = 50_000;
 
 export async function insertRows<Name extends keyof Tables>(
@@ -9,14 +8,9 @@ export async function insertRows<Name extends keyof Tables>(
   table: Name,
   rows: Insertable<Tables[Name]>[],
 ) {
-  for (const batch of chunks(rows, ROWS_A_TRANSACTION)) {
-    await ctx.transaction(async ({ db }) => {
-      for (const values of chunks(batch, ROWS_A_STATEMENT))
-        await db.insertInto(table).values(values).execute();
-    });
+  for (let start = 0; start < rows.length; start += ROWS_A_TRANSACTION) {
+    const batch = rows.slice(start, start + ROWS_A_TRANSACTION);
+    const columns = [...new Set(batch.flatMap((row) => Object.keys(row)))];
+    await ctx.transaction(({ db }) => insertAll(db, table, batch, columns));
   }
-}
-
-function* chunks<Item>(items: Item[], size: number) {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }

@@ -17,13 +17,13 @@ function inserterFor(table: keyof Tables, columns: string[]) {
 
 const inserters = new Map<string, ReturnType<typeof inserterFor>>();
 
-/** Any number of rows, none included. The first names the columns. */
+/** Any number of rows, none included. */
 export async function insertAll<Name extends keyof Tables>(
   db: Db,
   table: Name,
   rows: Insertable<Tables[Name]>[],
+  columns = Object.keys(rows[0] ?? {}),
 ) {
-  const columns = Object.keys(rows[0] ?? {});
   const shape = [table, ...columns].join();
   const insert = inserters.get(shape) ?? inserterFor(table, columns);
   inserters.set(shape, insert);
