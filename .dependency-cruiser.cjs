@@ -8,7 +8,8 @@ const FLOORS = [
   ['moderation'],
   ['dues', 'events', 'courses', 'chat', 'comments'],
   ['applications', 'imports', 'feed', 'videos', 'questions', 'activities', 'certificates'],
-  ['setup', 'home', 'analytics'],
+  ['analytics'],
+  ['setup', 'home'],
 ];
 
 const forbid = (name, from, to) => ({

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
 import { activitiesFeature } from '#features/activities';
+import { analyticsFeature } from '#features/analytics';
 import { announcementsFeature } from '#features/announcements';
 import { applicationsFeature } from '#features/applications';
 import { cardsFeature, photoFeature } from '#features/cards';
@@ -72,6 +73,7 @@ export const features = [
   certificatesFeature,
   feedFeature,
   videosFeature,
+  analyticsFeature,
   homeFeature,
   setupFeature,
 ];

@@ -80,6 +80,10 @@ export const MemberFilter = z.object({
     .optional()
     .describe('Active members, by this cycle’s requirement.'),
   eventId: Id.optional().describe('Those who have a seat at this event, and its speakers.'),
+  risk: z
+    .enum(['may_leave'])
+    .optional()
+    .describe('Active members whose term ends soon, and who have not taken part.'),
   fields: FieldConditions.optional(),
 });
 export type MemberFilter = z.infer<typeof MemberFilter>;

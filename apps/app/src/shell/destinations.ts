@@ -20,6 +20,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import BookUser from 'lucide-react-native/icons/book-user';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -47,6 +48,7 @@ import SquareUser from 'lucide-react-native/icons/square-user';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Tags from 'lucide-react-native/icons/tags';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useRead } from '@/platform/api';
@@ -127,6 +129,22 @@ const FOR_MEMBERS: Entry[] = [
 
 /** Paths are below `admin`. */
 const ADMIN_HUB: Record<string, Entry[]> = {
+  Insight: [
+    {
+      label: 'Analytics',
+      hint: 'Figures, charts and the board’s report',
+      icon: ChartColumn,
+      path: ['analytics'],
+      needs: { id: 'analytics.get' },
+    },
+    {
+      label: 'Who may leave',
+      hint: 'Quiet people whose term ends soon',
+      icon: UserMinus,
+      path: ['analytics', 'may-leave'],
+      needs: { id: 'analytics.mayLeave' },
+    },
+  ],
   People: [
     {
       label: 'Applications',

@@ -9,6 +9,8 @@ import { seedCredits } from './credits';
 import { seedEvents } from './events';
 import { seedLibrary } from './library';
 import { seedMoney } from './money';
+import { seedPastActivity } from './past-activity';
+import { seedPastRoll } from './past-roll';
 import { seedProfiles } from './profiles';
 import { seedRecords } from './records';
 import { seedRoll, type Demo } from './roll';
@@ -24,6 +26,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedScans,
   seedTeam,
   seedVerification,
+  seedPastRoll,
   seedMoney,
   seedCredits,
   seedLibrary,
@@ -33,6 +36,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedCourses,
   seedEvents,
   seedVideos,
+  seedPastActivity,
 ];
 
 /** Fills an empty database once, and refuses one that holds anything else. */

@@ -1,5 +1,5 @@
 import { startSignIn } from '#features/accounts';
-import type { Context, Member } from '#platform';
+import type { Context, Member, Tx } from '#platform';
 import { createContext } from '../../src/platform/create-context';
 import type { Runtime } from '../../src/platform/runtime';
 
@@ -18,3 +18,9 @@ export const visitsTo = (ctx: Context, runtime: Runtime) => async (userId: strin
     caller?.community ?? null,
   ) as Context<Member>;
 };
+
+/** The same transaction on an earlier day. Years of history cost one commit this way. */
+export function backOn<T extends Tx>(tx: T, today: string, actor = tx.actor) {
+  const then = { today, now: today < tx.today ? `${today}T12:00:00.000Z` : tx.now, actor };
+  return new Proxy(tx, { get: (_, key): unknown => Reflect.get(Object.hasOwn(then, key) ? then : tx, key) });
+}

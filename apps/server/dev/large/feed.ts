@@ -81,12 +81,17 @@ export async function generateFeed({ ctx, random, scaled, instantIn, active, cha
   );
   await insertRows(ctx, 'comments', comments);
 
-  const reactions = tallies.flatMap((tally) =>
+  const reactions = tallies.flatMap((tally, index) =>
     [...new Set(Array.from({ length: random.below(11) }, () => random.popular(active).id))].map(
       (reactorId) => {
         const reaction = random.popular(ReactionKind.options);
         tally[reaction]++;
-        return { targetId: tally.targetId, reactorId, reaction };
+        return {
+          targetId: tally.targetId,
+          reactorId,
+          reaction,
+          givenOn: posts[index]?.createdAt.slice(0, 10) ?? '',
+        };
       },
     ),
   );

@@ -12,6 +12,16 @@ import { Button, Column, CopyLink, Icon, IconButton, ListRow, RowsCard, Section,
 const wordsOf = (
   admin: (screen: string) => string,
 ): Record<SetupStep, { title: string; subtitle: string; href?: string }> => ({
+  import: {
+    title: 'Import your member list',
+    subtitle: 'From a spreadsheet. You see a rehearsal first, and can undo it.',
+    href: admin('imports'),
+  },
+  dues: {
+    title: 'Set the dues',
+    subtitle: 'Give each category its price and period.',
+    href: admin('renewals'),
+  },
   application: {
     title: 'Design the application',
     subtitle: 'Choose its questions, documents and approvers.',

@@ -16,3 +16,4 @@ export const announcementsFeature: Feature = {
 };
 
 export { announceTo } from './commands/send';
+export { isManagedBy } from './access';

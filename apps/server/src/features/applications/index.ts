@@ -20,3 +20,4 @@ export const applicationsFeature: Feature = {
 };
 
 export { applicationNews } from './own';
+export { visibleTo } from './access';

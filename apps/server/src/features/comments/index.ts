@@ -1,10 +1,11 @@
 import type { Feature } from '#platform';
 import createComments from './migrations/0081-comments';
+import addReactionDays from './migrations/0210-reaction-days';
 import { provisions } from './provisions';
 import { routes, topics } from './routes';
 
 export const commentsFeature: Feature = {
-  migrations: [createComments],
+  migrations: [createComments, addReactionDays],
   routes,
   topics,
   provides: provisions,

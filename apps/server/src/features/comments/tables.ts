@@ -14,7 +14,12 @@ declare module '#platform' {
       edited: boolean;
       createdAt: string;
     };
-    reactions: CommunityRow & { targetId: string; reactorId: string; reaction: ReactionKind };
+    reactions: CommunityRow & {
+      targetId: string;
+      reactorId: string;
+      reaction: ReactionKind;
+      givenOn: string;
+    };
     /** Kept in step with the two above, so that no page has to count. */
     tallies: CommunityRow & { targetId: string } & Record<Counted, number>;
   }

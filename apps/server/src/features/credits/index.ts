@@ -64,3 +64,4 @@ export const creditsFeature: Feature = {
 export { designsCredits } from './access';
 export { grantCredits, takeBackCredits } from './commands/grant';
 export { checkAwards, nameAwards, readKinds, statementOf } from './kinds';
+export { selectReviewable } from './claims';

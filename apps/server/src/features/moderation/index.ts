@@ -14,3 +14,4 @@ export const moderationFeature: Feature = {
 export { hasNotBlocked } from './blocks';
 export { requireVoice } from './mutes';
 export { reportable } from './reportable';
+export { selectReports } from './queries';

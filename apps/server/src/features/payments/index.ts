@@ -19,7 +19,7 @@ export const paymentsFeature: Feature = {
   provides: provisions,
 };
 
-export { handles, handlesBills, keepsTheBooks } from './access';
+export { handledBy, handles, handlesBills, keepsTheBooks } from './access';
 export { getBooks, lockBooks } from './books';
 export { payUrlOf } from './cards/links';
 export { CARRIED_OVER, carriedBillsOf, carryOverBalances, removeCarriedBills } from './commands/carry-over';

@@ -1,6 +1,7 @@
 import { joinPath } from '@rollbook/contract/links';
 import type { Section } from '@rollbook/contract/sections';
 import { SetupStep } from '@rollbook/contract/setup';
+import { plansOf } from '#features/dues';
 import { isOperator, type Member, type Reader, type Tx } from '#platform';
 import { reachOfLinks } from './queries';
 
@@ -12,14 +13,20 @@ const SECTION_OF: Partial<Record<SetupStep, Section>> = {
 };
 
 export async function getProgress(ctx: Reader<Member>) {
-  const [evidence, ticked, canSendMail] = await Promise.all([
+  const [evidence, plans, ticked, canSendMail] = await Promise.all([
     readEvidence(ctx),
+    plansOf(ctx),
     ctx.db.selectFrom('setupSteps').select('step').execute(),
     ctx.mail.isSetUp(ctx),
   ]);
   const runServer = isOperator(ctx.actor);
-  // A form that someone has been admitted through needs no more design.
-  const seen = { ...evidence, application: evidence.application || evidence.admit, mail: canSendMail };
+  const seen = {
+    ...evidence,
+    // A form that someone has been admitted through needs no more design.
+    application: evidence.application || evidence.admit,
+    dues: plans.some(({ price }) => price !== null),
+    mail: canSendMail,
+  };
   return {
     joinUrl: ctx.settings.PUBLIC_URL + joinPath(ctx.community.slug),
     reach: reachOfLinks(ctx),
@@ -34,6 +41,7 @@ function readEvidence({ db, actor }: Reader<Member>) {
   const people = db.selectFrom('memberships').select('id');
   return db
     .selectNoFrom((eb) => [
+      eb.exists(db.selectFrom('imports').select('id').where('state', '=', 'applied')).as('import'),
       eb.exists(db.selectFrom('applicationForms').select('categoryId')).as('application'),
       eb.exists(people.where('stage', 'in', ['applicant', 'admitted'])).as('share'),
       eb.exists(people.where('stage', '=', 'admitted')).as('admit'),

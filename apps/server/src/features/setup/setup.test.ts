@@ -1,5 +1,6 @@
 import { cards } from '@rollbook/contract/cards';
 import { communities, SETTINGS_TOPIC } from '@rollbook/contract/communities';
+import { dues } from '@rollbook/contract/dues';
 import { home } from '@rollbook/contract/home';
 import { members } from '@rollbook/contract/members';
 import { operator, setup } from '@rollbook/contract/setup';
@@ -91,7 +92,9 @@ test('steps are done by doing them, or by ticking them off', async () => {
   const club = await server.community();
   const left = async () =>
     (await club.owner.call(setup.progress)).steps.filter(({ done }) => !done).map(({ step }) => step);
-  expect(await left()).toEqual(['application', 'share', 'admit', 'scan', 'team']);
+  expect(await left()).toEqual(['import', 'dues', 'application', 'share', 'admit', 'scan', 'team']);
+  await club.owner.call(dues.savePlan, { categoryId: club.categoryId, price: 5000 });
+  await club.owner.call(setup.tickOff, { steps: ['import'] });
   await Promise.all([club.applicant(), designCategory(club, CHARTERED_FORM)]);
   expect(await left()).toEqual(['admit', 'scan', 'team']);
   await club.owner.call(setup.tickOff, { steps: ['team', 'team'] });

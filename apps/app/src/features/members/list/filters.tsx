@@ -59,6 +59,7 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
       {view.eventId ? (
         <RemovableChip label="Attends the event" onRemove={() => change({ eventId: undefined })} />
       ) : null}
+      {view.risk ? <RemovableChip label="May leave" onRemove={() => change({ risk: undefined })} /> : null}
       <FilterChip
         label="Expiry"
         options={[...new Set(EXPIRIES.concat(view.expiresWithin ?? []))].map((days) => ({

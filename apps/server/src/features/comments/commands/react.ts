@@ -12,7 +12,7 @@ const takeBack = prepared((db, key: Key) =>
     .where((eb) => eb.and(key))
     .returning('reaction'),
 );
-const give = prepared((db, row: Key & { reaction: ReactionKind }) =>
+const give = prepared((db, row: Key & { reaction: ReactionKind; givenOn: string }) =>
   db
     .insertInto('reactions')
     .values(row)
@@ -29,7 +29,7 @@ export async function react(tx: Tx<Member>, { reaction, ...target }: Input<typeo
 
   // Counted from what each statement really did, so two requests at once cannot count twice.
   const [old] = await takeBack(tx, key);
-  const [given] = reaction ? await give(tx, { ...key, reaction }) : [];
+  const [given] = reaction ? await give(tx, { ...key, reaction, givenOn: tx.today }) : [];
   if (old?.reaction === given?.reaction) return;
   await addToTally(tx, target.id, {
     ...(old && { [old.reaction]: -1 }),

@@ -1,0 +1,1 @@
+export { MayLeaveScreen as default } from '@/features/analytics/may-leave-screen';
