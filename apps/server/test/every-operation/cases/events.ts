@@ -1,8 +1,10 @@
 import { door } from '@rollbook/contract/door';
 import { events, guests } from '@rollbook/contract/events';
 import { organizing } from '@rollbook/contract/organizing';
+import { createMemberships } from '#features/members';
 import { newId } from '#platform';
-import { times } from '#test';
+import { enter } from '../../../src/features/events/commands/register';
+import { lockEvent } from '../../../src/features/events/open';
 import { aPlan, FOR_GUESTS, publishEvent } from '../../attending';
 import { creditKind } from '../../earning';
 import { EVERYONE, ON_RECORD, TAKING_PART } from '../personas';
@@ -89,10 +91,7 @@ export const cases = [
     [guests.ticket, theTicket],
     [guests.calendar, theTicket],
     [guests.cancel, (world) => aTicket(world)],
-    [
-      guests.declare,
-      async (world) => ({ ...(await aUsedTicket(world)), credits: await anHour(world) }),
-    ],
+    [guests.declare, async (world) => ({ ...(await aUsedTicket(world)), credits: await anHour(world) })],
   ].map(([operation, input]) => ({ operation, allowed: EVERYONE, input })),
 
   { operation: organizing.list, allowed: [...OFFICE, 'officer'] },
@@ -141,8 +140,13 @@ export const cases = [
   })),
 ];
 
-export const grow = ({ guild, event }, rows) =>
-  times(rows, async () => {
-    await publishEvent(guild, { inHours: 5 });
-    await guild.owner.call(organizing.add, { id: event.id, name: 'Person Invited' });
+export const grow = ({ guild, event: { id } }, rows) =>
+  guild.transaction(async (tx) => {
+    const event = await lockEvent(tx, id);
+    const people = Array.from({ length: rows }, () => ({ id: newId(), name: 'Person Invited' }));
+    const copies = people.map(() => ({ ...event, communityId: undefined, id: newId() }));
+    await tx.db.insertInto('events').values(copies).execute();
+    await createMemberships(tx, people);
+    for (const { id: membershipId } of people)
+      await enter(tx, event, undefined, { membershipId, ticket: 'Invited', price: 0 }, { waits: false });
   });
