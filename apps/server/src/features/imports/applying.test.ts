@@ -7,7 +7,7 @@ import { members } from '@rollbook/contract/members';
 import { payments } from '@rollbook/contract/payments';
 import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, test } from 'vitest';
-import { updateMembership } from '#features/members';
+import { createMembership, updateMembership } from '#features/members';
 import { setPreference } from '#features/notifications';
 import { testServer } from '#test';
 import { bringIn, rehearse, rollOf } from '../../../test/importing';
@@ -25,6 +25,14 @@ const idOf = async (q) => (await owner.call(members.list, { q })).items[0].id;
 const names = async (filter) => (await rollOf(guild, filter)).map(({ Name }) => Name);
 const verdicts = async (run, list) =>
   (await run.rows(list)).map(({ name, notes }) => `${name}: ${notes.join(' ')}`);
+
+test("a row matches a member before a guest's record with the same name and address", async () => {
+  const ada = { name: 'Ada Quill', email: 'ada@example.org' };
+  await guild.transaction((tx) => createMembership(tx, ada));
+  await guild.record(ada);
+  await bringIn(server, owner, 'Name,Email,Phone\nAda Quill,ada@example.org,555');
+  expect(await rollOf(guild, { status: 'active', q: 'ada' })).toMatchObject([{ Phone: '555' }]);
+});
 
 test('a rehearsal says what changes from what; empty cells erase nothing; undo puts it back', async () => {
   const id = await guild.record({

@@ -1,4 +1,5 @@
 import type { Context, Tx } from '../context';
+import { insertAll } from '../database/insert-all';
 import { newId } from '../ids';
 
 /** Thrown by a job, or by an adapter it calls, when trying again cannot help. */
@@ -35,12 +36,11 @@ export function job<Payload extends object>(
     if (payloads.length === 0) return;
     const lane = options.urgent ? 'urgent' : options.bulk ? 'bulk' : 'normal';
     const forCommunity = options.global ? null : tx.community.id;
-    await tx.db
-      .insertInto('jobs')
-      .values(
-        payloads.map((payload) => ({ id: newId(), name, lane, forCommunity, payload, runAt, attempts: 0 })),
-      )
-      .execute();
+    await insertAll(
+      tx.db,
+      'jobs',
+      payloads.map((payload) => ({ id: newId(), name, lane, forCommunity, payload, runAt, attempts: 0 })),
+    );
     if (runAt <= tx.now) tx.wakeWorker();
   }
   const enqueue = (tx: Tx, payload: Payload, runAt?: string) => enqueueAll(tx, [payload], runAt);

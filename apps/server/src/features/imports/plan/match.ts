@@ -1,7 +1,7 @@
 import { fold, groupBy, type Reader } from '#platform';
 import type { Person } from '../read/person';
 
-const SHOWN = ['id', 'number', 'name', 'sortName', 'email', 'phone', 'address'] as const;
+const SHOWN = ['id', 'number', 'name', 'sortName', 'email', 'phone', 'address', 'stage'] as const;
 
 export interface Match {
   id?: string | undefined;
@@ -20,6 +20,8 @@ export function matcher({ db }: Reader, isInFile: (number: string | null) => boo
       given.length > 0
         ? await db.selectFrom('memberships').select(SHOWN).where(column, 'in', given).execute()
         : [];
+    // A member who once registered on an event's public page also has a guest's record.
+    rows.sort((a, b) => Number(a.stage === 'guest') - Number(b.stage === 'guest'));
     const found = groupBy(rows, (row) => row[column] ?? undefined);
     return (value: string | undefined): typeof rows => found.get(value) ?? [];
   }

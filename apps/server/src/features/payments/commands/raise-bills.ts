@@ -1,8 +1,9 @@
 import { addToDay } from '@rollbook/contract/calendar';
 import { sumOf, withTax, type Tax } from '@rollbook/contract/money';
 import type { Purpose } from '@rollbook/contract/payments';
+import { sql } from 'kysely';
 import { logActivities } from '#features/members';
-import { found, insertAll, newId, type Tx } from '#platform';
+import { found, insertAll, newId, prepared, type Tx } from '#platform';
 import { lockBooks } from '../books';
 import { NEVER, openingPosition } from '../position';
 import type { BillRow, Letterhead } from '../tables';
@@ -43,22 +44,19 @@ export async function raiseBills(tx: Tx, drafts: BillDraft[], mailAt = tx.now) {
   return bills;
 }
 
+const readPayers = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('memberships').select(['id', 'name', 'address', 'chapterId']).where('id', 'in', ids),
+);
+const setLastBill = prepared((db, counter: { lastBill: number }) => db.updateTable('books').set(counter));
+
 export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]> {
   if (drafts.length === 0) return [];
   const { db, today, community } = tx;
   const books = await lockBooks(tx);
   const letterheadId = await keepLetterhead(tx, { ...books, name: community.name });
-  const people = await db
-    .selectFrom('memberships')
-    .select(['id', 'name', 'address', 'chapterId'])
-    .where(
-      'id',
-      'in',
-      drafts.map(({ membershipId }) => membershipId),
-    )
-    .execute();
+  const people = await readPayers(tx, { ids: drafts.map(({ membershipId }) => membershipId) });
   const payers = new Map(people.map((person) => [person.id, person]));
-  const usuallyDueOn = addToDay(today, { days: DAYS_TO_PAY });
+  let usuallyDueOn: string | undefined;
 
   const bills = drafts.map(({ tax = books.tax, covers, ...draft }, index) => {
     const payer = found(payers.get(draft.membershipId));
@@ -84,7 +82,7 @@ export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]
       coversFrom: covers?.startsOn ?? null,
       coversTo: covers?.endsOn ?? null,
       issuedOn: today,
-      dueOn: draft.dueOn ?? usuallyDueOn,
+      dueOn: draft.dueOn ?? (usuallyDueOn ??= addToDay(today, { days: DAYS_TO_PAY })),
       ...openingPosition(sumOf(lines, 'total'), sumOf(lines, 'tax')),
       isOverpaid: false,
       lastEntryOn: today,
@@ -93,10 +91,7 @@ export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]
     };
   });
 
-  await db
-    .updateTable('books')
-    .set({ lastBill: books.lastBill + bills.length })
-    .execute();
+  await setLastBill(tx, { lastBill: books.lastBill + bills.length });
   await insertAll(db, 'bills', bills);
   const opening = { kind: 'bill', on: today, actorId: tx.actor.membership?.id ?? null } as const;
   await insertAll(
@@ -109,13 +104,16 @@ export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]
   return rows;
 }
 
-async function keepLetterhead({ db, keys }: Tx, { name, address, taxName, taxNumber }: Letterhead) {
-  const details = { name, address, taxName, taxNumber };
-  const id = keys.sign('letterhead', JSON.stringify(details));
-  await db
+const addLetterhead = prepared((db, { id, json }: { id: string; json: string }) =>
+  db
     .insertInto('letterheads')
-    .values({ id, details })
-    .onConflict((same) => same.doNothing())
-    .execute();
+    .values({ id, details: sql`${json}` })
+    .onConflict((same) => same.doNothing()),
+);
+
+async function keepLetterhead(tx: Tx, { name, address, taxName, taxNumber }: Letterhead) {
+  const json = JSON.stringify({ name, address, taxName, taxNumber });
+  const id = tx.keys.sign('letterhead', json);
+  await addLetterhead(tx, { id, json });
   return id;
 }
