@@ -209,3 +209,18 @@ test('Mailchimp’s and Ghost’s words: guests, with their opt-outs and notes',
     "Oz |  |  | guest |  | Yes |  | '@first\nsecond",
   ]);
 });
+
+test('a year of joining and a month of expiry are enough, but a year of expiry is not', async () => {
+  const list = `Name,Member since,Paid until
+Ada,2018,Dec 2027
+Bo,"March, 2019",2/2028
+Cy,2020-07,2027-06
+Di,2018,2027
+Ed,2018,Dec-27
+Flo,2018/19,2027-12-31`;
+  expect(await imported(list, {}, 'Name', 'Joined', 'Expires')).toEqual([
+    'Ada | 2018-01-01 | 2027-12-31',
+    'Bo | 2019-03-01 | 2028-02-29',
+    'Cy | 2020-07-01 | 2027-06-30',
+  ]);
+});

@@ -3,7 +3,7 @@ import { TARGET_NAMES, type ImportSettings, type Target } from '@rollbook/contra
 import type { MemberField } from '@rollbook/contract/member-fields';
 import type { Named } from '@rollbook/contract/schemas';
 import { fold, invalid, newId } from '#platform';
-import { DateColumn, readDate } from './dates';
+import { DateColumn, readDate, readRoughDate } from './dates';
 import { keyOf, sensesOf } from './words';
 
 export const KIND_WORDS: Record<FieldKind, string> = {
@@ -77,8 +77,13 @@ export class Column {
     this.field =
       known ?? (kind && { id, scope: 'record', label, kind, hint: '', required: false, options: [] });
     this.isNew = this.field !== known;
+    const edge = target === 'joinedOn' ? 'start' : target === 'expiresOn' ? 'end' : undefined;
     if (this.field ? this.field.kind === 'date' : target.endsWith('On'))
-      this.dates = new DateColumn((text) => readDate(text, today, target === 'expiresOn' ? 'any' : 'past'));
+      this.dates = new DateColumn(
+        (text) =>
+          (edge && readRoughDate(text, today, edge)) ??
+          readDate(text, today, edge === 'end' ? 'any' : 'past'),
+      );
   }
 
   see(text: string, line: number) {

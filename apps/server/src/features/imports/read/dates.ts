@@ -32,6 +32,16 @@ export function readDate(
   return { dmy: day, mdy: day };
 }
 
+/** Old rolls often know only the year of joining, or the month of an expiry. A year alone does not say when a term ends. */
+export function readRoughDate(text: string, today: string, edge: 'start' | 'end') {
+  const [, year, month = edge === 'start' ? '1' : ''] =
+    /^(\d{4})(?:[-/. ]+(\w+))?$/.exec(text.replace(/^(\w+)[-/., ]+(\d{4})$/, '$2 $1')) ?? [];
+  const first = year && readDate(`${year} ${month} 1`, today, 'any').dmy;
+  if (!first) return undefined;
+  const day = edge === 'start' ? first : DateTime.fromISO(first).endOf('month').toISODate();
+  return { dmy: day, mdy: day };
+}
+
 /** Reads one column's dates, and gathers what they show of their order. */
 export class DateColumn {
   readonly proven = new Set<DateOrder>();
