@@ -37,8 +37,17 @@ test('a list is read, rehearsed, applied, exported and undone, and a member clai
   await see(page, 'Ésaïe Gärber');
   await page.getByRole('radio', { name: 'Day first' }).click();
   await checkpoint(page, 'imports-matches');
-  await field(page, 'Column Licence').selectOption('A new text field');
+  await field(page, 'Column Licence').selectOption('Leave out');
   await button(page, 'Rehearse again').click();
+  await see(page, 'Licence, Shoe size');
+  await page.getByRole('tab', { name: 'How the file is read' }).click();
+  await expect(button(page, 'Rehearse again')).toBeVisible();
+  await expect(button(page, 'Apply')).toBeVisible();
+  await field(page, 'Column Licence').selectOption('A new text field');
+  await expect(button(page, 'Apply')).toHaveCount(0);
+  await checkpoint(page, 'imports-changed');
+  await page.getByRole('tab', { name: 'What would happen' }).click();
+  await see(page, 'New fields');
 
   await see(page, 'It adds 2 people and changes 1.');
   await see(page, 'Shoe size');

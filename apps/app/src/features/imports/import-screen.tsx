@@ -68,20 +68,46 @@ function Working({ id, state, done, total }: Import) {
 function Settled({ run }: { run: Import }) {
   const [{ tab }, change] = useAddressState(View);
   const { state, summary, obstacle, kept } = run;
-  const matches = <Matches run={run} onDone={() => change({ tab: 'result' })} />;
+  const showResult = () => change({ tab: 'result' });
   if (!summary) {
     return (
       <>
         <Banner tone="warn" title="Nothing has been imported" text={obstacle?.message}>
           <DiscardButton id={run.id} />
         </Banner>
-        {(obstacle?.about !== 'file' || run.survey) && matches}
+        {(obstacle?.about !== 'file' || run.survey) && <Matches run={run} onDone={showResult} />}
       </>
     );
   }
+  // Applying, or leaving the tab, would drop changes that are not rehearsed.
+  const heading = (rehearse?: () => void) => (
+    <>
+      {rehearse ? (
+        <Banner
+          tone="warn"
+          title="Your changes are not rehearsed yet"
+          text="See what they do before you apply."
+        >
+          <Button kind="primary" label="Rehearse the changes" onPress={rehearse} />
+        </Banner>
+      ) : (
+        <Ready id={run.id} summary={summary} />
+      )}
+      <Tabs
+        tabs={[
+          { value: 'result', label: 'What would happen' },
+          { value: 'columns', label: 'How the file is read' },
+        ]}
+        value={tab}
+        onChange={rehearse ?? ((next) => change({ tab: next }))}
+      />
+    </>
+  );
+  if (state === 'ready' && tab === 'columns')
+    return <Matches run={run} heading={heading} onDone={showResult} />;
   return (
     <>
-      {state === 'ready' && <Ready id={run.id} summary={summary} />}
+      {state === 'ready' && heading()}
       {state === 'applied' && <Applied id={run.id} summary={summary} />}
       {state === 'undone' && (
         <Banner
@@ -90,24 +116,8 @@ function Settled({ run }: { run: Import }) {
           text={`${kept > 0 ? `It left ${formatPeople(kept)} wholly or partly as they are; see why below. ` : ''}The categories, chapters and fields that it made are still there.`}
         />
       )}
-      {state === 'ready' && (
-        <Tabs
-          tabs={[
-            { value: 'result', label: 'What would happen' },
-            { value: 'columns', label: 'How the file is read' },
-          ]}
-          value={tab}
-          onChange={(next) => change({ tab: next })}
-        />
-      )}
-      {state === 'ready' && tab === 'columns' ? (
-        matches
-      ) : (
-        <>
-          {state !== 'undone' && <Findings summary={summary} survey={run.survey} />}
-          <Rows key={state} run={run} summary={summary} />
-        </>
-      )}
+      {state !== 'undone' && <Findings summary={summary} survey={run.survey} />}
+      <Rows key={state} run={run} summary={summary} />
     </>
   );
 }

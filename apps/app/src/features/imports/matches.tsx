@@ -1,4 +1,5 @@
 import { imports, type Import, type Meaning, type Target } from '@rollbook/contract/imports';
+import type { ReactNode } from 'react';
 import { useForm } from '@/platform/api';
 import {
   Card,
@@ -53,9 +54,12 @@ const MEANINGS: Record<Meaning, { label: string }> = {
 /** How the file is read: every guess that the importer made, to be changed. */
 export function Matches({
   run: { id, settings, survey, obstacle, choices },
+  heading,
   onDone,
 }: {
   run: Import;
+  /** Gets the way to rehearse, while there are changes that have not been. */
+  heading?: (rehearse: (() => void) | undefined) => ReactNode;
   onDone: () => void;
 }) {
   const { columns = [], statuses = [], categories = [], chapters = [] } = survey ?? {};
@@ -84,6 +88,7 @@ export function Matches({
 
   return (
     <Form form={form} submitLabel="Rehearse again">
+      {heading?.(form.isDirty ? form.submit : undefined)}
       {(obstacle?.about === 'dates' || settings.dates) && (
         <RadioGroup label="Dates" options={labelledOptions(ORDERS)} {...form.field('dates')} />
       )}

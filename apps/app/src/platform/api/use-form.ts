@@ -22,6 +22,7 @@ interface FormOptions<Op extends Operation> extends WriteOptions<Op> {
 
 export interface ApiForm<Values extends FieldValues> extends FormState {
   values: Values;
+  isDirty: boolean;
   /** Props for the control of one field. */
   field<Name extends FieldPath<Values>>(
     name: Name,
@@ -96,6 +97,7 @@ export function useForm<Op extends Operation & { input: z.ZodType }>(
 
   return {
     values: values as Args<Op>,
+    isDirty,
     busy: write.busy,
     disabledBecause: write.disabledBecause,
     error,
