@@ -99,6 +99,9 @@ test('an assignment made offline and a log book that is first sent back earn a c
   await see(leila, 'Site log');
   await checkpoint(leila, 'evaluation-queue');
   await link(leila, 'Ada Quick').click();
+  await leila.getByLabel('Score out of 20').pressSequentially('1.5');
+  await evaluate('Pass', {});
+  await see(leila, 'Enter a whole number.');
   await evaluate('Pass', { 'Score out of 20': '21', Feedback: 'Well observed.' });
   await see(leila, 'Enter a score from 0 to 20.');
   await checkpoint(leila, 'evaluation');

@@ -7,7 +7,7 @@ import { FONTS } from '../theme/fonts';
 import { useColors } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
 import { CurrentForm } from './form';
-import { Labelled, useControlStyle, type ControlProps, type Labelling } from './labelled';
+import { Labelled, useControlStyle, type ControlProps } from './labelled';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -86,23 +86,6 @@ export function Field({
         )}
       </View>
     </Labelled>
-  );
-}
-
-/** A whole number of zero or more. Empty, it is `NaN`, which no schema accepts. */
-export function IntegerField({
-  value,
-  onChange,
-  ...labelling
-}: Labelling & { value: number | null | undefined; onChange: (value: number) => void }) {
-  const change = (typed: string) => /^\d{0,15}$/.test(typed) && onChange(Number.parseInt(typed));
-  return (
-    <Field
-      {...labelling}
-      kind="integer"
-      value={Number.isInteger(value) ? String(value) : ''}
-      onChange={change}
-    />
   );
 }
 

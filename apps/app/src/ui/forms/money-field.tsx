@@ -61,3 +61,14 @@ export function DecimalField({ unit, ...props }: NumberProps & { unit: string })
   );
   return <Field {...props} {...typed} kind="decimal" label={`${props.label} (${unit})`} />;
 }
+
+/** A whole number of zero or more. Empty, it is `NaN`. A fraction is kept to be refused, or "7.5" would become 75. */
+export function IntegerField(
+  props: Labelling & { value: number | null | undefined; onChange: (value: number) => void },
+) {
+  const { value, onChange } = useTyped(props, String, (text) =>
+    Number.parseFloat(text.replace(/[.,](?=\d{3})/g, '').replace(',', '.')),
+  );
+  const change = (text: string) => /^[\d.,]{0,15}$/.test(text) && onChange(text);
+  return <Field {...props} kind="integer" value={value} onChange={change} />;
+}
