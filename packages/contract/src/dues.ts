@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportOf } from './exports';
 import { Amount, NO_TAX, Tax } from './money';
 import { operations } from './operation';
 import { CalendarDate, Id, Instant, Named, pageOf, PageInput, PlausibleDay } from './schemas';
@@ -156,4 +157,5 @@ export const dues = operations('dues', {
       }),
     ),
   },
+  exportRehearsed: exportOf('/c/:slug/renewal-run/rehearsal/people', { on: PlausibleDay, step: RunStep }),
 });

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { formatPeople } from '@/features/members/words';
 import { refresh, useList, useLive, useRead, useWrite } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
+import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Banner,
@@ -59,7 +60,16 @@ export function RenewalsScreen() {
                 </RowsCard>
               </Section>
             )}
-            <Section title="Rehearsal">
+            <Section
+              title="Rehearsal"
+              action={
+                <ExportButton
+                  operation={dues.exportRehearsed}
+                  filter={{ on: on ?? run.today, step }}
+                  name={`${STEPS[step].label} ${on ?? run.today}`}
+                />
+              }
+            >
               <Card>
                 <DayChip
                   label="If it next ran on"

@@ -141,6 +141,10 @@ test('the run waits for its switch, does what its rehearsal said, and bills once
     amount: 24_000,
   });
   const rehearsed = await owner.call(dues.rehearsed, { on: '2027-01-10', step: 'billed' });
+  const exported = await owner.call(dues.exportRehearsed, { on: '2027-01-10', step: 'billed' });
+  expect(String(exported).trim().split('\r\n').slice(1)).toEqual(
+    rehearsed.items.map((row) => [row.number, row.name, row.category, row.expiresOn, 'USD', '120.00'].join()),
+  );
   await owner.call(dues.switchRun, { isOn: true });
   await times(4, run);
   const billed = (await owner.call(payments.list)).items.map(({ payer }) => payer.id);

@@ -6,7 +6,7 @@ import { renew } from './commands/renew';
 import { plansOf, savePlan } from './plans';
 import { quote } from './quote';
 import { findPayer, getOwnRenewal, renewalOf } from './renewal';
-import { listRehearsed, rehearse } from './run/rehearsal';
+import { exportRehearsed, listRehearsed, rehearse } from './run/rehearsal';
 import { getRun, switchRun } from './run/run';
 import { termOf } from './term-dates';
 
@@ -35,4 +35,5 @@ export const routes = [
   write(dues.switchRun, keepsTheBooks, switchRun),
   read(dues.rehearse, keepsTheBooks, rehearse),
   read(dues.rehearsed, keepsTheBooks, listRehearsed),
+  read(dues.exportRehearsed, keepsTheBooks, exportRehearsed),
 ];

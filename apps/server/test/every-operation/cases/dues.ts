@@ -43,6 +43,11 @@ export const cases = [
   { operation: dues.switchRun, allowed: OFFICE, input: () => ({ isOn: false }) },
   { operation: dues.rehearse, allowed: OFFICE, input: today },
   { operation: dues.rehearsed, allowed: OFFICE, input: (world) => ({ ...today(world), step: 'billed' }) },
+  {
+    operation: dues.exportRehearsed,
+    allowed: OFFICE,
+    input: (world) => ({ ...today(world), step: 'billed' }),
+  },
 ];
 
 export const grow = ({ guild }, rows) => times(rows, () => guild.record({ endsInDays: 10 }));

@@ -1,6 +1,7 @@
 import type { CategoryPlan, dues } from '@rollbook/contract/dues';
-import { sumOf } from '@rollbook/contract/money';
+import { sumOf, toDecimal } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
+import { exportTable } from '#features/members';
 import { readPage, type Reader } from '#platform';
 import { planIn, plansOf } from '../plans';
 import { priceOfRenewal } from '../quote';
@@ -56,3 +57,12 @@ export async function listRehearsed(ctx: Reader, { on, step, ...page }: Input<ty
     present: (row) => ({ ...withCategory(row), amount: priceFor(plans, row) }),
   });
 }
+
+export const exportRehearsed = exportTable('Renewals', listRehearsed, ({ community: { currency } }) => ({
+  Number: ({ number }) => number,
+  Name: ({ name }) => name,
+  Category: ({ category }) => category,
+  'Last day': ({ expiresOn }) => ({ day: expiresOn }),
+  Currency: () => currency,
+  Amount: ({ amount }) => ({ decimal: toDecimal(amount, currency) }),
+}));
