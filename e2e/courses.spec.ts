@@ -183,6 +183,9 @@ test('a paid course opens with its bill, its class regroups as time passes, and 
     on: '2031-03-10',
   });
   await expect(link(ada, 'Continue')).toBeVisible();
+  await ada.goto(`/c/guild/payments/${billId}`);
+  await link(ada, 'Open the course').click();
+  await expect(link(ada, 'Continue')).toBeVisible();
 
   const office = await openAt(open, `/c/guild/admin/learning/${course.id}?tab=classes`, guild.owner);
   await button(office, 'Schedule a class').click();

@@ -46,6 +46,7 @@ test('a member renews in two taps; a card is declined, and then one is taken', a
   await button(page, 'Pay with a good card').click();
   expect(await downloaded(page, 'Receipt (PDF)')).toMatch(/^%PDF/);
   await notSee(page, 'Payment not completed.');
+  await see(page, 'Paid. Thank you.');
   await checkpoint(page, 'payments-paid');
 
   await billFor(guild, member, 4500);
@@ -84,7 +85,11 @@ test('check 11: a bill is paid in parts by cheque, and a reminder for it is then
   await fill(page, { 'Amount (USD)': '400', Reference: '000417' });
   await field(page, 'Paid by').selectOption('Cheque');
   await see(page, 'This leaves US$600.00 to pay.');
+  const today = await field(page, 'Received on').inputValue();
+  await fill(page, { 'Received on': '2020-01-01' });
+  await see(page, 'That day is before the bill was issued');
   await checkpoint(page, 'payments-record');
+  await fill(page, { 'Received on': today });
   await button(page, 'Record').click();
   await see(page, 'Cheque · 000417');
   await button(page, 'Send a reminder').click();

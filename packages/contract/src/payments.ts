@@ -102,6 +102,7 @@ export const BillDetail = Bill.extend({
   howToPay: z.string().describe('The community’s words on paying without a card.'),
   payUrl: z.string().nullable().describe('The checkout page, where cards are taken and something is owed.'),
   isDigital: z.boolean(),
+  subjectId: z.string().nullable().describe('The course or the event that it buys.'),
   checkout: z.enum(['processing', 'not_completed']).nullable(),
   remindedAt: Instant.nullable(),
   office: z
@@ -269,7 +270,13 @@ export const payments = operations('payments', {
     method: 'POST',
     path: '/c/:slug/payments/:id/receipts/:entryId/refunds',
     summary: 'Refund a card payment through its gateway, or record that an offline one was paid back',
-    input: z.object({ amount: PositiveAmount, reason, reference: optionalLine(100).optional() }),
+    input: z.object({
+      amount: PositiveAmount,
+      reason,
+      reference: optionalLine(100).optional(),
+      method: OfflineMethod.optional().describe('How an offline payment went back. Left out, as it came.'),
+      on: PlausibleDay.optional().describe('The day an offline payment went back. Left out, today.'),
+    }),
   },
   reverse: {
     method: 'POST',

@@ -28,6 +28,7 @@ export function BillScreen() {
                 text="You will get a receipt once your bank confirms it."
               />
             )}
+            {(bill.status === 'paid' || bill.status === 'waived') && <Settled bill={bill} />}
             <BillFace bill={bill} />
             {bill.balance > 0 && <WaysToPay bill={bill} />}
             <History bill={bill} />
@@ -35,6 +36,22 @@ export function BillScreen() {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+/** The checkout returns here, so this leads on to what was bought. */
+function Settled({ bill: { status, purpose, subjectId } }: { bill: BillDetail }) {
+  const { path } = useCommunity();
+  const onward = {
+    dues: { label: 'Go to Home', href: path() },
+    course: subjectId && { label: 'Open the course', href: path('courses', subjectId) },
+    event: subjectId && { label: 'Open the event', href: path('events', subjectId) },
+    other: null,
+  }[purpose];
+  return (
+    <Banner tone="good" title={status === 'paid' ? 'Paid. Thank you.' : 'There is nothing more to pay.'}>
+      {onward ? <Button {...onward} /> : null}
+    </Banner>
   );
 }
 

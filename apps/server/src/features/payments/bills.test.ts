@@ -44,6 +44,44 @@ test('a part payment leaves a balance, and an overpayment is kept and shown for 
   ]);
 });
 
+test('cash that goes back by transfer leaves the bank on the day that it did', async () => {
+  const id = await billFor(guild, member);
+  const entryId = await payOffline(guild, id, { method: 'cash' });
+  server.clock.advance({ days: 5 });
+  const refund = { id, entryId, amount: 4000, reason, method: 'transfer' };
+  const refusalOn = async (on) => (await owner.refusal(payments.refund, { ...refund, on })).message;
+  expect(await refusalOn('2027-03-09')).toContain('the day of the payment');
+  expect(await refusalOn('2027-03-16')).toContain('today or an earlier day');
+  await owner.call(books.close, { through: '2027-03-11' });
+  expect(await refusalOn('2027-03-11')).toContain('closed through');
+
+  await owner.call(payments.refund, { ...refund, on: '2027-03-12' });
+  expect((await owner.call(books.takings, { from: '2027-03-01', to: '2027-03-15' })).items).toEqual([
+    { on: '2027-03-12', method: 'transfer', received: 0, refunded: 4000 },
+    { on: '2027-03-10', method: 'cash', received: 10_000, refunded: 0 },
+  ]);
+  expect((await owner.call(books.debts, { on: '2027-03-13' })).items).toEqual([]);
+});
+
+test('exports tell payers of one name apart by their numbers', async () => {
+  const twins = await times(2, () => guild.member({ name: 'Jo Smith' }));
+  const numbers = [];
+  for (const twin of twins) {
+    await payOffline(guild, await billFor(guild, twin), { amount: 100 });
+    const record = guild.context().db.selectFrom('memberships').select('number').where('id', '=', twin.id);
+    numbers.push((await record.executeTakeFirst()).number);
+  }
+  const day = '2027-03-10';
+  for (const [operation, filter] of [
+    [payments.export, {}],
+    [books.exportDebts, { on: day }],
+    [books.exportMovements, { from: day, to: day }],
+  ]) {
+    const rows = parse(await owner.call(operation, filter), { bom: true, columns: true });
+    expect(rows.map((row) => row['Member number']).sort()).toEqual(numbers.sort());
+  }
+});
+
 test('bad payments, refunds and corrections change nothing and say why', async () => {
   const id = await billFor(guild, member);
   const entryId = await payOffline(guild, id, { amount: 4000 });

@@ -48,6 +48,13 @@ export async function lockBooks(tx: Tx): ReturnType<typeof getBooks> {
   return lockBooks(tx);
 }
 
+export async function checkDayIsOpen(tx: Tx, on: string) {
+  const { closedThrough } = await lockBooks(tx);
+  if (on > tx.today) throw invalid({ on: 'Choose today or an earlier day.' });
+  if (closedThrough && on <= closedThrough)
+    throw invalid({ on: `The books are closed through ${spellDay(closedThrough)}. Choose a later day.` });
+}
+
 export async function saveSettings(tx: Tx, changes: Partial<MoneySettings>) {
   const { settings } = await lockBooks(tx);
   await tx.db

@@ -1,15 +1,37 @@
 import { toDecimal } from '@rollbook/contract/money';
 import { METHOD_NAMES, type Bill } from '@rollbook/contract/payments';
+import type { Page } from '@rollbook/contract/schemas';
 import { exportTable, type Columns } from '#features/members';
+import type { Member, Reader } from '#platform';
 import { listBills } from './list';
 import { listDebts } from './reports/ageing';
 import { listMovements } from './reports/takings';
 
 const money = (amount: number, { currency }: Bill) => ({ decimal: toDecimal(amount, currency) });
 
-const BILL: Columns<Bill> = {
+const payerOf = (row: Bill | { bill: Bill }) => ('bill' in row ? row.bill : row).payer.id;
+
+/** A spreadsheet has no link to the record, and names repeat. */
+const withMemberNumbers =
+  <Filter, Row extends Bill | { bill: Bill }>(
+    list: (ctx: Reader<Member>, filter: Filter) => Promise<Page<Row>>,
+  ) =>
+  async (ctx: Reader<Member>, filter: Filter) => {
+    const { items, next } = await list(ctx, filter);
+    const payers = ctx.db
+      .selectFrom('memberships')
+      .select(['id', 'number'])
+      .where('id', 'in', items.map(payerOf));
+    const numbers = new Map(
+      (items.length > 0 ? await payers.execute() : []).map(({ id, number }) => [id, number]),
+    );
+    return { next, items: items.map((row) => ({ ...row, memberNumber: numbers.get(payerOf(row)) ?? null })) };
+  };
+
+const BILL: Columns<Bill & { memberNumber: string | null }> = {
   Bill: ({ number }) => ({ decimal: String(number) }),
   Payer: ({ payer }) => payer.name,
+  'Member number': ({ memberNumber }) => memberNumber,
   For: ({ title }) => title,
   Purpose: ({ purpose }) => purpose,
   Issued: ({ issuedOn }) => ({ day: issuedOn }),
@@ -18,24 +40,25 @@ const BILL: Columns<Bill> = {
   Total: (bill) => money(bill.amount, bill),
 };
 
-export const exportBills = exportTable('Bills', listBills, () => ({
+export const exportBills = exportTable('Bills', withMemberNumbers(listBills), () => ({
   ...BILL,
   Balance: (bill) => money(bill.balance, bill),
   Status: ({ status }) => status,
 }));
 
-export const exportDebts = exportTable('Debts', listDebts, () => ({
+export const exportDebts = exportTable('Debts', withMemberNumbers(listDebts), () => ({
   ...BILL,
   Owed: (debt) => money(debt.owed, debt),
   'Days overdue': ({ daysOverdue }) => ({ decimal: String(daysOverdue) }),
 }));
 
-export const exportMovements = exportTable('Receipts', listMovements, () => ({
+export const exportMovements = exportTable('Receipts', withMemberNumbers(listMovements), () => ({
   Day: ({ on }) => ({ day: on }),
   Method: ({ method }) => METHOD_NAMES[method],
   Reference: ({ reference }) => reference,
   Bill: ({ bill }) => ({ decimal: String(bill.number) }),
   Payer: ({ bill }) => bill.payer.name,
+  'Member number': ({ memberNumber }) => memberNumber,
   Currency: ({ bill }) => bill.currency,
   Received: ({ received, bill }) => money(received, bill),
 }));

@@ -1,7 +1,7 @@
 import { METHOD_NAMES, OfflineMethod, payments, type BillDetail } from '@rollbook/contract/payments';
 import { useForm } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { Banner, Columns, DateField, Field, Form, MoneyField, Select, Text } from '@/ui';
+import { Banner, Columns, DateField, Field, Form, formatDay, MoneyField, Select, Text } from '@/ui';
 import type { Entry } from '../bill-parts';
 
 interface Props {
@@ -12,7 +12,11 @@ interface Props {
 const METHODS = OfflineMethod.options.map((value) => ({ value, label: METHOD_NAMES[value] }));
 const REASON = { label: 'Reason', hint: 'Only the office sees it.' };
 
-export function PaymentForm({ bill: { id, balance, currency }, today, close }: Props & { today: string }) {
+export function PaymentForm({
+  bill: { id, balance, currency, issuedOn },
+  today,
+  close,
+}: Props & { today: string }) {
   const { money } = useCommunity();
   const form = useForm(payments.record, {
     initial: { id, amount: balance > 0 ? balance : undefined, method: 'transfer', on: today },
@@ -28,6 +32,9 @@ export function PaymentForm({ bill: { id, balance, currency }, today, close }: P
         <DateField label="Received on" {...form.field('on')} />
       </Columns>
       <Field label="Reference" hint="Such as the cheque’s number." {...form.field('reference')} />
+      {(form.values.on || today) < issuedOn && (
+        <Banner tone="warn" text={`That day is before the bill was issued, on ${formatDay(issuedOn)}.`} />
+      )}
       {form.values.amount > 0 && left > 0 && (
         <Banner tone="neutral" text={`This leaves ${money(left)} to pay.`} />
       )}
@@ -78,8 +85,9 @@ function effectOfRefund({ balance, office }: BillDetail, amount: number) {
 export function RefundForm({ bill, entry, close }: Props & { entry: Entry }) {
   const isCard = entry.method === 'card';
   const amount = bill.balance < 0 ? Math.min(-bill.balance, entry.refundable) : entry.refundable;
+  const paidBack = !isCard && { method: OfflineMethod.safeParse(entry.method).data, on: bill.office?.today };
   const form = useForm(payments.refund, {
-    initial: { id: bill.id, entryId: entry.id, amount },
+    initial: { id: bill.id, entryId: entry.id, amount, ...paidBack },
     done: isCard ? 'The refund is sent to the gateway.' : 'The refund is recorded.',
     onDone: close,
   });
@@ -87,6 +95,12 @@ export function RefundForm({ bill, entry, close }: Props & { entry: Entry }) {
   return (
     <Form form={form} submitLabel={isCard ? 'Refund to the card' : 'Record the refund'}>
       <MoneyField label="Amount" currency={bill.currency} {...form.field('amount')} />
+      {!isCard && (
+        <Columns minWidth={150}>
+          <Select label="Paid back by" options={METHODS} {...form.field('method')} />
+          <DateField label="Paid back on" {...form.field('on')} />
+        </Columns>
+      )}
       <Field {...REASON} {...form.field('reason')} />
       {!isCard && <Field label="Reference" optional {...form.field('reference')} />}
       <Banner tone="neutral" text={`${how} ${effectOfRefund(bill, form.values.amount)}`} />

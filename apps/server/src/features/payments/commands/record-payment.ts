@@ -1,8 +1,7 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { payments } from '@rollbook/contract/payments';
-import { spellDay } from '#features/members';
-import { conflict, found, invalid, type Member, type Tx } from '#platform';
-import { lockBooks } from '../books';
+import { conflict, found, type Member, type Tx } from '#platform';
+import { checkDayIsOpen, lockBooks } from '../books';
 import { entriesOf } from '../queries';
 import { mayReverse } from '../receipts';
 import { lockHandledBill, post } from './post';
@@ -10,10 +9,7 @@ import { lockHandledBill, post } from './post';
 export async function recordPayment(tx: Tx<Member>, input: Input<typeof payments.record>) {
   const { id, amount, method, reference, on = tx.today } = input;
   const bill = await lockHandledBill(tx, id);
-  const { closedThrough } = await lockBooks(tx);
-  if (on > tx.today) throw invalid({ on: 'Choose today or an earlier day.' });
-  if (closedThrough && on <= closedThrough)
-    throw invalid({ on: `The books are closed through ${spellDay(closedThrough)}. Choose a later day.` });
+  await checkDayIsOpen(tx, on);
   return { id: (await post(tx, bill, 'receipt', amount, { method, reference, on })).entry.id };
 }
 

@@ -1,6 +1,7 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { payments } from '@rollbook/contract/payments';
 import { found, invalid, newId, type Member, type Tx } from '#platform';
+import { checkDayIsOpen } from '../books';
 import { followCheckout } from '../cards/jobs';
 import { checkoutsOf, entriesOf } from '../queries';
 import { refundable } from '../receipts';
@@ -20,8 +21,11 @@ export async function refundPayment(tx: Tx<Member>, input: Input<typeof payments
 
   const checkout = checkouts.find(({ receiptId }) => receiptId === entryId);
   if (!checkout) {
+    const { method = receipt.method, on = tx.today } = input;
+    await checkDayIsOpen(tx, on);
+    if (on < receipt.on) throw invalid({ on: 'Choose the day of the payment, or a later one.' });
     const reference = input.reference || null;
-    return postRefund(tx, bill, amount, { method: receipt.method, receiptId: entryId, reference, reason });
+    return postRefund(tx, bill, amount, { method, on, receiptId: entryId, reference, reason });
   }
   const actorId = tx.actor.membership.id;
   await tx.db
