@@ -69,8 +69,16 @@ test('check 10: staff send an announcement by push and e-mail, and find it under
   await expect(office.getByRole('checkbox', { name: 'Messaging' })).toHaveCount(0);
   await checkpoint(office, 'composer');
 
+  const subject = office.getByRole('textbox', { name: 'Subject' });
+  const title = await subject.inputValue();
+  await subject.fill('News for {first_name}');
+  await button(office, 'Preview and send').click();
+  await see(office, '{first_name} will go out as it is typed.');
+  await button(dialog(office), 'Close').click();
+  await subject.fill(title);
   await button(office, 'Preview and send').click();
   await see(dialog(office), 'Dear Sam Secretary,');
+  await expect(office.getByText('will go out as it is typed')).toHaveCount(0);
   await button(office, 'Send a test to myself').click();
   await see(office, 'E-mail: The test is on its way.');
   await office.getByRole('switch', { name: 'Send it later' }).click();

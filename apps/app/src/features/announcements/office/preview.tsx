@@ -1,4 +1,9 @@
-import { communications, type CommunicationDetails, type Reach } from '@rollbook/contract/announcements';
+import {
+  communications,
+  NAME_MARK,
+  type CommunicationDetails,
+  type Reach,
+} from '@rollbook/contract/announcements';
 import { CHANNELS } from '@rollbook/contract/channels';
 import type { Output } from '@rollbook/contract/operation';
 import { DateTime } from 'luxon';
@@ -14,6 +19,16 @@ const QUARTER_HOURS = Array.from({ length: 96 }, (_, quarter) => {
   return { value: String(quarter * 15), label: time.toLocaleString(DateTime.TIME_SIMPLE) };
 });
 
+/** Merge fields as people guess them, or paste them from Mailchimp. */
+const FOREIGN_MARK = /\{\{?[\w. ]{1,40}\}\}?|\*?\|[A-Z:_]{2,40}\|\*?/;
+
+function foreignMarkIn({ title, content }: CommunicationDetails['preview']) {
+  const spans = content.flatMap((block) =>
+    block.kind === 'list' ? block.items.flatMap((item) => item.spans) : block.spans,
+  );
+  return FOREIGN_MARK.exec([title, ...spans.map(({ text }) => text)].join('\n'))?.[0];
+}
+
 const instantOf = (time: DateTime) => time.toJSDate().toISOString();
 const tomorrowMorning = () => instantOf(DateTime.now().plus({ days: 1 }).startOf('day').set({ hour: 9 }));
 
@@ -22,8 +37,15 @@ export function Preview({ draft, reach }: { draft: CommunicationDetails; reach: 
   const form = useForm(communications.send, { initial: { id }, keepDraft: false });
   const { value: sendAt, onChange: setSendAt, error } = form.field('sendAt');
   const whom = reach ? formatPeople(reach.people) : 'the audience';
+  const foreignMark = foreignMarkIn(preview);
   return (
     <Form form={form} submitLabel={sendAt ? `Schedule for ${whom}` : `Send to ${whom}`}>
+      {foreignMark ? (
+        <Banner
+          tone="warn"
+          text={`${foreignMark} will go out as it is typed. Only ${NAME_MARK} is filled in.`}
+        />
+      ) : null}
       <Contents heading={preview.title} content={preview.content} attachments={attachments} />
       {channels.some((channel) => channel !== 'email') && (
         <Card background="sunken" gap={4}>
