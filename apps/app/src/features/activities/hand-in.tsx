@@ -52,7 +52,9 @@ export function HandIn({ work: { activity, attempts, entries, can } }: { work: O
     return (
       <Card gap={12}>
         <Row gap={8} wrap justify="space-between">
-          <Text weight="semibold">Waiting to be sent</Text>
+          <Text weight="semibold">
+            {unsent.state === 'refused' ? 'Your work is not handed in' : 'Waiting to be sent'}
+          </Text>
           <UnsentStatus item={unsent} onEdit={() => setDraft(unsent.note)} />
         </Row>
         {unsent.note.text ? <Text selectable>{unsent.note.text}</Text> : null}

@@ -56,7 +56,7 @@ export function FilesField<File extends Listed>({
   onRemove,
 }: FilesFieldProps<File>) {
   return (
-    <Labelled label="Files" hideLabel error={error}>
+    <Labelled label="Files" hideLabel hint={`${OFFICE_DOCUMENTS.words}.`} error={error}>
       <Attachments {...{ files, onRemove }} />
       {files.length < MOST_ATTACHED && (
         <Row>

@@ -26,7 +26,7 @@ export function Confirm({ title, text, label, dangerous, onConfirm, onClose }: C
     <Sheet title={title} onClose={onClose}>
       <Text>{text}</Text>
       <Row wrap gap={8} justify="flex-end">
-        <Button label="Cancel" onPress={onClose} />
+        <Button label={label.startsWith('Cancel') ? 'Keep it' : 'Cancel'} onPress={onClose} />
         <Button label={label} kind={dangerous ? 'solidDanger' : 'primary'} onPress={confirm} />
       </Row>
     </Sheet>
