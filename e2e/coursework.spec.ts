@@ -80,7 +80,7 @@ test('an assignment made offline and a log book that is first sent back earn a c
     ['2025-12-08', 'Looked around'],
   ]) {
     await button(ada, 'Add an entry').click();
-    await fill(ada, { Day, 'Time (hours)': '2,5', 'What you did': did });
+    await fill(ada, { Day, 'Time (hours)': Day.startsWith('2025-11') ? '2,5' : '2:30', 'What you did': did });
     await attach(dialog(ada), `${Day}.pdf`);
     await confirm(ada, 'Save');
     await expect(dialog(ada)).toBeHidden();

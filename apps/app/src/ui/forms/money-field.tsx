@@ -52,12 +52,16 @@ export function MoneyField({ currency, ...props }: NumberProps & { currency: str
   );
 }
 
-/** Empty, it is 0. */
+/** Empty, it is 0. Hours may also be typed as "1:30". */
 export function DecimalField({ unit, ...props }: NumberProps & { unit: string }) {
   const typed = useTyped(
     props,
     (number) => String(number || ''),
-    (text) => Number(text.replace(',', '.').replace(unit, '')),
+    (text) => {
+      const clock = unit === 'hours' && /^(\d+):([0-5]\d)$/.exec(text.trim());
+      if (clock) return Number(clock[1]) + Number(clock[2]) / 60;
+      return Number(text.replace(',', '.').replace(unit, ''));
+    },
   );
   return <Field {...props} {...typed} kind="decimal" label={`${props.label} (${unit})`} />;
 }
