@@ -27,6 +27,7 @@ export async function generateEvents({ ctx, random, scaled, instantIn, people, c
       discountCode: '',
       answers: [],
       isSpeaker: false,
+      isWalkIn: false,
       checkedInAt: isOver && at % 5 > 0 ? startsAt : null,
       isCredited: isOver && at % 5 > 0,
     }));

@@ -52,7 +52,7 @@ export function HoursField({
   return (
     <Labelled
       label="Hours that you attended"
-      hint="In quarter hours. You can declare them once."
+      hint="In quarter hours. You can declare them only once, so wait until you leave."
       error={error}
     >
       <Columns minWidth={140}>

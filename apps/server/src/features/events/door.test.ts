@@ -5,6 +5,7 @@ import { door, doorTopic } from '@rollbook/contract/door';
 import { events } from '@rollbook/contract/events';
 import { organizing } from '@rollbook/contract/organizing';
 import { expect, test } from 'vitest';
+import { findBill } from '#features/payments';
 import { testServer, times } from '#test';
 import { publishEvent, ticketAt } from '../../../test/attending';
 import { creditKind } from '../../../test/earning';
@@ -74,6 +75,26 @@ test('two doors at once grant the credits and the certificate once, and undoing 
   expect(await earnedBy(ada)).toEqual({ hours: [3.5], certificates: 1 });
 });
 
+test('undoing a check-in leaves no seat or bill that only the check-in had kept', async () => {
+  const { id } = await publishEvent(guild, { inHours: 1, capacity: 2, tickets: [ticketAt(5000)] });
+  const [unpaid, mistaken, walkIn] = await times(3, () => guild.member());
+  const placeOf = async (person) => (await person.call(events.get, { id })).registration;
+  async function admitAndUndo(person, meanwhile) {
+    await keeper.call(door.admit, { id, membershipId: person.id });
+    const { billId } = await placeOf(person);
+    await meanwhile?.(billId);
+    await keeper.call(door.undo, { id, membershipId: person.id });
+    return [(await placeOf(person)).status, (await findBill(guild.context(), billId)).state];
+  }
+  await unpaid.call(events.register, { id });
+
+  expect(await admitAndUndo(mistaken)).toEqual(['cancelled', 'cancelled']);
+  expect(await admitAndUndo(walkIn, (billId) => payOffline(guild, billId))).toEqual(['registered', 'paid']);
+  expect(await admitAndUndo(unpaid)).toEqual(['unpaid', 'open']);
+  const end = () => server.clock.advance({ hours: 3 });
+  expect(await admitAndUndo(unpaid, end)).toEqual(['cancelled', 'cancelled']);
+});
+
 test('at an event of over four hours, those checked in declare their hours, once and up to its most', async () => {
   const { id } = await publishEvent(guild, { inHours: -1, hours: 8, ...giving(6) });
   const ada = await guild.member();
@@ -82,6 +103,8 @@ test('at an event of over four hours, those checked in declare their hours, once
   await keeper.call(door.admit, { id, membershipId: ada.id });
   expect(await earnedBy(ada)).toEqual({ hours: [], certificates: 0 });
   expect(await whyNot(6.25)).toMatch(/at most 6 hours/);
+  expect(await whyNot(4.25)).toMatch(/not lasted that long/);
+  server.clock.advance({ hours: 3.25 });
   await ada.call(events.declare, { id, ...giving(4.25) });
   expect(await whyNot(6)).toMatch(/already/);
   expect(await earnedBy(ada)).toEqual({ hours: [4.25], certificates: 1 });

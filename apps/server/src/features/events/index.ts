@@ -2,6 +2,7 @@ import type { Feature } from '#platform';
 import { followBills } from './commands/follow-bills';
 import { reviewingSeats } from './commands/seats';
 import createEvents from './migrations/0170-events';
+import addWalkIns from './migrations/0215-walk-ins';
 import { provisions } from './provisions';
 import { rounds } from './rounds';
 import { routes, topics } from './routes';
@@ -9,7 +10,7 @@ import { mailGuest } from './tell';
 
 export const eventsFeature: Feature = {
   section: 'events',
-  migrations: [createEvents],
+  migrations: [createEvents, addWalkIns],
   routes,
   topics,
   jobs: [reviewingSeats, mailGuest, ...rounds],

@@ -57,6 +57,8 @@ declare module '#platform' {
       discountCode: string;
       answers: Json<Answers>;
       isSpeaker: boolean;
+      /** The door made it, and its holder never asked for a seat. */
+      isWalkIn: boolean;
       /** As typed on the public page. Its ticket shows this, whatever becomes of the record. */
       guestName: string | null;
       billId: string | null;

@@ -38,7 +38,7 @@ export function Verdict({ keeper: { outcome, busy, admit, undo } }: { keeper: Do
                 </Text>
               ) : null}
             </Column>
-            {finding === 'checked_in' && <Button kind="quiet" label="Undo" onPress={() => undo(person.id)} />}
+            {person.checkedInAt ? <Button kind="quiet" label="Undo" onPress={() => undo(person.id)} /> : null}
           </Row>
         )}
         {advice ? <Text variant="small">{advice}</Text> : null}

@@ -135,7 +135,7 @@ function AttendeeMenu({ event, attendee }: { event: ManagedEvent; attendee: Atte
       opens: (close) => (
         <ConfirmWrite
           operation={door.undo}
-          text="The credits and the certificate for this event are taken back."
+          text="The credits and the certificate for this event are taken back. A walk-in who has not paid also loses the seat and its bill."
           label="Undo"
           {...{ args, close }}
         />

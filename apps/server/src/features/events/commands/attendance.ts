@@ -1,11 +1,13 @@
 import { spellHours, type Awards } from '@rollbook/contract/credits';
 import type { events } from '@rollbook/contract/events';
+import { sumOf } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import { conflict, invalid, todayIn, type Member, type Tx } from '#platform';
 import { attended } from '../facts';
 import { lockEventAlone, ownRegistration } from '../open';
 import { declaresHours } from '../rules';
 import type { EventRow, RegistrationRow } from '../tables';
+import { hoursAfter } from '../times';
 import { saveRegistration } from './save-registration';
 
 function credit(tx: Tx, event: EventRow, { membershipId }: RegistrationRow, awards: Awards) {
@@ -47,6 +49,8 @@ export async function declareHours(
     if (hours > most)
       throw invalid({ credits: `This event gives at most ${spellHours(most)} of that kind.` });
   }
+  if (tx.now < event.endsAt && tx.now < hoursAfter(event.startsAt, sumOf(awards, 'hours')))
+    throw invalid({ credits: 'The event has not lasted that long yet. Declare your hours when you leave.' });
   await saveRegistration(tx, event, registration, { isCredited: true });
   await credit(tx, event, registration, awards);
 }

@@ -22,7 +22,7 @@ import { addRegistration, saveRegistration } from './save-registration';
 import { confirmSeat, release, reviewSeats, termsOfSeat } from './seats';
 
 type Order = Pick<RegistrationRow, 'membershipId' | 'ticket' | 'price'> &
-  Partial<Pick<RegistrationRow, 'discountCode' | 'answers' | 'isSpeaker' | 'guestName'>>;
+  Partial<Pick<RegistrationRow, 'discountCode' | 'answers' | 'isSpeaker' | 'isWalkIn' | 'guestName'>>;
 
 async function percentOff({ db }: Reader, event: EventRow, code: string) {
   const discount = event.codes.find((one) => one.code === code);
@@ -73,7 +73,7 @@ export async function enter(
   { waits }: { waits: boolean },
 ) {
   const waiting = {
-    ...{ discountCode: '', answers: [], isSpeaker: false, guestName: null },
+    ...{ discountCode: '', answers: [], isSpeaker: false, isWalkIn: false, guestName: null },
     ...{ heldUntil: null, checkedInAt: null, isCredited: false },
     ...order,
     id: earlier?.id ?? newId(),

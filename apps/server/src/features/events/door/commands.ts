@@ -7,7 +7,7 @@ import { allowed, mayKeepDoor, mayManage } from '../access';
 import { checkIn } from '../commands/attendance';
 import { enter } from '../commands/register';
 import { saveRegistration } from '../commands/save-registration';
-import { termsOfSeat } from '../commands/seats';
+import { release, reviewSeats, termsOfSeat } from '../commands/seats';
 import { attendanceUndone } from '../facts';
 import { recordFor } from '../office/by-hand';
 import { lockEvent, lockEventAlone, registrationOf } from '../open';
@@ -81,7 +81,7 @@ async function seatWalkIn(tx: Tx, event: EventRow, membershipId: string, earlier
   if (earlier?.status === 'waitlisted')
     return saveRegistration(tx, event, earlier, await termsOfSeat(tx, event, earlier, 'unpaid'));
   const { name: ticket, price } = await ticketForWalkIn(tx, event, membershipId);
-  return enter(tx, event, earlier, { membershipId, ticket, price }, { waits: false });
+  return enter(tx, event, earlier, { membershipId, ticket, price, isWalkIn: true }, { waits: false });
 }
 
 export async function admit(tx: Tx<Member>, { id, ...newcomer }: Input<typeof door.admit>): Promise<Outcome> {
@@ -94,11 +94,19 @@ export async function admit(tx: Tx<Member>, { id, ...newcomer }: Input<typeof do
   return { finding: 'checked_in', membershipId };
 }
 
+/** Had they not come, they would have neither a seat nor a bill by now. A seat that is paid for stays. */
+const restsOnCheckIn = ({ endsAt }: EventRow, { status, isWalkIn, billId }: RegistrationRow, now: string) =>
+  status === 'unpaid' ? isWalkIn || now >= endsAt : isWalkIn && !billId;
+
 export async function undoCheckIn(tx: Tx<Member>, { id, membershipId }: Input<typeof door.undo>) {
-  const event = atTheDoor(tx, await lockEventAlone(tx, id));
+  const event = atTheDoor(tx, await lockEvent(tx, id));
   const registration = found(await registrationOf(tx, event, membershipId));
   if (!registration.checkedInAt) return;
-  await saveRegistration(tx, event, registration, { checkedInAt: null, isCredited: false });
+  const absent = await saveRegistration(tx, event, registration, { checkedInAt: null, isCredited: false });
+  if (restsOnCheckIn(event, absent, tx.now)) {
+    await release(tx, event, absent, 'Check-in undone');
+    await reviewSeats(tx, event);
+  }
   await attendanceUndone.publish(tx, { eventId: id, membershipId });
   await logActivity(tx, membershipId, 'Check-in undone', { detail: event.title });
 }
