@@ -84,6 +84,8 @@ export function AnalyticsScreen() {
           const figures = overview.figures.filter(({ id }) => id in FIGURES && FIGURES[id].area === area);
           // On a phone an open chart would push the other figures out of sight.
           const figure = figures.find(({ id }) => id === chosenFigure) ?? (isNarrow ? undefined : figures[0]);
+          if (overview.isUpdating && figures.length === 0)
+            return <Banner title="The figures are being worked out. They will show here in a moment." />;
           if (!area) return <Text color="muted">The sections that your duties cover are switched off.</Text>;
           return (
             <Column gap={16}>

@@ -142,7 +142,7 @@ async function markWhoTookPart(ctx: Context) {
 
 export const markingWhoTookPart = recurringJob(
   'note who has taken part',
-  { everyMinutes: 15 },
+  { everyMinutes: 60 },
   async (ctx) => {
     for (const community of await ctx.db.selectFrom('communities').selectAll().execute())
       await markWhoTookPart(ctx.within(community));

@@ -6,20 +6,29 @@ import { FOR_LIFE, NO_DAY } from '#features/members';
 import type { Member } from '#platform';
 import { reachFor } from './access';
 import { dayAsNumber, type History } from './history/history';
+import type { Ledger } from './history/ledger';
 import { SOURCES } from './sources';
 
 /** One figure as one viewer asked for it. Its number, charts, list and export all come from `rowsIn`, so they agree. */
 export class Measure {
-  /** By the number of a chapter or a category. Left out where all count. */
+  readonly ledger: Ledger;
+  /** By the number of a chapter, a category or a group. Left out where all count. */
   readonly #inChapters: boolean[] | undefined;
   readonly #inCategories: boolean[] | undefined;
+  readonly #inGroups: boolean[] | undefined;
 
   constructor(
     readonly history: History,
     readonly id: FigureId,
     actor: Member,
-    { chapterId, categoryId }: Scope,
+    { chapterId, categoryId, group }: Scope & { group?: string | undefined },
   ) {
+    const { kind, inGroup } = SOURCES[id];
+    this.ledger = history.ledgerOf(kind);
+    if (inGroup ?? group)
+      this.#inGroups = history.groups.texts.map(
+        (each) => (!inGroup || inGroup(each)) && (!group || each === group),
+      );
     const reach = reachFor(actor, id);
     if (chapterId ?? reach !== 'everywhere')
       this.#inChapters = history.chapters.texts.map(
@@ -32,48 +41,55 @@ export class Measure {
 
   /** The latest first. */
   rowsIn({ from, to }: Period) {
-    const { history } = this;
+    const { history, ledger } = this;
     const { takenOn, unit } = FIGURES[this.id];
     const last = takenOn === 'eve' ? addToDay(from, { days: -1 }) : takenOn === 'today' ? FOR_LIFE : to;
     const mustHoldOn = takenOn && takenOn !== 'today' ? dayAsNumber(last) : 0;
     const seen = unit === 'people' ? new Uint8Array(history.people.texts.length) : undefined;
-    const [inChapters, inCategories] = [this.#inChapters, this.#inCategories];
+    const [inChapters, inCategories, inGroups] = [this.#inChapters, this.#inCategories, this.#inGroups];
+    const [people, untils, groups] = [ledger.person.values, ledger.until.values, ledger.group.values];
+    const [chapters, categories] = [history.chapter.values, history.category.values];
 
-    const rows: number[] = [];
-    for (const ofOneDay of history.rowsBetween(SOURCES[this.id].kinds, takenOn ? NO_DAY : from, last))
-      for (const row of ofOneDay) {
-        if (mustHoldOn && history.until.at(row) <= mustHoldOn) continue;
-        const person = history.person.at(row);
-        if (inChapters && !inChapters[history.chapter.at(person)]) continue;
-        if (inCategories && !inCategories[history.category.at(person)]) continue;
-        if (seen) {
-          if (seen[person] || !history.isAdmitted.at(person)) continue;
-          seen[person] = 1;
-        }
-        rows.push(row);
-      }
-    return rows;
+    const { start, end } = ledger.rangeOf(takenOn ? NO_DAY : from, last);
+    const rows = new Int32Array(end - start);
+    let count = 0;
+    for (let row = start; row < end; row++) {
+      if (mustHoldOn && (untils[row] ?? 0) <= mustHoldOn) continue;
+      const person = people[row] ?? 0;
+      if (inGroups && !inGroups[groups[row] ?? 0]) continue;
+      if (inChapters && !inChapters[chapters[person] ?? 0]) continue;
+      if (inCategories && !inCategories[categories[person] ?? 0]) continue;
+      if (seen?.[person]) continue;
+      if (seen) seen[person] = 1;
+      rows[count++] = row;
+    }
+    return rows.subarray(0, count);
   }
 
-  valueOf(rows: number[]) {
-    return this.valuesBy(rows, () => 0).get(0) ?? this.ofNothing;
+  valueOf(rows: Int32Array) {
+    const { values } = this.ledger.value;
+    return this.#result(rows.length, values.length && rows.reduce((sum, row) => sum + (values[row] ?? 0), 0));
   }
 
   get ofNothing() {
     return this.#result(0, 0);
   }
 
-  /** The value for each key that has rows. Keys are small whole numbers. */
-  valuesBy(rows: number[], keyOf: (row: number) => number) {
-    const tallies: ({ key: number; count: number; sum: number } | undefined)[] = [];
+  /** The value for each group, chapter or category that has rows, by its name or id. */
+  valuesBy(rows: Int32Array, by: 'group' | 'chapter' | 'category') {
+    const { history, ledger } = this;
+    const { texts } = { group: history.groups, chapter: history.chapters, category: history.categories }[by];
+    const keys = by === 'group' ? ledger.group.values : history[by].values;
+    const people = by === 'group' ? undefined : ledger.person.values;
+    const { values } = ledger.value;
+    const [counts, sums] = [new Int32Array(texts.length), new Float64Array(texts.length)];
     for (const row of rows) {
-      const key = keyOf(row);
-      const tally = (tallies[key] ??= { key, count: 0, sum: 0 });
-      tally.count++;
-      tally.sum += this.history.value.at(row);
+      const key = keys[people ? (people[row] ?? 0) : row] ?? 0;
+      counts[key] = (counts[key] ?? 0) + 1;
+      if (values.length > 0) sums[key] = (sums[key] ?? 0) + (values[row] ?? 0);
     }
     return new Map(
-      tallies.flatMap((tally) => (tally ? [[tally.key, this.#result(tally.count, tally.sum)]] : [])),
+      texts.flatMap((text, key) => (counts[key] ? [[text, this.#result(counts[key], sums[key] ?? 0)]] : [])),
     );
   }
 

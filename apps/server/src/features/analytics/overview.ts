@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { analytics, Figure, Overview, Period, Scope } from '@rollbook/contract/analytics';
 import { FigureId, FIGURES } from '@rollbook/contract/figures';
 import { NO_CHAPTER } from '@rollbook/contract/members';
@@ -10,6 +10,8 @@ import { historyAtHand, isStale } from './history/keep';
 import { Measure } from './measure';
 import { periodOf, stepsOf, yearBefore } from './periods';
 import { SOURCES } from './sources';
+
+const PATIENCE_MS = 8000;
 
 type Asked = Input<typeof analytics.get>;
 type Twin = [now: Period, before: Period];
@@ -30,10 +32,16 @@ export async function namesIn(ctx: Context, { chapterId, categoryId }: Scope) {
   return [chapterId, categoryId].flatMap((id) => (id ? (names.get(id) ?? 'Unknown') : []));
 }
 
-export const getOverview = (ctx: Context<Member>, asked: Asked) => overviewFrom(historyAtHand, ctx, asked);
+/** Gives no figures, but word that they are coming, where a first reading takes long. */
+export const getOverview = (ctx: Context<Member>, asked: Asked) =>
+  overviewFrom(
+    () => Promise.race([historyAtHand(ctx), setTimeout(PATIENCE_MS, undefined, { ref: false })]),
+    ctx,
+    asked,
+  );
 
 export async function overviewFrom(
-  historyOf: (ctx: Context) => Promise<History>,
+  historyOf: (ctx: Context) => Promise<History | undefined>,
   ctx: Context<Member>,
   { area, ...scope }: Asked,
 ): Promise<Overview> {
@@ -47,6 +55,7 @@ export async function overviewFrom(
   const twins = steps.map(twinOf);
   const figures: Figure[] = [];
   for (const id of visible.filter((each) => !area || FIGURES[each].area === area)) {
+    if (!history) break;
     const measure = new Measure(history, id, actor, scope);
     const series = await seriesOf(measure, twins);
     figures.push({
@@ -63,8 +72,8 @@ export async function overviewFrom(
     yearBefore: yearBefore(period),
     step,
     steps,
-    asOf: history.asOf,
-    isUpdating: isStale(ctx, history),
+    asOf: history?.asOf ?? ctx.now,
+    isUpdating: !history || isStale(ctx, history),
     areas: [...new Set(visible.map((id) => FIGURES[id].area))],
     chapters: chapters.filter(({ id }) =>
       reaches.some((reach) => reach === 'everywhere' || reach.includes(id)),
@@ -87,35 +96,35 @@ async function seriesOf(measure: Measure, steps: Twin[]) {
 }
 
 async function totalsOf(measure: Measure, [now, before]: Twin, names: Map<string, string>) {
-  const { history, id, ofNothing } = measure;
+  const { id, ofNothing } = measure;
   const { takenOn, by, isOrdered } = FIGURES[id];
   const rows = measure.rowsIn(now);
   const earlier = takenOn === 'today' ? undefined : measure.rowsIn(before);
 
-  async function split(texts: string[], keyOf: (row: number) => number, none = '') {
+  async function split(into: Parameters<Measure['valuesBy']>[1]) {
+    if (SOURCES[id].listedFor === 'nobody' || (into === 'group' && !by)) return [];
     await setImmediate();
-    const [values, befores] = [measure.valuesBy(rows, keyOf), measure.valuesBy(earlier ?? [], keyOf)];
-    return [...new Set([...values.keys(), ...befores.keys()])]
-      .map((number) => {
-        const key = number ? (texts[number] ?? none) : none;
+    const values = measure.valuesBy(rows, into);
+    const befores = earlier && measure.valuesBy(earlier, into);
+    const isByName = isOrdered && into === 'group';
+    return [...new Set([...values.keys(), ...(befores?.keys() ?? [])])]
+      .map((text) => {
+        const key = into === 'chapter' ? text || NO_CHAPTER : text;
         return {
           key,
           name: names.get(key) ?? key,
-          value: values.get(number) ?? ofNothing,
-          before: earlier ? (befores.get(number) ?? ofNothing) : null,
+          value: values.get(text) ?? ofNothing,
+          before: befores ? (befores.get(text) ?? ofNothing) : null,
         };
       })
-      .sort((a, b) => (b.value ?? 0) - (a.value ?? 0) || a.name.localeCompare(b.name));
+      .sort((a, b) => (isByName ? 0 : (b.value ?? 0) - (a.value ?? 0)) || a.name.localeCompare(b.name));
   }
 
-  const totals = { value: measure.valueOf(rows), before: earlier ? measure.valueOf(earlier) : null };
-  if (SOURCES[id].listedFor === 'nobody') return { ...totals, byGroup: [], byChapter: [], byCategory: [] };
-  const { person, group, chapter, category } = history;
-  const byGroup = by ? await split(history.groups.texts, (row) => group.at(row)) : [];
   return {
-    ...totals,
-    byGroup: isOrdered ? byGroup.sort((a, b) => a.name.localeCompare(b.name)) : byGroup,
-    byChapter: await split(history.chapters.texts, (row) => chapter.at(person.at(row)), NO_CHAPTER),
-    byCategory: await split(history.categories.texts, (row) => category.at(person.at(row))),
+    value: measure.valueOf(rows),
+    before: earlier ? measure.valueOf(earlier) : null,
+    byGroup: await split('group'),
+    byChapter: await split('chapter'),
+    byCategory: await split('category'),
   };
 }

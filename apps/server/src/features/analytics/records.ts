@@ -20,23 +20,24 @@ import { periodOf } from './periods';
 import { SOURCES } from './sources';
 
 async function openRecords(ctx: Context<Member>, filter: RecordFilter, historyOf = historyAtHand) {
-  const { figure, group } = filter;
+  const { figure } = filter;
   if (!maySee(ctx, figure, filter) || !mayList(ctx.actor, figure)) throw forbidden();
   const period = periodOf(ctx.today, filter);
   const history = await historyOf(ctx);
   const measure = new Measure(history, figure, ctx.actor, filter);
-  const all = measure.rowsIn(period);
-  const wanted = group && FIGURES[figure].by ? history.groups.texts.indexOf(group) : undefined;
-  return { period, measure, rows: wanted ? all.filter((row) => history.group.at(row) === wanted) : all };
+  return { period, measure, rows: measure.rowsIn(period) };
 }
 
 async function pageOfRecords(
   { db, actor }: Context<Member>,
-  { measure: { history, id }, rows }: Awaited<ReturnType<typeof openRecords>>,
+  { measure: { history, ledger, id }, rows }: Awaited<ReturnType<typeof openRecords>>,
   { limit, after }: PageInput,
 ): Promise<Page<FigureRecord>> {
   const start = after ? Number(decodeCursor(after, 1)[0]) : 0;
-  const records = rows.slice(start, start + limit).map((row) => ({ id: String(row), ...history.read(row) }));
+  const records = [...rows.subarray(start, start + limit)].map((row) => ({
+    id: String(row),
+    ...history.read(ledger, row),
+  }));
   // Names are read now, and only of those who are still within reach, however old the history is.
   const people = await db
     .selectFrom('memberships')

@@ -2,9 +2,12 @@ import type { FigureId } from '@rollbook/contract/figures';
 import type { Duty } from '@rollbook/contract/roles';
 import type { Section } from '@rollbook/contract/sections';
 import type { Kind } from './history/history';
+import { INCOME } from './history/money';
 
 interface Source {
-  kinds: Kind[];
+  kind: Kind;
+  /** Left out, every group counts. */
+  inGroup?: (name: string) => boolean;
   /** It shows to those who hold one of these, for the people in that duty's chapters. */
   duties: Duty[];
   section?: Section;
@@ -12,11 +15,11 @@ interface Source {
   listedFor?: 'nobody' | 'the whole community’s staff';
 }
 
-const roll = (...kinds: Kind[]): Source => ({ kinds, duties: ['membership'] });
-const talk = (...kinds: Kind[]): Source => ({ kinds, duties: ['membership', 'communications'] });
-const money = (...kinds: Kind[]): Source => ({ kinds, duties: ['finance'] });
-const courses = (...kinds: Kind[]): Source => ({
-  kinds,
+const roll = (kind: Kind): Source => ({ kind, duties: ['membership'] });
+const talk = (kind: Kind): Source => ({ kind, duties: ['membership', 'communications'] });
+const money = (kind: Kind): Source => ({ kind, duties: ['finance'] });
+const courses = (kind: Kind): Source => ({
+  kind,
   duties: ['learning'],
   section: 'courses',
   listedFor: 'the whole community’s staff',
@@ -34,22 +37,22 @@ export const SOURCES: Record<FigureId, Source> = {
   applications: { ...roll('applied'), section: 'applications' },
   stalled: { ...roll('undecided'), section: 'applications' },
 
-  active: talk('posted', 'commented', 'reacted', 'watched', 'attended', 'enrolled', 'studied', 'completed'),
+  active: talk('tookPart'),
   posts: { ...talk('posted'), section: 'feed' },
   comments: talk('commented'),
   reactions: talk('reacted'),
   messages: { ...talk('messaged'), section: 'chat', listedFor: 'nobody' },
   views: { ...talk('watched'), section: 'videos' },
   attendance: {
-    kinds: ['attended'],
+    kind: 'attended',
     duties: ['events'],
     section: 'events',
     listedFor: 'the whole community’s staff',
   },
 
-  revenue: money('duesPaid', 'otherPaid'),
-  dues: money('duesPaid'),
-  nonDues: money('otherPaid'),
+  revenue: money('paid'),
+  dues: { ...money('paid'), inGroup: (name) => name === INCOME.dues },
+  nonDues: { ...money('paid'), inGroup: (name) => name !== INCOME.dues },
   refunds: money('refunded'),
   owed: money('owed'),
   renewalsDue: money('renewalDue'),
@@ -58,5 +61,5 @@ export const SOURCES: Record<FigureId, Source> = {
   completions: courses('completed'),
   completion: courses('enrolled'),
   rating: courses('rated'),
-  credits: { kinds: ['credited'], duties: ['learning'], section: 'credits' },
+  credits: { kind: 'credited', duties: ['learning'], section: 'credits' },
 };

@@ -1,4 +1,5 @@
-import { parse, stringify, validate } from 'uuid';
+import { setImmediate } from 'node:timers/promises';
+import { Column, Ledger } from './ledger';
 
 export type Kind =
   | 'onRoll'
@@ -16,9 +17,9 @@ export type Kind =
   | 'watched'
   | 'attended'
   | 'studied'
+  | 'tookPart'
   | 'messaged'
-  | 'duesPaid'
-  | 'otherPaid'
+  | 'paid'
   | 'refunded'
   | 'owed'
   | 'enrolled'
@@ -43,24 +44,16 @@ interface Person {
   stage: string;
 }
 
-const BLOCK_BITS = 12;
-const BLOCK = 2 ** BLOCK_BITS;
-const ID_BYTES = 16;
-
-/** A number for each row. Rows of one kind lie together, so a column takes no room for kinds that leave it at zero. */
-class Column {
-  readonly #blocks: (Uint8Array | Int32Array | Float64Array | undefined)[] = [];
-
-  constructor(private readonly Block: new (length: number) => Uint8Array | Int32Array | Float64Array) {}
-
-  at(row: number) {
-    return this.#blocks[row >> BLOCK_BITS]?.[row & (BLOCK - 1)] ?? 0;
-  }
-
-  set(row: number, value: number) {
-    if (value !== 0) (this.#blocks[row >> BLOCK_BITS] ??= new this.Block(BLOCK))[row & (BLOCK - 1)] = value;
-  }
-}
+const WAYS_TO_TAKE_PART = new Set<Kind>([
+  'posted',
+  'commented',
+  'reacted',
+  'watched',
+  'attended',
+  'enrolled',
+  'studied',
+  'completed',
+]);
 
 /** Numbers each text once. Zero stands for none. */
 class Numbered {
@@ -73,7 +66,7 @@ class Numbered {
     return number;
   }
 
-  textOf(number: number) {
+  textOf(number = 0) {
     return this.texts[number] ?? '';
   }
 }
@@ -91,60 +84,55 @@ export class History {
   /** By person. */
   readonly chapter = new Column(Int32Array);
   readonly category = new Column(Int32Array);
-  readonly isAdmitted = new Column(Int32Array);
+  readonly #isAdmitted = new Column(Int32Array);
 
-  /** By row. */
-  readonly person = new Column(Int32Array);
-  readonly until = new Column(Int32Array);
-  readonly group = new Column(Int32Array);
-  readonly value = new Column(Float64Array);
-  readonly #day = new Column(Int32Array);
-  readonly #subject = new Column(Uint8Array);
-
-  readonly #days = new Numbered();
-  readonly #rows: Partial<Record<Kind, Map<string, number[]>>> = {};
+  readonly #ledgers: Partial<Record<Kind, Ledger>> = {};
 
   constructor(
     readonly asOf: string,
     readonly today: string,
   ) {}
 
+  ledgerOf(kind: Kind) {
+    return (this.#ledgers[kind] ??= new Ledger());
+  }
+
   addPerson({ id, chapterId, categoryId, stage }: Person) {
     const person = this.people.add(id);
     this.chapter.set(person, this.chapters.add(chapterId ?? ''));
     this.category.set(person, this.categories.add(categoryId ?? ''));
-    this.isAdmitted.set(person, Number(stage === 'admitted'));
+    this.#isAdmitted.set(person, Number(stage === 'admitted'));
   }
 
   add(kind: Kind, { day, until, personId, value, group, subjectId }: Happening) {
-    const row = this.size++;
-    const days = (this.#rows[kind] ??= new Map<string, number[]>());
-    if (!days.get(day)?.push(row)) days.set(day, [row]);
-    this.#day.set(row, this.#days.add(day));
-    if (personId) this.person.set(row, this.people.add(personId));
-    if (until) this.until.set(row, dayAsNumber(until));
-    if (value) this.value.set(row, value);
-    if (group) this.group.set(row, this.groups.add(group));
-    if (subjectId && validate(subjectId))
-      parse(subjectId).forEach((byte, at) => this.#subject.set(row * ID_BYTES + at, byte));
+    this.size++;
+    const person = this.people.add(personId ?? '');
+    if (WAYS_TO_TAKE_PART.has(kind) && this.#isAdmitted.values[person]) {
+      const tookPart = this.ledgerOf('tookPart');
+      tookPart.person.set(tookPart.addRow(day), person);
+    }
+    const ledger = this.ledgerOf(kind);
+    const row = ledger.addRow(day, subjectId);
+    ledger.person.set(row, person);
+    if (until) ledger.until.set(row, dayAsNumber(until));
+    if (value) ledger.value.set(row, value);
+    if (group) ledger.group.set(row, this.groups.add(group));
   }
 
-  /** The rows of each kind and day, the latest day first. */
-  rowsBetween(kinds: Kind[], from: string, to: string) {
-    const found: [string, number[]][] = [];
-    for (const kind of kinds)
-      this.#rows[kind]?.forEach((rows, day) => from <= day && day <= to && found.push([day, rows]));
-    return found.sort(([a], [b]) => Number(a < b) - Number(a > b)).map(([, rows]) => rows);
+  async seal() {
+    for (const ledger of Object.values(this.#ledgers)) {
+      ledger.seal();
+      await setImmediate();
+    }
   }
 
-  read(row: number) {
-    const subject = Uint8Array.from({ length: ID_BYTES }, (_, at) => this.#subject.at(row * ID_BYTES + at));
+  read(ledger: Ledger, row: number) {
     return {
-      day: this.#days.textOf(this.#day.at(row)),
-      personId: this.people.textOf(this.person.at(row)),
-      group: this.groups.textOf(this.group.at(row)),
-      value: this.value.at(row),
-      subjectId: subject.some(Boolean) ? stringify(subject) : null,
+      day: ledger.dayOf(row),
+      personId: this.people.textOf(ledger.person.values[row]),
+      group: this.groups.textOf(ledger.group.values[row]),
+      value: ledger.value.values[row] ?? 0,
+      subjectId: ledger.subjectOf(row),
     };
   }
 }

@@ -21,6 +21,7 @@ async function readHistory(ctx: Context) {
     ctx.stopping.throwIfAborted();
     await read(ctx, history);
   }
+  await history.seal();
   if (history.size > FEW_ROWS) kept.set(ctx.community.id, history);
   else kept.delete(ctx.community.id);
   return history;

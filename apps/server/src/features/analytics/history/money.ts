@@ -4,7 +4,12 @@ import type { Reader } from '#platform';
 import type { History } from './history';
 import { eachRow } from './reading';
 
-const SOURCES: Record<Purpose, string> = { dues: 'Dues', course: 'Courses', event: 'Events', other: 'Other' };
+export const INCOME: Record<Purpose, string> = {
+  dues: 'Dues',
+  course: 'Courses',
+  event: 'Events',
+  other: 'Other',
+};
 
 export async function readMoney({ db }: Reader, history: History) {
   /** Each bill that is not square, with its balance since its last entry. */
@@ -22,10 +27,10 @@ export async function readMoney({ db }: Reader, history: History) {
       until: '',
       personId,
       subjectId,
-      group: SOURCES[purpose],
+      group: INCOME[purpose],
       value,
     });
-    if (entry.method) history.add(purpose === 'dues' ? 'duesPaid' : 'otherPaid', worth(tax - amount));
+    if (entry.method) history.add('paid', worth(tax - amount));
     if (kind === 'refund' || kind === 'refund_failed') history.add('refunded', worth(amount - tax));
 
     const before = open.get(subjectId);

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import { rowLimit } from '#platform';
 
-const ROWS_AT_ONCE = 2000;
+const ROWS_AT_ONCE = 1000;
 
 /** Visits every row of a query that selects the columns of its `order`. Other requests get their turn in between. */
 export async function eachRow<DB, TB extends keyof DB, Row>(

@@ -7,7 +7,7 @@ import { everyPage, groupBy, readPage, type Reader } from '#platform';
 import type { History } from './history';
 import { dayAfter } from './reading';
 
-const PEOPLE_AT_ONCE = 1500;
+const PEOPLE_AT_ONCE = 1000;
 const DAYS_A_BAND = 30;
 const DEPARTURES = { resigned: 'Resigned', left: 'Left', died: 'Died' };
 
