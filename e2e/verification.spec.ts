@@ -40,7 +40,7 @@ test('a verification fails and then passes', async ({ guild, open }) => {
   await expect(button(office, 'Withdraw the request')).toBeVisible();
   await checkpoint(office, 'verification-record');
 
-  await see(page, 'Verify your membership to post');
+  await see(page, 'Verify your membership to keep');
   await checkpoint(page, 'verification-banner');
   await link(page, 'Verify now').click();
   await see(page, 'Your licence was due for renewal.');
