@@ -39,7 +39,7 @@ test('a paid event, from its creation through a full house and the door to the t
   });
   await checkpoint(office, 'events-plan-tickets');
   await button(office, 'Save as a draft').click();
-  await see(office, 'The event must end after it starts.');
+  await expect(text(office, 'The event must end after it starts.')).toBeInViewport();
   await fill(office, { Ends: endsAt.slice(0, 16) });
   await checkpoint(office, 'events-plan');
   await button(office, 'Save as a draft').click();
@@ -93,6 +93,44 @@ test('a paid event, from its creation through a full house and the door to the t
   await page.goto('/c/guild/credits');
   await see(page, 'Timber at height');
   await see(page, '1.5');
+});
+
+test('the door admits walk-ins and undoes a mistake, and hours are declared after a long event', async ({
+  server,
+  guild,
+  open,
+  holdUp,
+}) => {
+  // The camera would otherwise still see the ticket of an earlier journey.
+  await holdUp({ create: { width: 1, height: 1, channels: 3, background: 'grey' } });
+  const credits = [{ kindId: await creditKind(guild), hours: 6 }];
+  const { id } = await publishEvent(guild, { inHours: -1, hours: 7, capacity: 1, credits });
+  const ada = await guild.member({ name: 'Ada Quill' });
+  const door = await open(`/c/guild/admin/events/${id}`, await guild.staff('events'));
+  const result = door.getByRole('status', { name: 'Result' });
+  async function lookUp(name) {
+    await field(door, 'Search by name').fill(name);
+    await door.getByRole('button', { name: new RegExp(`^(.. )?${name}`) }).click();
+  }
+  await link(door, 'Open the door').click();
+  await button(door, 'Admit a guest').click();
+  await fill(door, { 'Full name': 'Owen Pryce' });
+  await button(door, 'Admit').click();
+  await see(door, '1 of 1 in');
+  await lookUp('Owen Pryce');
+  await see(result, 'Already in');
+  await button(result, 'Undo').click();
+  await see(door, '0 of 0 in');
+  await lookUp('Ada Quill');
+  await button(result, 'Admit as a walk-in').click();
+  await see(result, 'Checked in');
+
+  server.clock.advance({ hours: 6 });
+  const page = await open(`/c/guild/events/${id}`, ada);
+  await fill(page, { 'CPD (hours)': '4,5' });
+  await checkpoint(page, 'events-declare');
+  await button(page, 'Declare my hours').click();
+  await see(page, '4.5 hours of CPD');
 });
 
 test('a guest registers on the public page, and the office adds a speaker, writes, moves and cancels', async ({
