@@ -9,7 +9,10 @@ import { dayAsNumber, type History } from './history/history';
 import type { Ledger } from './history/ledger';
 import { SOURCES } from './sources';
 
-/** One figure as one viewer asked for it. Its number, charts, list and export all come from `rowsIn`, so they agree. */
+/** Shared, since a buffer for each point of each chart would keep the garbage collector busy. */
+let scratch = new Int32Array(0);
+
+/** One figure as one viewer asked for it. Its number, charts, list and export all come from `#select`, so they agree. */
 export class Measure {
   readonly ledger: Ledger;
   /** By the number of a chapter, a category or a group. Left out where all count. */
@@ -40,7 +43,16 @@ export class Measure {
   }
 
   /** The latest first. */
-  rowsIn({ from, to }: Period) {
+  rowsIn(period: Period) {
+    return this.#select(period).slice();
+  }
+
+  valueIn(period: Period) {
+    return this.valueOf(this.#select(period));
+  }
+
+  /** What it gives is overwritten by the next call. */
+  #select({ from, to }: Period) {
     const { history, ledger } = this;
     const { takenOn, unit } = FIGURES[this.id];
     const last = takenOn === 'eve' ? addToDay(from, { days: -1 }) : takenOn === 'today' ? FOR_LIFE : to;
@@ -51,7 +63,8 @@ export class Measure {
     const [chapters, categories] = [history.chapter.values, history.category.values];
 
     const { start, end } = ledger.rangeOf(takenOn ? NO_DAY : from, last);
-    const rows = new Int32Array(end - start);
+    if (scratch.length < end - start) scratch = new Int32Array(end - start);
+    const rows = scratch;
     let count = 0;
     for (let row = start; row < end; row++) {
       if (mustHoldOn && (untils[row] ?? 0) <= mustHoldOn) continue;

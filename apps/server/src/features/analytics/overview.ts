@@ -86,10 +86,7 @@ export async function overviewFrom(
 async function seriesOf(measure: Measure, steps: Twin[]) {
   const series = [];
   for (const [now, before] of FIGURES[measure.id].takenOn === 'today' ? [] : steps) {
-    series.push({
-      value: measure.valueOf(measure.rowsIn(now)),
-      before: measure.valueOf(measure.rowsIn(before)),
-    });
+    series.push({ value: measure.valueIn(now), before: measure.valueIn(before) });
     if (series.length % 12 === 0) await setImmediate();
   }
   return series;

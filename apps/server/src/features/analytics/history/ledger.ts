@@ -75,16 +75,19 @@ export class Ledger {
 
   /** The first row of a period, and the one after its last. */
   rangeOf(from: string, to: string) {
-    const firstWhere = (test: (day: string) => boolean) =>
-      this.#days.find(({ day }) => test(day))?.start ?? this.size;
-    const start = firstWhere((day) => day <= to);
-    return {
-      start,
-      end: Math.max(
-        start,
-        firstWhere((day) => day < from),
-      ),
-    };
+    const start = this.#firstRowWhere((day) => day <= to);
+    return { start, end: this.#firstRowWhere((day) => day <= to && day < from) };
+  }
+
+  /** A binary search, for a test that holds for some day and all before it. */
+  #firstRowWhere(test: (day: string) => boolean) {
+    let [low, high] = [0, this.#days.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (test(this.#days[middle]?.day ?? '')) high = middle;
+      else low = middle + 1;
+    }
+    return this.#days[low]?.start ?? this.size;
   }
 
   dayOf(row: number) {
