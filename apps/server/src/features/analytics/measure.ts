@@ -7,10 +7,8 @@ import type { Member } from '#platform';
 import { reachFor } from './access';
 import { dayAsNumber, type History } from './history/history';
 import type { Ledger } from './history/ledger';
+import { firstOfEach, rowsHolding, rowsWithin, tally } from './rows';
 import { SOURCES } from './sources';
-
-/** Shared, since a buffer for each point of each chart would keep the garbage collector busy. */
-let scratch = new Int32Array(0);
 
 /** One figure as one viewer asked for it. Its number, charts, list and export all come from `#select`, so they agree. */
 export class Measure {
@@ -57,26 +55,13 @@ export class Measure {
     const { takenOn, unit } = FIGURES[this.id];
     const last = takenOn === 'eve' ? addToDay(from, { days: -1 }) : takenOn === 'today' ? FOR_LIFE : to;
     const mustHoldOn = takenOn && takenOn !== 'today' ? dayAsNumber(last) : 0;
-    const seen = unit === 'people' ? new Uint8Array(history.people.texts.length) : undefined;
-    const [inChapters, inCategories, inGroups] = [this.#inChapters, this.#inCategories, this.#inGroups];
-    const [people, untils, groups] = [ledger.person.values, ledger.until.values, ledger.group.values];
-    const [chapters, categories] = [history.chapter.values, history.category.values];
-
     const { start, end } = ledger.rangeOf(takenOn ? NO_DAY : from, last);
-    if (scratch.length < end - start) scratch = new Int32Array(end - start);
-    const rows = scratch;
-    let count = 0;
-    for (let row = start; row < end; row++) {
-      if (mustHoldOn && (untils[row] ?? 0) <= mustHoldOn) continue;
-      const person = people[row] ?? 0;
-      if (inGroups && !inGroups[groups[row] ?? 0]) continue;
-      if (inChapters && !inChapters[chapters[person] ?? 0]) continue;
-      if (inCategories && !inCategories[categories[person] ?? 0]) continue;
-      if (seen?.[person]) continue;
-      if (seen) seen[person] = 1;
-      rows[count++] = row;
-    }
-    return rows.subarray(0, count);
+    const people = ledger.person.values;
+    let rows = rowsHolding(start, end, ledger.until.values, mustHoldOn);
+    if (this.#inGroups) rows = rowsWithin(rows, this.#inGroups, ledger.group.values);
+    if (this.#inChapters) rows = rowsWithin(rows, this.#inChapters, history.chapter.values, people);
+    if (this.#inCategories) rows = rowsWithin(rows, this.#inCategories, history.category.values, people);
+    return unit === 'people' ? firstOfEach(rows, people, history.people.texts.length) : rows;
   }
 
   valueOf(rows: Int32Array) {
@@ -94,13 +79,7 @@ export class Measure {
     const { texts } = { group: history.groups, chapter: history.chapters, category: history.categories }[by];
     const keys = by === 'group' ? ledger.group.values : history[by].values;
     const people = by === 'group' ? undefined : ledger.person.values;
-    const { values } = ledger.value;
-    const [counts, sums] = [new Int32Array(texts.length), new Float64Array(texts.length)];
-    for (const row of rows) {
-      const key = keys[people ? (people[row] ?? 0) : row] ?? 0;
-      counts[key] = (counts[key] ?? 0) + 1;
-      if (values.length > 0) sums[key] = (sums[key] ?? 0) + (values[row] ?? 0);
-    }
+    const { counts, sums } = tally(rows, ledger.value.values, texts.length, keys, people);
     return new Map(
       texts.flatMap((text, key) => (counts[key] ? [[text, this.#result(counts[key], sums[key] ?? 0)]] : [])),
     );
