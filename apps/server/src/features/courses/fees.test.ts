@@ -36,7 +36,12 @@ async function billedLearner() {
 test('a price raises one bill, and the course is open for as long as that is settled', async () => {
   const { ada, course, enrol, bill, pay, mayRead } = await billedLearner();
   await owner.call(teaching.update, { ...course, price: 99_000 });
-  expect(await bill()).toMatchObject({ title: 'Bridges', amount: 12_000, purpose: 'course', isDigital: true });
+  expect(await bill()).toMatchObject({
+    title: 'Bridges',
+    amount: 12_000,
+    purpose: 'course',
+    isDigital: true,
+  });
   await pay(2000);
   expect(await mayRead()).toBe(false);
   await pay(10_000);

@@ -19,18 +19,10 @@ export const coursesFeature: Feature = {
 export { learningNews } from './news';
 
 // What the features above build on.
-export { ENROLLED, mayTeach, runsLearning } from './access';
+export { ENROLLED, mayTeach } from './access';
 export { openToBuild } from './builder/change';
 export { checkCompletion, lockEnrolment, recheckCourse } from './commands/check-completion';
-export { coursework, type Task } from './coursework';
+export { coursework } from './coursework';
 export { courseCompleted, courseCopied, deletingCourse } from './facts';
 export { isTaughtBy } from './faculty';
-export {
-  checkNotArchived,
-  openCourse,
-  openToLearn,
-  openToRead,
-  openToTeach,
-  readersAmong,
-  teachersOf,
-} from './open';
+export { checkNotArchived, openToLearn, openToRead, openToTeach, readersAmong, teachersOf } from './open';

@@ -28,6 +28,6 @@ export { raiseBill, raiseBills, type BillDraft } from './commands/raise-bills';
 export { sendReminders } from './commands/remind';
 export { getBill } from './detail';
 export { billCancelled, billSettled, billUnsettled } from './facts';
-export { findBill, isBeingPaid, openBillsOf, summarizeDebt, type OpenBill } from './queries';
+export { findBill, isBeingPaid, openBillsOf, summarizeDebt } from './queries';
 export type { BillRow } from './tables';
 export { spellMoney } from './words';
