@@ -229,7 +229,8 @@ const figures = {
     name: 'Credits',
     unit: 'hours',
     by: 'Kind',
-    definition: 'Hours of credit earned in the period from courses, events and approved claims. Hours brought forward do not count.',
+    definition:
+      'Hours of credit earned in the period from courses, events and approved claims. Hours brought forward do not count.',
   },
 } satisfies Record<string, Meaning>;
 

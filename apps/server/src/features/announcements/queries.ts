@@ -125,7 +125,7 @@ export async function listDeliveries(ctx: Reader<Member>, input: Input<typeof co
     .select(['memberships.id', 'state', 'reason', 'tries'])
     .$narrowType<{ state: NotNull; tries: NotNull }>();
   const states = state ? [state] : DeliveryState.options;
-  const search = await searchFor(ctx, 'name', q);
+  const search = await searchFor(ctx, q);
   const { items, next } = search
     ? // `coalesce` keeps the join a left one, so that the search leads and the deliveries are only looked up.
       await readFound(query.where(sql`coalesce(state, '')`, 'in', states), input, {

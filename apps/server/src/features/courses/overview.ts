@@ -82,7 +82,7 @@ export async function listLearners(ctx: Reader<Member>, input: Input<typeof teac
     .where((eb) => eb.and({ membershipId }))
     .where((eb) => (courseId ? eb(itsCourse, '=', courseId) : eb.lit(true)))
     .where((eb) => (only ? isAmong(only, now) : eb('state', '!=', 'withdrawn')));
-  const hits = (await searchFor(ctx, 'name', input.q))?.hits.select(['word', 'personName', 'personId']);
+  const hits = (await searchFor(ctx, input.q))?.hits.select(['word', 'personName', 'personId']);
   // A search goes in the order of its index, so that a page costs the same however many match.
   const { items, next } = hits
     ? await readPage(matches.innerJoin(hits.as('hits'), 'personId', 'membershipId'), input, {

@@ -1,8 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import { MENTION } from '@rollbook/contract/mentions';
 import { sql } from 'kysely';
 import { inEachCommunity } from '#features/communities';
 import {
   afterPrefix,
+  insertAll,
   MAX_SEARCH_WORDS,
   prepared,
   recurringJob,
@@ -14,10 +16,11 @@ import {
 import type { PostRow } from './tables';
 
 // Each word of a post belongs on another page of the index, and its author should not wait for them all to be written.
-// So the words wait in one row of `unfiledWords`, where searches find them too, until a job files many posts at once.
+// So the words wait in one row of `unfiledWords`, where searches find them too, until a job files them.
 
-const POSTS_A_BATCH = 100;
-const WORDS_A_STATEMENT = 200;
+const POSTS_A_BATCH = 10;
+/** Nobody waits for this work, so members' own writes get most of the time. */
+const PAUSE_MS = 40;
 
 type Written = Pick<PostRow, 'id' | 'text'>;
 
@@ -61,10 +64,6 @@ export async function dropFromSearch({ db }: Tx, { id, text }: Written) {
     await db.deleteFrom('postWords').where('word', 'in', words).where('postId', '=', id).execute();
 }
 
-const insertWords = prepared((db, { words, postIds }: Record<'words' | 'postIds', string[]>) =>
-  db.insertInto('postWords').values(words.map((word, at) => ({ word, postId: postIds[at] ?? '' }))),
-);
-
 /** Says whether there is more to do. */
 async function fileSome(tx: Tx) {
   const some = tx.db.selectFrom('unfiledWords').select('postId').limit(rowLimit(POSTS_A_BATCH));
@@ -72,10 +71,7 @@ async function fileSome(tx: Tx) {
   const rows = posts.flatMap(({ postId, words }) =>
     (words.match(/[^ ]+/g) ?? []).map((word) => ({ word, postId })),
   );
-  while (rows.length > 0) {
-    const next = rows.splice(0, WORDS_A_STATEMENT);
-    await insertWords(tx, { words: next.map(({ word }) => word), postIds: next.map(({ postId }) => postId) });
-  }
+  await insertAll(tx.db, 'postWords', rows);
   return posts.length === POSTS_A_BATCH;
 }
 
@@ -86,6 +82,6 @@ export const fileWords = recurringJob('file the words of new posts', { everyMinu
     .distinct()
     .execute();
   await inEachCommunity(outside, waiting, async (ctx) => {
-    while (await ctx.transaction(fileSome));
+    while (!ctx.stopping.aborted && (await ctx.transaction(fileSome))) await setTimeout(PAUSE_MS);
   });
 });

@@ -59,7 +59,7 @@ export async function findPeople(ctx: Reader<Member>, input: Input<typeof modera
     .where('memberships.id', '!=', id)
     .where((eb) => hasNotBlocked(id, eb.ref('memberships.id')));
   // It suggests, and is no second directory: it names nobody who opted out of that, and nobody until a name is typed.
-  const search = await searchFor(ctx, 'name', input.q);
+  const search = await searchFor(ctx, input.q);
   return search
     ? readFound(people, input, { search, present: (row) => presentPerson(ctx, row) })
     : wholeList([]);

@@ -76,7 +76,7 @@ function hasStatus({ today }: Reader, status: NonNullable<BillFilter['status']>)
 
 async function isFoundBy(ctx: Reader, q: string) {
   const eb = expressionBuilder<Tables, 'bills'>();
-  const search = await searchFor(ctx, 'name', q);
+  const search = await searchFor(ctx, q);
   const people = ctx.db.selectFrom('memberships').select('memberships.id');
   const named = (await search?.candidates?.limit(rowLimit(FEW_PAYERS)).execute()) ?? [];
   if (search && named.length === FEW_PAYERS)
@@ -126,7 +126,7 @@ export async function findPayers(ctx: Reader<Member>, { q }: { q: string }) {
     .where('departure', 'is', null)
     .limit(rowLimit(PAYERS_SHOWN));
   const numbered = await people.where('number', '=', q.trim()).execute();
-  const hits = (await searchFor(ctx, 'name', q))?.candidates;
+  const hits = (await searchFor(ctx, q))?.candidates;
   if (numbered.length > 0 || !hits) return wholeList(numbered);
   return wholeList(await people.innerJoin(hits.as('hits'), 'hits.id', 'memberships.id').execute());
 }

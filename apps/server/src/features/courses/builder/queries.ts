@@ -56,7 +56,7 @@ export async function findCandidates(ctx: Reader<Member>, input: Input<typeof te
     .where((eb) =>
       runsLearning(ctx.actor) ? eb.lit(true) : eb('profiles.listed', 'is distinct from', false),
     );
-  const search = await searchFor(ctx, 'name', input.q);
+  const search = await searchFor(ctx, input.q);
   return search
     ? readFound(people, input, { search, present: (row) => presentPerson(ctx, row) })
     : wholeList([]);

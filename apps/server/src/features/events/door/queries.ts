@@ -55,7 +55,7 @@ export async function listDoors({ db, actor, now }: Reader<Member>) {
 
 export async function findArrivals(ctx: Reader<Member>, input: Input<typeof door.find>) {
   const { id } = await openDoor(ctx, input.id);
-  const search = await searchFor(ctx, 'name', input.q);
+  const search = await searchFor(ctx, input.q);
   if (!search) return wholeList([]);
   const inReach = DOOR_DUTIES.map((duty) => withinReach(ctx.actor, duty));
   const people = selectArrivals(ctx.db, id).where((eb) =>

@@ -65,7 +65,7 @@ export async function listAttendees(ctx: Reader<Member>, input: Input<typeof org
     .where('eventId', '=', event.id);
   if (only === 'checked_in') query = query.where('checkedInAt', 'is not', null);
   else query = only ? query.where('status', '=', only) : query.where('status', '!=', 'cancelled');
-  const search = await searchFor(ctx, 'name', q);
+  const search = await searchFor(ctx, q);
   if (search) query = query.where(search.condition);
   return readPage(query, input, {
     order: ['registrations.position'],

@@ -62,11 +62,11 @@ export interface Search extends Criterion {
 }
 
 /** Finds the people who have, for each word typed, a word that starts with it. With no word typed there is no search. */
-export async function searchFor(ctx: Reader, kind: 'name', q = ''): Promise<Search | undefined> {
+export async function searchFor(ctx: Reader, q = ''): Promise<Search | undefined> {
   const typed = prefixesIn(q).map((prefix) => {
     const range = ctx.db
       .selectFrom('memberWords')
-      .where('kind', '=', kind)
+      .where('kind', '=', 'name')
       .where('word', '>=', prefix)
       .where('word', '<', afterPrefix(prefix));
     return { prefix, range, candidates: range.select('personId as id'), fewIs: FEW_MATCHES };
