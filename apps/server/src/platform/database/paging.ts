@@ -1,6 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Page, PageInput } from '@rollbook/contract/schemas';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
+import {
+  ExpressionWrapper,
+  sql,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+  type StringReference,
+} from 'kysely';
 import { z } from 'zod';
 import { invalid } from '../refusal';
 
@@ -24,7 +31,12 @@ export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
   const keys = order.map((column) => (typeof column === 'string' ? sql.ref(column) : column));
   if (after) {
     const position = sql.join(decodeCursor(after, keys.length));
-    query = query.where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${position})`);
+    const filter = query.toOperationNode().where?.where;
+    // Of two bounds on one column SQLite seeks to the first, so the position must come before any that the filter has.
+    query = query
+      .clearWhere()
+      .where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${position})`);
+    if (filter) query = query.where((eb) => eb.parens(new ExpressionWrapper<DB, TB, SqlBool>(filter)));
   }
   for (const key of keys) query = query.orderBy(key, descending ? 'desc' : 'asc');
 
