@@ -26,7 +26,7 @@ export const provisions = [
     async open(ctx, id) {
       const { answer, opened } = await openAnswer(ctx, id);
       return {
-        ...settingIn(ctx, opened.course, 'an answer', 'answers', id),
+        ...settingIn(ctx, opened.course, 'an answer', { path: ['courses', opened.course.id, 'answers', id] }),
         authorId: answer.authorId,
         topic: questionsTopic(opened.course.id),
         closedBecause: opened.closedBecause,

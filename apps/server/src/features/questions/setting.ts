@@ -7,10 +7,10 @@ export const settingIn = (
   ctx: Reader,
   course: { id: string; title: string },
   what: string,
-  ...below: string[]
+  { path }: { path: string[] },
 ) => ({
   description: `${what} in ${course.title}`,
-  path: ['courses', course.id, ...below],
+  path,
   audience: EVERYONE,
   narrow: (ids: string[]) => readersAmong(ctx, course.id, ids),
 });

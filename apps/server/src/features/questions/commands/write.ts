@@ -78,8 +78,11 @@ async function tellFollowers(tx: Tx<Member>, { question, course }: OpenedQuestio
       { limit: 100, after },
       { order: ['membershipId'], present: (row) => row.membershipId },
     );
+  const setting = settingIn(tx, course, 'a question', {
+    path: ['courses', course.id, 'questions', question.id],
+  });
   for await (const ids of everyPage(pageAfter)) {
-    await tellReaders(tx, ids, settingIn(tx, course, 'a question', 'questions', question.id), {
+    await tellReaders(tx, ids, setting, {
       type: 'question.answered',
       deed: 'answered a question that you follow',
       burst: 'new answers',
