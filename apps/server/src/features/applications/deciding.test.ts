@@ -151,7 +151,9 @@ test('someone rejected is told why, and applies again from their earlier answers
 test.each([
   ['the last step', 1, [approve, approve, approve, approve]],
   ['the first of two staff steps', 2, [approve, approve, approve, approve]],
-  ['a step they disagree on', 1, [approve, reject, requestInfo, approve]],
+  // Apart, since a rejection may rightly follow a request for information.
+  ['a step they disagree on', 1, [approve, reject, reject, approve]],
+  ['a step that some find unclear', 1, [approve, requestInfo, requestInfo, approve]],
 ])('approvers who decide %s at once make one decision', async (_, stepCount, decisions) => {
   const { guild, staff, ada, id } = await story(Array(stepCount).fill(TWO_STEPS[0]));
   const approvers = await times(decisions.length, () => guild.staff('membership'));
