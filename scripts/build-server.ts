@@ -3,11 +3,11 @@ import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
 /** Bundles our own code. It takes a fraction of a second, so it is never worth asking whether it is stale. */
-export async function buildServer() {
-  await rm('dist/chunks', { recursive: true, force: true });
+export async function buildServer(entry = 'apps/server/src/cli/main.ts', outdir = 'dist') {
+  await rm(`${outdir}/chunks`, { recursive: true, force: true });
   await build({
-    entryPoints: ['apps/server/src/cli/main.ts'],
-    outdir: 'dist',
+    entryPoints: [entry],
+    outdir,
     chunkNames: 'chunks/[name]-[hash]',
     bundle: true,
     splitting: true,

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { parse } from 'node:path';
 import { addToDay } from '@rollbook/contract/calendar';
 import { DUTY_HOLDERS } from './personas';
 
@@ -8,7 +10,9 @@ import { DUTY_HOLDERS } from './personas';
  * - `seed(world)`, optional: puts the feature's data into a new world, with `world.secret` for what must not leak.
  * - `grow(world, rows)`, optional: adds that many rows to each of the feature's lists.
  */
-const files = Object.values(import.meta.glob('./cases/*.ts', { eager: true }));
+const files = await Promise.all(
+  readdirSync(new URL('cases', import.meta.url)).map((file) => import(`./cases/${parse(file).name}.ts`)),
+);
 export const cases = files.flatMap((file) => file.cases);
 
 export async function grow(world, rows) {

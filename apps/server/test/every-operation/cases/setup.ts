@@ -8,8 +8,9 @@ const community = () => ({ name: 'New', slug: crypto.randomUUID(), timeZone: 'UT
 /** Moves the mail server from the settings to where the operator can change it. */
 async function handOverMail({ server, operator: caller }) {
   const fields = { host: '127.0.0.1', port: server.smtp.port, sender: 'office@example.org' };
-  server.runtime.settings.SMTP_URL = undefined;
-  onTestFinished(() => void (server.runtime.settings.SMTP_URL = server.smtp.url));
+  const { settings } = server.runtime;
+  if (settings.SMTP_URL) onTestFinished(() => void (settings.SMTP_URL = server.smtp.url));
+  settings.SMTP_URL = undefined;
   await caller.call(operator.setMail, fields);
   return fields;
 }
