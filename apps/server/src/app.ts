@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { pino, destination, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
 import { activitiesFeature } from '#features/activities';
@@ -31,8 +30,8 @@ import { setupFeature } from '#features/setup';
 import { teamFeature } from '#features/team';
 import { verificationFeature } from '#features/verification';
 import { videosFeature } from '#features/videos';
-import { diskFileStore } from './adapters/disk';
 import { findFfmpeg } from './adapters/ffmpeg';
+import { openFileStore } from './adapters/file-store';
 import { pushSenders } from './adapters/push';
 import { connectSmtp } from './adapters/smtp';
 import { connectTwilio } from './adapters/twilio';
@@ -90,7 +89,7 @@ interface Surroundings {
 }
 
 /** The one place where features, adapters and the platform meet. */
-export function openApp(settings: Settings, options: Surroundings = {}) {
+export async function openApp(settings: Settings, options: Surroundings = {}) {
   const { clock = Date.now } = options;
   return openRuntime({
     settings,
@@ -100,7 +99,7 @@ export function openApp(settings: Settings, options: Surroundings = {}) {
     loadActor,
     loadCommunity,
     adapters: {
-      fileStore: diskFileStore(join(settings.ROLLBOOK_DATA, 'files')),
+      fileStore: await openFileStore(settings),
       videoConverter: findFfmpeg,
       connectMail: connectSmtp,
       connectMessaging: (account, webhookUrl) =>

@@ -5,7 +5,7 @@ import getPort from 'get-port';
 import { emptyInstallation } from './database';
 
 /** Named, so that a developer's .env cannot point a test at real data or a real mail server. */
-const UNSET = { DATABASE_URL: '', SMTP_URL: '', HOST: '' };
+const UNSET = { DATABASE_URL: '', SMTP_URL: '', S3_BUCKET: '', HOST: '' };
 
 /** An empty installation to run real commands on. `close` stops whatever they left running. */
 export async function installationForCommands() {

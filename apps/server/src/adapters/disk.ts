@@ -1,6 +1,6 @@
 import { createWriteStream, openAsBlob } from 'node:fs';
-import { mkdir, open, rm, statfs } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { mkdir, open, readdir, rm, stat, statfs } from 'node:fs/promises';
+import { dirname, join, posix } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@rollbook/contract/limits';
 import type { DataStore } from '@tus/server';
@@ -29,7 +29,17 @@ export function diskFileStore(root: string): FileStore {
     return firstNewFolder;
   }
 
+  async function* list(folder = ''): ReturnType<FileStore['list']> {
+    for (const name of (await readdir(pathOf(folder)).catch(unlessMissing)) ?? []) {
+      const key = posix.join(folder, name);
+      const entry = await stat(pathOf(key)).catch(unlessMissing);
+      if (entry?.isDirectory()) yield* list(key);
+      else if (entry) yield { key, sizeBytes: entry.size, modifiedAt: entry.mtime.toISOString() };
+    }
+  }
+
   return {
+    list,
     remove,
     uploads,
     read: async (key, range) => (await open(pathOf(key))).createReadStream(range),
@@ -61,6 +71,10 @@ export function diskFileStore(root: string): FileStore {
       await syncFolders(dirname(pathOf(key)), dirname(root));
     },
   };
+}
+
+function unlessMissing(error: unknown): undefined {
+  if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
 }
 
 /** A new name survives a power cut only once the folder that holds it is synced. Windows has no such call. */

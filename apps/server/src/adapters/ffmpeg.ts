@@ -7,7 +7,16 @@ import type { VideoConverter } from '#platform';
 const CONTAINERS = 'mov,matroska,avi,asf,flv,mpeg,mpegts,ogg';
 const MAX_OUTPUT_BYTES = 20 * 1024 * 1024;
 
-const from = (source: string) => ['-format_whitelist', CONTAINERS, '-i', source];
+const SILENCE_MICROSECONDS = '20000000';
+
+const from = (source: string) => [
+  '-format_whitelist',
+  CONTAINERS,
+  '-rw_timeout',
+  SILENCE_MICROSECONDS,
+  '-i',
+  source,
+];
 const noLargerThan = (side: number) => [
   '-vf',
   `scale='min(${side},iw)':'min(${side},ih)':force_original_aspect_ratio=decrease:force_divisible_by=2`,

@@ -8,6 +8,7 @@ import type { Reader } from './context';
 import type { IdentityProvider } from './identity-providers';
 import type { PaymentGateway } from './payment-gateway';
 
+/** Storage that cannot be reached throws an `unavailable` refusal, and reading a missing file the code `ENOENT`. */
 export interface FileStore {
   /** Resolves once the bytes would survive a power cut. A failure leaves nothing behind. */
   put(key: string, bytes: Readable | Buffer): Promise<void>;
@@ -17,6 +18,8 @@ export interface FileStore {
   openAsBlob(key: string): Promise<Blob>;
   /** Also an upload that was never sealed. */
   remove(key: string): Promise<void>;
+  /** Everything in a folder, at any depth and in no order, with what tus keeps beside an unfinished upload. */
+  list(folder?: string): AsyncIterable<{ key: string; sizeBytes: number; modifiedAt: string }>;
   /** A path, or a signed address, at which another program can read it. */
   locate(key: string): Promise<string>;
   /** Makes room for a resumable upload, which tus then fills through `uploads`, with the key as its id. */

@@ -21,6 +21,12 @@ export const notFound = (message = NO_ACCESS) => new Refusal('not_found', messag
 /** The request is well formed, but the state of things does not allow it. */
 export const conflict = (message: string) => new Refusal('conflict', message);
 
+/** For a `catch` that would blame the input: an outage says nothing about it, and is thrown on. */
+export function unlessOutage(error: unknown): null {
+  if (error instanceof Refusal && error.code === 'unavailable') throw error;
+  return null;
+}
+
 export function found<Row>(row: Row | null | undefined): Row {
   if (row === undefined || row === null) throw notFound();
   return row;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { CHANNEL_SETTINGS } from './channel-settings';
 import { IdentityProviders, type IdentityProvider } from './identity-providers';
 import { Refusal } from './refusal';
+import { bucketIn, STORAGE_SETTINGS } from './storage-settings';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
 
@@ -33,6 +34,7 @@ const Environment = z
       .optional(),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
     ...CHANNEL_SETTINGS,
+    ...STORAGE_SETTINGS,
     TRUST_PROXY: z
       .union(
         [z.stringbool(), z.string().regex(/^[\da-f]*[.:][\da-f.:/, ]+$/i)],
@@ -53,6 +55,10 @@ const Environment = z
   .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'is required with SMTP_URL',
+  })
+  .refine((env) => !env.S3_BUCKET || bucketIn(env), {
+    path: ['S3_BUCKET'],
+    error: 'needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
   })
   .refine((env) => !env.APNS_KEY || (env.APNS_KEY_ID && env.APNS_TEAM_ID), {
     path: ['APNS_KEY'],

@@ -5,11 +5,12 @@ import { downloadFile } from './download';
 import { dropIfUnattached } from './loose';
 import createFiles from './migrations/0004-files';
 import createVideoFiles from './migrations/0140-video-files';
+import createUploadLocks from './migrations/0230-upload-locks';
 import { dropIfLoose, prepareVideo } from './video/jobs';
 import { videoRoutes } from './video/routes';
 
 export const filesFeature: Feature = {
-  migrations: [createFiles, createVideoFiles],
+  migrations: [createFiles, createVideoFiles, createUploadLocks],
   routes: [read(files.download, anyone, downloadFile), ...videoRoutes],
   jobs: [removeStoredFiles, dropIfUnattached, prepareVideo, dropIfLoose],
 };

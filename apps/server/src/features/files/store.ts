@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FileKinds } from '@rollbook/contract/files';
 import { fileTooLarge, LIMITS } from '@rollbook/contract/limits';
 import { fileTypeFromBlob, fileTypeFromBuffer } from 'file-type';
-import { newId, Refusal, type Context } from '#platform';
+import { newId, Refusal, unlessOutage, type Context } from '#platform';
 import { reencode, type ImageShape } from './images';
 
 export interface FileRules {
@@ -105,7 +105,7 @@ export async function removeBytes({ adapters }: Context, storagePath: string) {
 }
 
 async function judge(detecting: Promise<{ mime: string } | undefined>, kinds: FileKinds, hasPdfEnd: boolean) {
-  const mime = (await detecting.catch(() => undefined))?.mime;
+  const mime = (await detecting.catch(unlessOutage))?.mime;
   if (!mime || !kinds.mimes.includes(mime)) {
     // It is often named .jpg, and then the advice alone would make no sense.
     const cause = mime?.startsWith('image/hei') ? 'This photo is in the HEIC format. ' : '';

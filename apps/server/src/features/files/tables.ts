@@ -28,6 +28,7 @@ declare module '#platform' {
       hasPoster: boolean;
       hasCaptions: boolean;
     };
+    uploadLocks: CommunityRow & { id: string; holder: string; beats: number; isWanted: boolean };
     videoCaptions: CommunityRow & { id: string; cues: Json<Cue[]> };
     videoPositions: CommunityRow & { fileId: string; userId: string; seconds: number };
   }

@@ -1,7 +1,7 @@
 import { createReadStream, openAsBlob } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { job, later, type Context, type VideoConverter } from '#platform';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { dirname, isAbsolute, join } from 'node:path';
+import { job, later, unlessOutage, type Context, type VideoConverter } from '#platform';
 import { deleteFiles, removeStoredFiles } from '../commands';
 import { newPlace, removeBytes, thumbPath } from '../store';
 import { findVideo } from './access';
@@ -24,6 +24,7 @@ async function convertAndIllustrate(ctx: Context, { id }: { id: string }): Promi
       await convert(ctx, converter, video);
     } catch (error) {
       if (ctx.stopping.aborted) return await tryLater();
+      unlessOutage(error);
       ctx.log.warn({ err: error }, 'A video could not be converted');
       await ctx.transaction(({ db }) =>
         db.updateTable('videoFiles').set({ state: 'failed' }).where('id', '=', id).execute(),
@@ -44,8 +45,13 @@ async function convert(
   const { fileStore } = ctx.adapters;
   const scratch = join(ctx.settings.ROLLBOOK_DATA, 'converting', id);
   await mkdir(dirname(scratch), { recursive: true, mode: 0o700 });
+  const fetched = `${scratch}.original`;
   try {
-    await converter.convert(await fileStore.locate(original.storagePath), scratch, ctx.stopping);
+    const place = await fileStore.locate(original.storagePath);
+    // ffmpeg would take a lost connection for the end of the video.
+    if (!isAbsolute(place))
+      await writeFile(fetched, await fileStore.read(original.storagePath), { signal: ctx.stopping });
+    await converter.convert(isAbsolute(place) ? place : fetched, scratch, ctx.stopping);
     const converted = await openAsBlob(scratch);
     const durationSec = await playableSeconds(converted);
     if (!durationSec) throw new Error('The converted video does not play');
@@ -69,7 +75,7 @@ async function convert(
       });
     });
   } finally {
-    await rm(scratch, { force: true });
+    await Promise.all([scratch, fetched].map((path) => rm(path, { force: true })));
   }
 }
 

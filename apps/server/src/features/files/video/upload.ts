@@ -1,13 +1,23 @@
+import { STATUS_OF_ERROR } from '@rollbook/contract/errors';
 import type { Input } from '@rollbook/contract/operation';
 import { toRequest } from '@rollbook/contract/request';
 import { VIDEO_LIMITS, VIDEO_TOO_LARGE, videoFiles } from '@rollbook/contract/video-files';
-import type { Locker } from '@tus/server';
-import { conflict, later, Refusal, type Context, type Member, type RequestContext, type Tx } from '#platform';
+import {
+  conflict,
+  later,
+  Refusal,
+  unlessOutage,
+  type Context,
+  type Member,
+  type RequestContext,
+  type Tx,
+} from '#platform';
 import { deleteFiles, recordFile } from '../commands';
 import { newPlace, removeBytes, tidyName, type StoredFile } from '../store';
 import { openOwnUpload } from './access';
 import { judgeVideo } from './inspect';
 import { dropIfLoose, prepareVideo } from './jobs';
+import { uploadLock } from './lock';
 
 export async function makeRoom(ctx: RequestContext, { name, sizeBytes }: Input<typeof videoFiles.begin>) {
   if (sizeBytes === 0) throw new Refusal('invalid', 'This file is empty.');
@@ -38,18 +48,21 @@ export async function describeUpload(ctx: Context<Member>, { id }: { id: string 
   };
 }
 
-let locker: Locker | undefined;
-
 /** Hands the request over to the tus library, which streams its body to the store and answers it. */
 export async function speakTus(ctx: RequestContext<Member>, { id }: { id: string }) {
   const { state, storagePath } = await openOwnUpload(ctx, id);
   if (state !== 'uploading') throw conflict('This upload is finished.');
-  const { MemoryLocker, Server } = await import('@tus/server');
+  const { Server } = await import('@tus/server');
   const { request, reply } = ctx.http;
   const tus = new Server({
     path: request.url,
     datastore: await ctx.adapters.fileStore.uploads(),
-    locker: (locker ??= new MemoryLocker()),
+    locker: { newLock: () => uploadLock(ctx, id) },
+    onResponseError(_, error) {
+      if (!(error instanceof Refusal)) return undefined;
+      const { code, message } = error;
+      return { status_code: STATUS_OF_ERROR[code], body: JSON.stringify({ code, message }) };
+    },
     allowedOrigins: [],
     getFileIdFromRequest: () => storagePath,
   });
@@ -68,6 +81,7 @@ export async function judgeUpload(ctx: Context<Member>, { id }: { id: string }) 
     await ctx.adapters.fileStore.sealUpload(storagePath);
     return verdict;
   } catch (error) {
+    unlessOutage(error);
     if (error instanceof Refusal) await ctx.transaction((tx) => deleteFiles(tx, [id]));
     throw error;
   }

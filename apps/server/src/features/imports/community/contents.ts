@@ -106,6 +106,7 @@ export const CONTENTS: { [Name in CommunityTable]: Rule<Selectable<Tables[Name]>
   videoCaptions: 'whole',
   classNotices: 'working',
   videoFiles: 'working',
+  uploadLocks: 'working',
   videoPositions: 'private',
 
   events: 'whole',

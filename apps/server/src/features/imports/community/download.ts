@@ -7,6 +7,7 @@ import {
   toCsv,
   toEntryName,
   toZip,
+  unlessOutage,
   ZIP_MIME,
   type Context,
   type Member,
@@ -69,7 +70,7 @@ async function* entriesOf(ctx: Context<Member>): AsyncGenerator<ZipEntry> {
       if (!isNamed.get(id)) continue;
       const path = `files/${id} ${toEntryName(name)}`;
       // One file that is lost, or was deleted just now, must not cost the owner all the rest.
-      const bytes = await ctx.adapters.fileStore.read(storagePath).catch(() => null);
+      const bytes = await ctx.adapters.fileStore.read(storagePath).catch(unlessOutage);
       if (bytes) yield { path, bytes };
       listed.push(toLine({ id, name, mime, sizeBytes, uploadedAt, path: bytes && path }));
     }
