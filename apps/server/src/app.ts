@@ -1,4 +1,4 @@
-import { pino, destination, type Logger } from 'pino';
+import { pino, type Logger } from 'pino';
 import { accountsFeature } from '#features/accounts';
 import { activitiesFeature } from '#features/activities';
 import { analyticsFeature } from '#features/analytics';
@@ -79,7 +79,8 @@ export const features = [
 
 const GATEWAYS = { stripe: () => import('./adapters/stripe'), razorpay: () => import('./adapters/razorpay') };
 
-const STANDARD_ERROR = 2;
+/** A line that cannot be written is dropped. Pino's own destination freezes the server when the log's disk is full. */
+const standardError = process.stderr.on('error', () => undefined);
 
 interface Surroundings {
   clock?: Clock;
@@ -94,7 +95,7 @@ export async function openApp(settings: Settings, options: Surroundings = {}) {
   return openRuntime({
     settings,
     clock,
-    log: options.log ?? pino({ level: settings.LOG_LEVEL }, destination(STANDARD_ERROR)),
+    log: options.log ?? pino({ level: settings.LOG_LEVEL }, standardError),
     features,
     loadActor,
     loadCommunity,

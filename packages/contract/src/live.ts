@@ -14,6 +14,6 @@ export const ClientFrame = z.discriminatedUnion('type', [
 export type ClientFrame = z.infer<typeof ClientFrame>;
 
 export type ServerFrame =
-  | { type: 'subscribed' | 'refused'; topic: string }
+  | { type: 'subscribed' | 'refused'; topic: string; reason?: string }
   /** Says what to fetch again, never what it holds. With no ids, anything under the topic may have changed. */
   | { type: 'hint'; topic: string; ids: string[] };

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Actor, Community } from './actor';
 import type { Adapters } from './adapters';
 import type { Db } from './database/database';
+import type { Lane } from './jobs/job';
 import type { Keys } from './keys';
 import type { Mail } from './mail';
 import type { Settings } from './settings';
@@ -47,7 +48,7 @@ export interface Tx<A extends Actor = Actor> extends Reader<A> {
   /** After commit, closes a user's sockets, so that their access is judged again. */
   disconnect(userId: string): void;
   /** After commit, has the worker look for due jobs at once. */
-  wakeWorker(): void;
+  wakeWorker(lane?: Lane): void;
   /** The same transaction, in a community. */
   within(community: Community): Tx;
 }

@@ -5,6 +5,7 @@ import type { Db } from './database/database';
 import type { Run } from './database/engine';
 import type { Scope } from './database/scope';
 import { admits, belongsToCommunity } from './http/route';
+import type { Lane } from './jobs/job';
 import type { Runtime } from './runtime';
 import type { Slot } from './slots';
 
@@ -132,8 +133,8 @@ class Transaction extends BaseContext implements Tx {
     this.afterCommit.push(() => this.moment.runtime.hub.disconnect(userId));
   }
 
-  wakeWorker() {
-    this.afterCommit.push(() => this.moment.runtime.events.emit('jobDue'));
+  wakeWorker(lane?: Lane) {
+    this.afterCommit.push(() => this.moment.runtime.events.emit('jobDue', lane));
   }
 
   within(community: Community) {

@@ -9,7 +9,7 @@ import { openDatabase, type Database } from './database/database';
 import type { Feature } from './feature';
 import { forgetOldKeys } from './http/idempotency';
 import type { Route } from './http/route';
-import type { AnyJob } from './jobs/job';
+import type { AnyJob, Lane } from './jobs/job';
 import { Keys } from './keys';
 import { Hub } from './live/hub';
 import type { Topic } from './live/topic';
@@ -47,7 +47,7 @@ export interface Runtime extends Wiring {
   jobs: AnyJob[];
   topics: Topic[];
   provisions: Provision[];
-  events: EventEmitter<{ jobDue: [] }>;
+  events: EventEmitter<{ jobDue: [lane?: Lane] }>;
   stopping: AbortController;
   context(actor?: Actor, community?: Community | null): Context;
   close(): Promise<void>;

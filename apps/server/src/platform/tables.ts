@@ -1,4 +1,5 @@
 import type { ColumnType } from 'kysely';
+import type { Lane } from './jobs/job';
 
 /** The handle fills in and checks `communityId`, so feature code cannot write it. */
 export interface CommunityRow {
@@ -24,7 +25,7 @@ export interface PlatformTables {
   jobs: {
     id: string;
     name: string;
-    lane: 'urgent' | 'normal' | 'bulk';
+    lane: Lane;
     forCommunity: string | null;
     payload: Json<object>;
     /** When it is next due. A claim moves this past the lease; giving up clears it. */

@@ -10,27 +10,31 @@ const readHolder = prepared((db, { id }: { id: string }) =>
 );
 
 /** For a holder who has no account to find it in. */
-export const mailCertificate = job('mail a certificate', {}, async (ctx, { id }: { id: string }) => {
-  const channel = await ctx.mail.channel(ctx);
-  const certificate = await ctx.db
-    .selectFrom('certificates')
-    .innerJoin('memberships', 'memberships.id', 'membershipId')
-    .select(['title', 'email'])
-    .where('certificates.id', '=', id)
-    .where('revokedOn', 'is', null)
-    .executeTakeFirst();
-  if (!channel || !certificate?.email) return;
-  const url = ctx.settings.PUBLIC_URL + pdfPathOf(ctx, id, later(ctx.now, { days: 366 }));
-  await channel.send(
-    letter({
-      to: certificate.email,
-      from: letterheadOf(ctx),
-      subject: `Your certificate for ${certificate.title}`,
-      paragraphs: ['Thank you for coming. This link works for a year, so keep a copy.'],
-      link: { label: 'Download your certificate', url },
-    }),
-  );
-});
+export const mailCertificate = job(
+  'mail a certificate',
+  { needs: 'mail' },
+  async (ctx, { id }: { id: string }) => {
+    const channel = await ctx.mail.channel(ctx);
+    const certificate = await ctx.db
+      .selectFrom('certificates')
+      .innerJoin('memberships', 'memberships.id', 'membershipId')
+      .select(['title', 'email'])
+      .where('certificates.id', '=', id)
+      .where('revokedOn', 'is', null)
+      .executeTakeFirst();
+    if (!channel || !certificate?.email) return;
+    const url = ctx.settings.PUBLIC_URL + pdfPathOf(ctx, id, later(ctx.now, { days: 366 }));
+    await channel.send(
+      letter({
+        to: certificate.email,
+        from: letterheadOf(ctx),
+        subject: `Your certificate for ${certificate.title}`,
+        paragraphs: ['Thank you for coming. This link works for a year, so keep a copy.'],
+        link: { label: 'Download your certificate', url },
+      }),
+    );
+  },
+);
 
 export const followAttendance = [
   attended.handle(async (tx, { eventId, endsAt, ...attendance }) => {

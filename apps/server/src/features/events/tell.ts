@@ -26,24 +26,28 @@ export async function tell(tx: Tx, event: EventRow, people: RegistrationRow[], n
   );
 }
 
-export const mailGuest = job('mail an event’s guest', {}, async (ctx, news: News & { id: string }) => {
-  const channel = await ctx.mail.channel(ctx);
-  const guest = await ctx.db
-    .selectFrom('registrations')
-    .innerJoin('memberships', 'memberships.id', 'membershipId')
-    .selectAll('registrations')
-    .select('email')
-    .where('registrations.id', '=', news.id)
-    .where(getsMessages)
-    .executeTakeFirst();
-  if (!channel || !guest?.email) return;
-  await channel.send(
-    letter({
-      to: guest.email,
-      from: letterheadOf(ctx),
-      subject: news.title,
-      paragraphs: [news.body],
-      link: { label: 'Open your ticket', url: ticketUrlOf(ctx, guest) },
-    }),
-  );
-});
+export const mailGuest = job(
+  'mail an event’s guest',
+  { needs: 'mail' },
+  async (ctx, news: News & { id: string }) => {
+    const channel = await ctx.mail.channel(ctx);
+    const guest = await ctx.db
+      .selectFrom('registrations')
+      .innerJoin('memberships', 'memberships.id', 'membershipId')
+      .selectAll('registrations')
+      .select('email')
+      .where('registrations.id', '=', news.id)
+      .where(getsMessages)
+      .executeTakeFirst();
+    if (!channel || !guest?.email) return;
+    await channel.send(
+      letter({
+        to: guest.email,
+        from: letterheadOf(ctx),
+        subject: news.title,
+        paragraphs: [news.body],
+        link: { label: 'Open your ticket', url: ticketUrlOf(ctx, guest) },
+      }),
+    );
+  },
+);

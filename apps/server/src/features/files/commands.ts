@@ -35,7 +35,7 @@ export async function deleteFiles(tx: Tx, ids: (string | null | undefined)[]) {
 
 export const removeStoredFiles = job(
   'remove stored files',
-  {},
+  { needs: 'storage' },
   async (ctx, { storagePaths }: { storagePaths: string[] }) => {
     for (const storagePath of storagePaths) await removeBytes(ctx, storagePath);
   },

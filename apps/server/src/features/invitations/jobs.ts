@@ -7,7 +7,7 @@ export const GOOD_FOR_DAYS = 14;
 
 export const mailInvitation = job(
   'mail invitation',
-  {},
+  { needs: 'mail' },
   async (ctx, { id, to }: { id: string; to: string }) => {
     const [invitation, channel] = await Promise.all([findOpenInvitation(ctx, id), ctx.mail.channel(ctx)]);
     if (!invitation || invitation.mail === 'sent') return;

@@ -24,7 +24,7 @@ const readNews = prepared((db, { membershipId, id }: Key) =>
     .where('notifications.id', '=', id),
 );
 
-export const pushNotification = job('push notification', {}, async (ctx, key: Key) => {
+export const pushNotification = job('push notification', { needs: 'push' }, async (ctx, key: Key) => {
   const [news] = (await readNews(ctx, key)).map(presentNotification);
   if (!news?.userId || news.read) return;
   if (await isOptedOut(ctx, key.membershipId, kindOf(news.type), 'push')) return;
@@ -40,7 +40,7 @@ export const pushNotification = job('push notification', {}, async (ctx, key: Ke
   }
 });
 
-export const mailNotification = job('mail notification', {}, async (ctx, key: Key) => {
+export const mailNotification = job('mail notification', { needs: 'mail' }, async (ctx, key: Key) => {
   const [news] = (await readNews(ctx, key)).map(presentNotification);
   const channel = await ctx.mail.channel(ctx);
   if (!channel || !news?.email) return;

@@ -31,7 +31,7 @@ const linkToApp = ({ settings, community }: Context, { id }: BillRow) => ({
 
 export const mailBill = job(
   'mail a bill',
-  {},
+  { needs: 'mail' },
   async (ctx, { id, occasion }: { id: string; occasion: Occasion }) => {
     const bill = await findBill(ctx, id);
     const way = await wayTo(ctx, bill);
@@ -55,7 +55,7 @@ export const mailBill = job(
 
 export const mailEntry = job(
   'mail a receipt',
-  {},
+  { needs: 'mail' },
   async (ctx, { id, entryId }: { id: string; entryId: string }) => {
     const [bill, entries] = [await findBill(ctx, id), await entriesOf(ctx, id)];
     const entry = found(entries.find((each) => each.id === entryId));

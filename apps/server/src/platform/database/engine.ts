@@ -32,5 +32,11 @@ export interface Engine {
   close(): Promise<void>;
 }
 
+/** The database is away for the moment. It is no `Refusal`, which features take for a lasting "no". */
+export class DatabaseOutage extends Error {}
+
+/** It went away during a commit, which may or may not have been made. */
+export class UnknownOutcome extends DatabaseOutage {}
+
 export const encodeJson = (value: unknown) =>
   typeof value === 'object' && value !== null ? JSON.stringify(value) : value;

@@ -15,7 +15,6 @@ export class PostgresChannel {
 
   constructor(
     private readonly pool: pg.Pool,
-    private readonly connectionString: string,
     private readonly log: Logger,
   ) {}
 
@@ -32,10 +31,7 @@ export class PostgresChannel {
   async listen(onMessages: (messages: unknown[]) => void, onGap: () => void) {
     const warn = (error: unknown) =>
       this.log.warn({ reason: String(error) }, 'Live updates between servers are interrupted');
-    const listener = (this.#listener = new pg.Client({
-      connectionString: this.connectionString,
-      keepAlive: true,
-    }));
+    const listener = (this.#listener = new pg.Client(this.pool.options));
     listener.on('error', warn);
     listener.on('notification', ({ payload = '' }) => {
       const { sender, messages } = JSON.parse(payload) as { sender: string; messages: unknown[] };

@@ -1,8 +1,14 @@
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { STATUS_OF_ERROR, type ErrorBody } from '@rollbook/contract/errors';
 import type { FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 import { brokeConstraint } from '../database/database';
+import { DatabaseOutage } from '../database/engine';
 import { Refusal } from '../refusal';
+
+/** The system's two, SQLite's two, and PostgreSQL's. */
+const NO_ROOM = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'];
 
 export function answerError(error: unknown, reply: FastifyReply, log: Logger) {
   const body = describe(error);
@@ -16,13 +22,36 @@ export function answerError(error: unknown, reply: FastifyReply, log: Logger) {
     .send(body);
 }
 
+/** For a request that the HTTP parser gave up on, and which so has no reply. */
+export function answerUnreadable({ code = '' }: { code?: string }, socket: Socket) {
+  const error: ErrorBody =
+    code === 'HPE_HEADER_OVERFLOW'
+      ? { code: 'too_large', message: `Address and headers too large (max ${maxHeaderSize / 1024} kB)` }
+      : { code: 'invalid', message: 'This request could not be read.' };
+  const [status, body] = [STATUS_OF_ERROR[error.code], JSON.stringify(error)];
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ''}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${body.length}`,
+  ];
+  // One that merely took too long gets no refusal, so that its sender tries again.
+  if (socket.writable && code.startsWith('HPE_')) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
+}
+
 function describe(error: unknown): ErrorBody {
   if (error instanceof Refusal) return { code: error.code, message: error.message, fields: error.fields };
   if (brokeConstraint(error))
     return { code: 'conflict', message: 'This changed while you were working on it. Reload and try again.' };
 
-  const { code, statusCode = 500, message } = error as Error & { code?: string; statusCode?: number };
-  if (code === 'ENOSPC' || code === 'SQLITE_FULL')
+  const { code = '', statusCode = 500, message } = error as Error & { code?: string; statusCode?: number };
+  if (error instanceof DatabaseOutage || code === 'SQLITE_BUSY')
+    return {
+      code: 'unavailable',
+      message: "The server's database cannot be reached. Try again in a moment.",
+    };
+  if (NO_ROOM.includes(code))
     return { code: 'storage_full', message: "The server's disk is full. Nothing was saved." };
   if (statusCode === 413) return { code: 'too_large', message: 'Request too large (max 1 MB)' };
   if (statusCode === 415) return { code: 'unsupported_type', message: 'Send the body as application/json.' };

@@ -1,6 +1,10 @@
+import { get } from 'node:http';
+import { Readable } from 'node:stream';
 import { members } from '@rollbook/contract/members';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { testServer, times } from '#test';
+import { WEB_ROOT } from '../../../dev/web-root';
+import { createHttpServer } from './server';
 
 const server = await testServer();
 const guild = await server.community();
@@ -56,6 +60,15 @@ describe('bad input', () => {
     ]);
   });
 
+  test('too long an address is refused by name, and its connection is not offered for another request', async () => {
+    const { status, headers, body } = await owner.send(members.list, { q: 'x'.repeat(17_000) });
+    expect([status, headers.get('connection'), body]).toEqual([
+      413,
+      'close',
+      { code: 'too_large', message: 'Address and headers too large (max 16 kB)' },
+    ]);
+  });
+
   const cursorOf = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
   test.each([{ limit: 101 }, { after: 'nonsense' }, { after: cursorOf(['\0', 'a']) }, { status: 'retired' }])(
     'a list refuses %o',
@@ -70,6 +83,17 @@ describe('bad input', () => {
       expect((await (await fetch(server.url + path)).json()).code).toMatch(/not_found|invalid/);
     },
   );
+});
+
+test('a download that nobody reads is ended', async () => {
+  const http = await createHttpServer(server.runtime, WEB_ROOT);
+  const endless = new Readable({ read: () => endless.push(Buffer.alloc(65_536)) });
+  http.get('/endless', () => endless);
+  // Milliseconds for seconds.
+  http.server.timeout /= 1000;
+  const request = get(`${await http.listen({ port: 0 })}/endless`, () => undefined);
+  onTestFinished(() => (request.destroy(), http.close()));
+  await expect.poll(() => endless.destroyed).toBe(true);
 });
 
 test('answers are never cached or sniffed, and pages run only our own scripts', async () => {

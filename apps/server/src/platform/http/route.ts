@@ -5,6 +5,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { anyone, type Rule } from '../access';
 import type { Actor, Community } from '../actor';
 import type { Context, Tx } from '../context';
+import { UnknownOutcome } from '../database/engine';
 import { idempotencyOf } from './idempotency';
 
 export interface Exchange {
@@ -88,6 +89,10 @@ export function write<Op extends Operation, A extends Actor, Prepared, Result ex
       });
       kept = outcome.ran;
       return outcome.result;
+    } catch (error) {
+      // A file without its row is swept away in time. A row without its file is a loss.
+      kept = error instanceof UnknownOutcome;
+      throw error;
     } finally {
       if (!kept) await Promise.allSettled(ctx.http.undo.map((undo) => undo()));
     }

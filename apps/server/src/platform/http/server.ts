@@ -8,7 +8,7 @@ import Fastify from 'fastify';
 import { serveSocket } from '../live/socket';
 import { Refusal } from '../refusal';
 import type { Runtime } from '../runtime';
-import { answerError } from './answer-error';
+import { answerError, answerUnreadable } from './answer-error';
 import { serveApi } from './api';
 import { identifier } from './identify';
 import { servePlainRoutes } from './plain-route';
@@ -16,6 +16,8 @@ import { serveWebApp } from './web-app';
 
 /** Long enough for a full-sized upload over a poor connection. */
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+/** A download that nobody reads holds a file and its buffers. A paused player asks again for the rest. */
+const SILENCE_MS = 90_000;
 /** Proxies close a socket that has been quiet for a minute. */
 const HEARTBEAT_MS = 45_000;
 
@@ -25,6 +27,8 @@ export async function createHttpServer(runtime: Runtime, webRoot: string) {
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: settings.TRUST_PROXY,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SILENCE_MS,
+    clientErrorHandler: answerUnreadable,
     frameworkErrors: (error, _, reply) => void answerError(error, reply, log),
   });
   server.setErrorHandler((error, _, reply) => answerError(error, reply, log));

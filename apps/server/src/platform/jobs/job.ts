@@ -11,6 +11,10 @@ const RETRY_AFTER_SECONDS = [15, 120, 900];
 export const retryDelay = (tries: number, error?: unknown) =>
   error instanceof FinalFailure ? undefined : RETRY_AFTER_SECONDS[tries - 1];
 
+const SERVICES = ['mail', 'push', 'gateway', 'storage'] as const;
+export const LANES = ['urgent', 'normal', 'bulk', ...SERVICES] as const;
+export type Lane = (typeof LANES)[number];
+
 export interface AnyJob {
   name: string;
   everyMinutes?: number;
@@ -22,6 +26,8 @@ interface JobOptions {
   urgent?: boolean;
   /** It waits on an outside service for long. It has a lane of its own, so it delays nothing else. */
   bulk?: boolean;
+  /** The outside service that it calls. Each has a lane of its own, so one that hangs holds up only its own jobs. */
+  needs?: (typeof SERVICES)[number];
   /** It belongs to no community. Otherwise it runs in the one it was enqueued in. */
   global?: boolean;
 }
@@ -34,14 +40,14 @@ export function job<Payload extends object>(
 ) {
   async function enqueueAll(tx: Tx, payloads: Payload[], runAt = tx.now) {
     if (payloads.length === 0) return;
-    const lane = options.urgent ? 'urgent' : options.bulk ? 'bulk' : 'normal';
+    const lane = options.urgent ? 'urgent' : options.bulk ? 'bulk' : (options.needs ?? 'normal');
     const forCommunity = options.global ? null : tx.community.id;
     await insertAll(
       tx.db,
       'jobs',
       payloads.map((payload) => ({ id: newId(), name, lane, forCommunity, payload, runAt, attempts: 0 })),
     );
-    if (runAt <= tx.now) tx.wakeWorker();
+    if (runAt <= tx.now) tx.wakeWorker(lane);
   }
   const enqueue = (tx: Tx, payload: Payload, runAt?: string) => enqueueAll(tx, [payload], runAt);
   return { name, run, enqueue, enqueueAll };

@@ -1,8 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { notify } from '#features/notifications';
 import { testServer, times } from '#test';
-import { job } from './job';
+import { job, recurringJob } from './job';
 import { claimJob } from './queue';
+import { Worker } from './worker';
 
 const server = await testServer();
 const guild = await server.community({ name: 'Guild <b>\u202e"of" Surveyors' });
@@ -63,6 +64,54 @@ test('an urgent job does not wait behind slow ones', async () => {
   await guild.transaction((tx) => code.enqueue(tx, {}));
   await server.runJobs();
   expect(finished).toEqual(['code', ...Array(10).fill('slow')]);
+});
+
+test('a service that hangs holds up only the jobs that need it', async () => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const finished = [];
+  const hanging = register('hanging', { needs: 'mail' }, () => released);
+  await times(10, () => guild.transaction((tx) => hanging.enqueue(tx, {})));
+  server.clock.advance({ seconds: 1 });
+  for (const needs of [undefined, 'push', 'gateway', 'storage']) {
+    const other = register(`needs ${needs}`, { needs }, async () => void finished.push(needs));
+    await guild.transaction((tx) => other.enqueue(tx, {}));
+  }
+  const running = server.runJobs();
+  onTestFinished(() => (release(), running));
+  await expect.poll(() => finished).toHaveLength(4);
+});
+
+test('a job that keeps ending its server is given up', async () => {
+  let runs = 0;
+  const deadly = register('deadly', {}, async () => void runs++);
+  await guild.transaction((tx) => deadly.enqueue(tx, {}));
+  for (let deaths = 0; deaths < 10; deaths++) {
+    await claimJob(server.runtime, 'normal');
+    server.clock.advance({ minutes: 1 });
+  }
+  await server.runJobs();
+  const row = await guild
+    .context()
+    .db.selectFrom('jobs')
+    .selectAll()
+    .where('name', '=', 'deadly')
+    .executeTakeFirst();
+  expect([runs, row.runAt, row.lastError]).toEqual([0, null, expect.stringContaining('server stopped')]);
+});
+
+test('a server that cannot write when it starts schedules its recurring jobs once it can', async () => {
+  const runs = [];
+  const jobs = [recurringJob('hourly', { everyMinutes: 60 }, async () => void runs.push('ran'))];
+  const worker = new Worker({ ...server.runtime, jobs });
+  const writing = vi
+    .spyOn(server.runtime.database.engine, 'transaction')
+    .mockRejectedValueOnce(new Error('Full'));
+  const complaints = vi.spyOn(server.runtime.log, 'error').mockReturnValue();
+  onTestFinished(() => (writing.mockRestore(), complaints.mockRestore(), worker.stop()));
+  await worker.start();
+  await expect.poll(() => runs).toEqual(['ran']);
+  expect(complaints).toHaveBeenCalledOnce();
 });
 
 const mail = ({ id }, title = 'News') =>

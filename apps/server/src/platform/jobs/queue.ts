@@ -5,12 +5,13 @@ import type { Db } from '../database/database';
 import { rowLimit } from '../database/paging';
 import type { Runtime } from '../runtime';
 import type { PlatformTables } from '../tables';
-import { FinalFailure, retryDelay } from './job';
+import { FinalFailure, retryDelay, type Lane } from './job';
 
 type JobRow = Selectable<PlatformTables['jobs']>;
-export type Lane = JobRow['lane'];
 
 const LEASE_SECONDS = 60;
+/** A job that ends its server records no failure, and would otherwise end every server that took it over. */
+const MOST_CLAIMS = 10;
 
 /** Gives each recurring job its one row. */
 export async function scheduleRecurringJobs(runtime: Runtime) {
@@ -72,6 +73,8 @@ export async function runJob(runtime: Runtime, row: JobRow) {
   try {
     try {
       if (!job) throw new FinalFailure('No such job');
+      if (row.attempts > MOST_CLAIMS && !nextRound)
+        throw new FinalFailure('Its server stopped each time that it ran');
       const community = row.forCommunity
         ? await runtime.loadCommunity(runtime.context(), 'id', row.forCommunity)
         : null;

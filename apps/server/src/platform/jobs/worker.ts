@@ -1,26 +1,33 @@
 import type { Runtime } from '../runtime';
-import { claimJob, runJob, scheduleRecurringJobs, type Lane } from './queue';
+import { LANES, type Lane } from './job';
+import { claimJob, runJob, scheduleRecurringJobs } from './queue';
 
-const LANES: Lane[] = ['urgent', 'normal', 'bulk'];
 const JOBS_AT_ONCE_PER_LANE = 4;
 /** Catches jobs that come due, and those enqueued by other processes. */
 const POLL_MS = 1000;
+const COMPLAIN_EVERY_MS = 60_000;
 
 export class Worker {
-  readonly #running: Record<Lane, Set<Promise<void>>> = {
-    urgent: new Set(),
-    normal: new Set(),
-    bulk: new Set(),
-  };
+  readonly #hands = new Map<Promise<void>, Lane>();
   #poll: NodeJS.Timeout | undefined;
   #stopped = false;
+  #isScheduled = false;
+  #complainedAt = -Infinity;
 
   constructor(private readonly runtime: Runtime) {}
 
   async start() {
-    await scheduleRecurringJobs(this.runtime);
+    await this.#schedule();
     this.runtime.events.on('jobDue', this.#wake);
-    this.#poll = setInterval(this.#wake, POLL_MS);
+    this.#poll = setInterval(() => {
+      if (!this.#isScheduled) void this.#schedule();
+      this.#wake();
+    }, POLL_MS);
+  }
+
+  /** A server that starts on a full disk cannot write, and should still answer reads. */
+  #schedule() {
+    return scheduleRecurringJobs(this.runtime).then(() => (this.#isScheduled = true), this.#complain);
   }
 
   /** Runs every job that is due, and those they enqueue. */
@@ -37,21 +44,26 @@ export class Worker {
   }
 
   async #idle() {
-    const hands = () => LANES.flatMap((lane) => [...this.#running[lane]]);
-    while (hands().length > 0) await Promise.all(hands());
+    while (this.#hands.size > 0) await Promise.all(this.#hands.keys());
   }
 
-  readonly #wake = () => {
-    for (const lane of LANES) this.#addHand(lane);
+  readonly #wake = (only?: Lane) => {
+    for (const lane of only ? [only] : LANES) this.#addHand(lane);
+  };
+
+  /** Every lane fails each second of an outage, which would bury the rest of the log. */
+  readonly #complain = (error: unknown) => {
+    if (performance.now() - this.#complainedAt < COMPLAIN_EVERY_MS) return;
+    this.#complainedAt = performance.now();
+    this.runtime.log.error({ err: error }, 'The job queue cannot be used');
   };
 
   #addHand(lane: Lane) {
-    const running = this.#running[lane];
-    if (running.size >= JOBS_AT_ONCE_PER_LANE) return;
+    if ([...this.#hands.values()].filter((its) => its === lane).length >= JOBS_AT_ONCE_PER_LANE) return;
     const hand: Promise<void> = this.#work(lane)
-      .catch((error: unknown) => this.runtime.log.error({ err: error }, 'The job queue cannot be read'))
-      .then(() => void running.delete(hand));
-    running.add(hand);
+      .catch(this.#complain)
+      .then(() => void this.#hands.delete(hand));
+    this.#hands.set(hand, lane);
   }
 
   /** Says whether there was anything to do. */

@@ -7,6 +7,13 @@ const COALESCE_MS = 25;
 /** Past this many ids, a hint says "anything" instead. */
 const MAX_IDS = 20;
 const CLOSE_TO_RECONNECT = 1012;
+/** Beyond what the system buffers. It is room for a hint on every topic that a socket may have. */
+const MAX_UNREAD_BYTES = 256 * 1024;
+
+/** What a socket does not read waits in our memory. Its app will connect again, and fetch what it missed. */
+export function dropIfBehind(socket: WebSocket) {
+  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+}
 
 interface Hint {
   communityId: string;
@@ -100,8 +107,10 @@ export class Hub {
           topic: signal.topic,
           ids: signal.ids,
         } satisfies ServerFrame);
-        for (const socket of this.byChannel.get(channelOf(signal.communityId, signal.topic)))
+        for (const socket of this.byChannel.get(channelOf(signal.communityId, signal.topic))) {
           socket.send(frame);
+          dropIfBehind(socket);
+        }
       }
     }
   }

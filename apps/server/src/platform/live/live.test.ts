@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { members, memberTopics } from '@rollbook/contract/members';
 import { expect, test } from 'vitest';
 import { onPostgres, testServer, times } from '#test';
@@ -37,6 +38,30 @@ test('a socket is closed for having no token, for too large a frame, and for bei
   expect(await (await clerk.listen('roll')).closed).toBe(1008);
   socket.send('x'.repeat(16 * 1024 + 1));
   expect(await closed).toBe(1009);
+});
+
+test('one topic too many is refused by name', async () => {
+  server.runtime.topics.push({ name: 'any', admits: () => true });
+  const { frames } = await guild.owner.listen(...(await times(201, (n) => `any:${n}`)), 'any:0');
+  expect(frames.filter(({ type }) => type === 'refused')).toEqual([
+    { type: 'refused', topic: 'any:200', reason: 'At most 200 topics a socket' },
+  ]);
+});
+
+test.each([
+  ['the answers to its pings', (socket) => times(2000, () => socket.ping(Buffer.alloc(125)))],
+  ['its hints', () => server.runtime.hub.hint(guild.id, 'roll', 'x'.repeat(200_000))],
+])('a socket that does not read %s is dropped', async (_, addToUnread) => {
+  const clerk = await guild.staff('membership');
+  const { socket } = await clerk.listen('roll');
+  const { hub } = server.runtime;
+  const isKept = () => hub.byUser.get(clerk.userId).size > 0;
+  socket.pause();
+  for (let round = 0; round < 200 && isKept(); round++) {
+    await addToUnread(socket);
+    await Promise.all([hub.flush(), setTimeout(2)]);
+  }
+  expect(isKept()).toBe(false);
 });
 
 test.runIf(onPostgres)('a change on one server reaches the sockets of another', async () => {

@@ -5,7 +5,7 @@ import type { Actor } from '../actor';
 import { ACCESS_TOKEN_SECONDS } from '../http/access-tokens';
 import type { Identify } from '../http/identify';
 import type { Runtime } from '../runtime';
-import { channelOf } from './hub';
+import { channelOf, dropIfBehind } from './hub';
 
 const HELLO_WITHIN_MS = 10_000;
 const MAX_FRAMES_WAITING = 2 * LIMITS.topicsPerSocket;
@@ -19,6 +19,11 @@ export function serveSocket(runtime: Runtime, identify: Identify, socket: WebSoc
   const isOpen = () => socket.readyState === socket.OPEN;
   let deadline = setTimeout(refuse, HELLO_WITHIN_MS, 'Say hello first');
   let caller: { userId: string; actor: Actor; communityId: string } | undefined;
+
+  function answer(frame: ServerFrame) {
+    socket.send(JSON.stringify(frame));
+    dropIfBehind(socket);
+  }
 
   async function greet(token: string, slug: string) {
     const { actor, community } = await identify(token, slug);
@@ -40,20 +45,20 @@ export function serveSocket(runtime: Runtime, identify: Identify, socket: WebSoc
       channels.delete(channel);
       return byChannel.remove(channel, socket);
     }
+    if (channels.size >= LIMITS.topicsPerSocket && !channels.has(channel)) {
+      const reason = `At most ${LIMITS.topicsPerSocket} topics a socket`;
+      return answer({ type: 'refused', topic: frame.topic, reason });
+    }
     const [name, key = ''] = frame.topic.split(':');
     const topic = runtime.topics.find((known) => known.name === name);
     // Read again, since its settings and spaces may have changed while the socket was open.
     const community = await runtime.loadCommunity(runtime.context(), 'id', caller.communityId);
-    const admitted =
-      channels.size < LIMITS.topicsPerSocket &&
-      (await topic?.admits(runtime.context(caller.actor, community), key));
+    const admitted = await topic?.admits(runtime.context(caller.actor, community), key);
     if (admitted && isOpen()) {
       channels.add(channel);
       byChannel.add(channel, socket);
     }
-    socket.send(
-      JSON.stringify({ type: admitted ? 'subscribed' : 'refused', topic: frame.topic } satisfies ServerFrame),
-    );
+    answer({ type: admitted ? 'subscribed' : 'refused', topic: frame.topic });
   }
 
   let inOrder = Promise.resolve();
@@ -65,6 +70,9 @@ export function serveSocket(runtime: Runtime, identify: Identify, socket: WebSoc
       .catch(() => refuse('Not admitted'))
       .finally(() => waiting--);
   });
+
+  // The library answers each ping.
+  socket.on('ping', () => dropIfBehind(socket));
 
   socket.on('close', () => {
     clearTimeout(deadline);

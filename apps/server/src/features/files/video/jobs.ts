@@ -10,7 +10,11 @@ import { playableSeconds } from './inspect';
 /** A conversion can take an hour, so a server does one at a time and keeps its other hands for other jobs. */
 let isConverting = false;
 
-export const prepareVideo = job('convert a video and make its poster', {}, convertAndIllustrate);
+export const prepareVideo = job(
+  'convert a video and make its poster',
+  { needs: 'storage' },
+  convertAndIllustrate,
+);
 
 async function convertAndIllustrate(ctx: Context, { id }: { id: string }): Promise<void> {
   const [video, converter] = await Promise.all([findVideo(ctx, id), ctx.adapters.videoConverter()]);

@@ -5,7 +5,7 @@ const MINUTES_AFTER_NO_ANSWER = 10;
 
 export const followCheckout = job(
   'ask the gateway about a checkout',
-  {},
+  { needs: 'gateway' },
   async (ctx, { id }: { id: string }) => {
     const checkout = await findCheckout(ctx, 'id', id);
     if (!checkout) return;
