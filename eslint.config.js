@@ -7,7 +7,15 @@ import typescript from 'typescript-eslint';
 const UNTYPED = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '**/*.{js,cjs}'];
 
 export default defineConfig(
-  globalIgnores(['dist', 'data*', 'test-results', '**/.expo', 'apps/app/public', 'apps/app/expo-env.d.ts']),
+  globalIgnores([
+    'dist',
+    'data*',
+    'test-results',
+    '.faults',
+    '**/.expo',
+    'apps/app/public',
+    'apps/app/expo-env.d.ts',
+  ]),
   js.configs.recommended,
   typescript.configs.strictTypeChecked,
   {

@@ -1,0 +1,51 @@
+import { seededRandom } from '../../dev/large/random';
+import { describeLine } from '../rig/rig';
+import type { Trial } from '../trial';
+import { Campaign } from '../wrong-input/campaign';
+import { openStage, rowsOf } from '../wrong-input/stage';
+
+export async function sendWrongInput(trial: Trial) {
+  const stage = await openStage(trial);
+  const { rig, server } = stage;
+  const each = Math.ceil(trial.sized({ quick: 3000, full: 100_000 }) / stage.cases.length);
+  const wanted = stage.cases.filter(({ operation }) => operation.id.startsWith(trial.options.operations));
+  const reads = wanted.filter(({ operation }) => operation.method === 'GET');
+  const writes = wanted.filter((entry) => !reads.includes(entry));
+
+  const neighbour = await stage.newWorld();
+  // Many cases make their rows only when they are first asked for.
+  for (const entry of reads) await stage.inputFor(entry, neighbour, entry.allowed[0] ?? 'owner');
+  await server.runJobs();
+  const neighboursRows = await rowsOf(rig, neighbour);
+
+  const campaign = new Campaign(stage, neighbour, neighboursRows, seededRandom(trial.options.seed));
+  for (const entry of [...reads, ...writes]) await campaign.besiege(entry, each);
+  await campaign.leaveWorld();
+
+  const { statuses, sent, followUps } = campaign.tally;
+  const answers = [...statuses].sort().map(([status, count]) => `${count} × ${status}`);
+  const operations = new Set(wanted.map(({ operation }) => operation.id));
+  trial.note(`${sent} changed requests to ${operations.size} operations: ${answers.join(', ')}`);
+  trial.note(`${followUps} valid reads of what those had stored`);
+  trial.checkNone('Every operation has a valid call to start from', [
+    ...campaign.withoutStart,
+    ...rig.runtime.routes
+      .map(({ operation }) => operation.id)
+      .filter((id) => id.startsWith(trial.options.operations) && !operations.has(id)),
+  ]);
+  trial.checkNone('Each is answered, and none with a 5xx', campaign.failures.values());
+  trial.checkNone('No answer holds a hidden value, a stack trace, SQL or a path', campaign.leaks.values());
+
+  const before = new Set(neighboursRows.map((row) => JSON.stringify(row)));
+  const changed = (await rowsOf(rig, neighbour))
+    .map((row) => JSON.stringify(row))
+    .filter((row) => !before.delete(row));
+  trial.checkNone(`None of another community’s ${neighboursRows.length} rows has changed`, [
+    ...changed,
+    ...before,
+  ]);
+  trial.checkNone('No error is logged, and no job fails', [
+    ...rig.errors(),
+    ...rig.log.filter(({ job, err }) => job && err?.type !== 'FinalFailure').map(describeLine),
+  ]);
+}
