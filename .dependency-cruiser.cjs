@@ -1,6 +1,6 @@
 /** From the lowest to the highest. A feature imports only from floors below its own. */
 const FLOORS = [
-  ['files'],
+  ['files', 'jobs'],
   ['accounts', 'communities'],
   ['members'],
   ['notifications', 'invitations', 'profiles'],

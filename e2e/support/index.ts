@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../apps/server/dev/builders';
+import { onPostgres } from '../../apps/server/test/database';
 import { startServer } from '../../apps/server/test/start-server';
+import { hasS3, startS3 } from '../../apps/server/test/storage';
 
 export { drawPdf, drawPortrait } from '../../apps/server/dev/pictures';
 export { expect, PASSWORD };
@@ -14,10 +16,26 @@ const EXPECTED_NOISE =
 export const test = base.extend({
   serverOptions: [{}, { option: true }],
 
+  /** With `TEST_TWO_SERVERS` set, two servers share PostgreSQL and this storage behind a proxy. */
+  s3: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      if (!process.env.TEST_TWO_SERVERS) return provide(null);
+      expect(onPostgres && hasS3, 'Two servers need TEST_DATABASE_URL, and TEST_WEED or TEST_S3_URL').toBe(true);
+      const s3 = await startS3();
+      await provide(s3);
+      await s3.close();
+    },
+    { scope: 'worker' },
+  ],
+
   /** Each journey has a server and a database of its own. */
-  async server({ serverOptions }, provide) {
-    const server = await startServer(serverOptions);
-    await server.worker.start();
+  async server({ serverOptions, s3 }, provide) {
+    const server = await startServer({
+      ...serverOptions,
+      ...(s3 && { twoServers: true, environment: s3.emptyPlace().environment }),
+    });
+    await server.startWorkers();
     await provide(server);
     await server.close();
   },

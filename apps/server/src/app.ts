@@ -18,6 +18,7 @@ import { filesFeature } from '#features/files';
 import { homeFeature } from '#features/home';
 import { importsFeature } from '#features/imports';
 import { invitationsFeature } from '#features/invitations';
+import { jobsFeature } from '#features/jobs';
 import { libraryFeature } from '#features/library';
 import { loadActor, membersFeature } from '#features/members';
 import { moderationFeature } from '#features/moderation';
@@ -43,6 +44,7 @@ import type { Settings } from './platform/settings';
 /** From the lowest floor to the highest. */
 export const features = [
   filesFeature,
+  jobsFeature,
   accountsFeature,
   communitiesFeature,
   membersFeature,

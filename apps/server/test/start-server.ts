@@ -1,5 +1,6 @@
 import { Duration } from 'luxon';
 import { pino } from 'pino';
+import { startBalancer } from '../dev/stand-ins/balancer';
 import { startGateways } from '../dev/stand-ins/gateways';
 import { startChannels } from '../dev/stand-ins/channels';
 import { startIdentityProvider } from '../dev/stand-ins/identity-provider';
@@ -10,22 +11,25 @@ import { serve } from '../src/platform/serve';
 import { readSettings } from '../src/platform/settings';
 import { buildersFor } from './builders';
 import { emptyInstallation } from './database';
+import { startSecondServer } from './second-server';
 
-/** A clock that stands still until a test moves it. */
+/** A clock that stands still until a test moves it. Other threads read it too. */
 function testClock(start) {
-  let now = start ? Date.parse(start) : Date.now();
+  const time = new Float64Array(new SharedArrayBuffer(8)).fill(start ? Date.parse(start) : Date.now());
   return {
-    read: () => now,
-    set: (instant) => (now = Date.parse(instant)),
-    advance: (duration) => (now += Duration.fromObject(duration).toMillis()),
+    time,
+    read: () => time[0],
+    set: (instant) => (time[0] = Date.parse(instant)),
+    advance: (duration) => (time[0] += Duration.fromObject(duration).toMillis()),
   };
 }
 
 /**
  * The real server on a real, empty database, with a real mail server and sign-on provider beside it. Jobs run when
- * `runJobs` is called. Pass another server's `environment` for a second server on the same database.
+ * `runJobs` is called. Pass another server's `environment` for a second server on the same database. With
+ * `twoServers`, on PostgreSQL, `url` is a proxy that takes turns between this server and a second one.
  */
-export async function startServer({ mail = true, now, environment: given } = {}) {
+export async function startServer({ mail = true, now, environment: given, twoServers = false } = {}) {
   const [installation, smtp] = await Promise.all([emptyInstallation(), startSmtp()]);
   const identityProvider = await startIdentityProvider(() => runtime.settings.PUBLIC_URL);
   const clock = testClock(now);
@@ -51,8 +55,15 @@ export async function startServer({ mail = true, now, environment: given } = {})
     log: pino({ level: 'trace' }, { write }),
   });
   const { port, worker, stop } = await serve(runtime, WEB_ROOT);
-  const url = `http://localhost:${port}`;
-  runtime.settings.PUBLIC_URL = given?.PUBLIC_URL ?? url;
+  const ports = [port];
+  const proxy = twoServers ? await startBalancer(ports) : undefined;
+  const url = `http://localhost:${proxy ? new URL(proxy.url).port : port}`;
+  const PUBLIC_URL = (runtime.settings.PUBLIC_URL = given?.PUBLIC_URL ?? url);
+  const second =
+    proxy &&
+    (await startSecondServer({ environment: { ...environment, PUBLIC_URL }, time: clock.time, gatewayOrigins: gateways.origins }));
+  if (second) ports.push(second.port);
+  const runJobs = async () => void (await Promise.all([worker.drain(), second?.runJobs()]));
 
   return {
     ...buildersFor(runtime, url),
@@ -67,17 +78,19 @@ export async function startServer({ mail = true, now, environment: given } = {})
     ...channels.services,
     worker,
     stopServing: stop,
-    runJobs: () => worker.drain(),
+    runJobs,
+    startWorkers: () => Promise.all([worker.start(), second?.startWorker()]),
     /** Everything that has been sent to an address, once the jobs that are due have run. */
     async mailTo(address) {
-      await worker.drain();
+      await runJobs();
       return smtp.received.filter(({ to }) => to === address);
     },
     async codeSentTo(address) {
       return (await this.mailTo(address)).flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1);
     },
     async close() {
-      await stop();
+      proxy?.close();
+      await Promise.all([stop(), second?.close()]);
       await runtime.close();
       await gateways.close();
       identityProvider.close();

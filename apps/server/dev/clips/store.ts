@@ -1,5 +1,5 @@
 import type { Context } from '#platform';
-import { newPlace } from '../../src/features/files/store';
+import { reservePlace } from '../../src/features/files/store';
 import { prepareVideo } from '../../src/features/files/video/jobs';
 import { recordUpload } from '../../src/features/files/video/upload';
 import { readClip } from '.';
@@ -11,7 +11,7 @@ export async function storeClip(
 ) {
   const name = `beam-${mode}.mp4` as const;
   const bytes = readClip(name);
-  const file = { ...newPlace(ctx), name, mime: 'video/mp4', sizeBytes: bytes.length };
+  const file = { ...(await reservePlace(ctx)), name, mime: 'video/mp4', sizeBytes: bytes.length };
   await ctx.adapters.fileStore.put(file.storagePath, bytes);
   await ctx.transaction(async (tx) => {
     const { id } = await recordUpload(tx, file);

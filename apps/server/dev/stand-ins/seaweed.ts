@@ -66,7 +66,8 @@ export async function startSeaweed(program: string) {
   }
   const first = { Bucket: bucket.name, Key: 'first' };
   await insist(() => client.createBucket({ Bucket: bucket.name }));
-  await insist(() => client.putObject({ ...first, Body: Buffer.alloc(1024 * 1024) }));
+  // A new SeaweedFS holds up its second write until it is 15 seconds old.
+  for (const Body of ['one', 'two']) await insist(() => client.putObject({ ...first, Body }));
   await client.deleteObject(first);
   return { bucket, close };
 }

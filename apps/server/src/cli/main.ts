@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { addExport } from './export';
 import { addImport } from './import';
+import { addJobs } from './jobs';
 import { addResetPassword } from './reset-password';
 import { addResetTwoStep } from './reset-two-step';
 import { addServe } from './serve';
@@ -19,6 +20,7 @@ addServe(program, fileURLToPath(new URL('web', import.meta.url)));
 addSetup(program);
 addImport(program);
 addExport(program);
+addJobs(program);
 addResetPassword(program);
 addResetTwoStep(program);
 

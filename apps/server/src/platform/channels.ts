@@ -13,7 +13,7 @@ export class Unreachable extends FinalFailure {}
 
 /** A provider's words, fit for logs and for staff who may not see anyone's address or number. */
 export const withoutAddresses = (words: string) =>
-  words.slice(0, 500).replace(/[^\s<>"'()]+@[^\s<>"'()]+|\+?\d{8,}/g, '…');
+  words.slice(0, 500).replace(/[^\s<>"'()]+@[^\s<>"'()]+|\?\S+=\S+|\+?\d{8,}/g, '…');
 
 /** The error for an HTTP answer that is not a success. Wrong credentials can be mended, so they are retried. */
 export function failureOf(provider: string, status: number, detail = '') {

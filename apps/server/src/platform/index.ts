@@ -30,6 +30,7 @@ export { read, write, type RequestContext } from './http/route';
 export { CALENDAR_MIME, toICalendar } from './icalendar';
 export type { IdentityProvider } from './identity-providers';
 export * from './ids';
+export { listFailedJobs, retryFailedJobs } from './jobs/failed';
 export { forgetJobsHolding } from './jobs/forget';
 export { giveWayToUrgentJobs } from './jobs/give-way';
 export { FinalFailure, job, recurringJob, retryDelay } from './jobs/job';

@@ -10,11 +10,13 @@ import type { Feature } from './feature';
 import { forgetOldKeys } from './http/idempotency';
 import type { Route } from './http/route';
 import type { AnyJob, Lane } from './jobs/job';
+import { forgetFailedJobs } from './jobs/failed';
 import { Keys } from './keys';
 import { Hub } from './live/hub';
 import type { Topic } from './live/topic';
 import { Mail } from './mail';
 import platformTables from './migrations/0001-platform';
+import noteFailures from './migrations/0231-failed-jobs';
 import { Refusal } from './refusal';
 import { claimServerValue, readServerValue } from './server-values';
 import type { Settings } from './settings';
@@ -54,7 +56,10 @@ export interface Runtime extends Wiring {
 }
 
 const NOBODY: Actor = { user: null, membership: null };
-const platform: Feature = { migrations: [platformTables], jobs: [forgetOldKeys, forgetOldThrottles] };
+const platform: Feature = {
+  migrations: [platformTables, noteFailures],
+  jobs: [forgetOldKeys, forgetOldThrottles, forgetFailedJobs],
+};
 
 export async function openRuntime(wiring: Wiring): Promise<Runtime> {
   const features = [platform, ...wiring.features];

@@ -6,11 +6,14 @@ import { Refusal } from './refusal';
 import { bucketIn, STORAGE_SETTINGS } from './storage-settings';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
+const Port = z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE);
 
 const Environment = z
   .object({
-    PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
+    PORT: Port.default(3000),
     HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: Port.optional(),
+    METRICS_HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: z
       .url({
         protocol: /^https?$/,
@@ -56,6 +59,7 @@ const Environment = z
     path: ['MAIL_FROM'],
     error: 'is required with SMTP_URL',
   })
+  .refine((env) => env.METRICS_PORT !== env.PORT, { path: ['METRICS_PORT'], error: 'must differ from PORT' })
   .refine((env) => !env.S3_BUCKET || bucketIn(env), {
     path: ['S3_BUCKET'],
     error: 'needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',

@@ -32,5 +32,7 @@ export interface PlatformTables {
     runAt: string | null;
     attempts: number;
     lastError: string | null;
+    /** When it ran out of tries. The next claim clears this. */
+    failedAt: string | null;
   };
 }

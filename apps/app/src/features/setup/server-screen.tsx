@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { CommunityRow } from '@/features/communities/community-row';
 import { ReachBanner } from '@/features/communities/reach-banner';
+import { FailedJobsPanel } from '@/features/jobs/failed-jobs-panel';
 import { refresh, useForm, useList, useRead, type PickedFile } from '@/platform/api';
 import {
   dotted,
@@ -30,6 +31,7 @@ export function ServerScreen() {
             <ReachBanner reach={data.reach} />
             <MailPanel {...data} />
             <Communities />
+            <FailedJobsPanel />
           </>
         )}
       </QueryView>

@@ -5,12 +5,13 @@ import addCredentials from './migrations/0070-credentials';
 import { sendNotice } from './notices';
 import { routes } from './routes';
 import { ssoRoutes } from './sso/routes';
+import { tidyAccounts } from './tidy';
 import { twoStepRoutes } from './two-step/routes';
 
 export const accountsFeature: Feature = {
   migrations: [createAccounts, addCredentials],
   routes: [...routes, ...twoStepRoutes, ...ssoRoutes],
-  jobs: [sendCode, sendNotice],
+  jobs: [sendCode, sendNotice, tidyAccounts],
 };
 
 export { createUser } from './commands/create-user';

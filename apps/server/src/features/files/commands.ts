@@ -1,16 +1,17 @@
 import { job, type Tx } from '#platform';
 import { isStranger } from './receive';
-import { removeBytes, type StoredFile } from './store';
+import { releasePlace, removeBytes, type StoredFile } from './store';
 
 /**
  * Only a logo is public. Every other file needs a signed address. A file about someone else is not the uploader's own,
  * and so stays out of their "download my data".
  */
 export async function recordFile(
-  { db, actor, now }: Tx,
+  tx: Tx,
   file: StoredFile,
   { isPublic = false, isOwn = true, isLoose = false } = {},
 ): Promise<string> {
+  const { db, actor, now } = tx;
   await db
     .insertInto('files')
     .values({
@@ -22,6 +23,7 @@ export async function recordFile(
       uploadedAt: now,
     })
     .execute();
+  await releasePlace(tx, file.storagePath);
   return file.id;
 }
 
@@ -35,7 +37,7 @@ export async function deleteFiles(tx: Tx, ids: (string | null | undefined)[]) {
 
 export const removeStoredFiles = job(
   'remove stored files',
-  { needs: 'storage' },
+  { needs: 'storage', insistent: true },
   async (ctx, { storagePaths }: { storagePaths: string[] }) => {
     for (const storagePath of storagePaths) await removeBytes(ctx, storagePath);
   },

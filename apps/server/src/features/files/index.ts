@@ -6,13 +6,15 @@ import { dropIfUnattached } from './loose';
 import createFiles from './migrations/0004-files';
 import createVideoFiles from './migrations/0140-video-files';
 import createUploadLocks from './migrations/0230-upload-locks';
+import createArrivingFiles from './migrations/0232-arriving-files';
+import { clearOrphans } from './orphans';
 import { dropIfLoose, prepareVideo } from './video/jobs';
 import { videoRoutes } from './video/routes';
 
 export const filesFeature: Feature = {
-  migrations: [createFiles, createVideoFiles, createUploadLocks],
+  migrations: [createFiles, createVideoFiles, createUploadLocks, createArrivingFiles],
   routes: [read(files.download, anyone, downloadFile), ...videoRoutes],
-  jobs: [removeStoredFiles, dropIfUnattached, prepareVideo, dropIfLoose],
+  jobs: [removeStoredFiles, dropIfUnattached, prepareVideo, dropIfLoose, clearOrphans],
 };
 
 export { deleteFiles, disownFiles, recordFile } from './commands';

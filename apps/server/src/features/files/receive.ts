@@ -2,7 +2,7 @@ import { unescape } from 'node:querystring';
 import { Readable } from 'node:stream';
 import { fileTooLarge, LIMITS, staffFileBytes } from '@rollbook/contract/limits';
 import { later, Refusal, type Actor, type Reader, type RequestContext } from '#platform';
-import { newPlace, removeBytes, storeStream, tidyName, type FileRules, type StoredFile } from './store';
+import { removeBytes, reservePlace, storeStream, tidyName, type FileRules, type StoredFile } from './store';
 
 /** The `prepare` step of an upload. Should the write not commit, the file is taken out of the store again. */
 export const receiveFile = (rules: FileRules) => (ctx: RequestContext) =>
@@ -15,7 +15,7 @@ export const receiveStaffFile = (rules: FileRules) => (ctx: RequestContext) =>
 /** For a file that the server itself will read, and never serves. */
 export const receiveUnreadFile = (maxBytes: number) => (ctx: RequestContext) =>
   receive(ctx, maxBytes, async (name, chunks) => {
-    const place = newPlace(ctx);
+    const place = await reservePlace(ctx);
     await ctx.adapters.fileStore.put(place.storagePath, Readable.from(chunks));
     const { size } = await ctx.adapters.fileStore.openAsBlob(place.storagePath);
     return { ...place, name: tidyName(name), mime: 'application/octet-stream', sizeBytes: size };

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FileKinds } from '@rollbook/contract/files';
 import { fileTooLarge, LIMITS } from '@rollbook/contract/limits';
 import { fileTypeFromBlob, fileTypeFromBuffer } from 'file-type';
-import { newId, Refusal, unlessOutage, type Context } from '#platform';
+import { newId, Refusal, unlessOutage, type Context, type Tx } from '#platform';
 import { reencode, type ImageShape } from './images';
 
 export interface FileRules {
@@ -34,7 +34,7 @@ export async function storeFile(
   if (bytes.length === 0) throw new Refusal('invalid', 'This file is empty.');
   const mime = await judge(fileTypeFromBuffer(bytes), kinds, bytes.includes(PDF_END));
   const { full, thumb } = isImage(mime) ? await reencode(bytes, shape) : { full: bytes, thumb: null };
-  const { id, storagePath } = newPlace(ctx);
+  const { id, storagePath } = await reservePlace(ctx);
   try {
     await ctx.adapters.fileStore.put(storagePath, full);
     if (thumb) await ctx.adapters.fileStore.put(thumbPath(storagePath), thumb);
@@ -69,7 +69,7 @@ async function storeLargeFile(
   parts: (Iterable<Buffer> | AsyncIterable<Buffer>)[],
   { kinds }: FileRules,
 ): Promise<StoredFile> {
-  const { id, storagePath } = newPlace(ctx);
+  const { id, storagePath } = await reservePlace(ctx);
   const seen = { sizeBytes: 0, pdfEnd: false };
   async function* watched() {
     let recent = Buffer.alloc(0);
@@ -95,9 +95,18 @@ async function storeLargeFile(
   }
 }
 
-export function newPlace({ community }: Context) {
+/** Notes a new place before any bytes go there, so that they can be cleared should no row ever name them. */
+export async function reservePlace(ctx: Context) {
   const id = newId();
-  return { id, storagePath: `${community.id}/${id.slice(-2)}/${id}` };
+  const storagePath = `${ctx.community.id}/${id.slice(-2)}/${id}`;
+  await ctx.transaction(({ db, now }) =>
+    db.insertInto('arrivingFiles').values({ storagePath, begunAt: now }).execute(),
+  );
+  return { id, storagePath };
+}
+
+export async function releasePlace({ db }: Tx, storagePath: string) {
+  await db.deleteFrom('arrivingFiles').where('storagePath', '=', storagePath).execute();
 }
 
 export async function removeBytes({ adapters }: Context, storagePath: string) {

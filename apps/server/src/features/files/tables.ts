@@ -18,6 +18,8 @@ declare module '#platform' {
       isLoose: Generated<boolean>;
       uploadedAt: string;
     };
+    /** Places in the store that bytes are on their way to, and that no row of `files` names yet. */
+    arrivingFiles: { storagePath: string; begunAt: string };
     /** What a file that is a video has besides. It shares the file's id. */
     videoFiles: CommunityRow & {
       id: string;

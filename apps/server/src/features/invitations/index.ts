@@ -7,11 +7,12 @@ import { inviting } from './commands/invite-many';
 import { mailInvitation } from './jobs';
 import createInvitations from './migrations/0030-invitations';
 import { routes } from './routes';
+import { tidyInvitations } from './tidy';
 
 export const invitationsFeature: Feature = {
   migrations: [createInvitations],
   routes,
-  jobs: [mailInvitation, inviting],
+  jobs: [mailInvitation, inviting, tidyInvitations],
   provides: [
     addressProven.handle(attachByAddress),
     emailReplaced.handle(voidInvitation),

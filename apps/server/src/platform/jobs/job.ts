@@ -18,6 +18,7 @@ export type Lane = (typeof LANES)[number];
 export interface AnyJob {
   name: string;
   everyMinutes?: number;
+  insistent?: boolean;
   run(ctx: Context, payload: object): Promise<void>;
 }
 
@@ -30,6 +31,8 @@ interface JobOptions {
   needs?: (typeof SERVICES)[number];
   /** It belongs to no community. Otherwise it runs in the one it was enqueued in. */
   global?: boolean;
+  /** It keeps a promise, such as an erasure, so once out of tries it is tried daily and never forgotten. */
+  insistent?: boolean;
 }
 
 /** Work for after the transaction. It is tried up to four times, and must be safe to run twice. */
@@ -50,7 +53,7 @@ export function job<Payload extends object>(
     if (runAt <= tx.now) tx.wakeWorker(lane);
   }
   const enqueue = (tx: Tx, payload: Payload, runAt?: string) => enqueueAll(tx, [payload], runAt);
-  return { name, run, enqueue, enqueueAll };
+  return { name, insistent: options.insistent, run, enqueue, enqueueAll };
 }
 
 /** Runs on one server at a time, outside any community. */

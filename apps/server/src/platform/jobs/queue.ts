@@ -12,6 +12,7 @@ type JobRow = Selectable<PlatformTables['jobs']>;
 const LEASE_SECONDS = 60;
 /** A job that ends its server records no failure, and would otherwise end every server that took it over. */
 const MOST_CLAIMS = 10;
+const DAY_SECONDS = 24 * 60 * 60;
 
 /** Gives each recurring job its one row. */
 export async function scheduleRecurringJobs(runtime: Runtime) {
@@ -50,7 +51,11 @@ export async function claimJob(runtime: Runtime, lane: Lane): Promise<JobRow | u
   return ctx.transaction(({ db }) =>
     db
       .updateTable('jobs')
-      .set((eb) => ({ runAt: later(ctx.now, { seconds: LEASE_SECONDS }), attempts: eb('attempts', '+', 1) }))
+      .set((eb) => ({
+        runAt: later(ctx.now, { seconds: LEASE_SECONDS }),
+        attempts: eb('attempts', '+', 1),
+        failedAt: null,
+      }))
       .where('id', '=', nextDue(db).forUpdate().skipLocked())
       .returningAll()
       .executeTakeFirst(),
@@ -85,8 +90,11 @@ export async function runJob(runtime: Runtime, row: JobRow) {
     }
   } catch (error) {
     runtime.log.warn({ err: error, job: row.name, attempt: row.attempts }, 'A job failed');
-    const lastError = withoutAddresses(String(error));
-    await postpone(runtime, row, retryDelay(row.attempts, error) ?? nextRound, { lastError });
+    const soon = retryDelay(row.attempts, error);
+    await postpone(runtime, row, soon ?? (job?.insistent ? DAY_SECONDS : nextRound), {
+      lastError: withoutAddresses(String(error)),
+      failedAt: soon ? null : runtime.context().now,
+    });
     return;
   }
 

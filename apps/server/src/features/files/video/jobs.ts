@@ -3,7 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, isAbsolute, join } from 'node:path';
 import { job, later, unlessOutage, type Context, type VideoConverter } from '#platform';
 import { deleteFiles, removeStoredFiles } from '../commands';
-import { newPlace, removeBytes, thumbPath } from '../store';
+import { releasePlace, removeBytes, reservePlace, thumbPath } from '../store';
 import { findVideo } from './access';
 import { playableSeconds } from './inspect';
 
@@ -60,7 +60,7 @@ async function convert(
     const durationSec = await playableSeconds(converted);
     if (!durationSec) throw new Error('The converted video does not play');
 
-    const { storagePath } = newPlace(ctx);
+    const { storagePath } = await reservePlace(ctx);
     await fileStore.put(storagePath, createReadStream(scratch));
     await ctx.transaction(async (tx) => {
       const stillWanted = await tx.db
@@ -74,6 +74,7 @@ async function convert(
         .set({ state: 'ready', durationSec })
         .where('id', '=', id)
         .execute();
+      await releasePlace(tx, storagePath);
       await removeStoredFiles.enqueue(tx, {
         storagePaths: [stillWanted ? original.storagePath : storagePath],
       });

@@ -13,7 +13,7 @@ import {
   type Tx,
 } from '#platform';
 import { deleteFiles, recordFile } from '../commands';
-import { newPlace, removeBytes, tidyName, type StoredFile } from '../store';
+import { removeBytes, reservePlace, tidyName, type StoredFile } from '../store';
 import { openOwnUpload } from './access';
 import { judgeVideo } from './inspect';
 import { dropIfLoose, prepareVideo } from './jobs';
@@ -22,7 +22,7 @@ import { uploadLock } from './lock';
 export async function makeRoom(ctx: RequestContext, { name, sizeBytes }: Input<typeof videoFiles.begin>) {
   if (sizeBytes === 0) throw new Refusal('invalid', 'This file is empty.');
   if (sizeBytes > VIDEO_LIMITS.bytes) throw new Refusal('too_large', VIDEO_TOO_LARGE);
-  const place = newPlace(ctx);
+  const place = await reservePlace(ctx);
   await ctx.adapters.fileStore.beginUpload(place.storagePath, sizeBytes);
   ctx.http.undo.push(() => removeBytes(ctx, place.storagePath));
   return { ...place, name: tidyName(name), mime: 'video/mp4', sizeBytes };

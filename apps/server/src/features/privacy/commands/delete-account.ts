@@ -41,7 +41,7 @@ export async function deleteAccount(outside: Tx<SignedIn>) {
 
 export const erasePersonalData = job(
   'erase personal data',
-  {},
+  { insistent: true },
   async (ctx, { membershipId }: { membershipId: string }) => {
     // From the top floor down, so that what one feature's erasing logs or notifies is erased in its turn.
     for (const { erase } of ctx.provided(personalData).toReversed()) {
