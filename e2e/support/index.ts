@@ -21,7 +21,9 @@ export const test = base.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       if (!process.env.TEST_TWO_SERVERS) return provide(null);
-      expect(onPostgres && hasS3, 'Two servers need TEST_DATABASE_URL, and TEST_WEED or TEST_S3_URL').toBe(true);
+      expect(onPostgres && hasS3, 'Two servers need TEST_DATABASE_URL, and TEST_WEED or TEST_S3_URL').toBe(
+        true,
+      );
       const s3 = await startS3();
       await provide(s3);
       await s3.close();

@@ -61,7 +61,11 @@ export async function startServer({ mail = true, now, environment: given, twoSer
   const PUBLIC_URL = (runtime.settings.PUBLIC_URL = given?.PUBLIC_URL ?? url);
   const second =
     proxy &&
-    (await startSecondServer({ environment: { ...environment, PUBLIC_URL }, time: clock.time, gatewayOrigins: gateways.origins }));
+    (await startSecondServer({
+      environment: { ...environment, PUBLIC_URL },
+      time: clock.time,
+      gatewayOrigins: gateways.origins,
+    }));
   if (second) ports.push(second.port);
   const runJobs = async () => void (await Promise.all([worker.drain(), second?.runJobs()]));
 

@@ -36,7 +36,8 @@ describe.runIf(onPostgres)('two servers that take turns', () => {
 
   test('both find a member at once by a name that either was given', async () => {
     const guild = await server.community();
-    const found = () => times(2, async () => (await guild.owner.call(members.list, { q: 'Okonkwo' })).items.length);
+    const found = () =>
+      times(2, async () => (await guild.owner.call(members.list, { q: 'Okonkwo' })).items.length);
     expect(await found()).toEqual([0, 0]);
     await guild.record({ name: 'Ada Okonkwo' });
     expect(await found()).toEqual([1, 1]);
@@ -60,20 +61,25 @@ describe.runIf(onPostgres)('two servers that take turns', () => {
   });
 });
 
-test.runIf(onPostgres)('a recurring job runs once a round on two servers, and goes on when one stops', async () => {
-  const first = await startServer();
-  onTestFinished(first.close);
-  const second = await startServer({ environment: first.environment, now: first.runtime.context().now });
-  onTestFinished(second.close);
-  const rounds = [];
-  for (const { runtime } of [first, second]) {
-    runtime.jobs.push(recurringJob('chime', { everyMinutes: 60 }, async ({ now }) => void rounds.push(now)));
-    await scheduleRecurringJobs(runtime);
-  }
-  for (let hour = 1; hour <= 6; hour++) {
-    if (hour === 5) await first.stopServing();
-    for (const { clock } of [first, second]) clock.advance({ hours: 1 });
-    await Promise.all([first.runJobs(), second.runJobs()]);
-    expect(rounds).toHaveLength(hour);
-  }
-});
+test.runIf(onPostgres)(
+  'a recurring job runs once a round on two servers, and goes on when one stops',
+  async () => {
+    const first = await startServer();
+    onTestFinished(first.close);
+    const second = await startServer({ environment: first.environment, now: first.runtime.context().now });
+    onTestFinished(second.close);
+    const rounds = [];
+    for (const { runtime } of [first, second]) {
+      runtime.jobs.push(
+        recurringJob('chime', { everyMinutes: 60 }, async ({ now }) => void rounds.push(now)),
+      );
+      await scheduleRecurringJobs(runtime);
+    }
+    for (let hour = 1; hour <= 6; hour++) {
+      if (hour === 5) await first.stopServing();
+      for (const { clock } of [first, second]) clock.advance({ hours: 1 });
+      await Promise.all([first.runJobs(), second.runJobs()]);
+      expect(rounds).toHaveLength(hour);
+    }
+  },
+);

@@ -8,7 +8,10 @@ const ignore = () => undefined;
 /** A proxy with no sticky sessions: requests go to each of `ports` in turn, and so do sockets. */
 export async function startBalancer(ports: number[]) {
   const passed = { requests: 0, sockets: 0 };
-  const next = (kind: keyof typeof passed) => ({ host: '127.0.0.1', port: ports[passed[kind]++ % ports.length] ?? 0 });
+  const next = (kind: keyof typeof passed) => ({
+    host: '127.0.0.1',
+    port: ports[passed[kind]++ % ports.length] ?? 0,
+  });
 
   const proxy = createServer((request, response) => {
     const { method, url: path, headers } = request;
