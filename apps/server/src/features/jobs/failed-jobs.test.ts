@@ -72,7 +72,7 @@ test('the command line does the same, beside a running server', async () => {
 
 test('a failed job is forgotten after 30 days, but an insistent one is tried until it is done', async () => {
   await exhaust([post, 'asha@example.org'], [erase, 'ben@example.org']);
-  await pass({ days: 29 });
+  for (let day = 0; day < 29; day++) await pass({ days: 1 });
   expect(await failed()).toHaveLength(2);
   await pass({ days: 2 });
   expect(await failed()).toMatchObject([{ name: 'erase', retriesByItself: true }]);

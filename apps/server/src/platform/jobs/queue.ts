@@ -93,6 +93,8 @@ export async function runJob(runtime: Runtime, row: JobRow) {
     const soon = retryDelay(row.attempts, error);
     await postpone(runtime, row, soon ?? (job?.insistent ? DAY_SECONDS : nextRound), {
       lastError: withoutAddresses(String(error)),
+      // An insistent job must have a claim left for tomorrow.
+      attempts: Math.min(row.attempts, MOST_CLAIMS - 1),
       failedAt: soon ? null : runtime.context().now,
     });
     return;
