@@ -1,6 +1,6 @@
-import { dayIn } from '@rollbook/contract/calendar';
-import { LRUCache } from 'lru-cache';
+import { addToDay, dayIn } from '@rollbook/contract/calendar';
 import { Duration, type DurationLikeObject } from 'luxon';
+import { remembered } from './remembered';
 
 /** Milliseconds since 1970. Everywhere else an instant is an ISO string in UTC, which sorts as text. */
 export type Clock = () => number;
@@ -20,11 +20,9 @@ export function instantAt(milliseconds: number) {
 }
 
 // Zone look-ups are slow, every request needs one, and no date changes within a minute.
-const days = new LRUCache<string, string>({ max: 1000 });
+const dayAtMinute = remembered((timeZone: string, minute: string) => dayIn(timeZone, `${minute}Z`));
 
-export function todayIn(timeZone: string, now: string): string {
-  const key = now.slice(0, 'YYYY-MM-DDTHH:MM'.length) + timeZone;
-  let today = days.get(key);
-  if (!today) days.set(key, (today = dayIn(timeZone, now)));
-  return today;
-}
+export const todayIn = (timeZone: string, now: string) =>
+  dayAtMinute(timeZone, now.slice(0, 'YYYY-MM-DDTHH:MM'.length));
+
+export const dayAfter = remembered((day: string) => addToDay(day, { days: 1 }));

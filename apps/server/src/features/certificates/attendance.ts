@@ -38,7 +38,7 @@ export const mailCertificate = job(
 
 export const followAttendance = [
   attended.handle(async (tx, { eventId, endsAt, ...attendance }) => {
-    const certificate = await certify(tx, { ...attendance, source: 'event', sourceId: eventId });
+    const certificate = await certify(tx, { source: 'event', sourceId: eventId, ...attendance });
     const [holder] = await readHolder(tx, { id: attendance.membershipId });
     if (certificate && holder?.email && !holder.userId)
       await mailCertificate.enqueue(tx, { id: certificate.id }, endsAt);

@@ -1,11 +1,10 @@
 import { randomInt } from 'node:crypto';
 import type { Certificate } from '@rollbook/contract/certificates';
 import type { Awards } from '@rollbook/contract/credits';
-import { sql } from 'kysely';
 import { grantCredits, nameAwards, statementOf, takeBackCredits } from '#features/credits';
 import { hintAbout, logActivity, nameOf } from '#features/members';
 import { notify } from '#features/notifications';
-import { conflict, newId, prepared, type Member, type Tx } from '#platform';
+import { asJson, conflict, newId, prepared, type Member, type Tx } from '#platform';
 import { findCertificate } from './queries';
 import type { CertificateRow } from './tables';
 
@@ -21,32 +20,33 @@ interface Achievement extends Pick<Certificate, 'source' | 'title'> {
   on: string;
 }
 
-type Issued = Omit<CertificateRow, 'communityId' | 'revokedOn' | 'credits'> & { credits: string };
-
-const insertOnce = prepared((db, row: Issued) =>
+const insertOnce = prepared((db, row: Omit<CertificateRow, 'communityId' | 'revokedOn'>) =>
   db
     .insertInto('certificates')
-    .values({ ...row, credits: sql`${row.credits}` })
+    .values(row)
     .onConflict((earlier) => earlier.columns(['communityId', 'membershipId', 'sourceId']).doNothing())
-    .returningAll(),
+    .returning('id'),
 );
 
 /** Grants the credits and issues the certificate, once. Gives the certificate if this call made it. */
 export async function certify(tx: Tx, { awards, on, source, sourceId, title, membershipId }: Achievement) {
   const credits = (await nameAwards(tx, awards)).map(({ kind, hours }) => ({ kind, hours }));
   const [certificate] = await insertOnce(tx, {
-    ...{ source, sourceId, title, membershipId },
+    source,
+    sourceId,
+    title,
+    membershipId,
     id: newId(),
     code: newCode(),
     name: await nameOf(tx, membershipId),
     issuer: tx.community.name,
     issuedOn: on,
-    credits: JSON.stringify(credits),
+    credits: asJson(credits),
     statement: credits.length > 0 ? await statementOf(tx) : '',
     reason: '',
   });
   if (certificate && credits.length > 0)
-    await grantCredits(tx, certificate, [{ membershipId, awards, earnedOn: on }]);
+    await grantCredits(tx, { source, sourceId, title }, [{ membershipId, awards, earnedOn: on }]);
   return certificate;
 }
 

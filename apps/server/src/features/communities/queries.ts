@@ -1,11 +1,23 @@
 import type { communities } from '@rollbook/contract/communities';
 import type { Input } from '@rollbook/contract/operation';
-import { found, prepared, readPage, searchWords, type Community, type Context, type Reader } from '#platform';
+import {
+  found,
+  prepared,
+  readPage,
+  readTogether,
+  searchWords,
+  type Community,
+  type Context,
+  type Reader,
+} from '#platform';
 import { presentCommunity } from './present';
 
 const communityBy = (column: 'id' | 'slug') =>
-  prepared((db, { value }: { value: string }) =>
-    db.selectFrom('communities').selectAll().where(column, '=', value),
+  readTogether(
+    prepared((db, { ids }: { ids: string[] }) =>
+      db.selectFrom('communities').selectAll().where(column, 'in', ids),
+    ),
+    (community) => community[column],
   );
 const lookUp = { id: communityBy('id'), slug: communityBy('slug') };
 
@@ -14,7 +26,7 @@ export async function loadCommunity(
   by: 'id' | 'slug',
   value: string,
 ): Promise<Community | null> {
-  return (await lookUp[by](ctx, { value }))[0] ?? null;
+  return (await lookUp[by](ctx, [value])).get(value) ?? null;
 }
 
 /** For a job that has read rows across communities: works on each in its own. */

@@ -1,6 +1,6 @@
 import { expressionBuilder, type Expression } from 'kysely';
 import { presentPerson, selectPeople } from '#features/members';
-import { prepared, unindexed, wholeList, type Db, type Member, type Reader, type Tables } from '#platform';
+import { prepared, unindexed, wholeList, type Member, type Reader, type Tables } from '#platform';
 import { runsLearning } from './access';
 
 /** `mayTeach` as a condition on `memberships`. */
@@ -26,13 +26,12 @@ export async function listTeachers(ctx: Reader) {
 }
 
 /** Those whom the course names, for as long as they may teach. */
-export const selectFaculty = (db: Db, { courseId, today }: { courseId: string; today: string }) =>
+export const readFaculty = prepared((db, { courseId, today }: { courseId: string; today: string }) =>
   selectPeople(db)
     .innerJoin('courseFaculty', 'courseFaculty.membershipId', 'memberships.id')
     .where('courseId', '=', courseId)
-    .where(mayTeachOn(today));
-
-const readFaculty = prepared(selectFaculty);
+    .where(mayTeachOn(today)),
+);
 
 export const facultyOf = async (ctx: Reader, courseId: string) =>
   (await readFaculty(ctx, { courseId, today: ctx.today })).map((row) => presentPerson(ctx, row));

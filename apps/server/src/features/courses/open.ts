@@ -1,7 +1,7 @@
 import { holdersOf, takesPart } from '#features/members';
 import { conflict, forbidden, found, notFound, prepared, type Member, type Reader } from '#platform';
 import { ENROLLED, permissionsIn } from './access';
-import { selectFaculty } from './faculty';
+import { readFaculty } from './faculty';
 import type { CourseRow } from './tables';
 
 const readCourse = prepared((db, { id, actorId }: { id: string; actorId: string }) =>
@@ -80,7 +80,7 @@ export async function readersAmong(ctx: Reader, courseId: string, ids: string[])
 
 /** Whom to tell of work in a course: its faculty or, where it has none, the staff who run learning. */
 export async function teachersOf(ctx: Reader, courseId: string) {
-  const faculty = await selectFaculty(ctx.db, { courseId, today: ctx.today }).execute();
+  const faculty = await readFaculty(ctx, { courseId, today: ctx.today });
   return faculty.length > 0
     ? faculty.map(({ membershipId }) => membershipId)
     : holdersOf(ctx, 'learning', null);

@@ -1,24 +1,19 @@
 import { parseDay } from '@rollbook/contract/calendar';
 import { IN_ALL, type CreditStanding, type Requirement } from '@rollbook/contract/credits';
-import { LRUCache } from 'lru-cache';
+import { remembered } from '#platform';
 
 /** Shares are in thousandths. */
 export const WHOLE = 1000;
 
 export type Cycle = ReturnType<typeof findCycle>;
 
-// Calendar arithmetic is slow, and every scan at a door needs each requirement's cycle.
-const known = new LRUCache<string, Cycle>({ max: 1000 });
+const knownCycle = remembered(findCycle);
 
 /** The cycle that holds a day, and the share of the requirement that its whole months so far call for. */
-export function cycleOn(today: string, requirement: Requirement): Cycle {
-  const key = `${today} ${requirement.years} ${requirement.startsOn}`;
-  let cycle = known.get(key);
-  if (!cycle) known.set(key, (cycle = findCycle(today, requirement)));
-  return cycle;
-}
+export const cycleOn = (today: string, { years, startsOn }: Requirement) =>
+  knownCycle(today, years, startsOn);
 
-function findCycle(today: string, { years, startsOn }: Requirement) {
+function findCycle(today: string, years: number, startsOn: string) {
   const [anchor, day] = [parseDay(startsOn), parseDay(today)];
   const startOf = (cycles: number) => anchor.plus({ years: cycles * years });
   let cycles = Math.floor((day.year - anchor.year) / years);
@@ -41,12 +36,12 @@ export function measure(
 ) {
   const counted = credits.filter(({ earnedOn }) => cycle.startsOn <= earnedOn && earnedOn <= cycle.endsOn);
   const met = needs.map((need) => ({
-    ...need,
     earned: counted.reduce(
       (sum, { kindId, quarters }) =>
         sum + (need.kindId === kindId || need.kindId === IN_ALL ? quarters / 4 : 0),
       0,
     ),
+    ...need,
   }));
   const share = Math.min(WHOLE, ...met.map(({ earned, hours }) => Math.floor((WHOLE * earned) / hours)));
   const standing: CreditStanding = share === WHOLE ? 'met' : share >= cycle.expected ? 'on_track' : 'short';

@@ -25,7 +25,7 @@ const readCredits = prepared((db, { ids }: { ids: string[] }) =>
 
 /** Call once these people's credits have changed. */
 export async function markStandings(tx: Tx, ids: string[]) {
-  const requirements = (await requirementsOf(tx)).map((one) => ({ ...one, cycle: cycleOn(tx.today, one) }));
+  const requirements = (await requirementsOf(tx)).map((one) => ({ cycle: cycleOn(tx.today, one), ...one }));
   if (requirements.length === 0 || ids.length === 0) return;
   // Of two grants at once, the second waits here, and then counts both.
   await lockPeople(tx, { ids });

@@ -1,8 +1,7 @@
 import { addToDay, parseDay } from '@rollbook/contract/calendar';
 import type { Period, TermDates } from '@rollbook/contract/dues';
 import { lastDayOfGrace } from '#features/members';
-
-const dayAfter = (day: string) => addToDay(day, { days: 1 });
+import { dayAfter } from '#platform';
 
 /** The term of someone who joins on a day or, where they have a term that ends on `currentEnd`, renews on it. */
 export function termOf(period: Period, on: string, currentEnd?: string | null, graceEnd?: string): TermDates {

@@ -1,7 +1,6 @@
 import { EVENT_LIMITS, type EventPlan } from '@rollbook/contract/organizing';
-import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
-import { invalid } from '#platform';
+import { invalid, remembered } from '#platform';
 import type { EventRow } from './tables';
 
 const TIMES = ['startsAt', 'endsAt', 'opensAt', 'closesAt', 'earlyUntil', 'refundUntil'] as const;
@@ -16,17 +15,12 @@ export const hoursAfter = (instant: string, hours: number) =>
 /** No event that began before this is still on, which lets the index of starts find those that are. */
 export const earliestStartOfCurrent = (now: string) => hoursAfter(now, -24 * EVENT_LIMITS.days);
 
-// Naming a zone is slow, and everyone who registers is told the same time.
-const spelled = new LRUCache<string, string>({
-  max: 1000,
-  memoMethod(key) {
-    const [instant = '', zone] = key.split(' ');
-    return DateTime.fromISO(instant, { zone, locale: 'en-GB' }).toFormat("cccc d MMMM 'at' HH:mm ZZZZ");
-  },
-});
+const spellIn = remembered((zone: string, instant: string) =>
+  DateTime.fromISO(instant, { zone, locale: 'en-GB' }).toFormat("cccc d MMMM 'at' HH:mm ZZZZ"),
+);
 
 export const spellTime = ({ timeZone }: Pick<EventRow, 'timeZone'>, instant: string) =>
-  spelled.memo(`${instant} ${timeZone}`);
+  spellIn(timeZone, instant);
 
 const mapTimes = (times: Times, change: (time: string, name: string) => string) =>
   Object.fromEntries(TIMES.map((name) => [name, times[name] && change(times[name], name)])) as Times;

@@ -34,7 +34,14 @@ const KEPT_ACTIONS = [
   'Account deleted',
 ];
 
-const ERASED_WHOLE = ['notes', 'memberMarks', 'departures', 'rollColumns', 'bulkRuns'] as const;
+const ERASED_WHOLE = [
+  'recordValues',
+  'notes',
+  'memberMarks',
+  'departures',
+  'rollColumns',
+  'bulkRuns',
+] as const;
 
 export const recordData = personalData.provide({
   tables: [
@@ -43,7 +50,6 @@ export const recordData = personalData.provide({
     'terms',
     'duties',
     'activityLog',
-    'recordValues',
     'recordDocuments',
     'savedLists',
     ...ERASED_WHOLE,
@@ -76,11 +82,6 @@ export const recordData = personalData.provide({
     const { photoId } = await lockMembership(tx, id);
     await updateMembership(tx, id, { email: null, phone: null, address: null, photoId: null });
     await deleteFiles(tx, [photoId, ...(await attachedTo(tx, id)).map((file) => file.id)]);
-    await tx.db
-      .deleteFrom('recordValues')
-      .where('field', 'in', tx.db.selectFrom('fields').select('id'))
-      .where('membershipId', '=', id)
-      .execute();
     for (const table of ERASED_WHOLE) await tx.db.deleteFrom(table).where('membershipId', '=', id).execute();
     await tx.db
       .deleteFrom('activityLog')

@@ -1,7 +1,8 @@
 import { parseDay } from '@rollbook/contract/calendar';
 import type { Change } from '@rollbook/contract/members';
+import { remembered } from '#platform';
 
-export const spellDay = (day: string) => parseDay(day).toFormat('d MMMM y', { locale: 'en' });
+export const spellDay = remembered((day: string) => parseDay(day).toFormat('d MMMM y', { locale: 'en' }));
 
 export const spellPeople = (count: number) =>
   `${count.toLocaleString('en')} ${count === 1 ? 'person' : 'people'}`;

@@ -28,9 +28,12 @@ const UNOPENED = { settings: {}, lastBill: 0, lastCreditNote: 0, closedThrough: 
 const readBooks = prepared((db) => db.selectFrom('books').selectAll());
 const readLocked = prepared((db) => db.selectFrom('books').selectAll().forNoKeyUpdate());
 
+const withSettings = <Row extends { settings: Partial<MoneySettings> }>(row: Row) =>
+  Object.assign({}, DEFAULTS, row.settings as Partial<MoneySettings>, row);
+
 export async function getBooks(ctx: Reader) {
   const [row = UNOPENED] = await readBooks(ctx, {});
-  return { ...DEFAULTS, ...row.settings, ...row };
+  return withSettings(row);
 }
 
 /**
@@ -39,7 +42,7 @@ export async function getBooks(ctx: Reader) {
  */
 export async function lockBooks(tx: Tx): ReturnType<typeof getBooks> {
   const [row] = await readLocked(tx, {});
-  if (row) return { ...DEFAULTS, ...row.settings, ...row };
+  if (row) return withSettings(row);
   await tx.db
     .insertInto('books')
     .values(UNOPENED)

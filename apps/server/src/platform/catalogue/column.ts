@@ -57,6 +57,10 @@ export class Column {
     return bits;
   }
 
+  reaches(from: string, to: string) {
+    return this.#value(0) <= to && this.#value(this.#count - 1) >= from;
+  }
+
   anyOf(values: Iterable<string>): Bits {
     const holders = [];
     const [lowest, highest] = [this.#value(0), this.#value(this.#count - 1)];

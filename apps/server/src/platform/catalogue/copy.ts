@@ -6,7 +6,7 @@ import { catchUp, latestSerial, readEdition, type Edition, type Source } from '.
  * When changes have added so many segments, the catalogue is read afresh while the old one goes on serving. That waits
  * longer while they keep coming, as they do during an import.
  */
-const SEGMENTS_ADDED = { whenQuiet: 10, atMost: 300 };
+const SEGMENTS_ADDED = { whenQuiet: 10, atMost: 1000 };
 
 /** One server's copy of one community's catalogue. */
 export class Copy {
@@ -33,7 +33,7 @@ export class Copy {
     if (edition.added !== before?.added) this.#quietFrom = later(now, { seconds: 5 });
   }
 
-  async #renew({ db, log }: Context) {
+  async #renew({ db, log, stopping }: Context) {
     this.#isRenewing = true;
     try {
       let edition = await readEdition(db, this.source);
@@ -41,7 +41,7 @@ export class Copy {
       while (edition.serial < serial) edition = await catchUp(db, this.source, edition);
       this.#edition = edition;
     } catch (error) {
-      log.warn({ err: error }, 'A catalogue could not be read afresh');
+      if (!stopping.aborted) log.warn({ err: error }, 'A catalogue could not be read afresh');
     }
     this.#isRenewing = false;
   }

@@ -75,7 +75,8 @@ export async function catchUp(db: Db, source: Source, edition: Edition): Promise
   }
   if (changed.size === 0) return { ...edition, serial };
 
-  const segments = edition.segments.map((segment) => segment.without(changed));
+  const struckOut = [...changed].sort();
+  const segments = edition.segments.map((segment) => segment.without(struckOut));
   if ((segments.at(-1)?.size ?? SMALL) < SMALL) include(segments.pop() as Segment);
   const ids = [...changed].sort();
   while (ids.length > 0) {

@@ -77,7 +77,9 @@ export class Segment {
     return this.columns.get(field) ?? NO_VALUES;
   }
 
-  without(ids: Iterable<string>) {
+  /** `ids` are sorted, so that the many segments which hold none of them are passed over at once. */
+  without(ids: string[]) {
+    if (!this.column('id').reaches(ids[0] ?? '', ids.at(-1) ?? '')) return this;
     const live = difference(this.live, this.column('id').anyOf(ids));
     return new Segment(this.columns, this.usualOrder, this.size, live);
   }

@@ -31,7 +31,7 @@ export async function openDatabase(
 ): Promise<Database> {
   const engine = DATABASE_URL
     ? await (await import('./postgres')).openPostgres(DATABASE_URL, log)
-    : (await import('./sqlite')).openSqlite(ROLLBOOK_DATA);
+    : (await import('./sqlite')).openSqlite(ROLLBOOK_DATA, log);
 
   let communityTables = new Set<string>();
   const Compiler = scopedCompiler(engine.Compiler, (name) => communityTables.has(name));

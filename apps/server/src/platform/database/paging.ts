@@ -12,7 +12,22 @@ import { z } from 'zod';
 import { invalid } from '../refusal';
 
 const ABOVE_EVERY_ID = '~';
+const BATCH_ROWS = 1000;
 const Cursor = z.array(z.union([z.string().refine((key) => !key.includes('\0')), z.number()]));
+
+function beyond<DB, TB extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  keys: RawBuilder<unknown>[],
+  position: unknown[],
+  descending = false,
+) {
+  const filter = query.toOperationNode().where?.where;
+  // Of two bounds on one column SQLite seeks to the first, so the position must come before any that the filter has.
+  const rest = query
+    .clearWhere()
+    .where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(position)})`);
+  return filter ? rest.where((eb) => eb.parens(new ExpressionWrapper<DB, TB, SqlBool>(filter))) : rest;
+}
 
 /** Reads one page by cursor. `order` names columns that are never null and together unique. */
 export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
@@ -29,15 +44,7 @@ export async function readPage<DB, TB extends keyof DB, Row, Item = Row>(
   },
 ): Promise<Page<Item>> {
   const keys = order.map((column) => (typeof column === 'string' ? sql.ref(column) : column));
-  if (after) {
-    const position = sql.join(decodeCursor(after, keys.length));
-    const filter = query.toOperationNode().where?.where;
-    // Of two bounds on one column SQLite seeks to the first, so the position must come before any that the filter has.
-    query = query
-      .clearWhere()
-      .where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${position})`);
-    if (filter) query = query.where((eb) => eb.parens(new ExpressionWrapper<DB, TB, SqlBool>(filter)));
-  }
+  if (after) query = beyond(query, keys, decodeCursor(after, keys.length), descending);
   for (const key of keys) query = query.orderBy(key, descending ? 'desc' : 'asc');
 
   const rows = (await query
@@ -89,4 +96,21 @@ export async function* everyPage<Item>(pageAfter: (after: string | undefined) =>
     after = next ?? undefined;
     await setImmediate();
   } while (after);
+}
+
+/** The same for every row of a query that selects the columns of its `order`. */
+export async function* everyBatch<DB, TB extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  order: StringReference<DB, TB>[],
+) {
+  const keys = order.map((column) => sql.ref(column));
+  const first = query.orderBy(sql.join(keys)).limit(rowLimit(BATCH_ROWS));
+  for (let batch = first; ; await setImmediate()) {
+    const rows = (await batch.execute()) as Row[];
+    yield rows;
+    const last = rows[BATCH_ROWS - 1];
+    if (!last) return;
+    const position = order.map((column) => last[column.replace(/.*\./, '') as keyof Row]);
+    batch = beyond(first, keys, position);
+  }
 }

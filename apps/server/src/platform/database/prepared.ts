@@ -3,12 +3,15 @@ import { LRUCache } from 'lru-cache';
 import type { Reader } from '../context';
 import type { Db } from './database';
 
-type Value = string | number | boolean | null;
+type Value = string | number | boolean | object | null;
 type Arguments = Record<string, Value | Value[]>;
 type Statement = Pick<CompiledQuery, 'sql' | 'parameters'>;
 
 const MAX_SCOPES = 500;
 const MAX_SHAPES = 120;
+
+/** For a list that goes into one JSON column, and is not a list of values. */
+export const asJson = <List extends unknown[]>(list: List) => ({ toJSON: () => list }) as unknown as List;
 
 /** Stands where a value will go. */
 class StandIn {

@@ -12,6 +12,7 @@ const MOST_AT_ONCE = 400;
  */
 export function readTogether<Row extends { id: string }>(
   read: (ctx: Pick<Reader, 'db'>, args: { ids: string[] }) => Promise<Row[]>,
+  idOf = (row: Row) => row.id,
 ) {
   // A transaction has a handle of its own, and so has each community.
   const gathering = new WeakMap<Db, { ids: Set<string>; rows: Promise<Map<string, Row>> }>();
@@ -21,7 +22,7 @@ export function readTogether<Row extends { id: string }>(
     gathering.delete(db);
     const ids = [...wanted];
     while (ids.length % STEP > 0) ids.push('');
-    return new Map((await read({ db }, { ids })).map((row) => [row.id, row]));
+    return new Map((await read({ db }, { ids })).map((row) => [idOf(row), row]));
   }
 
   return ({ db }: Pick<Reader, 'db'>, ids: string[]) => {

@@ -2,6 +2,8 @@ import type Sqlite from 'better-sqlite3';
 
 const ROWS = 1_000_000;
 const ROWS_SHARING_AN_ID = 20;
+/** Were these taken for less, a search for a few hundred values of one would read the whole table. */
+const NEARLY_UNIQUE = /(^|_)(id|email|sort_name)$/;
 
 interface IndexColumn {
   tableName: string;
@@ -16,7 +18,7 @@ function narrow(rows: number, { column, type, endsUniqueKey }: IndexColumn) {
   if (endsUniqueKey) return 1;
   if (column === 'community_id') return rows;
   if (type === 'INT') return rows / 2;
-  return /(^|_)id$/.test(column) ? Math.min(rows / 10, ROWS_SHARING_AN_ID) : rows / 50;
+  return NEARLY_UNIQUE.test(column) ? Math.min(rows / 10, ROWS_SHARING_AN_ID) : rows / 50;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 
-const BATCH_MS = 10;
+const BATCH_MS = 25;
 const LOCK_WAIT_MS = 10_000;
 
 interface Waiting {
@@ -19,14 +19,20 @@ export const isBusy = (error: unknown) =>
  */
 export class SqliteWriter {
   readonly #connection: Sqlite.Database;
+  readonly #savepoint: Record<'open' | 'release', Sqlite.Statement>;
   readonly #queue: Waiting[] = [];
   #draining: Promise<void> | undefined;
+  #latestTurn: Promise<unknown> = Promise.resolve();
 
   constructor(
     connection: Sqlite.Database,
     private readonly onCommit: () => void,
   ) {
     this.#connection = connection;
+    this.#savepoint = {
+      open: connection.prepare('savepoint work'),
+      release: connection.prepare('release work'),
+    };
   }
 
   transaction<T>(work: () => Promise<T>): Promise<T> {
@@ -36,6 +42,13 @@ export class SqliteWriter {
     });
   }
 
+  /** No transaction is open while `work` runs. */
+  paused(work: () => Promise<void>) {
+    const turn = this.#latestTurn.then(work);
+    this.#latestTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
   async idle() {
     await this.#draining;
   }
@@ -43,11 +56,13 @@ export class SqliteWriter {
   async #drain() {
     while (this.#queue.length > 0) {
       await setImmediate();
-      await this.#begin().then(
-        () => this.#commitBatch(),
-        (error: unknown) => {
-          for (const waiting of this.#queue.splice(0)) waiting.reject(error);
-        },
+      await this.paused(() =>
+        this.#begin().then(
+          () => this.#commitBatch(),
+          (error: unknown) => {
+            for (const waiting of this.#queue.splice(0)) waiting.reject(error);
+          },
+        ),
       );
     }
     this.#draining = undefined;
@@ -72,12 +87,12 @@ export class SqliteWriter {
     const deadline = performance.now() + BATCH_MS;
     try {
       for (let next; performance.now() < deadline && (next = this.#queue.shift());) {
-        batch.push(next);
-        announcements.push(await this.#inSavepoint(next));
+        // The first needs no savepoint, which spares long work a copy of each page that it changes.
+        announcements.push(await (batch.push(next) === 1 ? next.work() : this.#inSavepoint(next)));
       }
       this.#connection.exec('commit');
-      this.onCommit();
       for (const announce of announcements) announce();
+      this.onCommit();
     } catch (error) {
       for (const waiting of batch) waiting.reject(error);
       if (this.#connection.inTransaction) this.#connection.exec('rollback');
@@ -85,10 +100,10 @@ export class SqliteWriter {
   }
 
   async #inSavepoint({ work, reject }: Waiting) {
-    this.#connection.exec('savepoint work');
+    this.#savepoint.open.run();
     try {
       const announce = await work();
-      this.#connection.exec('release work');
+      this.#savepoint.release.run();
       return announce;
     } catch (error) {
       // A full disk ends the whole transaction, and with it the work of the others.

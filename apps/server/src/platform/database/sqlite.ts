@@ -3,10 +3,12 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteQueryCompiler, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
 import { Refusal } from '../refusal';
 import { sqliteTriggers } from './change-log';
 import { encodeJson, type Engine, type Run } from './engine';
 import { rowMaker } from './rows';
+import { Checkpoints } from './sqlite-checkpoints';
 import { fixStatistics } from './sqlite-statistics';
 import { isBusy, SqliteWriter } from './sqlite-writer';
 
@@ -26,7 +28,7 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
-export function openSqlite(folder: string): Engine {
+export function openSqlite(folder: string, log: Logger): Engine {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const path = join(folder, 'rollbook.sqlite');
   const writing = new Sqlite(path);
@@ -35,7 +37,6 @@ export function openSqlite(folder: string): Engine {
     'synchronous = FULL',
     'foreign_keys = ON',
     'busy_timeout = 0',
-    'wal_autocheckpoint = 8000',
   ]) {
     writing.pragma(pragma);
   }
@@ -43,7 +44,11 @@ export function openSqlite(folder: string): Engine {
   writing.exec(`pragma cache_size = -${CACHE_KB.writing}; pragma temp_store = memory`);
   reading.exec(`pragma cache_size = -${CACHE_KB.reading}; pragma temp_store = memory`);
   const snapshot = sharedSnapshot(reading);
-  const writer = new SqliteWriter(writing, snapshot.end);
+  const writer = new SqliteWriter(writing, () => {
+    snapshot.end();
+    checkpoints.afterCommit();
+  });
+  const checkpoints = new Checkpoints(writing, writer, log);
   const write = runnerFor(writing);
 
   return {
@@ -64,6 +69,7 @@ export function openSqlite(folder: string): Engine {
     listen: () => Promise.resolve(),
     async close() {
       await writer.idle();
+      await checkpoints.close();
       reading.close();
       writing.close();
     },

@@ -3,9 +3,8 @@ import { RENEWALS_AHEAD_DAYS } from '@rollbook/contract/figures';
 import { withTax } from '@rollbook/contract/money';
 import { plansOf } from '#features/dues';
 import { FOR_LIFE, type MembershipRow } from '#features/members';
-import { everyPage, groupBy, readPage, type Reader } from '#platform';
+import { dayAfter, everyPage, groupBy, readPage, type Reader } from '#platform';
 import type { History } from './history';
-import { dayAfter } from './reading';
 
 const PEOPLE_AT_ONCE = 1000;
 const DAYS_A_BAND = 30;

@@ -1,7 +1,7 @@
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import { hintAbout, logActivity } from '#features/members';
 import { notify } from '#features/notifications';
-import { found, job, newId, prepared, rowLimit, type Tables, type Tx } from '#platform';
+import { asJson, found, job, newId, prepared, rowLimit, type Tables, type Tx } from '#platform';
 import { tasksOf } from '../coursework';
 import { courseCompleted } from '../facts';
 import { outlineOf } from '../outline';
@@ -45,14 +45,11 @@ const readCourse = prepared((db, { id }: { id: string }) =>
   db.selectFrom('courses').select(['id', 'title', 'status', 'revision', 'credits']).where('id', '=', id),
 );
 
-type Stock = Pick<EnrolmentRow, 'id' | 'lastActiveAt' | 'lastLessonId'> & ReturnType<typeof figuresOf>;
+type Stock = Pick<EnrolmentRow, 'id' | 'lastActiveAt' | 'lastLessonId' | 'completedLessonIds'> &
+  ReturnType<typeof figuresOf>;
 
-// `prepared` would take a list for several parameters, so this one travels as its JSON.
-const saveStock = prepared((db, { id, ticks, ...stock }: Stock & { ticks: string }) =>
-  db
-    .updateTable('enrolments')
-    .set({ ...stock, completedLessonIds: sql`${ticks}` })
-    .where('id', '=', id),
+const saveStock = prepared((db, { id, ...stock }: Stock) =>
+  db.updateTable('enrolments').set(stock).where('id', '=', id),
 );
 
 /** The same for an enrolment that is already locked. It also saves what the learner has opened and done. */
@@ -66,7 +63,7 @@ export async function takeStock(tx: Tx, enrolment: EnrolmentRow) {
     id,
     lastActiveAt,
     lastLessonId,
-    ticks: JSON.stringify(completedLessonIds),
+    completedLessonIds: asJson(completedLessonIds),
     ...figures,
   });
 

@@ -73,14 +73,20 @@ export async function enter(
   { waits }: { waits: boolean },
 ) {
   const waiting = {
-    ...{ discountCode: '', answers: [], isSpeaker: false, isWalkIn: false, guestName: null },
-    ...{ heldUntil: null, checkedInAt: null, isCredited: false },
-    ...order,
     id: earlier?.id ?? newId(),
     eventId: event.id,
     status: 'waitlisted' as const,
     registeredAt: tx.now,
     billId: earlier && earlier.price >= order.price ? earlier.billId : null,
+    discountCode: '',
+    answers: [],
+    isSpeaker: false,
+    isWalkIn: false,
+    guestName: null,
+    heldUntil: null,
+    checkedInAt: null,
+    isCredited: false,
+    ...order,
   };
   const seat = !waits && (await termsOfSeat(tx, event, waiting, 'unpaid'));
   return addRegistration(tx, event, { ...waiting, ...seat });

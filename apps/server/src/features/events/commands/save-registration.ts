@@ -1,8 +1,7 @@
 import { doorTopic } from '@rollbook/contract/door';
 import { eventTopic } from '@rollbook/contract/events';
 import { memberTopics } from '@rollbook/contract/members';
-import { sql } from 'kysely';
-import { prepared, type Tx } from '#platform';
+import { asJson, prepared, type Tx } from '#platform';
 import { isFull, SEATED } from '../rules';
 import type { EventRow, RegistrationRow } from '../tables';
 
@@ -15,13 +14,12 @@ const COUNTS = {
 type Count = keyof typeof COUNTS;
 type Progress = Pick<RegistrationRow, 'status' | 'billId' | 'heldUntil' | 'checkedInAt' | 'isCredited'>;
 
-const writeWhole = prepared((db, row: Omit<RegistrationRow, 'answers'> & { answers: string }) => {
-  const values = { ...row, answers: sql<never>`${row.answers}` };
-  return db
+const writeWhole = prepared((db, row: Omit<RegistrationRow, 'communityId'>) =>
+  db
     .insertInto('registrations')
-    .values(values)
-    .onConflict((earlier) => earlier.columns(['communityId', 'id']).doUpdateSet(values));
-});
+    .values(row)
+    .onConflict((earlier) => earlier.columns(['communityId', 'id']).doUpdateSet(row)),
+);
 const writeProgress = prepared((db, { id, ...progress }: Progress & { id: string }) =>
   db.updateTable('registrations').set(progress).where('id', '=', id),
 );
@@ -46,8 +44,8 @@ async function recount(tx: Tx, event: EventRow, before: RegistrationRow | undefi
 
 /** In place of any cancelled one with its id. */
 export async function addRegistration(tx: Tx, event: EventRow, details: Omit<RegistrationRow, 'position'>) {
-  const registration = { ...details, position: ++event.lastPosition };
-  await writeWhole(tx, { ...registration, answers: JSON.stringify(registration.answers) });
+  const registration = { position: ++event.lastPosition, ...details };
+  await writeWhole(tx, { ...registration, answers: asJson(registration.answers) });
   await recount(tx, event, undefined, registration);
   return registration;
 }

@@ -115,9 +115,10 @@ export async function listRefunds(ctx: Reader<Member>, input: Input<typeof organ
   const bills = ctx.db
     .selectFrom('bills')
     .select(['id', 'number', 'payerName as name', 'received', 'balance'])
-    .where('membershipId', 'in', payers)
     .where(unindexed('subjectId'), '=', id)
-    .where((eb) => (isOff ? eb('received', '>', 0) : eb('balance', '<', 0)));
+    .where((eb) =>
+      isOff ? eb('membershipId', 'in', payers).and('received', '>', 0) : eb('isOverpaid', '=', true),
+    );
   return readPage(bills, input, {
     order: [unindexed('id')],
     present: (bill) => ({ ...bill, amount: isOff ? bill.received : -bill.balance }),

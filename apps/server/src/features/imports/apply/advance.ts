@@ -4,10 +4,10 @@ import { brokeConstraint, found, type Context, type Member, type Reader } from '
 import { applyRows } from './apply';
 import { keep, KEPT, undoRows } from './undo';
 
-/** A batch is sized to hold the database for about this long, and others get a moment between two. */
-const BATCH_MS = 80;
+/** A batch is sized to take about this long before its commit, and others get a moment between two. */
+const BATCH_MS = 60;
 const PAUSE_MS = 4;
-const BATCH_ROWS = { first: 100, enough: 250, most: 1000 };
+const BATCH_ROWS = { least: 100, most: 1000 };
 
 /** Whoever started an import, as if they still could: once begun, it finishes even if they lose their duty. */
 export async function importerOf(ctx: Reader, id: string): Promise<Member> {
@@ -15,16 +15,17 @@ export async function importerOf(ctx: Reader, id: string): Promise<Member> {
   return { user, membership: { ...membership, id, duties: membership?.duties ?? [] } } as Member;
 }
 
-/** One batch of applying or undoing, which moves the import's mark in the same transaction. Says whether more is left. */
+/** One batch of applying or undoing, which moves the import's mark in the same transaction. Gives the size for the next, or 0. */
 function advance(ctx: Context<Member>, id: string, size: number, { skip = false } = {}) {
   return ctx.transaction(async (tx) => {
+    const startedAt = performance.now();
     const row = await tx.db
       .selectFrom('imports')
       .selectAll()
       .where('id', '=', id)
       .forNoKeyUpdate()
       .executeTakeFirst();
-    if (row?.state !== 'applying' && row?.state !== 'undoing') return false;
+    if (row?.state !== 'applying' && row?.state !== 'undoing') return 0;
     const { state, total } = row;
     const done = Math.min(total, row.done + size);
     // An undo goes backward, so that the bills it removes are always the newest.
@@ -46,7 +47,8 @@ function advance(ctx: Context<Member>, id: string, size: number, { skip = false 
       .set({ done, kept, state: done < total ? state : ended })
       .where('id', '=', id)
       .execute();
-    return done < total;
+    const fitting = Math.ceil((size * BATCH_MS) / (performance.now() - startedAt) / 50) * 50;
+    return done < total ? Math.min(BATCH_ROWS.most, size * 2, Math.max(BATCH_ROWS.least, fitting)) : 0;
   });
 }
 
@@ -59,18 +61,13 @@ export async function carryOn(outside: Context, id: string) {
     .executeTakeFirst();
   if (!row) return;
   const ctx = outside.as(await importerOf(outside, row.membershipId));
-  for (let [size, isMoreLeft] = [BATCH_ROWS.first, true]; isMoreLeft; await setTimeout(PAUSE_MS)) {
-    const startedAt = performance.now();
+  for (let size = BATCH_ROWS.least; size > 0; await setTimeout(PAUSE_MS)) {
     try {
-      isMoreLeft = await advance(ctx, id, size);
-      // On a slow disk most of the time is the commit's, which a smaller batch would not shorten.
-      const fitting = Math.ceil((size * BATCH_MS) / (performance.now() - startedAt));
-      size = Math.min(BATCH_ROWS.most, size * 2, Math.max(BATCH_ROWS.enough, fitting));
+      size = await advance(ctx, id, size);
     } catch (error) {
       // Any feature may have come to refer to one of these people. Halving finds which.
       if (row.state !== 'undoing' || !brokeConstraint(error)) throw error;
-      if (size === 1) isMoreLeft = await advance(ctx, id, 1, { skip: true });
-      size = Math.ceil(size / 2);
+      size = size === 1 ? await advance(ctx, id, 1, { skip: true }) : Math.ceil(size / 2);
     }
   }
 }

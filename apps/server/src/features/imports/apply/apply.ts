@@ -5,10 +5,10 @@ import { surroundingsOf } from '../surroundings';
 import type { ImportRow, StagedRow } from '../tables';
 import { writePeople, type Before } from './write-people';
 
-const keepBefore = prepared((db, { before, ...key }: { round: string; position: number; before: string }) =>
+const keepBefore = prepared((db, { before, ...key }: { round: string; position: number; before: Before }) =>
   db
     .updateTable('importRows')
-    .set({ before: before as unknown as Before })
+    .set({ before })
     .where('round', '=', key.round)
     .where('position', '=', key.position),
 );
@@ -46,6 +46,6 @@ export async function applyRows(tx: Tx<Member>, { settings, round }: ImportRow, 
   const befores = await writePeople(tx, around, works);
   for (const { membershipId, position } of rows) {
     const before = befores.get(membershipId ?? '');
-    if (before) await keepBefore(tx, { round, position, before: JSON.stringify(before) });
+    if (before) await keepBefore(tx, { round, position, before });
   }
 }

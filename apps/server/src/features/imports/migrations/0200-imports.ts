@@ -48,7 +48,7 @@ export default migration('0200-imports', async (schema) => {
   for (const table of ['activityLog', 'applicationLog', 'entries', 'cardRefunds'])
     await schema.index(table, 'byActor', ['actorId']);
   for (const table of ['notes', 'reports', 'videos']) await schema.index(table, 'byAuthor', ['authorId']);
-  for (const table of ['recordValues', 'savedLists', 'bulkRuns', 'imports'])
+  for (const table of ['savedLists', 'bulkRuns', 'imports'])
     await schema.index(table, 'byPerson', ['membershipId']);
   await schema.index('reports', 'byReporter', ['reporterId']);
   await schema.index('blocks', 'byBlocked', ['blockedId']);

@@ -1,6 +1,6 @@
 import { addToDay } from '@rollbook/contract/calendar';
-import { LRUCache } from 'lru-cache';
 import { FOR_LIFE } from '#features/members';
+import { dayAfter, remembered } from '#platform';
 import type { Person } from '../read/person';
 
 export interface PlannedTerm {
@@ -9,13 +9,7 @@ export interface PlannedTerm {
   endsOn: string;
 }
 
-// Date arithmetic is slow, and a roll has few distinct dates.
-const remembered = (work: (day: string) => string) => {
-  const days = new LRUCache<string, string>({ max: 5000, memoMethod: (day) => work(day) });
-  return (day: string) => days.memo(day);
-};
-const dayAfter = remembered((day) => addToDay(day, { days: 1 }));
-const startOfYearTo = remembered((day) => addToDay(dayAfter(day), { years: -1 }));
+const startOfYearTo = remembered((day: string) => addToDay(dayAfter(day), { years: -1 }));
 
 /**
  * The terms to add to those that someone holds. None overlaps another, and none that is held is shortened. A term with

@@ -11,34 +11,26 @@ import { keyOf } from './keys';
 
 const ROWS_A_STATEMENT = 1000;
 
-const readRows = prepared((db, { fieldIds, ids }: Record<'fieldIds' | 'ids', string[]>) =>
-  db
-    .selectFrom('recordValues')
-    .select(['membershipId', 'field', 'value'])
-    .where('field', 'in', fieldIds)
-    .where('membershipId', 'in', ids),
+const readRows = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('recordValues').select(['membershipId', 'field', 'value']).where('membershipId', 'in', ids),
 );
 
 /** Reads these people's values of these record fields, and gives a way to look up each person's. */
 export async function readValues(ctx: Reader, fields: FieldDefinition[], ids: string[]) {
-  const fieldIds = fields.map(({ id }) => id);
-  const rows = fields.length > 0 && ids.length > 0 ? await readRows(ctx, { fieldIds, ids }) : [];
-  const held = new Map<string, typeof rows>(ids.map((id) => [id, []]));
-  for (const row of rows) held.get(row.membershipId)?.push(row);
-  return (membershipId: string): FieldValues => {
-    const own = held.get(membershipId) ?? [];
-    const values: [string, FieldValue][] = [];
-    for (const field of fields) {
-      const texts = own.filter((row) => row.field === field.id).map(({ value }) => value);
-      if (texts.length > 0) values.push([field.id, fromTexts(field, texts)]);
-    }
-    return Object.fromEntries(values);
-  };
+  const rows = fields.length > 0 && ids.length > 0 ? await readRows(ctx, { ids }) : [];
+  const byId = new Map(fields.map((field) => [field.id, field]));
+  const held = new Map<string, FieldValues>(ids.map((id) => [id, {}]));
+  for (const row of rows) {
+    const [field, values] = [byId.get(row.field), held.get(row.membershipId)];
+    if (field && values) values[field.id] = withText(field, row.value, values[field.id]);
+  }
+  return (membershipId: string): FieldValues => held.get(membershipId) ?? {};
 }
 
-function fromTexts({ kind, options }: FieldDefinition, texts: string[]): FieldValue {
-  const [text = ''] = texts;
-  if (kind === 'choices') return options.filter((option) => texts.includes(option));
+/** Several choices have a row each, so they add to the `earlier` ones. */
+function withText({ kind, options }: FieldDefinition, text: string, earlier: FieldValue = []): FieldValue {
+  if (kind === 'choices')
+    return options.filter((option) => option === text || (earlier as string[]).includes(option));
   if (kind === 'yesNo') return text === 'true';
   return kind === 'number' ? Number(text) : text;
 }

@@ -18,12 +18,8 @@ export function isWithinReach({ membership }: Member, duty: Duty) {
   return reach !== 'everywhere' && match.oneOf('chapterId', reach);
 }
 
-const readKeys = prepared((db, { field, ids }: { field: string; ids: string[] }) =>
-  db
-    .selectFrom('recordValues')
-    .select(['membershipId', 'key'])
-    .where('field', '=', field)
-    .where('membershipId', 'in', ids),
+const readKeys = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('recordValues').select(['membershipId', 'field', 'key']).where('membershipId', 'in', ids),
 );
 
 export const rollCatalogue = catalogue({
@@ -56,12 +52,10 @@ export const rollCatalogue = catalogue({
         ...personFields(row),
       });
     }
-    for (const { id: field } of fields) {
-      const name = recordField(field);
-      for (const { membershipId, key } of await readKeys({ db }, { field, ids })) {
-        const entry = entries.get(membershipId);
-        if (entry) ((entry[name] ??= []) as string[]).push(key);
-      }
+    const names = new Map(fields.map(({ id }) => [id, recordField(id)]));
+    for (const { membershipId, field, key } of await readKeys({ db }, { ids })) {
+      const [entry, name] = [entries.get(membershipId), names.get(field)];
+      if (entry && name) ((entry[name] ??= []) as string[]).push(key);
     }
     const marks = db
       .selectFrom('memberMarks')

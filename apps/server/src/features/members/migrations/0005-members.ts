@@ -59,14 +59,10 @@ export default migration('0005-members', async (schema) => {
   await schema.index('memberships', 'byNumber', ['number'], { unique: true });
   await schema.index('memberships', 'byPhoto', ['photoId']);
   await schema.index('memberships', 'byRole', ['role', 'sortName', 'id']);
-  await schema.index('memberships', 'byStage', ['stage', 'id']);
-  await schema.index('memberships', 'bySuspension', ['suspended', 'id']);
   await schema.index('memberships', 'byCategory', ['categoryId', 'id']);
   await schema.index('memberships', 'byChapter', ['chapterId', 'id']);
   await schema.index('memberships', 'byName', ['sortName', 'id']);
-  // It carries what filters ask about, so that counting their matches reads no row.
-  const filtered = ['stage', 'suspended', 'departure', 'categoryId', 'chapterId'];
-  await schema.index('memberships', 'byExpiry', ['expiresOn', 'id', ...filtered]);
+  await schema.index('memberships', 'byExpiry', ['expiresOn', 'id']);
   for (const table of ['memberships', 'categories', 'chapters']) await schema.logChanges(table);
 
   const ofMember = { membershipId: 'memberships' };

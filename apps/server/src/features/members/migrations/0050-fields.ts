@@ -15,7 +15,7 @@ export default migration('0050-fields', async (schema) => {
     'recordValues',
     { membershipId: 'text', field: 'text', key: 'text', value: 'text' },
     {
-      key: ['field', 'membershipId', 'key'],
+      key: ['membershipId', 'field', 'key'],
       belongsTo: { membershipId: 'memberships', field: 'fields' },
     },
   );

@@ -1,7 +1,6 @@
 import { addToDay } from '@rollbook/contract/calendar';
 import { sumOf, withTax, type Tax } from '@rollbook/contract/money';
 import type { Purpose } from '@rollbook/contract/payments';
-import { sql } from 'kysely';
 import { logActivities } from '#features/members';
 import { found, insertAll, newId, prepared, type Tx } from '#platform';
 import { lockBooks } from '../books';
@@ -53,7 +52,7 @@ export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]
   if (drafts.length === 0) return [];
   const { db, today, community } = tx;
   const books = await lockBooks(tx);
-  const letterheadId = await keepLetterhead(tx, { ...books, name: community.name });
+  const letterheadId = await keepLetterhead(tx, books);
   const people = await readPayers(tx, { ids: drafts.map(({ membershipId }) => membershipId) });
   const payers = new Map(people.map((person) => [person.id, person]));
   let usuallyDueOn: string | undefined;
@@ -99,21 +98,21 @@ export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]
     'entries',
     bills.map(({ id, total, tax }) => ({ id, billId: id, amount: total, tax, ...opening })),
   );
-  const rows = bills.map((bill) => ({ ...bill, communityId: community.id }));
+  const rows = bills.map((bill) => ({ communityId: community.id, ...bill }));
   hintAboutBills(tx, rows);
   return rows;
 }
 
-const addLetterhead = prepared((db, { id, json }: { id: string; json: string }) =>
+const addLetterhead = prepared((db, row: { id: string; details: Letterhead }) =>
   db
     .insertInto('letterheads')
-    .values({ id, details: sql`${json}` })
+    .values(row)
     .onConflict((same) => same.doNothing()),
 );
 
-async function keepLetterhead(tx: Tx, { name, address, taxName, taxNumber }: Letterhead) {
-  const json = JSON.stringify({ name, address, taxName, taxNumber });
-  const id = tx.keys.sign('letterhead', json);
-  await addLetterhead(tx, { id, json });
+async function keepLetterhead(tx: Tx, { address, taxName, taxNumber }: Omit<Letterhead, 'name'>) {
+  const details = { name: tx.community.name, address, taxName, taxNumber };
+  const id = tx.keys.sign('letterhead', JSON.stringify(details));
+  await addLetterhead(tx, { id, details });
   return id;
 }

@@ -3,9 +3,16 @@ import { parseDay } from '@rollbook/contract/calendar';
 import { toDecimal } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import { ENTRY_NAMES } from '@rollbook/contract/payments';
-import { LRUCache } from 'lru-cache';
 import { sendTable } from '#features/members';
-import { everyPage, readPage, type Cell, type Member, type Reader, type RequestContext } from '#platform';
+import {
+  everyPage,
+  readPage,
+  remembered,
+  type Cell,
+  type Member,
+  type Reader,
+  type RequestContext,
+} from '#platform';
 import { getBooks } from '../books';
 import { postingsOf } from './postings';
 
@@ -25,10 +32,7 @@ interface Line {
 const money = (amount: number, currency: string): Cell => ({ decimal: toDecimal(amount, currency) });
 
 /** The one spelling that Xero reads alike in every country. */
-const xeroDays = new LRUCache<string, string>({
-  max: 100,
-  memoMethod: (day) => parseDay(day).toFormat('d MMM y', { locale: 'en' }),
-});
+const spellForXero = remembered((day: string) => parseDay(day).toFormat('d MMM y', { locale: 'en' }));
 
 const FORMATS = {
   quickbooks: {
@@ -47,7 +51,7 @@ const FORMATS = {
     header: ['*Narration', '*Date', 'Description', '*AccountCode', '*TaxRate', '*Amount'],
     cells: (line: Line, { xeroTaxRate }: MoneySettings) => [
       line.narration,
-      xeroDays.memo(line.on),
+      spellForXero(line.on),
       line.description,
       line.account.code,
       xeroTaxRate,

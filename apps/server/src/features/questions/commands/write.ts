@@ -1,12 +1,24 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { questions } from '@rollbook/contract/questions';
+import type { Selectable } from 'kysely';
 import { tellReaders } from '#features/comments';
 import { checkNotArchived, openToRead, teachersOf } from '#features/courses';
 import { attachFiles, deleteFiles, idsOnlyIn, type Attachment } from '#features/files';
 import { nameOf } from '#features/members';
 import { requireVoice } from '#features/moderation';
 import { notify } from '#features/notifications';
-import { conflict, everyPage, forbidden, newId, readPage, type Member, type Tx } from '#platform';
+import {
+  asJson,
+  conflict,
+  everyPage,
+  forbidden,
+  newId,
+  prepared,
+  readPage,
+  type Member,
+  type Tables,
+  type Tx,
+} from '#platform';
 import { openAnswer } from '../answers';
 import { openQuestion, type OpenedQuestion } from '../queries';
 import { settingIn } from '../setting';
@@ -27,12 +39,18 @@ async function saidNow(tx: Tx<Member>, { text, files }: Words) {
   };
 }
 
-const startFollowing = ({ db, actor }: Tx<Member>, questionId: string) =>
+const insertQuestion = prepared((db, row: Omit<Selectable<Tables['questions']>, 'communityId'>) =>
+  db.insertInto('questions').values(row),
+);
+const insertFollower = prepared((db, row: Record<'questionId' | 'membershipId', string>) =>
   db
     .insertInto('questionFollowers')
-    .values({ questionId, membershipId: actor.membership.id })
-    .onConflict((existing) => existing.doNothing())
-    .execute();
+    .values(row)
+    .onConflict((existing) => existing.doNothing()),
+);
+
+const startFollowing = (tx: Tx<Member>, questionId: string) =>
+  insertFollower(tx, { questionId, membershipId: tx.actor.membership.id });
 
 export async function follow(tx: Tx<Member>, { id, following }: Input<typeof questions.follow>) {
   await openQuestion(tx, id);
@@ -49,10 +67,15 @@ export async function ask(tx: Tx<Member>, { courseId, ...words }: Input<typeof q
   const course = checkNotArchived(await openToRead(tx, courseId));
   const said = await saidNow(tx, words);
   const { id, authorId } = said;
-  await tx.db
-    .insertInto('questions')
-    .values({ ...said, courseId, status: 'open', pinned: false, place: placeOf(id, false), answerCount: 0 })
-    .execute();
+  await insertQuestion(tx, {
+    courseId,
+    status: 'open',
+    pinned: false,
+    place: placeOf(id, false),
+    answerCount: 0,
+    ...said,
+    files: asJson(said.files),
+  });
   await startFollowing(tx, id);
   const teachers = (await teachersOf(tx, courseId)).filter((teacher) => teacher !== authorId);
   await notify(tx, teachers, {
