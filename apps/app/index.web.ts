@@ -7,6 +7,8 @@ import './app/(signed-in)/_layout';
 import './app/(signed-in)/index';
 import './app/c/[slug]/_layout';
 import './app/c/[slug]/index';
+import './app/c/[slug]/conversations/_layout';
+import './app/c/[slug]/directory/_layout';
 import 'expo-router/entry';
 import { queryClient } from './src/platform/api/cache';
 import { loadFormLibrary } from './src/platform/api/use-form-library.web';
@@ -19,7 +21,6 @@ const waiting = setInterval(() => {
   void Promise.allSettled([
     loadFormLibrary(),
     import('./app/c/[slug]/feed/index'),
-    import('./app/c/[slug]/conversations/_layout'),
     import('./app/c/[slug]/conversations/index'),
     import('./app/c/[slug]/card'),
     import('./app/c/[slug]/me/index'),

@@ -24,11 +24,13 @@ export function buildersFor(runtime, url) {
   }
 
   async function community(settings = {}) {
-    const row = await runtime
-      .context()
-      .transaction((tx) =>
-        createCommunity(tx, { name: `Guild ${++made}`, slug: `guild-${made}`, ...settings }),
-      );
+    const creating = (tx) =>
+      createCommunity(tx, { name: `Guild ${++made}`, slug: `guild-${made}`, ...settings });
+    return enter(await runtime.context().transaction(creating));
+  }
+
+  /** Gives a community that exists a category and an owner, and the builders of its people. */
+  async function enter(row) {
     const context = () => runtime.context(undefined, row);
     const transaction = (work) => context().transaction(work);
     const { id: categoryId } = await transaction((tx) => createCategory(tx, { name: 'Full Member' }));
@@ -66,7 +68,7 @@ export function buildersFor(runtime, url) {
     };
   }
 
-  return { visitor: clientOf(url), user, community };
+  return { visitor: clientOf(url), user, community, enter };
 }
 
 export const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));

@@ -21,8 +21,8 @@ export async function grow(world, rows) {
 
 let marks = 0;
 
-/** A community with one of every kind of person. */
-export async function buildWorld(server) {
+/** A new community, or an `existing` one, with one of every kind of person. */
+export async function buildWorld(server, existing) {
   const secrets = [{ text: '$argon2', seenBy: [] }];
   /** A unique word that only these personas may ever be shown. `erased`: it goes with `member`'s account. */
   const secret = (label, seenBy, { erased = false } = {}) => {
@@ -31,7 +31,10 @@ export async function buildWorld(server) {
     return text;
   };
 
-  const [guild, rival] = await Promise.all([server.community(), server.community()]);
+  const [guild, rival] = await Promise.all([
+    existing ? server.enter(existing) : server.community(),
+    server.community(),
+  ]);
   const yesterday = addToDay(guild.context().today, { days: -1 });
   const chapterId = await guild.chapter();
   const ofRecord = (label) => secret(label, ['member', 'owner', 'membership'], { erased: true });

@@ -10,7 +10,6 @@ import { useList, useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { useOutbox } from '@/platform/outbox';
-import { SplitLayout } from '@/shell/split-layout';
 import {
   Avatar,
   Badge,
@@ -46,8 +45,6 @@ const EMPTY = {
   ),
 };
 
-export const ChatLayout = () => <SplitLayout list={<ChatScreen />} />;
-
 export const ChatIndex = () => (
   <SplitIndex title="Chat" list={<ChatScreen />}>
     <EmptyState
@@ -58,7 +55,7 @@ export const ChatIndex = () => (
   </SplitIndex>
 );
 
-function ChatScreen() {
+export default function ChatScreen() {
   const { path, membership } = useCommunity();
   const { id: openId } = useGlobalSearchParams();
   const [box, setBox] = useState<keyof typeof EMPTY>('messages');

@@ -4,13 +4,8 @@ import { useGlobalSearchParams } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import { useBackTo, useCommunity } from '@/platform/community';
 import { addressState } from '@/platform/use-address-state';
-import { SplitLayout } from '@/shell/split-layout';
 import { EmptyState, Screen, SplitIndex } from '@/ui';
 import { DirectoryList } from './directory-list';
-
-export function DirectoryLayout() {
-  return <SplitLayout list={useCommunity().can(directory.list) && <DirectoryScreen />} />;
-}
 
 export function DirectoryIndex() {
   if (!useCommunity().can(directory.list)) return <DirectoryScreen />;
@@ -21,7 +16,7 @@ export function DirectoryIndex() {
   );
 }
 
-function DirectoryScreen() {
+export default function DirectoryScreen() {
   const { path } = useCommunity();
   // The list may stand beside a person's page, so its filter travels in that page's address too.
   const params = useGlobalSearchParams();

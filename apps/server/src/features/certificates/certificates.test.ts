@@ -19,7 +19,8 @@ test('a certificate is issued once, keeps the words of its day, can be checked b
   const issued = await times(4, () =>
     certificateFor(guild, member.id, { sourceId: 'beams', awards: [{ kindId, hours: 1.5 }] }),
   );
-  const [{ id, code }, ...others] = issued.filter(Boolean);
+  const [{ id }, ...others] = issued.filter(Boolean);
+  const { code } = await owner.call(certificates.get, { id });
   expect([others, (await member.call(credits.list)).items.length]).toEqual([[], 1]);
 
   await guild.transaction((tx) => updateMembership(tx, member.id, { name: 'Renamed' }));

@@ -1,1 +1,1 @@
-export { ChatLayout as default } from '@/features/chat/chat-screen';
+export { ChatLayout as default } from '@/features/chat/chat-layout';

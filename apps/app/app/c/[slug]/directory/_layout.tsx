@@ -1,1 +1,1 @@
-export { DirectoryLayout as default } from '@/features/profiles/directory-screen';
+export { DirectoryLayout as default } from '@/features/profiles/directory-layout';

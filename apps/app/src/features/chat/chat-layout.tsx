@@ -1,0 +1,6 @@
+import { lazy } from 'react';
+import { SplitLayout } from '@/shell/split-layout';
+
+const ChatScreen = lazy(() => import('./chat-screen'));
+
+export const ChatLayout = () => <SplitLayout list={<ChatScreen />} />;

@@ -1,0 +1,46 @@
+import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import { expect, onTestFinished, test } from 'vitest';
+import { testServer } from '#test';
+import { openSqlite } from './sqlite';
+
+const server = await testServer();
+const MEGABYTE = 1024 ** 2;
+
+test('the log is copied into the database and starts over while writes keep coming', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'rollbook-'));
+  const errors = [];
+  const engine = openSqlite(folder, pino({}, { write: (line) => errors.push(line) }));
+  onTestFinished(() => engine.close().then(() => rm(folder, { recursive: true })));
+
+  await engine.transaction((run) => run('create table blobs (bytes)', []));
+  let written = 0;
+  do await engine.transaction((run) => run('insert into blobs values (zeroblob(?))', [MEGABYTE]));
+  while (
+    (written += MEGABYTE) < (await stat(join(folder, 'rollbook.sqlite-wal'))).size &&
+    written < 500 * MEGABYTE
+  );
+
+  expect((await stat(join(folder, 'rollbook.sqlite-wal'))).size).toBeLessThanOrEqual(written);
+  expect((await engine.read('select sum(length(bytes)) as size from blobs', [])).rows).toEqual([
+    { size: written },
+  ]);
+  expect(errors).toEqual([]);
+});
+
+test.runIf(server.runtime.database.engine.name === 'sqlite').each(['email', 'sortName', 'number'])(
+  'hundreds of people are looked up by %s without reading the roll',
+  async (column) => {
+    const { db } = (await server.community()).context();
+    const values = Array.from({ length: 250 }, (_, at) => String(at));
+    const { sql, parameters } = db
+      .selectFrom('memberships')
+      .selectAll()
+      .where(column, 'in', values)
+      .compile();
+    const { rows } = await db.run(`explain query plan ${sql}`, parameters);
+    expect(rows[0].detail).toMatch(/(email|sort_name|number)=\?/);
+  },
+);
