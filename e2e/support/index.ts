@@ -35,7 +35,10 @@ export const test = base.extend({
   async server({ serverOptions, s3 }, provide) {
     const server = await startServer({
       ...serverOptions,
-      ...(s3 && { twoServers: true, environment: s3.emptyPlace().environment }),
+      ...(s3 && {
+        twoServers: true,
+        environment: { ...s3.emptyPlace().environment, ...serverOptions.environment },
+      }),
     });
     await server.startWorkers();
     await provide(server);

@@ -4,6 +4,7 @@ import { activitiesFeature } from '#features/activities';
 import { analyticsFeature } from '#features/analytics';
 import { announcementsFeature } from '#features/announcements';
 import { applicationsFeature } from '#features/applications';
+import { afterBackupIfOlder, backupsFeature } from '#features/backups';
 import { cardsFeature, photoFeature } from '#features/cards';
 import { certificatesFeature } from '#features/certificates';
 import { chatFeature } from '#features/chat';
@@ -32,13 +33,14 @@ import { teamFeature } from '#features/team';
 import { verificationFeature } from '#features/verification';
 import { videosFeature } from '#features/videos';
 import { findFfmpeg } from './adapters/ffmpeg';
-import { openFileStore } from './adapters/file-store';
+import { openBackupStore, openFileStore } from './adapters/file-store';
 import { pushSenders } from './adapters/push';
 import { connectSmtp } from './adapters/smtp';
 import { connectTwilio } from './adapters/twilio';
 import { connectWhatsApp } from './adapters/whatsapp';
-import type { Clock } from './platform/clock';
-import { openRuntime } from './platform/runtime';
+import type { Adapters } from './platform/adapters';
+import { instantAt, type Clock } from './platform/clock';
+import { migrationsOf, openRuntime, type Wiring } from './platform/runtime';
 import type { Settings } from './platform/settings';
 
 /** From the lowest floor to the highest. */
@@ -77,6 +79,7 @@ export const features = [
   analyticsFeature,
   homeFeature,
   setupFeature,
+  backupsFeature,
 ];
 
 const GATEWAYS = { stripe: () => import('./adapters/stripe'), razorpay: () => import('./adapters/razorpay') };
@@ -89,12 +92,28 @@ interface Surroundings {
   log?: Logger;
   /** No setting reaches this, so a real server's keys go to the real gateways alone. */
   gatewayOrigins?: Record<keyof typeof GATEWAYS, string>;
+  runOwnCommand?: Adapters['runOwnCommand'];
 }
 
-/** The one place where features, adapters and the platform meet. */
 export async function openApp(settings: Settings, options: Surroundings = {}) {
+  const wiring = await wire(settings, options);
+  return afterBackupIfOlder(unopened(wiring), () => openRuntime(wiring));
+}
+
+/** For the commands that must not migrate the data, or make any. */
+export const findInstallation = async (settings: Settings, options: Surroundings = {}) =>
+  unopened(await wire(settings, options));
+
+const unopened = (wiring: Wiring) => ({
+  ...wiring,
+  now: instantAt(wiring.clock()),
+  migrations: migrationsOf(features),
+});
+
+/** The one place where features, adapters and the platform meet. */
+async function wire(settings: Settings, options: Surroundings): Promise<Wiring> {
   const { clock = Date.now } = options;
-  return openRuntime({
+  return {
     settings,
     clock,
     log: options.log ?? pino({ level: settings.LOG_LEVEL }, standardError),
@@ -103,6 +122,8 @@ export async function openApp(settings: Settings, options: Surroundings = {}) {
     loadCommunity,
     adapters: {
       fileStore: await openFileStore(settings),
+      backupStore: (place) => openBackupStore(settings, place),
+      runOwnCommand: options.runOwnCommand,
       videoConverter: findFfmpeg,
       connectMail: connectSmtp,
       connectMessaging: (account, webhookUrl) =>
@@ -114,5 +135,5 @@ export async function openApp(settings: Settings, options: Surroundings = {}) {
       connectGateway: async (keys) =>
         (await GATEWAYS[keys.name]()).connect(keys, options.gatewayOrigins?.[keys.name]),
     },
-  });
+  };
 }

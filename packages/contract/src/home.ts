@@ -15,7 +15,11 @@ export const home = operations('home', {
     method: 'GET',
     path: '/me',
     summary: 'My account and my memberships',
-    output: z.object({ user: User, memberships: z.array(Standing.extend({ community: Community })) }),
+    output: z.object({
+      user: User,
+      memberships: z.array(Standing.extend({ community: Community })),
+      restoreWaits: z.literal(true).optional().describe('I am the operator, and have a restore to confirm.'),
+    }),
   },
   visit: {
     method: 'GET',

@@ -40,7 +40,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
 ];
 
 /** Fills an empty database once, and refuses one that holds anything else. */
-export async function seedDemo(runtime: Runtime) {
+export async function seedDemo(runtime: Runtime, leftOut: typeof PARTS = []) {
   const ctx = runtime.context();
   const mark = await readServerValue(ctx, DEMO_MARK);
   if (mark === 'ready') return;
@@ -54,6 +54,6 @@ export async function seedDemo(runtime: Runtime) {
 
   await ctx.transaction((tx) => writeServerValue(tx, DEMO_MARK, 'seeding'));
   const demo = await seedRoll(ctx);
-  for (const seed of PARTS) await seed(demo, runtime);
+  for (const seed of PARTS) if (!leftOut.includes(seed)) await seed(demo, runtime);
   await ctx.transaction((tx) => writeServerValue(tx, DEMO_MARK, 'ready'));
 }

@@ -50,7 +50,10 @@ export function diskFileStore(root: string): FileStore {
       const path = pathOf(key);
       const firstNewFolder = await makeRoom(key);
       try {
-        await pipeline(Buffer.isBuffer(bytes) ? [bytes] : bytes, createWriteStream(path, { flush: true }));
+        await pipeline(
+          Buffer.isBuffer(bytes) ? [bytes] : bytes,
+          createWriteStream(path, { flush: true, mode: 0o600 }),
+        );
         await syncFolders(dirname(path), dirname(firstNewFolder ?? path));
       } catch (error) {
         await remove(key);

@@ -47,6 +47,11 @@ export function connectSmtp({ url, from }: MailServer): MailChannel {
         throw responseCode >= 500 && code !== 'EAUTH' ? new FinalFailure(message) : new Error(message);
       }
     },
+    async check() {
+      await (await transport).verify().catch((error: unknown) => {
+        throw new Error(explain(error as SmtpError));
+      });
+    },
     close: () => void transport.then((open) => open.close()),
   };
 }

@@ -1,11 +1,15 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
+import { addBackup } from './backup';
+import { addConfirmRestore } from './confirm-restore';
+import { addDoctor } from './doctor';
 import { addExport } from './export';
 import { addImport } from './import';
 import { addJobs } from './jobs';
 import { addResetPassword } from './reset-password';
 import { addResetTwoStep } from './reset-two-step';
+import { addRestore } from './restore';
 import { addServe } from './serve';
 import { addSetup } from './setup';
 import { reportFailure } from './with-app';
@@ -21,6 +25,10 @@ addSetup(program);
 addImport(program);
 addExport(program);
 addJobs(program);
+addBackup(program);
+addRestore(program);
+addConfirmRestore(program);
+addDoctor(program);
 addResetPassword(program);
 addResetTwoStep(program);
 

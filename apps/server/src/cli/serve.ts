@@ -3,6 +3,7 @@ import type { Command } from 'commander';
 import { setupLink } from '#features/setup';
 import { conflict, readServerValue } from '#platform';
 import { serve } from '../platform/serve';
+import { warnAboutBackups } from './backup';
 import { untilStopped, withApp } from './with-app';
 
 /** Set in a database whose accounts have a published password. */
@@ -27,6 +28,7 @@ export function addServe(program: Command, webRoot: string) {
         const server = await serve(runtime, webRoot);
         await server.worker.start();
         console.log(`Rollbook is running at ${runtime.settings.PUBLIC_URL}`);
+        await warnAboutBackups(runtime.context());
         const link = await setupLink(runtime.context());
         if (link) console.log(`\nOpen this link to set it up. It works once:\n\n  ${link}\n`);
         await stopped;

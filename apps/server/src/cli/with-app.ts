@@ -1,5 +1,6 @@
 import { CommanderError } from 'commander';
 import { notFound, Refusal, type Context } from '#platform';
+import { runOwnCommand } from '../adapters/own-command';
 import { openApp } from '../app';
 import type { Runtime } from '../platform/runtime';
 import { readSettings } from '../platform/settings';
@@ -8,7 +9,7 @@ import { readSettings } from '../platform/settings';
 export async function withApp(
   work: (runtime: Runtime) => Promise<void>,
   environment = process.env,
-  surroundings?: Parameters<typeof openApp>[1],
+  surroundings: Parameters<typeof openApp>[1] = { runOwnCommand },
 ) {
   const runtime = await openApp(readSettings(environment), surroundings);
   await work(runtime).finally(() => runtime.close());

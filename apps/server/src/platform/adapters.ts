@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { BackupPlace } from '@rollbook/contract/backups';
 import type { GatewayKeys } from '@rollbook/contract/books';
 import type { DataStore } from '@tus/server';
 import type { MessagingAccount } from '@rollbook/contract/channels';
@@ -49,6 +50,8 @@ export interface Message {
 }
 
 export interface MailChannel extends MessageChannel<Message> {
+  /** Connects and signs in, and sends nothing. */
+  check(): Promise<void>;
   close(): void;
 }
 
@@ -84,6 +87,9 @@ export interface Adapters {
   connectGateway: (keys: GatewayKeys) => Promise<PaymentGateway>;
   openId: () => Promise<OpenId>;
   fileStore: FileStore;
+  backupStore: (place: BackupPlace) => Promise<FileStore>;
+  /** Runs `rollbook` in a process of its own. Missing where the server is part of another program, such as the demo. */
+  runOwnCommand?: (words: string[], signal: AbortSignal) => Promise<void>;
   /** Null where none is installed. */
   videoConverter: () => Promise<VideoConverter | null>;
   connectMail: (server: MailServer) => MailChannel;

@@ -8,6 +8,7 @@ import {
 } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { conflict } from './refusal';
 import type { Settings } from './settings';
 
 const CIPHER = 'aes-256-gcm';
@@ -66,6 +67,23 @@ export class Keys {
       decipher.final(),
     ]).toString();
   }
+}
+
+/** The server value by which a database knows its secret. */
+export const secretCheck = (keys: Keys) => ({ name: 'secret check', mark: keys.sign('secret check', '') });
+
+export const wrongSecret = () =>
+  conflict(
+    'ROLLBOOK_SECRET (or the file "secret" in the data folder) is not the one this database was made with.',
+  );
+
+/** The secret, which must fit a database with these server values. It never makes one. */
+export function existingSecret(settings: Settings, serverValues: string[][]) {
+  const { ROLLBOOK_SECRET, ROLLBOOK_DATA } = settings;
+  if (!ROLLBOOK_SECRET && !existsSync(join(ROLLBOOK_DATA, 'secret'))) throw wrongSecret();
+  const check = secretCheck(new Keys(settings));
+  if (!serverValues.some(([name, value]) => name === check.name && value === check.mark)) throw wrongSecret();
+  return ROLLBOOK_SECRET ?? secretIn(ROLLBOOK_DATA);
 }
 
 function secretIn(folder: string): string {

@@ -2,7 +2,10 @@ import type { Adapters, MailServer, MailChannel } from './adapters';
 import type { Reader, Tx } from './context';
 import { readServerValue, writeServerValue } from './server-values';
 
-const MAIL_SERVER = 'mail server';
+export const MAIL_SERVER = 'mail server';
+
+export const unsealMailServer = (keys: Reader['keys'], sealed: string) =>
+  JSON.parse(keys.decrypt(MAIL_SERVER, sealed)) as MailServer;
 
 /** The mail server of the moment: the one in the settings, or else the one the operator entered. */
 export class Mail {
@@ -14,7 +17,7 @@ export class Mail {
     const { SMTP_URL, MAIL_FROM } = ctx.settings;
     if (SMTP_URL && MAIL_FROM) return { url: SMTP_URL, from: MAIL_FROM };
     const sealed = await readServerValue(ctx, MAIL_SERVER);
-    return sealed ? (JSON.parse(ctx.keys.decrypt(MAIL_SERVER, sealed)) as MailServer) : null;
+    return sealed ? unsealMailServer(ctx.keys, sealed) : null;
   }
 
   async setServer(tx: Tx, server: MailServer | null) {

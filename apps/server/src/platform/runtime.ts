@@ -11,13 +11,12 @@ import { forgetOldKeys } from './http/idempotency';
 import type { Route } from './http/route';
 import type { AnyJob, Lane } from './jobs/job';
 import { forgetFailedJobs } from './jobs/failed';
-import { Keys } from './keys';
+import { Keys, secretCheck, wrongSecret } from './keys';
 import { Hub } from './live/hub';
 import type { Topic } from './live/topic';
 import { Mail } from './mail';
 import platformTables from './migrations/0001-platform';
 import noteFailures from './migrations/0231-failed-jobs';
-import { Refusal } from './refusal';
 import { claimServerValue, readServerValue } from './server-values';
 import type { Settings } from './settings';
 import type { Provision } from './slots';
@@ -61,14 +60,13 @@ const platform: Feature = {
   jobs: [forgetOldKeys, forgetOldThrottles, forgetFailedJobs],
 };
 
+export const migrationsOf = (features: Feature[]) =>
+  [platform, ...features].flatMap(({ migrations = [] }) => migrations);
+
 export async function openRuntime(wiring: Wiring): Promise<Runtime> {
   const features = [platform, ...wiring.features];
   const keys = new Keys(wiring.settings);
-  const database = await openDatabase(
-    wiring.settings,
-    features.flatMap(({ migrations = [] }) => migrations),
-    wiring.log,
-  );
+  const database = await openDatabase(wiring.settings, migrationsOf(wiring.features), wiring.log);
 
   const runtime: Runtime = {
     ...wiring,
@@ -92,15 +90,11 @@ export async function openRuntime(wiring: Wiring): Promise<Runtime> {
 
   if (await secretFits(runtime.context())) return runtime;
   await runtime.close();
-  throw new Refusal(
-    'conflict',
-    'ROLLBOOK_SECRET (or the file "secret" in the data folder) is not the one this database was made with.',
-  );
+  throw wrongSecret();
 }
 
 function secretFits(ctx: Context) {
-  const name = 'secret check';
-  const mark = ctx.keys.sign(name, '');
+  const { name, mark } = secretCheck(ctx.keys);
   return ctx.transaction(
     async (tx) => (await claimServerValue(tx, name, mark)) || (await readServerValue(tx, name)) === mark,
   );

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { BACKUP_SETTINGS, checkOffSite } from './backup-settings';
 import { CHANNEL_SETTINGS } from './channel-settings';
 import { IdentityProviders, type IdentityProvider } from './identity-providers';
 import { Refusal } from './refusal';
@@ -36,6 +37,7 @@ const Environment = z
       .url({ protocol: /^smtps?$/, error: 'must look like smtp://user:password@host:587' })
       .optional(),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+    ...BACKUP_SETTINGS,
     ...CHANNEL_SETTINGS,
     ...STORAGE_SETTINGS,
     TRUST_PROXY: z
@@ -68,6 +70,7 @@ const Environment = z
     path: ['APNS_KEY'],
     error: 'needs APNS_KEY_ID and APNS_TEAM_ID',
   })
+  .superRefine(checkOffSite)
   .transform((env) => ({ ...env, PUBLIC_URL: env.PUBLIC_URL ?? `http://localhost:${env.PORT}` }));
 
 export type Settings = z.output<typeof Environment> & { identityProviders: IdentityProvider[] };

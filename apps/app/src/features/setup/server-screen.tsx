@@ -2,6 +2,7 @@ import { communityPath } from '@rollbook/contract/links';
 import { operator } from '@rollbook/contract/setup';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { BackupsPanel } from '@/features/backups/backups-panel';
 import { CommunityRow } from '@/features/communities/community-row';
 import { ReachBanner } from '@/features/communities/reach-banner';
 import { FailedJobsPanel } from '@/features/jobs/failed-jobs-panel';
@@ -29,6 +30,7 @@ export function ServerScreen() {
         {(data) => (
           <>
             <ReachBanner reach={data.reach} />
+            <BackupsPanel />
             <MailPanel {...data} />
             <Communities />
             <FailedJobsPanel />

@@ -1,5 +1,15 @@
 import { randomInt } from 'node:crypto';
-import { conflict, invalid, job, later, letter, throttle, type Context, type Tx } from '#platform';
+import {
+  conflict,
+  invalid,
+  job,
+  later,
+  letter,
+  refuseOnHold,
+  throttle,
+  type Context,
+  type Tx,
+} from '#platform';
 import { findUserByEmail } from './queries';
 import type { CodePurpose } from './tables';
 
@@ -29,6 +39,7 @@ const wrongCode = () =>
 export async function checkCanSendCode(ctx: Context, subject: string) {
   if (!(await ctx.mail.isSetUp(ctx)))
     throw conflict('E-mail is not set up on this server, so no code can be sent.');
+  await refuseOnHold(ctx, 'E-mail is');
   await requestsInAnHour.spend(ctx, subject);
   await requestsInADay.spend(ctx, subject);
 }

@@ -16,6 +16,7 @@ export const accountsFeature: Feature = {
 
 export { createUser } from './commands/create-user';
 export { deleteUser } from './commands/delete-user';
+export { endEverySignIn } from './commands/end-sign-ins';
 export { lockOwnAccount } from './commands/lock-account';
 export { makeOperator } from './commands/make-operator';
 export { resetPassword } from './commands/reset-password';

@@ -1,4 +1,4 @@
-import { job, type Tx } from '#platform';
+import { isBeingBackedUp, job, later, type Tx } from '#platform';
 import { isStranger } from './receive';
 import { releasePlace, removeBytes, type StoredFile } from './store';
 
@@ -38,7 +38,11 @@ export async function deleteFiles(tx: Tx, ids: (string | null | undefined)[]) {
 export const removeStoredFiles = job(
   'remove stored files',
   { needs: 'storage', insistent: true },
-  async (ctx, { storagePaths }: { storagePaths: string[] }) => {
+  async (ctx, { storagePaths }: { storagePaths: string[] }): Promise<void> => {
+    if (await isBeingBackedUp(ctx))
+      return ctx.transaction((tx) =>
+        removeStoredFiles.enqueue(tx, { storagePaths }, later(tx.now, { minutes: 5 })),
+      );
     for (const storagePath of storagePaths) await removeBytes(ctx, storagePath);
   },
 );

@@ -20,6 +20,7 @@ export const filesFeature: Feature = {
 export { deleteFiles, disownFiles, recordFile } from './commands';
 export { describeDownload } from './download';
 export { attachFiles, idsOnlyIn, keepLoose, takeLoose, type Attachment } from './loose';
+export { dropUnfinishedUploads, NAMED_FILES } from './named';
 export { presentDocument, presentPicture, presentPublicPicture } from './present';
 export { receiveFile, receiveStaffFile, receiveUnreadFile } from './receive';
 export { storeFile, type StoredFile } from './store';

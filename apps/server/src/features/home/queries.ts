@@ -6,10 +6,12 @@ import { upcomingEvents } from '#features/events';
 import { listPosts } from '#features/feed';
 import { ownMemberships, standingOf } from '#features/members';
 import { verificationOf } from '#features/verification';
-import type { Context, Member, Reader, SignedIn } from '#platform';
+import { restoredFrom, type Context, type Member, type Reader, type SignedIn } from '#platform';
 
 export async function getMe(ctx: Context<SignedIn>) {
-  return { user: ctx.actor.user, memberships: await ownMemberships(ctx) };
+  const { user } = ctx.actor;
+  const restoreWaits = user.isOperator && (await restoredFrom(ctx)) !== null;
+  return { user, memberships: await ownMemberships(ctx), ...(restoreWaits && { restoreWaits }) };
 }
 
 export async function visitCommunity(ctx: Reader) {

@@ -1,7 +1,16 @@
 import { CHANNELS, type channels } from '@rollbook/contract/channels';
 import { communityPath } from '@rollbook/contract/links';
 import type { Input } from '@rollbook/contract/operation';
-import { conflict, letter, Refusal, throttle, type Context, type Member, type Reader } from '#platform';
+import {
+  conflict,
+  letter,
+  Refusal,
+  refuseOnHold,
+  throttle,
+  type Context,
+  type Member,
+  type Reader,
+} from '#platform';
 import { gatewayOf, messagingChannel, webhookOf } from './messaging/gateway';
 import { readNumber } from './messaging/numbers';
 import { letterheadOf } from './present';
@@ -27,6 +36,7 @@ export async function testChannel(ctx: Context<Member>, { channel, number }: Inp
   const { user } = ctx.actor;
   const { label } = CHANNELS[channel];
   if (!(await channelsSetUp(ctx))[channel]) throw conflict(`${label} is not set up.`);
+  await refuseOnHold(ctx, 'Messages are');
   await testMessages.spend(ctx, user.id);
 
   const from = letterheadOf(ctx);

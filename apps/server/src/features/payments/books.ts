@@ -51,6 +51,14 @@ export async function lockBooks(tx: Tx): ReturnType<typeof getBooks> {
   return lockBooks(tx);
 }
 
+/** After a restore, skips the numbers that were used since the backup. */
+export async function continueNumbersFrom(tx: Tx, next: { nextBill: number; nextCreditNote: number }) {
+  const books = await lockBooks(tx);
+  const lastBill = Math.max(books.lastBill, next.nextBill - 1);
+  const lastCreditNote = Math.max(books.lastCreditNote, next.nextCreditNote - 1);
+  await tx.db.updateTable('books').set({ lastBill, lastCreditNote }).execute();
+}
+
 export async function checkDayIsOpen(tx: Tx, on: string) {
   const { closedThrough } = await lockBooks(tx);
   if (on > tx.today) throw invalid({ on: 'Choose today or an earlier day.' });

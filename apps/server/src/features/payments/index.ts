@@ -20,7 +20,7 @@ export const paymentsFeature: Feature = {
 };
 
 export { handledBy, handles, handlesBills, keepsTheBooks } from './access';
-export { getBooks, lockBooks } from './books';
+export { continueNumbersFrom, getBooks, lockBooks } from './books';
 export { payUrlOf } from './cards/links';
 export { CARRIED_OVER, carriedBillsOf, carryOverBalances, removeCarriedBills } from './commands/carry-over';
 export { cancelBill } from './commands/forgive';

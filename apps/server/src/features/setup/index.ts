@@ -6,3 +6,4 @@ export const setupFeature: Feature = { migrations: [createSetup], routes };
 
 export { setupLink } from './first-run';
 export { checkOwner, foundWithOwner } from './found-community';
+export { reachOfLinks } from './queries';

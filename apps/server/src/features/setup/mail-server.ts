@@ -1,7 +1,7 @@
 import { unescape } from 'node:querystring';
 import type { Input } from '@rollbook/contract/operation';
 import type { operator } from '@rollbook/contract/setup';
-import { conflict, invalid, letter, type Context, type Reader, type Tx } from '#platform';
+import { conflict, invalid, letter, refuseOnHold, type Context, type Reader, type Tx } from '#platform';
 
 const PORTS = { tls: 465, startTls: 587 };
 
@@ -48,6 +48,7 @@ function checkChangeable({ settings }: Reader) {
 }
 
 export async function sendTestMail(ctx: Context, { to }: { to: string }) {
+  await refuseOnHold(ctx, 'E-mail is');
   const channel = await ctx.mail.channel(ctx);
   if (!channel) throw conflict('E-mail is not set up. Save a mail server first.');
   const paragraphs = [`Rollbook at ${ctx.settings.PUBLIC_URL} can send e-mail.`];

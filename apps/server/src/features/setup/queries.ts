@@ -8,7 +8,7 @@ import { describeMailServer } from './mail-server';
 export const hasOwner = async ({ db }: Reader) =>
   (await db.selectFrom('communities').select('id').limit(rowLimit(1)).execute()).length > 0;
 
-export function reachOfLinks({ settings }: Reader): Reach {
+export function reachOfLinks({ settings }: Pick<Reader, 'settings'>): Reach {
   const { hostname, protocol } = new URL(settings.PUBLIC_URL);
   if (/^((.+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/.test(hostname)) return 'this computer';
   return protocol === 'https:' ? 'https' : 'http';

@@ -32,7 +32,10 @@ export async function openDatabase(
   const engine = DATABASE_URL
     ? await (await import('./postgres')).openPostgres(DATABASE_URL, log)
     : (await import('./sqlite')).openSqlite(ROLLBOOK_DATA, log);
+  return databaseOn(engine, migrations, log);
+}
 
+export async function databaseOn(engine: Engine, migrations: Migration[], log: Logger): Promise<Database> {
   let communityTables = new Set<string>();
   const Compiler = scopedCompiler(engine.Compiler, (name) => communityTables.has(name));
   const handles = new WeakMap<Run, LRUCache<string, Kysely<Tables> & Db>>();

@@ -6,6 +6,8 @@ const CHANNEL = 'rollbook';
 /** NOTIFY takes under 8,000 bytes, and the envelope needs some. */
 const MAX_BYTES = 7500;
 const RECONNECT_MS = 1000;
+/** Every running server holds it, shared, which is how a restore knows of them. */
+export const SERVING_LOCK = `hashtext('rollbook server'), hashtext(current_schema())`;
 
 /** Carries messages between the servers on one database, by LISTEN and NOTIFY. */
 export class PostgresChannel {
@@ -42,7 +44,7 @@ export class PostgresChannel {
       this.#retry = setTimeout(() => void this.listen(onMessages, onGap).then(onGap, warn), RECONNECT_MS);
     });
     await listener.connect();
-    await listener.query(`listen ${CHANNEL}`);
+    await listener.query(`listen ${CHANNEL}; select pg_advisory_lock_shared(${SERVING_LOCK})`);
   }
 
   async close() {

@@ -13,7 +13,7 @@ const MAX_PREPARED = 1000;
 /** A broken connection, too many of them, or a server that is stopping or starting. */
 const AWAY = /^(08|53300|57P)/;
 /** A machine that dies closes nothing. Left to its defaults, PostgreSQL would keep that one's locks for two hours. */
-const NOTICE_DEAD_SERVERS =
+export const NOTICE_DEAD_SERVERS =
   'set tcp_keepalives_idle = 15; set tcp_keepalives_interval = 5; set tcp_keepalives_count = 3';
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Engine> {
@@ -92,7 +92,7 @@ function explain(error: unknown, Outage = DatabaseOutage): never {
 
 const statementNames = new Map<string, string>();
 
-function runnerFor(client: pg.Pool | pg.PoolClient): Run {
+export function runnerFor(client: pg.Pool | pg.ClientBase): Run {
   return async (text, parameters) => {
     if (statementNames.size < MAX_PREPARED && !statementNames.has(text))
       statementNames.set(text, `s${statementNames.size}`);

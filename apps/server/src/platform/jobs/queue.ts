@@ -3,6 +3,7 @@ import { withoutAddresses } from '../channels';
 import { later } from '../clock';
 import type { Db } from '../database/database';
 import { rowLimit } from '../database/paging';
+import { restoredFrom } from '../hold';
 import type { Runtime } from '../runtime';
 import type { PlatformTables } from '../tables';
 import { FinalFailure, retryDelay, type Lane } from './job';
@@ -46,7 +47,7 @@ export async function claimJob(runtime: Runtime, lane: Lane): Promise<JobRow | u
       .where('runAt', '<=', ctx.now)
       .orderBy('runAt')
       .limit(rowLimit(1));
-  if (!(await nextDue(ctx.db).executeTakeFirst())) return undefined;
+  if (!(await nextDue(ctx.db).executeTakeFirst()) || (await restoredFrom(ctx))) return undefined;
 
   return ctx.transaction(({ db }) =>
     db

@@ -1,4 +1,10 @@
-import type { SignedIn, Tx } from '#platform';
+import type { Db, SignedIn, Tx } from '#platform';
+
+/** For restored data, in which a sign-in that was ended, or a code that was used, would work again. */
+export async function endEverySignIn(db: Db) {
+  await db.deleteFrom('signIns').execute();
+  await db.deleteFrom('codes').execute();
+}
 
 export async function endSignIn(tx: Tx, signInId: string | undefined) {
   if (!signInId) return;

@@ -1,4 +1,4 @@
-import { conflict, later, newId, throttle, type Context } from '#platform';
+import { conflict, later, newId, refuseOnHold, throttle, type Context } from '#platform';
 import { getBooks } from '../books';
 import { lockBill } from '../commands/post';
 import type { BillRow, CheckoutRow } from '../tables';
@@ -14,6 +14,8 @@ const checkoutsOfOneBill = throttle('checkouts', { tries: 20, minutes: 60 });
 export async function openCheckout(ctx: Context, bill: BillRow, earlier: CheckoutRow[], returnUrl: string) {
   const { gateway: name } = await getBooks(ctx);
   if (!name) throw conflict(`${ctx.community.name} does not take cards.`);
+  // A bill that looks open may have been paid since the backup.
+  await refuseOnHold(ctx, 'Payments are');
   const { id: billId, balance: amount, currency } = bill;
   const usable = earlier.find(
     (one) => one.state === 'open' && one.gateway === name && one.amount === amount && ctx.now < one.expiresAt,

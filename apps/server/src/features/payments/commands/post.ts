@@ -1,6 +1,6 @@
 import { ENTRY_NAMES } from '@rollbook/contract/payments';
 import { logActivity } from '#features/members';
-import { found, newId, notFound, type Member, type Tx } from '#platform';
+import { found, newId, notFound, refuseOnHold, type Member, type Tx } from '#platform';
 import { handles } from '../access';
 import { lockBooks } from '../books';
 import { billCancelled, billSettled, billUnsettled } from '../facts';
@@ -66,8 +66,9 @@ export async function post(tx: Tx, before: BillRow, kind: Movement, amount: numb
   return { bill, entry };
 }
 
-async function nextCreditNote({ db }: Tx) {
-  const row = await db
+async function nextCreditNote(tx: Tx) {
+  await refuseOnHold(tx, 'Changes to bills are');
+  const row = await tx.db
     .updateTable('books')
     .set((eb) => ({ lastCreditNote: eb('lastCreditNote', '+', 1) }))
     .returning('lastCreditNote')

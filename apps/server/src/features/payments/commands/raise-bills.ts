@@ -2,7 +2,7 @@ import { addToDay } from '@rollbook/contract/calendar';
 import { sumOf, withTax, type Tax } from '@rollbook/contract/money';
 import type { Purpose } from '@rollbook/contract/payments';
 import { logActivities } from '#features/members';
-import { found, insertAll, newId, prepared, type Tx } from '#platform';
+import { found, insertAll, newId, prepared, refuseOnHold, type Tx } from '#platform';
 import { lockBooks } from '../books';
 import { NEVER, openingPosition } from '../position';
 import type { BillRow, Letterhead } from '../tables';
@@ -51,6 +51,7 @@ const setLastBill = prepared((db, counter: { lastBill: number }) => db.updateTab
 export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]> {
   if (drafts.length === 0) return [];
   const { db, today, community } = tx;
+  await refuseOnHold(tx, 'Payments are');
   const books = await lockBooks(tx);
   const letterheadId = await keepLetterhead(tx, books);
   const people = await readPayers(tx, { ids: drafts.map(({ membershipId }) => membershipId) });

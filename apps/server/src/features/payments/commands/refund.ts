@@ -1,6 +1,6 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { payments } from '@rollbook/contract/payments';
-import { found, invalid, newId, type Member, type Tx } from '#platform';
+import { found, invalid, newId, refuseOnHold, type Member, type Tx } from '#platform';
 import { checkDayIsOpen } from '../books';
 import { followCheckout } from '../cards/jobs';
 import { checkoutsOf, entriesOf } from '../queries';
@@ -13,6 +13,7 @@ import { postRefund } from './post-refund';
 export async function refundPayment(tx: Tx<Member>, input: Input<typeof payments.refund>) {
   const { id, entryId, amount, reason } = input;
   const bill = await lockHandledBill(tx, id);
+  await refuseOnHold(tx, 'Refunds are');
   const [entries, checkouts] = [await entriesOf(tx, id), await checkoutsOf(tx, id)];
   const receipt = found(entries.find((entry) => entry.id === entryId));
   const most = refundable(receipt, entries, checkouts);
