@@ -8,6 +8,8 @@ export const LIMITS = {
   /** What an owner may allow for the files that staff publish. */
   staffFileMegabytes: { least: 10, most: 500 },
   imagePixels: 100_000_000,
+  /** Such an image is held whole while it is read. */
+  progressiveImagePixels: 25_000_000,
   uploadQuotaBytes: 1024 * MB,
   /** Shared by everyone a community has not admitted. */
   strangersQuotaBytes: 10 * 1024 * MB,

@@ -8,7 +8,9 @@ import { feed } from '@rollbook/contract/feed';
 import { payments } from '@rollbook/contract/payments';
 import { operator } from '@rollbook/contract/setup';
 import { notify } from '#features/notifications';
+import { later } from '#platform';
 import { drawPdf } from '../../dev/pictures';
+import { pollCheckouts } from '../../src/features/payments/cards/jobs';
 import { startRelay } from '../rig/relay';
 import { setUp, type Rig } from '../rig/rig';
 import { fromTests, type Answer, type Guild, type Person } from '../rig/test-support';
@@ -60,16 +62,33 @@ export async function hangServices(trial: Trial) {
   }
   await Promise.all(waits);
 
+  if (trial.options.quick) trial.note('The quick form cuts short each pause of over a minute between tries.');
   const mendedAt = performance.now();
   for (const { relay } of services) relay.mend();
   await Promise.all(
     services.map(async ({ name, hasCaughtUp }) => {
-      const hasRecovered = await within(200, hasCaughtUp);
+      const hasRecovered = await within(trial.sized({ quick: 120, full: 20 * 60 }), async () => {
+        if (trial.options.quick) await endLongPauses(rig);
+        return hasCaughtUp();
+      });
       trial.check(`What waited for ${name} is done ${secondsSince(mendedAt)} after its return`, hasRecovered);
     }),
   );
   trial.checkNone('No error is logged', rig.errors());
 }
+
+const endLongPauses = ({ runtime }: Rig) =>
+  runtime.context().transaction(async ({ dbAcrossCommunities: db, now }) => {
+    const pastAnyLease = later(now, { seconds: 70 });
+    const dueNow = db.updateTable('jobs').set({ runAt: now });
+    await dueNow.where('lastError', 'is not', null).where('runAt', '>', pastAnyLease).execute();
+    const { numUpdatedRows } = await db
+      .updateTable('checkouts')
+      .set({ checkAt: now })
+      .where((eb) => eb.between('checkAt', pastAnyLease, later(now, { hours: 1 })))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) await dueNow.where('id', '=', pollCheckouts.name).execute();
+  });
 
 async function checkWaiters(trial: Trial, name: string, ...[ask, words]: NonNullable<Service['waiter']>) {
   const began = performance.now();

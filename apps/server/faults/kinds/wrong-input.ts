@@ -2,6 +2,7 @@ import { seededRandom } from '../../dev/large/random';
 import { describeLine } from '../rig/rig';
 import type { Trial } from '../trial';
 import { Campaign } from '../wrong-input/campaign';
+import { Judge } from '../wrong-input/judge';
 import { openStage, rowsOf } from '../wrong-input/stage';
 
 export async function sendWrongInput(trial: Trial) {
@@ -18,7 +19,8 @@ export async function sendWrongInput(trial: Trial) {
   await server.runJobs();
   const neighboursRows = await rowsOf(rig, neighbour);
 
-  const campaign = new Campaign(stage, neighbour, neighboursRows, seededRandom(trial.options.seed));
+  const judge = new Judge(rig.url);
+  const campaign = new Campaign(stage, judge, neighbour, neighboursRows, seededRandom(trial.options.seed));
   for (const entry of [...reads, ...writes]) await campaign.besiege(entry, each);
   await campaign.leaveWorld();
 
@@ -33,8 +35,8 @@ export async function sendWrongInput(trial: Trial) {
       .map(({ operation }) => operation.id)
       .filter((id) => id.startsWith(trial.options.operations) && !operations.has(id)),
   ]);
-  trial.checkNone('Each is answered, and none with a 5xx', campaign.failures.values());
-  trial.checkNone('No answer holds a hidden value, a stack trace, SQL or a path', campaign.leaks.values());
+  trial.checkNone('Each is answered, and none with a 5xx', judge.failures.values());
+  trial.checkNone('No answer holds a hidden value, a stack trace, SQL or a path', judge.leaks.values());
 
   const before = new Set(neighboursRows.map((row) => JSON.stringify(row)));
   const changed = (await rowsOf(rig, neighbour))

@@ -28,7 +28,7 @@ const MB = 1024 ** 2;
 
 type Scene = Writes & { rig: Rig; owner: Person };
 
-interface Attempt {
+export interface Attempt {
   what: string;
   /** What the server must say. */
   words: RegExp;
@@ -58,9 +58,11 @@ function pdfOf(sizeBytes: number): Upload {
   return { name: 'Large.pdf', bytes: bytes.slice(0, sizeBytes) };
 }
 
-const SIDE = Math.sqrt(LIMITS.imagePixels);
-const blank = (width: number) =>
-  sharp({ create: { width, height: SIDE, channels: 3, background: 'white' }, limitInputPixels: false });
+/** A square, but for `wider`. */
+function blank(pixels: number, wider = 0) {
+  const height = Math.sqrt(pixels);
+  return sharp({ create: { width: height + wider, height, channels: 3, background: 'white' } });
+}
 
 const images = (what: string, words: RegExp, count: number, draw: () => Promise<Buffer>): Attempt => ({
   what,
@@ -139,9 +141,10 @@ export const overTheLine: Record<Limit, Attempt | Attempt[]> = {
     },
   ],
   imagePixels: images('An image of 10,001 by 10,000', /^413 .*100 megapixels/, 1, () =>
-    blank(SIDE + 1)
-      .jpeg({ optimiseCoding: false })
-      .toBuffer(),
+    blank(LIMITS.imagePixels, 1).jpeg({ optimiseCoding: false }).toBuffer(),
+  ),
+  progressiveImagePixels: images('A progressive one of 5,001 by 5,000', /^413 .*25 megapixels/, 1, () =>
+    blank(LIMITS.progressiveImagePixels, 1).jpeg({ progressive: true }).toBuffer(),
   ),
   uploadQuotaBytes: request('An upload past a member’s quota', /^413 .*max 1 GB/, async (scene) => {
     const member = await scene.guild.member();
@@ -255,16 +258,10 @@ export const overTheLine: Record<Limit, Attempt | Attempt[]> = {
 
 /** The costliest things that are allowed, which must fit under the same cap. */
 export const withinTheLine: Attempt[] = [
-  {
-    ...images('Four photos of 100 megapixels at once', /^200 Taken$/, 4, () =>
-      blank(SIDE).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
-    ),
-    isSlow: true,
-  },
-  {
-    ...images('Four progressive ones', /^(200 Taken|413 .*)$/, 4, () =>
-      blank(SIDE).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
-    ),
-    isSlow: true,
-  },
+  images('Four photos of 100 megapixels at once', /^200 Taken$/, 4, () =>
+    blank(LIMITS.imagePixels).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+  ),
+  images('Four progressive ones of 25', /^200 Taken$/, 4, () =>
+    blank(LIMITS.progressiveImagePixels).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
+  ),
 ];

@@ -1,5 +1,3 @@
-import { maxHeaderSize } from 'node:http';
-import { LIMITS } from '@rollbook/contract/limits';
 import { PATH_PARAMETER, type Operation } from '@rollbook/contract/operation';
 import { groupBy } from '#platform';
 import type { Random } from '../../dev/large/random';
@@ -7,14 +5,13 @@ import { admits } from '../../src/platform/http/route';
 import { times } from '../trial';
 import { changeArguments, schemaOf } from './change-arguments';
 import { changeWire, wrongForm } from './change-wire';
+import type { Judge } from './judge';
 import { personIn, rowsOf, type Case, type Row, type Stage, type Values, type World } from './stage';
 import { Generator, type Schema } from './values';
-import { exchange, toWire, type Payload, type Wire } from './wire';
+import { toWire, type Payload, type Wire } from './wire';
 
 /** They share one valid call, and so also race for whatever it names. */
 const AT_ONCE = 8;
-const INSIDES =
-  /\bat \S+ \(\S+:\d+:\d+\)|node_modules|node:internal|\/tmp\/|SQLITE_|ENOENT|\b(from|into|update) \\?"[a-z_]+\\?" (where|set|\()|violates \w+ |invalid input syntax|Cannot read properties|is not a function/;
 
 const byTable = (rows: Row[]) =>
   groupBy(
@@ -29,11 +26,9 @@ interface Place {
   isAsBuilt: boolean;
 }
 
-/** Sends the changed calls, and keeps what is wrong with their answers: one example of each kind for each operation. */
+/** Makes valid calls, changes them, and has them judged. */
 export class Campaign {
   readonly tally = { sent: 0, followUps: 0, statuses: new Map<number, number>() };
-  readonly failures = new Map<string, string>();
-  readonly leaks = new Map<string, string>();
   readonly withoutStart: string[] = [];
   readonly #generator: Generator;
   readonly #neighboursRows: Map<string, Row[]>;
@@ -41,6 +36,7 @@ export class Campaign {
 
   constructor(
     private readonly stage: Stage,
+    private readonly judge: Judge,
     private readonly neighbour: World,
     neighboursRows: Row[],
     private readonly random: Random,
@@ -136,7 +132,7 @@ export class Campaign {
     if (target === 'wire')
       wire = { ...changeWire(this.#generator, wire), ...('host' in valid && { body: wire.body }) };
 
-    const { status, text } = await this.#judge(place, operation, persona, wire);
+    const { status, text } = await this.#send(place, operation, persona, wire);
     this.tally.sent++;
     this.tally.statuses.set(status, (this.tally.statuses.get(status) ?? 0) + 1);
     if (status === 200 && operation.method !== 'GET') {
@@ -168,40 +164,17 @@ export class Campaign {
   async #read(place: Place, operation: Operation, persona: string, args: Values) {
     const { slug, token } = personIn(place.world, persona);
     this.tally.followUps++;
-    await this.#judge(place, operation, persona, toWire(operation, args, { slug, token: token?.() }));
+    await this.#send(place, operation, persona, toWire(operation, args, { slug, token: token?.() }));
   }
 
-  async #judge(place: Place, operation: Operation, persona: string, wire: Wire) {
-    const answer = await exchange(this.stage.rig.url, wire);
-    const { status, text, headers } = answer;
-    const sent = `${wire.path} ${String(wire.body)}`;
-    const example = (what: string) => {
-      const { authorization: _token, ...others } = wire.headers;
-      const call = `${wire.method} ${sent}`.replace(
-        /(.{1,12}?)\1{9,}|[\uac00-\ud7a3]{9,}|(%\w\w){20,}/gsu,
-        '$1…',
-      );
-      return `${operation.id} as ${persona}: ${what}\n  ${JSON.stringify(call.slice(0, 500))} ${JSON.stringify(others).slice(0, 200)}`;
-    };
-
-    // The refusal of something far too large closes the connection, and may be lost with it.
-    const isCutShort =
-      status === 0 && (wire.path.length > maxHeaderSize || wire.body.length > LIMITS.jsonBytes);
-    if ((status === 0 && !isCutShort) || status >= 500)
-      this.failures.set(`${operation.id} ${status}`, example(`${status} ${text.slice(0, 80)}`));
-
+  #send(place: Place, operation: Operation, persona: string, wire: Wire) {
     const hidden = [
       ...this.neighbour.secrets.filter(({ seenBy }) => !seenBy.includes('newcomer')),
       ...place.world.secrets.filter(({ seenBy }) =>
         place.isAsBuilt ? !seenBy.includes(persona) : seenBy.length === 0,
       ),
     ];
-    const shown = (headers + text).toLowerCase();
-    const leak =
-      hidden.find((secret) => shown.includes(secret.text) && !sent.includes(secret.text))?.text ??
-      INSIDES.exec(text)?.[0];
-    if (leak) this.leaks.set(operation.id, example(leak));
-    return answer;
+    return this.judge.send(wire, { operation, persona, hidden: hidden.map(({ text }) => text) });
   }
 
   /** `like` is an id, or the name of a field such as `chapterIds`. */

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { encodeCursor } from '#platform';
 import { PASSWORD, testServer } from '#test';
 import { giveDevice } from '../reaching';
 import { opensAScreen } from '../screens';
@@ -53,6 +54,22 @@ test.each(cases)('who may call $operation.id, and what it gives away', async (en
     expect(verdictOf(atHome), "another community's owner, at their own address, with this one's ids").toBe(
       'refused',
     );
+  }
+});
+
+test('no list fails on a cursor that holds values of the wrong type', async () => {
+  const cursors = [1, 2, 3].flatMap((length) =>
+    ['x', 1e30].map((key) => encodeCursor(Array(length).fill(key))),
+  );
+  const lists = cases.filter(({ operation }) => operation.input?.shape?.after);
+  expect(lists.length).toBeGreaterThan(30);
+  for (const entry of lists) {
+    const [persona] = entry.allowed;
+    const input = await inputFor(entry, shared, persona);
+    const answers = await Promise.all(
+      cursors.map((after) => shared[persona].send(entry.operation, { ...input, after })),
+    );
+    expect.soft(Math.max(...answers.map(({ status }) => status)), entry.operation.id).toBeLessThan(500);
   }
 });
 

@@ -35,8 +35,8 @@ export async function storeFile(
   const mime = await judge(fileTypeFromBuffer(bytes), kinds, bytes.includes(PDF_END));
   const { full, thumb } = isImage(mime) ? await reencode(bytes, shape) : { full: bytes, thumb: null };
   const { id, storagePath } = await reservePlace(ctx);
+  await ctx.adapters.fileStore.put(storagePath, full);
   try {
-    await ctx.adapters.fileStore.put(storagePath, full);
     if (thumb) await ctx.adapters.fileStore.put(thumbPath(storagePath), thumb);
   } catch (error) {
     await removeBytes(ctx, storagePath);

@@ -20,6 +20,17 @@ const guild = await server.community();
 const member = await guild.member();
 const jpeg = await drawPortrait();
 
+const progressive = await sharp(jpeg).jpeg({ progressive: true }).toBuffer();
+
+/** The same JPEG, with another size in its header. */
+function claiming(original, width, height) {
+  const bytes = Buffer.from(original);
+  const frame = bytes.toString('latin1').search(/\xff[\xc0\xc2]/);
+  bytes.writeUInt16BE(height, frame + 5);
+  bytes.writeUInt16BE(width, frame + 7);
+  return bytes;
+}
+
 const padded = (size) => Buffer.concat([jpeg], size);
 const upload = (bytes, name = 'photo.jpg', options = {}) =>
   member.send(cards.setPhoto, { file: { name, bytes } }, options);
@@ -50,6 +61,13 @@ describe('an upload that fails leaves the database, the disk and the photo as th
     ['an empty file', Buffer.alloc(0), 400, 'This file is empty.'],
     ['one byte over the limit', padded(LIMITS.uploadBytes + 1), 413, 'File too large (max 10 MB)'],
     ['three times the limit', padded(LIMITS.uploadBytes * 3), 413, 'File too large (max 10 MB)'],
+    ['over 100 megapixels', claiming(jpeg, 10_001, 10_000), 413, 'Image too large (max 100 megapixels)'],
+    [
+      'over 25 megapixels that must be held whole',
+      claiming(progressive, 5001, 5000),
+      413,
+      'Image too large (max 25 megapixels when saved as progressive or interlaced)',
+    ],
     ['half an image', jpeg.subarray(0, jpeg.length / 2), 400, DAMAGED],
     ['noise after the first bytes', Buffer.from(jpeg).fill(7, 4), 400, DAMAGED],
   ])('%s', async ([, bytes, status, message]) => {
@@ -95,6 +113,15 @@ describe('an upload that fails leaves the database, the disk and the photo as th
 
   test('a request with no file', async () => {
     expect((await member.refusal(cards.setPhoto)).message).toMatch('in a part named "file"');
+  });
+
+  test('storage that does not answer, and is not waited for a second time', async () => {
+    const { fileStore } = guild.context().adapters;
+    const put = vi.spyOn(fileStore, 'put').mockRejectedValueOnce(new Refusal('unavailable', 'No answer'));
+    const remove = vi.spyOn(fileStore, 'remove');
+    onTestFinished(() => [put, remove].forEach((spy) => spy.mockRestore()));
+    expect((await upload(jpeg)).status).toBe(503);
+    expect(remove).not.toHaveBeenCalled();
   });
 
   test('a disk that fills between the image and its thumbnail', async () => {

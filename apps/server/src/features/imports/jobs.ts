@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { DAYS_TO_UNDO } from '@rollbook/contract/imports';
 import { deleteFiles } from '#features/files';
 import { job, later, newId, recurringJob, rowLimit, type Tx } from '#platform';
@@ -29,10 +28,13 @@ export const rehearsing = job('rehearse an import', {}, async (ctx, { id }: { id
       .executeTakeFirst();
   });
   const file =
-    row &&
-    (await ctx.db.selectFrom('files').select('storagePath').where('id', '=', row.fileId).executeTakeFirst());
+    row && (await ctx.db.selectFrom('files').selectAll().where('id', '=', row.fileId).executeTakeFirst());
   if (!row || !file) return;
-  const bytes = await buffer(await ctx.adapters.fileStore.read(file.storagePath));
+  // Gathering the pieces and then joining them would hold the file three times over.
+  const bytes = Buffer.alloc(file.sizeBytes);
+  let filled = 0;
+  for await (const piece of await ctx.adapters.fileStore.read(file.storagePath))
+    filled += (piece as Buffer).copy(bytes, filled);
   await rehearse(ctx.as(await importerOf(ctx, row.membershipId)), row, bytes);
 });
 

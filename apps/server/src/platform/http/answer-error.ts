@@ -5,13 +5,15 @@ import type { FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 import { brokeConstraint } from '../database/database';
 import { DatabaseOutage } from '../database/engine';
-import { Refusal } from '../refusal';
+import { invalid, Refusal } from '../refusal';
+
+const NOT_A_POSITION = 'This is not a position in this list.';
 
 /** The system's two, SQLite's two, and PostgreSQL's. */
 const NO_ROOM = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'];
 
 export function answerError(error: unknown, reply: FastifyReply, log: Logger) {
-  const body = describe(error);
+  const body = describe(hasForgedCursor(error, reply) ? invalid({ after: NOT_A_POSITION }) : error);
   // The route's pattern, not its address: an address can hold a signature or a search for a person.
   if (body.code === 'internal')
     log.error({ err: error, route: reply.request.routeOptions.url }, 'A request failed');
@@ -21,6 +23,10 @@ export function answerError(error: unknown, reply: FastifyReply, log: Logger) {
     .type('application/json')
     .send(body);
 }
+
+/** A cursor is the one input whose types no schema checks. PostgreSQL does, and calls a wrong one a data exception. */
+const hasForgedCursor = (error: unknown, { request }: FastifyReply) =>
+  /^22\w{3}$/.test((error as { code?: string }).code ?? '') && 'after' in (request.query as object);
 
 /** For a request that the HTTP parser gave up on, and which so has no reply. */
 export function answerUnreadable({ code = '' }: { code?: string }, socket: Socket) {

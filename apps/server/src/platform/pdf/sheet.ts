@@ -21,6 +21,8 @@ const INK = '#14202b';
 /** A PDF being drawn, in points from the top left. Shapes go to `doc`; words go through `text`, which knows every script. */
 export class Sheet {
   readonly doc: PDFKit.PDFDocument;
+  /** Fitting a long title measures it at many sizes, and again on each of hundreds of badges. */
+  readonly #widthsAtOnePoint = new Map<string, number>();
 
   constructor(options: PDFKit.PDFDocumentOptions) {
     this.doc = new PdfDocument({
@@ -85,10 +87,15 @@ export class Sheet {
   }
 
   #widthOf(line: string, size: number, weight: Weight) {
-    return runsOf(line, weight, 'ltr').reduce(
-      (sum, run) => sum + this.#use(run.font, size).widthOfString(run.text),
-      0,
-    );
+    const key = `${weight} ${line}`;
+    const width =
+      this.#widthsAtOnePoint.get(key) ??
+      runsOf(line, weight, 'ltr').reduce(
+        (sum, run) => sum + this.#use(run.font, 1).widthOfString(run.text),
+        0,
+      );
+    this.#widthsAtOnePoint.set(key, width);
+    return width * size;
   }
 
   #use(font: ReturnType<typeof runsOf>[number]['font'], size: number) {

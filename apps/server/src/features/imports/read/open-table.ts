@@ -4,6 +4,8 @@ import { invalid, readingsOfCsv, readingsOfXlsx, type Reading, type SheetRow } f
 import { senseOf } from './words';
 
 const ROWS_ABOVE_A_HEADER = 50;
+/** Whoever reads the rows keeps them, so a list with too many would use up the memory before it was refused. */
+const COUNT_AHEAD_AT = 110_000;
 const SECRET = /(^|[^a-z])(pass(word|wd|wort)?|pwd)($|[^a-z])/i;
 const MEANS_NOTHING = /^(-+|—|–|#?[Nn]\/[Aa]|NULL|\\N|0000-00-00( 00:00:00)?)$/;
 const SAVE_AGAIN = 'Save the list as .xlsx or CSV.';
@@ -74,7 +76,7 @@ export async function openTable(bytes: Buffer, encoding: string) {
   headers.splice(IMPORT_LIMITS.columns);
   const isSecret = headers.map((name) => SECRET.test(name) && !name.endsWith('field)'));
 
-  async function* rows(): AsyncGenerator<SheetRow> {
+  async function* rows({ isCounting = false } = {}): AsyncGenerator<SheetRow> {
     let count = 0;
     for await (const row of reading.rows()) {
       const cells = row.cells.map((cell, column) => (isSecret[column] ? '' : tidy(cell)));
@@ -82,6 +84,8 @@ export async function openTable(bytes: Buffer, encoding: string) {
       if (row.line <= headerLine || cells.every((cell, column) => cell === headers[column])) continue;
       if (cells.length > IMPORT_LIMITS.columns) throw tooMany('columns');
       if (++count > IMPORT_LIMITS.rows) throw tooMany('rows');
+      if (isCounting) continue;
+      if (count === COUNT_AHEAD_AT) await rows({ isCounting: true }).next();
       // In a workbook, a jotting beside the table shifts nothing.
       yield { line: row.line, cells: reading.sheet === null ? cells : cells.slice(0, headers.length) };
     }
