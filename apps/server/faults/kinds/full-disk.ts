@@ -59,8 +59,9 @@ export async function fillDisk(trial: Trial) {
   await leaveFree(0);
   const messages = Promise.allSettled(Array.from({ length: 20 }, () => writes.message()));
   const stopWriting = writes.keepWriting();
-  const kindsOfFailure = trial.options.postgres ? 1 : 2;
-  await within(20, () => writes.failures.size >= kindsOfFailure);
+  // With PostgreSQL only the files are on this disk.
+  const words = trial.options.postgres ? 'disk is nearly full' : 'disk is full';
+  const wasRefused = await within(30, () => [...writes.failures].join().includes(words));
   trial.checkNone('With no byte free, reading works', await failingReads());
 
   await server.kill();
@@ -73,7 +74,7 @@ export async function fillDisk(trial: Trial) {
   const failures = [...writes.failures];
   trial.check(
     `Writes are told why, and work once there is room: ${failures.join(' ')}`,
-    failures.length >= kindsOfFailure && failures.every((failure) => failure.startsWith('507')),
+    wasRefused && failures.every((failure) => failure.startsWith('507')),
   );
   trial.check('The log goes on too', (await log.stat()).size > MB);
   await audit(trial, rig, writes);

@@ -8,6 +8,7 @@ import { feed, feedTopics } from '@rollbook/contract/feed';
 import { home } from '@rollbook/contract/home';
 import { imports } from '@rollbook/contract/imports';
 import { library } from '@rollbook/contract/library';
+import type { ClientFrame } from '@rollbook/contract/live';
 import { members } from '@rollbook/contract/members';
 import { payments } from '@rollbook/contract/payments';
 import { percentile } from '../../bench/load';
@@ -60,10 +61,11 @@ export async function loadForLong(trial: Trial) {
 
   let deaf: Listener['socket'] | undefined;
   let deafSockets = 0;
-  /** Each ping is owed an answer, and this socket reads none. */
+  /** Each frame is owed an answer, and this socket reads none. */
   async function talkWithoutListening() {
     if (!deaf || deaf.readyState !== deaf.OPEN) (deaf = (await listen(deafSockets++)).socket).pause();
-    for (let pings = 0; pings < 200; pings++) deaf.ping(Buffer.alloc(125));
+    const frame: ClientFrame = { type: 'subscribe', topic: '名'.repeat(120) };
+    for (let frames = 0; frames < 50; frames++) deaf.send(JSON.stringify(frame));
   }
 
   const samples = { megabytes: [] as number[], descriptors: [] as number[] };

@@ -54,7 +54,7 @@ export class Campaign {
         start ??= await this.#startFor(entry, this.random.pick(allowed.length > 0 ? allowed : ['visitor']));
         const { place, persona, input } = start;
         if (sent === 0) place.rows = byTable(await rowsOf(this.stage.rig, place.world));
-        const statuses = await times(AT_ONCE, () =>
+        const statuses = await times(Math.min(AT_ONCE, requests - sent), () =>
           this.#sendChanged(place, operation, schema, persona, input),
         );
         if (statuses.includes(429)) await this.stage.reset();

@@ -71,9 +71,6 @@ export function serveSocket(runtime: Runtime, identify: Identify, socket: WebSoc
       .finally(() => waiting--);
   });
 
-  // The library answers each ping.
-  socket.on('ping', () => dropIfBehind(socket));
-
   socket.on('close', () => {
     clearTimeout(deadline);
     if (caller) byUser.remove(caller.userId, socket);
