@@ -5,7 +5,8 @@ import { setUp } from '../rig/rig';
 import { prepareWrites } from '../rig/writes';
 import { within, type Trial } from '../trial';
 
-const LONGEST_LIFE_MS = 700;
+/** A life is counted in writes, so that a slow machine gets as far as a fast one. */
+const LONGEST_LIFE = { writes: 20, thenMs: 100 };
 
 export async function killAtRandom(trial: Trial) {
   const kills = trial.sized({ quick: 4, full: 100 });
@@ -21,9 +22,9 @@ export async function killAtRandom(trial: Trial) {
   const stopWriting = writes.keepWriting();
   let killed = 0;
   for (; killed < kills; killed++) {
-    const before = tally.answered;
-    if (!(await within(60, () => tally.answered > before))) break;
-    await sleep(random.below(LONGEST_LIFE_MS));
+    const last = tally.answered + random.below(LONGEST_LIFE.writes);
+    if (!(await within(60, () => tally.answered > last))) break;
+    await sleep(random.below(LONGEST_LIFE.thenMs));
     await server.kill();
     server = await rig.start();
   }

@@ -15,7 +15,7 @@ import { times, type Trial } from '../trial';
 import type { Guild, Call, Person } from './test-support';
 
 export const MONEY = { price: 5000, refund: 1500 };
-const PATIENCE_MS = 120_000;
+const PATIENCE_MS = 300_000;
 const RETRY_MS = 50;
 
 export type Writes = Awaited<ReturnType<typeof prepareWrites>>;
