@@ -7,10 +7,15 @@ type ReadRange = (range: { start: number; end: number }) => Promise<Readable>;
 export class RemoteBlob extends Blob {
   constructor(
     private readonly read: ReadRange,
-    override readonly size: number,
+    private readonly sizeBytes: number,
     private readonly offset = 0,
   ) {
     super([]);
+  }
+
+  // @ts-expect-error -- Node's types call it a field, but it is a getter
+  override get size() {
+    return this.sizeBytes;
   }
 
   override slice(start = 0, end = this.size) {
