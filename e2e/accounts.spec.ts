@@ -50,7 +50,7 @@ test('signing up, with slips along the way, and proving the address', async ({ s
   await notSee(page, 'Confirm your e-mail address');
 });
 
-test('a link opened while signed out is kept through a password reset and sign-in', async ({
+test('a link opened while signed out is kept through a password reset and sign-in @two-servers', async ({
   server,
   guild,
   open,

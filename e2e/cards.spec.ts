@@ -43,7 +43,7 @@ async function memberWithPhoto(guild, details) {
 test.describe('with the camera allowed', () => {
   test.use({ permissions: ['camera'] });
 
-  test("check 5: a member's card scans green, and the same scan shows red once they are suspended", async ({
+  test("check 5: a member's card scans green, and the same scan shows red once they are suspended @two-servers", async ({
     guild,
     open,
     holdUp,

@@ -19,7 +19,7 @@ async function say(page, words) {
   await field(page, 'Write a message').press('Enter');
 }
 
-test('check 8: a second message is blocked until the request is accepted, and then both chat freely', async ({
+test('check 8: a second message is blocked until the request is accepted, and then both chat freely @two-servers', async ({
   guild,
   open,
 }) => {

@@ -32,7 +32,7 @@ async function choose(page, menu, item) {
   await text(dialog(page), item).click();
 }
 
-test('staff open a space; a member posts with a mention, an image and a poll; another reads, votes and answers, all live', async ({
+test('staff open a space; a member posts with a mention, an image and a poll; another reads, votes and answers, all live @two-servers', async ({
   guild,
   open,
 }) => {

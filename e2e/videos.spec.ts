@@ -22,7 +22,7 @@ function paddedClip(size) {
   return Buffer.concat([readClip(), box]);
 }
 
-test('a video is uploaded through a broken connection, and plays, seeks, goes fullscreen, floats and resumes', async ({
+test('a video is uploaded through a broken connection, and plays, seeks, goes fullscreen, floats and resumes @two-servers', async ({
   guild,
   open,
 }) => {
