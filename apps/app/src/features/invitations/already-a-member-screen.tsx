@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm, useRead } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
 import { useUserId } from '@/platform/session/session';
-import { Banner, CoverScreen, Field, Form, Text } from '@/ui';
+import { Banner, CoverScreen, Field, Form, Skeleton, Text } from '@/ui';
 
 export function AlreadyAMemberScreen() {
   return (
@@ -17,13 +17,23 @@ export function AlreadyAMemberScreen() {
 
 function FindRecord() {
   const { community, path } = useCommunity();
-  const email = useRead(home.me, {}, { enabled: useUserId() !== null }).data?.user.email;
+  const isSignedIn = useUserId() !== null;
+  const me = useRead(home.me, {}, { enabled: isSignedIn });
+  const email = me.data?.user.email;
   const [outcome, setOutcome] = useState<string>();
   const form = useForm(invitations.findRecord, {
     initial: { email },
     keepDraft: false,
     onDone: (answer) => (answer.outcome === 'attached' ? router.replace(path()) : setOutcome(answer.outcome)),
   });
+  // Or their own address would land in the field while they are typing another.
+  if (isSignedIn && !me.data && !me.problem) {
+    return (
+      <CoverScreen title="Already a member?" cover={community}>
+        <Skeleton blocks={[160]} />
+      </CoverScreen>
+    );
+  }
   return (
     <CoverScreen title="Already a member?" cover={community}>
       <Form
