@@ -13,7 +13,7 @@ export function diskFileStore(root: string): FileStore {
 
   let tusStore: Promise<DataStore> | undefined;
   const uploads = () =>
-    (tusStore ??= import('@tus/file-store').then((tus) => new tus.FileStore({ directory: root })));
+    (tusStore ??= import('./disk-uploads').then(({ DiskUploads }) => new DiskUploads({ directory: root })));
 
   async function remove(key: string) {
     await Promise.all([rm(pathOf(key), { force: true }), forgetUpload(key)]);

@@ -107,6 +107,8 @@ for (const [kind, open] of Object.entries(STORES)) {
       await append(other, 'a/video', 9 * MB);
       expect(await received(store, 'a/video')).toBe(large.length);
       await store.sealUpload('a/video');
+      expect(await received(other, 'a/video')).toBe(large.length);
+      await other.sealUpload('a/video');
       expect(await holds(other, 'a/video', large)).toBe(true);
       expect(await keysIn(store)).toEqual(['a/video']);
     });
