@@ -67,7 +67,7 @@ export async function contentsAt(environment) {
 /** The same contents with the differences that a restore is meant to make. */
 export function asRestored({ rows, files }, takenAt) {
   const hold = JSON.stringify({ name: 'restored from', value: takenAt });
-  const ended = { sign_ins: [], push_devices: [], codes: [], change_log: [] };
+  const ended = { sign_ins: [], push_devices: [], codes: [], arriving_files: [], change_log: [] };
   return { files, rows: { ...rows, ...ended, server_values: [...rows.server_values, hold].sort() } };
 }
 

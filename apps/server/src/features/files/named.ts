@@ -14,6 +14,8 @@ export const NAMED_FILES = `with named as not materialized (
 
 /** For restored data, which has the rows of such uploads but not their bytes. */
 export async function dropUnfinishedUploads(db: Db) {
+  // They may have arrived after the backup, and must not then be taken for orphans.
+  await db.deleteFrom('arrivingFiles').execute();
   const unfinished = await db
     .selectFrom('videoFiles')
     .select(['communityId', 'id'])
