@@ -1,12 +1,13 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { backUpToFile } from '../apps/server/src/features/backups';
 import { publishEvent, ticketAt } from '../apps/server/test/attending';
-import { addDocument, emptyPlaces, installationAt, restoreInto } from '../apps/server/test/backing-up';
+import { emptyPlaces, installationAt, restoreInto } from '../apps/server/test/backing-up';
 import { billFor } from '../apps/server/test/paying';
 import { startServer } from '../apps/server/test/start-server';
 import { button, checkpoint, dialog, expect, field, fill, link, notSee, see, test } from './support';
 
-test('the operator is warned about a single disk, and takes a backup', async ({ guild, open }) => {
+test('the operator is warned about a single disk, and takes a backup', async ({ server, guild, open }) => {
   const page = await open('/server', await guild.member({ isOperator: true }));
   await see(page, 'None yet');
   await see(page, 'Every backup is on the same disk as the data');
@@ -19,13 +20,7 @@ test('the operator is warned about a single disk, and takes a backup', async ({ 
   await checkpoint(page, 'backups-copies');
   await page.keyboard.press('Escape');
 
-  await addDocument(guild);
-  await guild.transaction(({ db }) =>
-    db
-      .updateTable('files')
-      .set({ sizeBytes: 2 ** 52 })
-      .execute(),
-  );
+  await writeFile(join(server.environment.ROLLBOOK_DATA, 'backups/pool'), 'in the way of a folder');
   await button(page, 'Back up now').click();
   await see(page, 'The last try failed');
   await checkpoint(page, 'backups-failed');

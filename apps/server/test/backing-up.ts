@@ -77,6 +77,13 @@ export async function addDocument(guild, words = 'Diploma') {
   return file;
 }
 
+/** Has the store list a file as larger than any disk. Gives the way to undo that. */
+export function inflate(fileStore, { storagePath }) {
+  const { list } = fileStore;
+  fileStore.list = () => [{ key: storagePath, sizeBytes: 2 ** 52 }];
+  return () => (fileStore.list = list);
+}
+
 /** The files under a folder, each with its path. */
 export async function filesUnder(folder) {
   const paths = (await readdir(folder, { recursive: true })).map((name) => join(folder, name));

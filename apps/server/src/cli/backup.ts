@@ -3,18 +3,17 @@ import type { Command } from 'commander';
 import {
   backUpToFile,
   placesIn,
-  riskInSettings,
   spellMissing,
   spellSize,
   takeCopies,
   type Installation,
 } from '#features/backups';
-import { backupFolderOf, conflict, restoredFrom, type Reader } from '#platform';
+import { backupFolderOf, conflict } from '#platform';
 import { findInstallation } from '../app';
 import { PASSPHRASE_LENGTH } from '../platform/backup-settings';
 import { readSettings } from '../platform/settings';
-import { ON_HOLD } from './confirm-restore';
 import { readPassword } from './read-password';
+import { keepHeapSmall } from './serve';
 
 interface Options {
   encrypt?: boolean;
@@ -33,6 +32,7 @@ export function addBackup(program: Command) {
     .action(async (file: string | undefined, options: Options, command: Command) => {
       if (file ? options.nightly : (options.encrypt ?? options.replace))
         command.error(`error: ${file ? '--nightly takes no file' : '--encrypt and --replace need a file'}`);
+      keepHeapSmall();
       const installation = await findInstallation(readSettings(process.env));
       const missing = await (file
         ? toFile(installation, resolve(file), options)
@@ -69,10 +69,4 @@ async function readNewPassphrase() {
   if (process.stdin.isTTY && (await readPassword('passphrase again')) !== passphrase)
     throw conflict('The two passphrases differ.');
   return passphrase;
-}
-
-/** What the operator is told when the server starts. */
-export async function warnAboutBackups(ctx: Reader) {
-  const warning = (await restoredFrom(ctx)) ? ON_HOLD : await riskInSettings(ctx.settings);
-  if (warning) console.log(warning);
 }

@@ -16,6 +16,7 @@ import { findInstallation } from '../app';
 import { readSettings } from '../platform/settings';
 import { ON_HOLD, spellInstant } from './confirm-restore';
 import { readPassword } from './read-password';
+import { keepHeapSmall } from './serve';
 
 type Options = Partial<Record<'offSite' | 'replace' | 'list' | 'check' | 'showSecret', boolean>> & {
   copy?: string;
@@ -34,6 +35,7 @@ export function addRestore(program: Command) {
     .option('--show-secret', "only print the backup's ROLLBOOK_SECRET")
     .action((file: string | undefined, options: Options, command: Command) => {
       if (!file === !options.offSite) command.error('error: give either a file, a folder or --off-site');
+      keepHeapSmall();
       return run(resolve(file ?? ''), options);
     });
 }

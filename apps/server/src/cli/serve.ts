@@ -1,9 +1,10 @@
 import { setFlagsFromString } from 'node:v8';
 import type { Command } from 'commander';
+import { riskInSettings } from '#features/backups';
 import { setupLink } from '#features/setup';
-import { conflict, readServerValue } from '#platform';
+import { conflict, readServerValue, restoredFrom } from '#platform';
 import { serve } from '../platform/serve';
-import { warnAboutBackups } from './backup';
+import { ON_HOLD } from './confirm-restore';
 import { untilStopped, withApp } from './with-app';
 
 /** Set in a database whose accounts have a published password. */
@@ -28,7 +29,10 @@ export function addServe(program: Command, webRoot: string) {
         const server = await serve(runtime, webRoot);
         await server.worker.start();
         console.log(`Rollbook is running at ${runtime.settings.PUBLIC_URL}`);
-        await warnAboutBackups(runtime.context());
+        const warning = (await restoredFrom(runtime.context()))
+          ? ON_HOLD
+          : await riskInSettings(runtime.settings);
+        if (warning) console.log(warning);
         const link = await setupLink(runtime.context());
         if (link) console.log(`\nOpen this link to set it up. It works once:\n\n  ${link}\n`);
         await stopped;

@@ -14,6 +14,7 @@ import {
   filesUnder,
   flipByte,
   givePassphrase,
+  inflate,
   installationAt,
   PASSPHRASE,
   restoreInto,
@@ -149,13 +150,7 @@ describe('the nightly backup', () => {
     const { guild, wait, status, operator, server } = await openSite();
     await wait({});
     await wait({ days: 1 });
-    const { id } = await addDocument(guild);
-    await guild.transaction(({ db }) =>
-      db
-        .updateTable('files')
-        .set({ sizeBytes: 2 ** 52 })
-        .execute(),
-    );
+    const deflate = inflate(server.runtime.adapters.fileStore, await addDocument(guild));
     await wait({ days: 3 });
     expect(await status()).toMatchObject({
       isRunning: false,
@@ -164,7 +159,7 @@ describe('the nightly backup', () => {
       warnings: [{ isGrave: true, text: expect.stringContaining('3 days old') }, {}],
     });
 
-    await guild.transaction((tx) => deleteFiles(tx, [id]));
+    deflate();
     await operator.call(backups.take);
     await server.runJobs();
     expect(await status()).toMatchObject({ failure: null, warnings: [{ isGrave: false }] });

@@ -23,8 +23,8 @@ export interface Source {
   /** Reading these to their end lets go of the database, so that it is not held while the files are copied. */
   parts: AsyncIterable<Part>;
   files: DiskSet;
-  /** About how much room the backup needs. */
-  neededBytes: number;
+  /** About how much room the backup needs, less the files that are stored already. */
+  neededBytes: (stored?: DiskSet) => Promise<number>;
 }
 
 export const nothingToBackUp = ({ DATABASE_URL, ROLLBOOK_DATA }: Settings) =>
@@ -36,8 +36,7 @@ export const secretOf = async (settings: Settings, snapshot: Snapshot) =>
 
 /** The caller holds the backup lock, which keeps the files of deleted rows in the store. */
 export async function withSource<T>(
-  { settings, now }: Installation,
-  isStored: (key: string) => boolean,
+  { settings, adapters, now }: Installation,
   work: (source: Source) => Promise<T>,
 ) {
   const files = await openDiskSet();
@@ -53,10 +52,15 @@ export async function withSource<T>(
       databaseBytes: await snapshot.sizeBytes(),
     } as const;
 
-    let neededBytes = header.databaseBytes * SHARE_OF_ROWS;
-    for await (const part of snapshot.read(NAMED_FILES, ['key', 'size']))
-      for (const [key, size] of JSON.parse(part) as [string, number][])
-        if (files.add(key) && !isStored(key)) neededBytes += size;
+    for await (const part of snapshot.read(NAMED_FILES, ['key']))
+      for (const [key] of JSON.parse(part) as [string][]) files.add(key);
+
+    async function neededBytes(stored?: DiskSet) {
+      let bytes = header.databaseBytes * SHARE_OF_ROWS;
+      for await (const { key, sizeBytes } of adapters.fileStore.list())
+        if (files.has(key) && !stored?.has(key)) bytes += sizeBytes;
+      return bytes;
+    }
 
     async function* parts() {
       for await (const rows of snapshot.read(NAMED_FILES, ['key'])) yield { rows };

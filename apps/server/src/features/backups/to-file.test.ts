@@ -12,6 +12,7 @@ import {
   contentsAt,
   emptyPlaces,
   givePassphrase,
+  inflate,
   installationAt,
   PASSPHRASE,
   restoreInto,
@@ -108,18 +109,11 @@ describe('a backup while serving', () => {
 
   test('checks for room first, and writes over no file unasked', async () => {
     await expect(backUpToFile(installation, first)).rejects.toThrow('add --replace');
-    const { id } = await addDocument(guild);
-    await guild.transaction(({ db }) =>
-      db
-        .updateTable('files')
-        .set({ sizeBytes: 2 ** 52 })
-        .where('id', '=', id)
-        .execute(),
-    );
+    const deflate = inflate(fileStore, document);
     await expect(backUpToFile(installation, first, { replace: true })).rejects.toThrow(
       /needs about .* free space/,
     );
-    await guild.transaction((tx) => deleteFiles(tx, [id]));
+    deflate();
     await check(first);
   });
 });

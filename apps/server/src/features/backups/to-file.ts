@@ -27,7 +27,7 @@ export async function backUpToFile(
 
   async function write({ header, parts, files: keys, neededBytes }: Source) {
     await rm(partial, { force: true });
-    await checkRoom(dirname(path), neededBytes);
+    await checkRoom(dirname(path), await neededBytes());
     const files = readFiles(installation, keys, missing);
     try {
       const archive = writeArchive({ header: { ...header, holdsFiles: true }, parts, files }, cipher);
@@ -40,7 +40,7 @@ export async function backUpToFile(
     }
   }
 
-  await withBackupLock(settings, () => withSource(installation, () => false, write));
+  await withBackupLock(settings, () => withSource(installation, write));
   // The note is only for `doctor`, and a full disk is a good reason to be taking this backup.
   await writeFile(noteIn(settings), now, { mode: 0o600 }).catch(() => undefined);
   return { sizeBytes: (await stat(path)).size, missing };

@@ -2,15 +2,15 @@ import type { Db } from '#platform';
 import { thumbPath } from './store';
 
 /**
- * Selects the `key` of everything that rows say is in the store, and its `size` where they know it. An upload that is
- * still arriving is left out. This also runs on data that is about to be upgraded, so it must fit every release's tables.
+ * Selects the `key` of everything that rows say is in the store. An upload that is still arriving is left out. This
+ * also runs on data that is about to be upgraded, so it must fit every release's tables.
  */
 export const NAMED_FILES = `with named as not materialized (
-    select storage_path, size_bytes, mime like 'image/%' or has_poster as has_thumb from files
+    select storage_path, mime like 'image/%' or has_poster as has_thumb from files
     left join video_files using (community_id, id) where state is null or state != 'uploading'
   )
-  select storage_path as key, size_bytes as size from named
-  union all select storage_path || '${thumbPath('')}', 0 from named where has_thumb`;
+  select storage_path as key from named
+  union all select storage_path || '${thumbPath('')}' from named where has_thumb`;
 
 /** For restored data, which has the rows of such uploads but not their bytes. */
 export async function dropUnfinishedUploads(db: Db) {

@@ -40,7 +40,8 @@ export const newerRelease = () =>
   conflict('This backup was made by a newer release of Rollbook. Install that release.');
 
 /** Room for a whole part, so that zlib's thread need not wait for the event loop on the way. */
-const ZLIB = { level: 1, chunkSize: 3 * 1024 * 1024, maxOutputLength: 500 * 1024 * 1024 };
+const PACKING = { level: 1, chunkSize: 400_000 };
+const UNPACKING = { chunkSize: 1_200_000, maxOutputLength: 500_000_000 };
 const PARTS_AT_ONCE = 3;
 const FILE_KEY = /^[\w-]+([/.][\w-]+)*$/;
 
@@ -59,7 +60,7 @@ export function writeArchive(
     let serial = 0;
     for await (const { table, rows } of parts) {
       const path = `${table ? `rows/${table.name}` : 'list'}/${String(++serial).padStart(6, '0')}.json.gz`;
-      compressing.push(promisify(gzip)(rows, ZLIB).then((bytes) => toEntry(path, bytes)));
+      compressing.push(promisify(gzip)(rows, PACKING).then((bytes) => toEntry(path, bytes)));
       if (compressing.length > PARTS_AT_ONCE) yield* await Promise.all(compressing.splice(0, 1));
     }
     yield* await Promise.all(compressing);
@@ -103,7 +104,7 @@ function checkedKey(key: string) {
 }
 
 async function inflate(bytes: Bytes) {
-  const text = await promisify(gunzip)(await gather(bytes), ZLIB).catch(() => undefined);
+  const text = await promisify(gunzip)(await gather(bytes), UNPACKING).catch(() => undefined);
   if (!text) throw new Damaged();
   return text.toString();
 }

@@ -38,7 +38,7 @@ export async function addCopy(
   const pooled = await openDiskSet();
   try {
     for await (const { key } of store.list(poolOf(series))) pooled.add(key.slice(poolOf(series).length));
-    const copy = await withSource(installation, pooled.has, (source) =>
+    const copy = await withSource(installation, (source) =>
       writeCopy(installation, { ...series, place, store, pooled }, source, reason),
     );
     const nights = place === 'folder' ? settings.BACKUP_KEEP : settings.BACKUP_S3_KEEP;
@@ -53,7 +53,8 @@ async function writeCopy(installation: Installation, shelf: Shelf, source: Sourc
   const { store, owner, series, cipher } = shelf;
   const { header, parts, files } = source;
   const { takenAt } = header;
-  if (shelf.place === 'folder') await checkRoom(backupFolderOf(installation.settings), source.neededBytes);
+  if (shelf.place === 'folder')
+    await checkRoom(backupFolderOf(installation.settings), await source.neededBytes(shelf.pooled));
 
   const name = [takenAt.slice(0, 16).replace(':', ''), reason, randomBytes(2).toString('hex')].join('-');
   const key = archiveKey({ owner, name });

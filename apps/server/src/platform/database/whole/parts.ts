@@ -1,4 +1,4 @@
-export const PART_BYTES = 2 * 1024 * 1024;
+export const PART_BYTES = 1024 * 1024;
 
 /** A row to a line, for whoever opens a backup by hand. */
 export const toPart = (rows: string[]) => `[\n${rows.join(',\n')}\n]\n`;
