@@ -208,6 +208,22 @@ describe('the nightly backup', () => {
     await expect(restoreInto(await emptyPlace('sqlite'), backup)).rejects.toThrow('damaged or incomplete');
   });
 
+  test('that a stop cuts short is taken after the next start', async () => {
+    const { wait, server, shelf } = await openSite();
+    await wait({});
+    server.runtime.adapters.runOwnCommand = async (_, signal) => {
+      void server.stopServing();
+      signal.throwIfAborted();
+    };
+    await wait({ days: 1 });
+    await server.stopServing();
+    expect(await listCopies(shelf)).toEqual([]);
+
+    const next = await startServer({ now: server.runtime.context().now, environment: server.environment });
+    await next.runJobs().finally(() => next.close());
+    expect(await listCopies(shelf)).toMatchObject([{ reason: 'nightly' }]);
+  });
+
   test('can be turned off, which the operator is told', async () => {
     const { wait, status, operator } = await openSite({ BACKUP_KEEP: '0' });
     await wait({});

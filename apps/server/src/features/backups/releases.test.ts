@@ -53,7 +53,9 @@ test.each(keptReleases())('the data folder of release %s opens whole', async (na
   for (const { path } of await filesUnder(join(folder, 'files')))
     files[relative(join(folder, 'files'), path)] = digestOf(await readFile(path));
 
-  const server = await startServer({ environment: { ...place, DATABASE_URL: '', ROLLBOOK_SECRET: '' } });
+  // The day on which it was made, since its memberships run out.
+  const now = rows.files.at(-1).uploaded_at;
+  const server = await startServer({ now, environment: { ...place, DATABASE_URL: '', ROLLBOOK_SECRET: '' } });
   onTestFinished(() => server.close());
   expect(rowsIn(folder)).toMatchObject(rows);
   expect((await contentsAt(place)).files).toEqual(files);

@@ -59,11 +59,11 @@ export async function afterBackupIfOlder<T>(installation: Installation & Release
       ageOfData(await migrationsIn(snapshot), installation) === 'older' ? originIn(snapshot) : undefined,
     );
   if (!(await originIfOlder())) return open();
+  log.info('An older release wrote this data. It is upgraded once any backup has finished');
 
   return withBackupLock(settings, async () => {
     const [origin, [place]] = [await originIfOlder(), placesIn(settings)];
     if (origin && place) {
-      log.info('Taking a backup before this release upgrades the data');
       await addCopy(installation, origin, place, 'upgrade').catch((error: unknown) => {
         throw new Refusal(
           'unavailable',
