@@ -3,7 +3,7 @@ import { globSync } from 'tinyglobby';
 const ID = /^[\da-f-]{36}$/;
 
 /** The app's routes below a community, each as its parts. */
-const ROUTES = globSync('**/[!_+]*.tsx', { cwd: 'apps/app/app/c/[slug]' }).map((file) =>
+export const ROUTES = globSync('**/[!_+]*.tsx', { cwd: 'apps/app/app/c/[slug]' }).map((file) =>
   file
     .replace(/\.tsx$/, '')
     .split('/')

@@ -57,8 +57,16 @@ export const ChatIndex = () => (
 
 export default function ChatScreen() {
   const { path, membership } = useCommunity();
-  const { id: openId } = useGlobalSearchParams();
+  const { id: openId } = useGlobalSearchParams<{ id?: string }>();
   const [box, setBox] = useState<keyof typeof EMPTY>('messages');
+  // Beside an open request, the list follows it into Messages once it is accepted.
+  const isRequest = useRead(chat.get, { id: openId ?? '' }, { enabled: false }).data?.can.answer;
+  const [requestId, setRequestId] = useState<string>();
+  if (isRequest && requestId !== openId) setRequestId(openId);
+  if (isRequest === false && requestId === openId) {
+    setRequestId(undefined);
+    setBox('messages');
+  }
   const list = useList(chat.list, { box });
   const waiting = useRead(chat.waiting, {}).data;
   const isOnline = useIsOnline();

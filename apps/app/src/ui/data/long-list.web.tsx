@@ -13,7 +13,7 @@ import { ruler, stepTowards } from './stretch';
 
 const AT_REST_AFTER_MS = 200;
 const SCREENS_AROUND = 1;
-const STEPS_A_SCREEN = 5;
+const STEPS_A_SCREEN = 7;
 
 /**
  * Draws the rows near the view, in transitions, which React breaks off every few milliseconds to let the page scroll.
@@ -31,7 +31,7 @@ export function LongList<Item>({
   const rows = useRef<HTMLDivElement>(null);
   const comingToRest = useRef<ReturnType<typeof setTimeout>>(undefined);
   const asked = useRef('');
-  const heights = useRef<number[]>([]);
+  const heights = useRef<(number | undefined)[]>([]);
   const [drawn, setDrawn] = useState({ first: 0, end: rowsInView, above: 0, below: 0 });
   const [isMoving, setMoving] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -41,6 +41,8 @@ export function LongList<Item>({
   function follow() {
     const view = scroller.current?.getScrollableNode() as HTMLElement | undefined;
     if (!view?.clientHeight || !rows.current || data.length === 0) return;
+    // With gaps, the array would become a dictionary, and adding it up would take many times as long.
+    while (heights.current.length < data.length) heights.current.push(undefined);
     for (const row of rows.current.children as HTMLCollectionOf<HTMLElement>)
       if (row.dataset.row) heights.current[Number(row.dataset.row)] = row.offsetHeight;
     const top = view.scrollTop - rows.current.offsetTop;

@@ -1,34 +1,18 @@
 import { imports } from '@rollbook/contract/imports';
-import { members, memberTopics, type ListedMember } from '@rollbook/contract/members';
+import { members, memberTopics } from '@rollbook/contract/members';
 import { roll } from '@rollbook/contract/roll';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useList, useLive, useRead } from '@/platform/api';
+import { useLive, useRead } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
 import { ExportButton } from '@/platform/export-button';
-import {
-  Button,
-  DataTable,
-  dotted,
-  EmptyState,
-  formatDay,
-  IconButton,
-  ListRow,
-  Row,
-  Screen,
-  SearchField,
-  StatusPill,
-  Text,
-  TickBox,
-  Toolbar,
-  useWidth,
-} from '@/ui';
+import { Button, IconButton, Row, Screen, SearchField, Text, TickBox, Toolbar, useWidth } from '@/ui';
 import type { Selected } from '../bulk/bulk-button';
 import { BulkProgress } from '../bulk/bulk-progress';
-import { expiryOf, formatPeople, statusOf } from '../words';
+import { formatPeople } from '../words';
 import { ColumnsButton, columnsOf, USUAL_COLUMNS } from './columns';
 import { Filters, SortChip } from './filters';
+import { RollTable } from './roll-table';
 import { ListsButton, useSavedLists } from './saved-lists';
 import { useRollView } from './use-roll-view';
 import { useSelection } from './use-selection';
@@ -40,7 +24,6 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
   const state = useRollView();
   const { view, filter, change } = state;
   const { sort, direction } = view;
-  const list = useList(members.list, { ...filter, sort, direction });
   const matching = useRead(roll.count, filter).data?.count;
   const choices = useRead(roll.choices, {}).data;
   const selected = useSelection(filter, matching);
@@ -48,7 +31,6 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
 
   const columns = view.columns ?? choices?.columns ?? USUAL_COLUMNS;
   const fields = choices?.fields ?? [];
-  const hrefOf = ({ id }: ListedMember) => path('admin', 'members', id);
   const add = { label: 'Add a person', icon: UserPlus, href: path('admin', 'members', 'new') };
   const exportButton = (
     <ExportButton operation={imports.exportRoll} filter={{ ...filter, sort, direction }} name="Members" />
@@ -126,34 +108,7 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
         </Row>
       </Row>
 
-      <DataTable
-        label="Members"
-        list={list}
-        columns={columnsOf(columns, fields)}
-        hrefOf={hrefOf}
-        selecting={selected}
-        sorting={{
-          by: sort ?? (view.q ? undefined : 'name'),
-          descending: direction === 'desc',
-          onChange: (by, descending) => change({ sort: by, direction: descending ? 'desc' : 'asc' }),
-        }}
-        empty={<EmptyState icon={Users} title="Nobody matches" text="Try fewer words, or remove a filter." />}
-        renderItem={(member) => (
-          <ListRow
-            href={hrefOf(member)}
-            title={member.name}
-            subtitle={dotted(
-              member.number,
-              sort === 'joined'
-                ? member.joinedOn && formatDay(member.joinedOn)
-                : sort === 'expiry'
-                  ? expiryOf(member)
-                  : member.category,
-            )}
-            trailing={<StatusPill {...statusOf(member)} />}
-          />
-        )}
-      />
+      <RollTable {...state} columns={columnsOf(columns, fields)} selected={selected} />
     </Screen>
   );
 }
