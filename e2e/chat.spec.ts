@@ -42,6 +42,8 @@ test('check 8: a second message is blocked until the request is accepted, and th
   await see(ben, 'Full Member');
   await button(ben, 'Accept').click();
   if (ben.viewportSize().width >= 1200) await expect(field(ben, 'Write a message')).toBeFocused();
+  if (ben.viewportSize().width >= 1200)
+    await expect(ben.getByRole('tab', { name: 'Messages', selected: true })).toBeVisible();
   await say(ben, 'Of course');
   for (const words of ['Is it <b>sound</b>?', 'Or not?']) await say(ada, words);
   await see(ada, 'Of course');

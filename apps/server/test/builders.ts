@@ -26,14 +26,14 @@ export function buildersFor(runtime, url) {
   async function community(settings = {}) {
     const creating = (tx) =>
       createCommunity(tx, { name: `Guild ${++made}`, slug: `guild-${made}`, ...settings });
-    return enter(await runtime.context().transaction(creating));
+    return enter(await runtime.context().transaction(creating), 'Full Member');
   }
 
   /** Gives a community that exists a category and an owner, and the builders of its people. */
-  async function enter(row) {
+  async function enter(row, category = `Category of ${++made}`) {
     const context = () => runtime.context(undefined, row);
     const transaction = (work) => context().transaction(work);
-    const { id: categoryId } = await transaction((tx) => createCategory(tx, { name: 'Full Member' }));
+    const { id: categoryId } = await transaction((tx) => createCategory(tx, { name: category }));
 
     /** Takes the columns of a membership, `duties` and `endsInDays`; and `account` for someone who has one already. */
     async function person({ account, name, email, emailProven = true, isOperator, ...details } = {}) {

@@ -22,7 +22,7 @@ export async function grow(world, rows) {
 let marks = 0;
 
 /** A new community, or an `existing` one, with one of every kind of person. */
-export async function buildWorld(server, existing) {
+export async function castWorld(server, existing) {
   const secrets = [{ text: '$argon2', seenBy: [] }];
   /** A unique word that only these personas may ever be shown. `erased`: it goes with `member`'s account. */
   const secret = (label, seenBy, { erased = false } = {}) => {
@@ -66,7 +66,12 @@ export async function buildWorld(server, existing) {
   );
   await rival.record({ name: secret('rival', ['outsider']) });
 
-  const world = { ...personas, server, guild, rival, officersChapterId: chapterId, secret, secrets };
+  return { ...personas, server, guild, rival, officersChapterId: chapterId, secret, secrets };
+}
+
+/** The same, with every feature's data. */
+export async function buildWorld(server, existing) {
+  const world = await castWorld(server, existing);
   for (const file of files) await file.seed?.(world);
   return world;
 }

@@ -15,6 +15,6 @@ export const cases = [
   { operation: memberFields.list, allowed: ON_RECORD, input: () => ({ scope: 'record' }) },
   { operation: memberFields.create, allowed, input: newField },
   { operation: memberFields.update, allowed, input: aField },
-  { operation: memberFields.reorder, allowed, input: () => ({ ids: ['licence'] }) },
+  { operation: memberFields.reorder, allowed, input: () => ({ ids: ['permit'] }) },
   { operation: memberFields.remove, allowed, input: aField },
 ];

@@ -30,7 +30,7 @@ export const cases = [
     allowed: OFFICE,
     async input(world) {
       const { id, version } = await aRecord(world);
-      return { id, version, phone: '020 7946 0000', values: { licence: 'L-1' } };
+      return { id, version, phone: '020 7946 0000', values: { permit: 'L-1' } };
     },
   },
   {
@@ -89,12 +89,12 @@ export const cases = [
 ];
 
 export async function seed({ owner, member: { id }, secret }) {
-  await owner.call(memberFields.create, { id: 'licence', label: 'Licence', kind: 'text', scope: 'record' });
+  await owner.call(memberFields.create, { id: 'permit', label: 'Permit', kind: 'text', scope: 'record' });
   const { version } = await owner.call(records.get, { id });
   await owner.call(records.update, {
     id,
     version,
-    values: { licence: secret('licence', [...OFFICE, 'member'], { erased: true }) },
+    values: { permit: secret('permit', [...OFFICE, 'member'], { erased: true }) },
   });
   await owner.call(records.attach, { id, file: aFile(secret('attached', OFFICE, { erased: true })) });
 }

@@ -33,7 +33,7 @@ export const cases = [
   {
     operation: roll.count,
     allowed: KEEPERS,
-    input: () => ({ status: 'active', fields: 'licence:filled:yes' }),
+    input: () => ({ status: 'active', fields: 'permit:filled:yes' }),
   },
   { operation: roll.rememberColumns, allowed: KEEPERS, input: () => ({ columns: 'number,email' }) },
   { operation: roll.lists, allowed: KEEPERS },
@@ -47,7 +47,7 @@ export const cases = [
   {
     operation: roll.fillField,
     allowed: KEEPERS,
-    input: async (world) => ({ selection: await aSelection(world), fieldId: 'licence', value: 'L-2' }),
+    input: async (world) => ({ selection: await aSelection(world), fieldId: 'permit', value: 'L-2' }),
   },
   { operation: roll.runs, allowed: STAFF },
   { operation: roll.stopRun, allowed: STAFF, input: aRun },
