@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { parse } from 'node:path';
 import { addToDay } from '@rollbook/contract/calendar';
 import { DUTY_HOLDERS } from './personas';
+import { tidyUp } from './tidy';
 
 /**
  * Each file in `cases/` covers one feature, and exports:
@@ -23,6 +24,7 @@ let marks = 0;
 
 /** A new community, or an `existing` one, with one of every kind of person. */
 export async function castWorld(server, existing) {
+  await tidyUp();
   const secrets = [{ text: '$argon2', seenBy: [] }];
   /** A unique word that only these personas may ever be shown. `erased`: it goes with `member`'s account. */
   const secret = (label, seenBy, { erased = false } = {}) => {
@@ -76,4 +78,7 @@ export async function buildWorld(server, existing) {
   return world;
 }
 
-export const inputFor = async ({ input }, world, persona) => (await input?.(world, world[persona])) ?? {};
+export async function inputFor({ input }, world, persona) {
+  await tidyUp();
+  return (await input?.(world, world[persona])) ?? {};
+}

@@ -1,11 +1,11 @@
 import { backups } from '@rollbook/contract/backups';
-import { onTestFinished } from 'vitest';
 import { describeRestore } from '#features/backups';
 import { liftHold, putOnHold } from '#platform';
+import { afterwards } from '../tidy';
 
 async function holdServer({ server: { runtime } }) {
   await runtime.context().transaction(({ db, now }) => putOnHold(db, now));
-  onTestFinished(() => runtime.context().transaction(({ db }) => liftHold(db)));
+  afterwards(() => runtime.context().transaction(({ db }) => liftHold(db)));
   return describeRestore(runtime.context());
 }
 

@@ -10,7 +10,7 @@ const KEEPERS = [...OFFICE, 'events'];
 const HOLDERS = ON_RECORD.filter((persona) => persona !== 'applicant');
 
 const aName = () => ({ name: newId() });
-const kindOf = (world) => (world.creditKind ??= creditKind(world.guild));
+const kindOf = (world) => (world.creditKind ??= creditKind(world.guild, 'Practice'));
 const theMember = ({ member }) => ({ membershipId: member.id });
 
 async function claimBy(world, membershipId) {
@@ -55,7 +55,7 @@ export const cases = [
   {
     operation: credits.renameKind,
     allowed: OFFICE,
-    input: async (world) => ({ id: await kindOf(world), name: 'CPD' }),
+    input: async (world) => ({ id: await kindOf(world), name: 'Practice' }),
   },
   {
     operation: credits.removeKind,

@@ -1,7 +1,7 @@
 import { operator, setup } from '@rollbook/contract/setup';
-import { onTestFinished } from 'vitest';
 import { PASSWORD } from '#test';
 import { EVERYONE } from '../personas';
+import { afterwards } from '../tidy';
 
 const community = () => ({ name: 'New', slug: crypto.randomUUID(), timeZone: 'UTC', currency: 'USD' });
 
@@ -9,7 +9,7 @@ const community = () => ({ name: 'New', slug: crypto.randomUUID(), timeZone: 'UT
 async function handOverMail({ server, operator: caller }) {
   const fields = { host: '127.0.0.1', port: server.smtp.port, sender: 'office@example.org' };
   const { settings } = server.runtime;
-  if (settings.SMTP_URL) onTestFinished(() => void (settings.SMTP_URL = server.smtp.url));
+  if (settings.SMTP_URL) afterwards(() => void (settings.SMTP_URL = server.smtp.url));
   settings.SMTP_URL = undefined;
   await caller.call(operator.setMail, fields);
   return fields;
