@@ -4,6 +4,7 @@ import { dayIn } from '@rollbook/contract/calendar';
 import { chat } from '@rollbook/contract/chat';
 import { comments } from '@rollbook/contract/comments';
 import { communities } from '@rollbook/contract/communities';
+import { credits } from '@rollbook/contract/credits';
 import { dues } from '@rollbook/contract/dues';
 import { feed } from '@rollbook/contract/feed';
 import fc from 'fast-check';
@@ -161,4 +162,38 @@ test('a large history is kept, says when it is old, and is replaced', async () =
     asOf: '2027-03-10T12:00:00.000Z',
   });
   await vi.waitFor(async () => expect(await valuesFor(guild.owner)).toMatchObject({ roll: 2 }), 10_000);
+});
+
+test('a long history is kept for a while, then says that it is being updated, and catches up', async () => {
+  const guild = await server.community();
+  const { id: personId } = await guild.member();
+  const { id: kindId } = await guild.owner.call(credits.createKind, { name: 'CPD' });
+  const earned = {
+    membershipId: personId,
+    kindId,
+    source: 'claim',
+    title: '',
+    quarters: 4,
+    earnedOn: '2027-03-01',
+  };
+  const earn = (from, count) =>
+    guild.transaction(({ db }) =>
+      insertAll(
+        db,
+        'credits',
+        Array.from({ length: count }, (_, at) => ({ sourceId: `${from + at}`, ...earned })),
+      ),
+    );
+  async function look() {
+    const { isUpdating, figures } = await guild.owner.call(analytics.get, { area: 'learning' });
+    return [isUpdating, figures.find(({ id }) => id === 'credits').value];
+  }
+
+  await earn(0, 30_000);
+  expect(await look()).toEqual([false, 30_000]);
+  await earn(30_000, 1);
+  expect(await look()).toEqual([false, 30_000]);
+  server.clock.advance({ minutes: 1 });
+  expect(await look()).toEqual([true, 30_000]);
+  await expect.poll(look).toEqual([false, 30_001]);
 });

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { testServer } from '#test';
+import { everyRow } from './every-row';
+import { insertAll } from './insert-all';
 import { openSqlite } from './sqlite';
 
 const server = await testServer();
@@ -30,7 +32,28 @@ test('the log is copied into the database and starts over while writes keep comi
   expect(errors).toEqual([]);
 });
 
-test.runIf(server.runtime.database.engine.name === 'sqlite').each(['email', 'sortName', 'number'])(
+const onSqlite = test.runIf(server.runtime.database.engine.name === 'sqlite');
+
+onSqlite('each batch of a whole table is read from where the last one ended', async () => {
+  const guild = await server.community();
+  const chapters = Array.from({ length: 1001 }, (_, at) => ({
+    id: `${at}`,
+    name: `${at}`,
+    sortName: `${at}`,
+  }));
+  await guild.transaction(({ db }) => insertAll(db, 'chapters', chapters));
+  const { db } = guild.context();
+  const sizes = [];
+  for await (const rows of everyRow(db, 'chapters')) sizes.push(rows.length);
+  const { sql } = JSON.parse(server.logs.at(-1));
+  const { rows } = await db.run(`explain query plan ${sql}`, sql.match(/\?/g));
+  expect([sizes, rows.map(({ detail }) => detail)]).toEqual([
+    [1000, 1],
+    [expect.stringContaining('AND id>?')],
+  ]);
+});
+
+onSqlite.each(['email', 'sortName', 'number'])(
   'hundreds of people are looked up by %s without reading the roll',
   async (column) => {
     const { db } = (await server.community()).context();

@@ -25,7 +25,9 @@ const begun = async (world, more) =>
     credits: await anHour(world),
     ...more,
   });
-const anHour = async (world) => [{ kindId: await (world.creditKind ??= creditKind(world.guild, 'Practice')), hours: 1 }];
+const anHour = async (world) => [
+  { kindId: await (world.creditKind ??= creditKind(world.guild, 'Practice')), hours: 1 },
+];
 
 const PUBLIC = { isPublic: true, tickets: [FOR_GUESTS] };
 const toRegister = shared('eventToRegister', ({ guild }) => publishEvent(guild));
