@@ -34,7 +34,7 @@ const { only, ...options } = new Command('npm run faults --')
   .addOption(new Option('--only <kinds...>').choices(names).default(names, 'all'))
   .option('--quick', 'a little of each', false)
   .option('--seed <number>', 'other moments and other input', Number, 1)
-  .option('--operations <prefix>', 'send wrong input only to the operations whose ids begin so', '')
+  .option('--operations <prefixes...>', 'send wrong input only to the operations whose ids begin so', [''])
   .option('--postgres <url>', 'run on this server, in schemas that are dropped afterwards')
   .parse()
   .opts<Omit<Options, 'serverEntry'> & { only: string[] }>();

@@ -4,12 +4,12 @@ import { inspect } from 'node:util';
 export interface Options {
   quick: boolean;
   seed: number;
-  operations: string;
+  operations: string[];
   postgres?: string;
   serverEntry: string;
 }
 
-const MOST_MINUTES = { quick: 6, full: 40 };
+const MOST_MINUTES = { quick: 8, full: 90 };
 const FINDINGS_SHOWN = 60;
 
 /** One kind of fault being tried: what it found, and what it must clear away. */

@@ -2,13 +2,13 @@ import { overTheLine, withinTheLine, type Attempt } from '../limits/attempts';
 import { canMeasure, CANNOT_MEASURE, peakMegabytes } from '../rig/memory';
 import { setUp, type Rig } from '../rig/rig';
 import { prepareWrites } from '../rig/writes';
-import { secondsSince, type Trial } from '../trial';
+import type { Trial } from '../trial';
 
 const CAP_MB = 512;
 /** What Node allows its heap in a container of that size. */
 const HEAP_MB = CAP_MB / 2;
-/** Generous, since it includes sending hundreds of megabytes on a busy machine. */
-const ANSWERED_WITHIN_MS = 60_000;
+/** Of the server's processor time, which a busy machine does not stretch. The slow ones send hundreds of megabytes. */
+const MOST_SECONDS = { usual: 5, slow: 30 };
 
 export async function crossLimits(trial: Trial) {
   if (!canMeasure) return trial.skip(CANNOT_MEASURE);
@@ -39,16 +39,18 @@ async function underTheCap(trial: Trial, rig: Rig, attempts: Attempt[]) {
   const watch = setInterval(enforceCap, 20);
   trial.atEnd(() => clearInterval(watch));
 
-  for (const { what, words, prepare } of attempts) {
+  for (const { what, words, prepare, isSlow } of attempts) {
     const send = await prepare(scene);
-    const began = performance.now();
+    const spentBefore = await server.processorMicroseconds();
     const said = await send().catch(String);
     enforceCap();
+    if (peak > CAP_MB || !server.isAlive())
+      return trial.check(`${what} ends the server, at ${peak} MB`, false);
+    const seconds = ((await server.processorMicroseconds()) - spentBefore) / 1e6;
     trial.check(
-      `${what} (${secondsSince(began)}): ${said}`,
-      words.test(said) && performance.now() - began < ANSWERED_WITHIN_MS,
+      `${what} (${seconds.toFixed(2)} s): ${said}`,
+      words.test(said) && seconds < MOST_SECONDS[isSlow ? 'slow' : 'usual'],
     );
-    if (peak > CAP_MB || !server.isAlive()) break;
   }
   trial.check(`Memory peaks at ${peak} MB, under the cap of ${CAP_MB}`, peak <= CAP_MB && server.isAlive());
   await server.kill();

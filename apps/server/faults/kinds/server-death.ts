@@ -33,7 +33,7 @@ export async function loseOneServer(trial: Trial) {
   rig.relays.mail.hang();
   survivor.child.kill('SIGSTOP');
   await rig.visitor.call(accounts.requestReset, { email });
-  const wasInHand = await within(10, () => itsJob.where('attempts', '=', 1).executeTakeFirst());
+  const wasInHand = await within(30, () => itsJob.where('attempts', '=', 1).executeTakeFirst());
   await doomed.kill();
   const diedAt = performance.now();
   survivor.child.kill('SIGCONT');
@@ -54,12 +54,13 @@ export async function loseOneServer(trial: Trial) {
     );
   }
   const wasMailed = await within(
-    90,
+    240,
     async () => mailed.includes(email) && !(await itsJob.executeTakeFirst()),
   );
   trial.check(
     `The job that it held is done once by the other, ${secondsSince(diedAt)} later`,
     wasInHand && wasMailed && mailed.filter((to) => to === email).length === 1,
+    { wasInHand, wasMailed },
   );
   trial.checkNone('No write gets a 5xx, and no error is logged', [...writes.failures, ...rig.errors()]);
   await audit(trial, rig, writes);

@@ -9,7 +9,9 @@ export async function sendWrongInput(trial: Trial) {
   const stage = await openStage(trial);
   const { rig, server } = stage;
   const each = Math.ceil(trial.sized({ quick: 1900, full: 100_000 }) / stage.cases.length);
-  const named = stage.cases.filter(({ operation }) => operation.id.startsWith(trial.options.operations));
+  const named = stage.cases.filter(({ operation }) =>
+    trial.options.operations.some((prefix) => operation.id.startsWith(prefix)),
+  );
   const wanted = named.filter(({ damages }) => !(damages && trial.options.quick));
   if (wanted.length < named.length)
     trial.skip(
@@ -33,7 +35,9 @@ export async function sendWrongInput(trial: Trial) {
   const answers = [...statuses].sort().map(([status, count]) => `${count} × ${status}`);
   const operations = new Set(wanted.map(({ operation }) => operation.id));
   trial.note(`${sent} changed requests to ${operations.size} operations: ${answers.join(', ')}`);
-  trial.note(`${followUps} valid reads of what those had stored`);
+  trial.note(`${campaign.reached.size} operations took some, and ${followUps} valid reads followed them`);
+  const unreached = [...operations].filter((id) => !campaign.reached.has(id));
+  if (!trial.options.quick && unreached.length > 0) trial.note(`These took none: ${unreached.join(', ')}`);
   trial.checkNone('Every operation has a valid call to start from', campaign.withoutStart);
   trial.checkNone('Each is answered, and none with a 5xx', judge.failures.values());
   trial.checkNone('No answer holds a hidden value, a stack trace, SQL or a path', judge.leaks.values());

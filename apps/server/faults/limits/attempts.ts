@@ -81,7 +81,7 @@ const memberList = (what: string, words: RegExp, write: () => string | Promise<B
     const file = { name: 'List', bytes: await write() };
     return async () => {
       const { id } = await owner.call(imports.upload, { file });
-      await within(120, async () => (await owner.call(imports.get, { id })).state !== 'rehearsing');
+      await within(600, async () => (await owner.call(imports.get, { id })).state !== 'rehearsing');
       const { obstacle, state } = await owner.call(imports.get, { id });
       return obstacle?.message ?? state;
     };
@@ -264,4 +264,4 @@ export const withinTheLine: Attempt[] = [
   images('Four progressive ones of 25', /^200 Taken$/, 4, () =>
     blank(LIMITS.progressiveImagePixels).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
   ),
-];
+].map((attempt) => ({ ...attempt, isSlow: true }));

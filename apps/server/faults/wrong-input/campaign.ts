@@ -29,6 +29,8 @@ interface Place {
 /** Makes valid calls, changes them, and has them judged. */
 export class Campaign {
   readonly tally = { sent: 0, followUps: 0, statuses: new Map<number, number>() };
+  /** The operations that took at least one changed call, whose own code was therefore reached. */
+  readonly reached = new Set<string>();
   readonly withoutStart: string[] = [];
   readonly #generator: Generator;
   readonly #neighboursRows: Map<string, Row[]>;
@@ -134,6 +136,7 @@ export class Campaign {
 
     const { status, text } = await this.#send(place, operation, persona, wire);
     this.tally.sent++;
+    if (status > 0 && status < 400) this.reached.add(operation.id);
     this.tally.statuses.set(status, (this.tally.statuses.get(status) ?? 0) + 1);
     if (status === 200 && operation.method !== 'GET') {
       place.isAsBuilt = false;

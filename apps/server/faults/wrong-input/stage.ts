@@ -38,6 +38,9 @@ export async function openStage(trial: Trial) {
     async prepare({ url }) {
       const provider = await startIdentityProvider(() => url);
       trial.atEnd(() => provider.close());
+      // It loads on its first request, which on a busy machine takes longer than the server waits.
+      for (const [name, issuer] of Object.entries(provider.environment))
+        if (name.endsWith('ISSUER')) await fetch(issuer);
       // Or the operator's calls about the mail server would all be refused at once.
       return { ...provider.environment, SMTP_URL: '' };
     },

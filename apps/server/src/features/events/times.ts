@@ -31,6 +31,7 @@ export const toVenueTimes = (event: EventRow) =>
 export function toInstants(plan: Times, zone: string) {
   const times = mapTimes(plan, (written, name) => {
     const time = DateTime.fromISO(written, { zone });
+    if (!time.isValid) throw invalid({ [name]: 'Enter a date and time.' });
     if (!HAS_OFFSET.test(written) && !written.startsWith(time.toFormat(ON_THE_CLOCK)))
       throw invalid({
         [name]: `The clocks in ${zone} skip ${written.slice(11, 16)} on that day. Choose another time.`,
