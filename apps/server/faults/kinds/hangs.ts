@@ -128,7 +128,7 @@ async function startBucket(trial: Trial) {
 }
 
 async function storage(rig: Rig, relay: Service['relay']): Promise<Service> {
-  const { owner } = await rig.community();
+  const { owner, id: itsFolder } = await rig.community();
   const { id: folderId } = await owner.call(library.createFolder, { name: 'Minutes', audience: EVERYONE });
   const document = { folderId, file: { name: 'Minutes.pdf', bytes: drawPdf('Minutes') } };
   const unwanted = await times(BACKLOG, () => owner.call(library.publish, document));
@@ -146,7 +146,7 @@ async function storage(rig: Rig, relay: Service['relay']): Promise<Service> {
       /^503 The file storage/,
     ],
     async hasCaughtUp() {
-      const stored = await Readable.from(rig.runtime.adapters.fileStore.list()).toArray();
+      const stored = await Readable.from(rig.runtime.adapters.fileStore.list(itsFolder)).toArray();
       return stored.length === 1 && (await download()).status === 200;
     },
   };

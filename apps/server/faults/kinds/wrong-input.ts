@@ -24,6 +24,10 @@ export async function sendWrongInput(trial: Trial) {
   // Many cases make their rows only when they are first asked for.
   for (const entry of reads) await stage.inputFor(entry, neighbour, entry.allowed[0] ?? 'owner');
   await server.runJobs();
+  // Those that are not yet due would change it later.
+  await rig.runtime
+    .context()
+    .transaction(({ db }) => db.deleteFrom('jobs').where('forCommunity', '=', neighbour.guild.id).execute());
   const neighboursRows = await rowsOf(rig, neighbour);
 
   const judge = new Judge(rig.url);

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 import getPort from 'get-port';
 import { pino } from 'pino';
 import { temporaryInstallation } from '../../dev/installation';
@@ -104,7 +105,7 @@ export async function setUp(trial: Trial, { postgres = trial.options.postgres, p
       runJobs: () =>
         (jobsRun = jobsRun.then(() => {
           child.send('run jobs');
-          return Promise.race([once(child, 'message'), exited]);
+          return Promise.race([once(child.stdout as Readable, 'data'), exited]);
         })),
     };
   }

@@ -14,7 +14,7 @@ await withApp(
     const { worker, stop } = await serve(runtime, webRoot);
     if (jobs === 'as they come') await worker.start();
     process.on('message', (message) => {
-      if (message === 'run jobs') void worker.drain().finally(() => process.send?.('done'));
+      if (message === 'run jobs') void worker.drain().finally(() => console.log('The jobs have run'));
     });
     console.log('Ready');
     await stopped;

@@ -2,6 +2,7 @@ import { PATH_PARAMETER, type Operation } from '@rollbook/contract/operation';
 import { groupBy } from '#platform';
 import type { Random } from '../../dev/large/random';
 import { admits } from '../../src/platform/http/route';
+import { fromTests } from '../rig/test-support';
 import { times } from '../trial';
 import { changeArguments, schemaOf } from './change-arguments';
 import { changeWire, wrongForm } from './change-wire';
@@ -9,6 +10,8 @@ import type { Judge } from './judge';
 import { personIn, rowsOf, type Case, type Row, type Stage, type Values, type World } from './stage';
 import { Generator, type Schema } from './values';
 import { toWire, type Payload, type Wire } from './wire';
+
+const { tidyUp } = await fromTests<{ tidyUp: () => Promise<void> }>('every-operation/tidy');
 
 /** They share one valid call, and so also race for whatever it names. */
 const AT_ONCE = 8;
@@ -67,6 +70,7 @@ export class Campaign {
     } catch (error) {
       this.withoutStart.push(`${operation.id}: ${String(error)}`);
     }
+    await tidyUp();
     if (operation.method === 'GET') return;
     await this.stage.reset();
     await this.stage.server.runJobs();
