@@ -2,7 +2,7 @@ import { MAY_LEAVE, type AtRisk } from '@rollbook/contract/analytics';
 import { addToDay } from '@rollbook/contract/calendar';
 import type { MemberFilter } from '@rollbook/contract/members';
 import type { PageInput } from '@rollbook/contract/schemas';
-import { criteriaOf, criterion, exportTable, FOR_LIFE, setMarks, withinReach } from '#features/members';
+import { criteriaOf, criterion, exportTable, FOR_LIFE, pageOfRoll, setMarks } from '#features/members';
 import {
   everyPage,
   readPage,
@@ -32,11 +32,8 @@ async function quietAndEnding(ctx: Reader, daysAhead = 0) {
 
 export const riskCriteria = async (ctx: Reader, { risk }: MemberFilter) => (risk ? quietAndEnding(ctx) : []);
 
-/** With `daysAhead`, also those who will be by then. */
-async function selectAtRisk(ctx: Reader, daysAhead = 0) {
-  const criteria = await quietAndEnding(ctx, daysAhead);
-  const lastDay = addToDay(ctx.today, { days: MAY_LEAVE.endsWithin + daysAhead });
-  const people = ctx.db
+const selectMarked = ({ db }: Reader) =>
+  db
     .selectFrom('memberships')
     .select((eb) => [
       'id',
@@ -46,16 +43,14 @@ async function selectAtRisk(ctx: Reader, daysAhead = 0) {
         .whereRef('membershipId', '=', 'memberships.id')
         .where('mark', '=', MARK)
         .as('tookPartOn'),
-    ])
-    .where((eb) => eb.between('expiresOn', ctx.today, lastDay))
-    .where((eb) => eb.and(criteria.map(({ condition }) => condition)));
-  return { people };
-}
+    ]);
 
-export async function listMayLeave(ctx: Reader<Member>, page: PageInput) {
-  const { people } = await selectAtRisk(ctx);
-  const query = people
-    .where(withinReach(ctx.actor, 'membership'))
+export const listMayLeave = (ctx: Context<Member>, { limit, after }: PageInput) =>
+  pageOfRoll(ctx, { limit, after, risk: 'may_leave', sort: 'expiry' }, (ids) => readAtRisk(ctx, ids));
+
+async function readAtRisk(ctx: Reader, ids: string[]) {
+  const query = selectMarked(ctx)
+    .where('id', 'in', ids)
     .select(['name', 'number', 'expiresOn', 'joinedOn', 'userId'])
     .select((eb) =>
       eb
@@ -70,19 +65,16 @@ export async function listMayLeave(ctx: Reader<Member>, page: PageInput) {
         .as('isOverdue'),
     );
   const aYearAgo = addToDay(ctx.today, { years: -1 });
-  return readPage(query, page, {
-    order: ['expiresOn', 'id'],
-    present: (row): AtRisk => ({
-      ...row,
-      reasons: Object.entries({
-        'Has never taken part': !row.tookPartOn,
-        [`Has not taken part for over ${MAY_LEAVE.quietFor} days`]: row.tookPartOn,
-        'Has no account': !row.userId,
-        'In their first year': row.joinedOn > aYearAgo,
-        'Has an overdue bill': row.isOverdue,
-      }).flatMap(([reason, holds]) => (holds ? reason : [])),
-    }),
-  });
+  return (await query.execute()).map((row): AtRisk => ({
+    ...row,
+    reasons: Object.entries({
+      'Has never taken part': !row.tookPartOn,
+      [`Has not taken part for over ${MAY_LEAVE.quietFor} days`]: row.tookPartOn,
+      'Has no account': !row.userId,
+      'In their first year': row.joinedOn > aYearAgo,
+      'Has an overdue bill': row.isOverdue,
+    }).flatMap(([reason, holds]) => (holds ? reason : [])),
+  }));
 }
 
 export const exportMayLeave = exportTable('Who may leave', listMayLeave, () => ({
@@ -122,7 +114,12 @@ async function lastDaysOf({ db, community }: Reader, ids: string[]) {
 
 async function markWhoTookPart(ctx: Context) {
   // A day ahead, so that nobody joins the list at midnight without having been looked at.
-  const { people } = await selectAtRisk(ctx, 1);
+  const criteria = await quietAndEnding(ctx, 1);
+  const people = selectMarked(ctx)
+    .where((eb) =>
+      eb.between('expiresOn', ctx.today, addToDay(ctx.today, { days: MAY_LEAVE.endsWithin + 1 })),
+    )
+    .where((eb) => eb.and(criteria.map(({ condition }) => condition)));
   const pageAfter = (after?: string) =>
     readPage(people, { limit: PEOPLE_AT_ONCE, after }, { order: ['expiresOn', 'id'] });
   for await (const page of everyPage(pageAfter)) {

@@ -3,12 +3,14 @@ import { addToDay } from '@rollbook/contract/calendar';
 import { FIGURES, type FigureId } from '@rollbook/contract/figures';
 import { NO_CHAPTER } from '@rollbook/contract/members';
 import { FOR_LIFE, NO_DAY } from '#features/members';
-import type { Member } from '#platform';
+import { remembered, type Member } from '#platform';
 import { reachFor } from './access';
 import { dayAsNumber, type History } from './history/history';
 import type { Ledger } from './history/ledger';
-import { firstOfEach, rowsHolding, rowsWithin, tally } from './rows';
+import { firstOfEach, rowsHolding, rowsWithin, sumOver, tally } from './rows';
 import { SOURCES } from './sources';
+
+const dayBefore = remembered((day: string) => addToDay(day, { days: -1 }));
 
 /** One figure as one viewer asked for it. Its number, charts, list and export all come from `#select`, so they agree. */
 export class Measure {
@@ -53,7 +55,7 @@ export class Measure {
   #select({ from, to }: Period) {
     const { history, ledger } = this;
     const { takenOn, unit } = FIGURES[this.id];
-    const last = takenOn === 'eve' ? addToDay(from, { days: -1 }) : takenOn === 'today' ? FOR_LIFE : to;
+    const last = takenOn === 'eve' ? dayBefore(from) : takenOn === 'today' ? FOR_LIFE : to;
     const mustHoldOn = takenOn && takenOn !== 'today' ? dayAsNumber(last) : 0;
     const { start, end } = ledger.rangeOf(takenOn ? NO_DAY : from, last);
     const people = ledger.person.values;
@@ -66,7 +68,7 @@ export class Measure {
 
   valueOf(rows: Int32Array) {
     const { values } = this.ledger.value;
-    return this.#result(rows.length, values.length && rows.reduce((sum, row) => sum + (values[row] ?? 0), 0));
+    return this.#result(rows.length, values.length && sumOver(rows, values));
   }
 
   get ofNothing() {

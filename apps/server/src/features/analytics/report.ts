@@ -72,6 +72,7 @@ export async function downloadReport(ctx: RequestContext<Member>, scope: Scope) 
           return [name, ...values, spellChange(figure, wording)];
         }),
       );
+      await setImmediate();
     }
 
     for (const [area, figures] of areas) {

@@ -40,6 +40,12 @@ export function firstOfEach(rows: Int32Array, people: Int32Array, peopleInAll: n
   return rows.subarray(0, count);
 }
 
+export function sumOver(rows: Int32Array, values: Float64Array) {
+  let sum = 0;
+  for (let at = 0, end = rows.length; at < end; at++) sum += values[rows[at] ?? 0] ?? 0;
+  return sum;
+}
+
 export function tally(
   rows: Int32Array,
   values: Float64Array,

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { Column, Ledger } from './ledger';
+import { Column } from './columns';
+import { Ledger } from './ledger';
 
 export type Kind =
   | 'onRoll'
@@ -66,6 +67,11 @@ class Numbered {
     return number;
   }
 
+  /** Nothing more will be added. */
+  seal() {
+    this.#numbers.clear();
+  }
+
   textOf(number = 0) {
     return this.texts[number] ?? '';
   }
@@ -112,7 +118,8 @@ export class History {
       tookPart.person.set(tookPart.addRow(day), person);
     }
     const ledger = this.ledgerOf(kind);
-    const row = ledger.addRow(day, subjectId);
+    const row = ledger.addRow(day);
+    if (subjectId) ledger.subject.set(row, subjectId);
     ledger.person.set(row, person);
     if (until) ledger.until.set(row, dayAsNumber(until));
     if (value) ledger.value.set(row, value);
@@ -120,6 +127,7 @@ export class History {
   }
 
   async seal() {
+    this.people.seal();
     for (const ledger of Object.values(this.#ledgers)) {
       ledger.seal();
       await setImmediate();
@@ -132,7 +140,7 @@ export class History {
       personId: this.people.textOf(ledger.person.values[row]),
       group: this.groups.textOf(ledger.group.values[row]),
       value: ledger.value.values[row] ?? 0,
-      subjectId: ledger.subjectOf(row),
+      subjectId: ledger.subject.get(row),
     };
   }
 }

@@ -1,31 +1,4 @@
-const ID_BYTES = 16;
-const ID_PARTS = /(.{8})(.{4})(.{4})(.{4})(.{12})/;
-
-/** A number for each row. It takes no room while they are all zero. */
-export class Column<Values extends Int32Array | Float64Array> {
-  values: Values;
-
-  constructor(private readonly Values: new (length: number) => Values) {
-    this.values = new Values(0);
-  }
-
-  set(row: number, value: number) {
-    if (value === 0) return;
-    if (row >= this.values.length) {
-      const longer = new this.Values(row * 2 + 1);
-      longer.set(this.values);
-      this.values = longer;
-    }
-    this.values[row] = value;
-  }
-
-  reorder(order: Int32Array) {
-    const before = this.values;
-    if (before.length === 0) return;
-    this.values = new this.Values(order.length);
-    order.forEach((row, at) => (this.values[at] = before[row] ?? 0));
-  }
-}
+import { Column, IdColumn } from './columns';
 
 /** Happenings of one kind, packed into columns. Once sealed, the rows of any period lie together, the latest first. */
 export class Ledger {
@@ -35,9 +8,7 @@ export class Ledger {
   readonly group = new Column(Int32Array);
   readonly value = new Column(Float64Array);
 
-  /** Each row's place in `#subjects`, counted from one. */
-  readonly #subject = new Column(Int32Array);
-  #subjects = Buffer.alloc(0);
+  readonly subject = new IdColumn();
 
   /** Until it is sealed: each day's last row, and for each row the one before it on its day. Both count from one. */
   readonly #lastOn = new Map<string, number>();
@@ -47,16 +18,10 @@ export class Ledger {
   readonly #days: { day: string; start: number }[] = [];
 
   /** Gives the new row, whose columns the caller fills. */
-  addRow(day: string, subjectId?: string) {
+  addRow(day: string) {
     const row = this.size++;
     this.#previous.set(row, this.#lastOn.get(day) ?? 0);
     this.#lastOn.set(day, this.size);
-    if (subjectId) {
-      if (this.#subjects.length < this.size * ID_BYTES)
-        this.#subjects = Buffer.concat([this.#subjects], this.size * ID_BYTES * 2);
-      this.#subjects.write(subjectId.replaceAll('-', ''), row * ID_BYTES, ID_BYTES, 'hex');
-      this.#subject.set(row, this.size);
-    }
     return row;
   }
 
@@ -68,7 +33,7 @@ export class Ledger {
       this.#days.push({ day, start });
       for (let row = this.#lastOn.get(day); row; row = previous[row - 1]) order[start++] = row - 1;
     }
-    for (const column of [this.person, this.until, this.group, this.value, this.#subject])
+    for (const column of [this.person, this.until, this.group, this.value, this.subject])
       column.reorder(order);
     this.#previous = new Column(Int32Array);
   }
@@ -92,12 +57,5 @@ export class Ledger {
 
   dayOf(row: number) {
     return this.#days.findLast(({ start }) => start <= row)?.day ?? '';
-  }
-
-  subjectOf(row: number) {
-    const end = (this.#subject.values[row] ?? 0) * ID_BYTES;
-    return end
-      ? this.#subjects.toString('hex', end - ID_BYTES, end).replace(ID_PARTS, '$1-$2-$3-$4-$5')
-      : null;
   }
 }
