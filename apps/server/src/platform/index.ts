@@ -36,7 +36,7 @@ export type { IdentityProvider } from './identity-providers';
 export * from './ids';
 export { listFailedJobs, retryFailedJobs } from './jobs/failed';
 export { forgetJobsHolding } from './jobs/forget';
-export { giveWayToUrgentJobs } from './jobs/give-way';
+export { giveWayToRequests, giveWayToUrgentJobs } from './jobs/give-way';
 export { FinalFailure, job, recurringJob, retryDelay } from './jobs/job';
 export { existingSecret } from './keys';
 export { letter } from './letter';

@@ -1,12 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
 import { loadMember } from '#features/members';
-import { brokeConstraint, found, type Context, type Member, type Reader } from '#platform';
+import { brokeConstraint, found, giveWayToRequests, type Context, type Member, type Reader } from '#platform';
 import { applyRows } from './apply';
 import { keep, KEPT, undoRows } from './undo';
 
-/** A batch is sized to take about this long before its commit, and others get a moment between two. */
-const BATCH_MS = 60;
-const PAUSE_MS = 4;
+/** A batch is sized to take about this long before its commit. */
+const BATCH_MS = 70;
 const BATCH_ROWS = { least: 100, most: 1000 };
 
 /** Whoever started an import, as if they still could: once begun, it finishes even if they lose their duty. */
@@ -61,7 +59,7 @@ export async function carryOn(outside: Context, id: string) {
     .executeTakeFirst();
   if (!row) return;
   const ctx = outside.as(await importerOf(outside, row.membershipId));
-  for (let size = BATCH_ROWS.least; size > 0; await setTimeout(PAUSE_MS)) {
+  for (let size = BATCH_ROWS.least; size > 0; await giveWayToRequests()) {
     try {
       size = await advance(ctx, id, size);
     } catch (error) {
