@@ -3,7 +3,7 @@ import type { Input } from '@rollbook/contract/operation';
 import type { PageInput } from '@rollbook/contract/schemas';
 import type { InferResult } from 'kysely';
 import { presentDocument } from '#features/files';
-import { exportTable, presentPerson, selectPeople, withinReach } from '#features/members';
+import { exportTable, numberCell, presentPerson, selectPeople, withinReach } from '#features/members';
 import { found, readPage, type Member, type Reader } from '#platform';
 
 const selectClaims = ({ db }: Reader) =>
@@ -61,7 +61,7 @@ export const exportClaims = exportTable('Claims', listClaims, () => ({
   Provider: ({ provider }) => provider,
   Day: ({ earnedOn }) => ({ day: earnedOn }),
   Kind: ({ kind }) => kind,
-  'Hours claimed': ({ hours }) => ({ decimal: String(hours) }),
+  'Hours claimed': ({ hours }) => numberCell(hours),
   Status: ({ status }) => status,
   Reason: ({ reason }) => reason,
 }));

@@ -1,7 +1,7 @@
 import { toDecimal } from '@rollbook/contract/money';
 import { METHOD_NAMES, type Bill } from '@rollbook/contract/payments';
 import type { Page } from '@rollbook/contract/schemas';
-import { exportTable, type Columns } from '#features/members';
+import { exportTable, numberCell, type Columns } from '#features/members';
 import type { Member, Reader } from '#platform';
 import { listBills } from './list';
 import { listDebts } from './reports/ageing';
@@ -29,7 +29,7 @@ const withMemberNumbers =
   };
 
 const BILL: Columns<Bill & { memberNumber: string | null }> = {
-  Bill: ({ number }) => ({ decimal: String(number) }),
+  Bill: ({ number }) => numberCell(number),
   Payer: ({ payer }) => payer.name,
   'Member number': ({ memberNumber }) => memberNumber,
   For: ({ title }) => title,
@@ -49,14 +49,14 @@ export const exportBills = exportTable('Bills', withMemberNumbers(listBills), ()
 export const exportDebts = exportTable('Debts', withMemberNumbers(listDebts), () => ({
   ...BILL,
   Owed: (debt) => money(debt.owed, debt),
-  'Days overdue': ({ daysOverdue }) => ({ decimal: String(daysOverdue) }),
+  'Days overdue': ({ daysOverdue }) => numberCell(daysOverdue),
 }));
 
 export const exportMovements = exportTable('Receipts', withMemberNumbers(listMovements), () => ({
   Day: ({ on }) => ({ day: on }),
   Method: ({ method }) => METHOD_NAMES[method],
   Reference: ({ reference }) => reference,
-  Bill: ({ bill }) => ({ decimal: String(bill.number) }),
+  Bill: ({ bill }) => numberCell(bill.number),
   Payer: ({ bill }) => bill.payer.name,
   'Member number': ({ memberNumber }) => memberNumber,
   Currency: ({ bill }) => bill.currency,
