@@ -13,6 +13,13 @@ const namesIn = async ({ context }) =>
 const addChapter = ({ db }, name) =>
   db.insertInto('chapters').values({ id: name, name, sortName: name }).execute();
 
+test('rows that are asked for once each come once each', async () => {
+  const club = await server.community();
+  await times(2, () => club.record());
+  const roles = club.context().db.selectFrom('memberships').select('role').distinct().orderBy('role');
+  expect(await roles.execute()).toEqual([{ role: 'member' }, { role: 'staff' }]);
+});
+
 describe("a community's handle", () => {
   test('reads its own rows alone, through aliases, joins, subqueries and "or"', async () => {
     const rows = await guild

@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteQueryCompiler, type QueryResult } from 'kysely';
+import { SqliteAdapter, SqliteQueryCompiler, type QueryResult, type SelectModifierNode } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import { Refusal } from '../refusal';
@@ -23,8 +23,9 @@ const decoders: Record<string, (value: unknown) => unknown> = {
 };
 
 class Compiler extends SqliteQueryCompiler {
-  protected override visitSelectModifier() {
+  protected override visitSelectModifier(node: SelectModifierNode) {
     // There is one writer, so FOR UPDATE and SKIP LOCKED have nothing to do.
+    if (node.modifier === 'Distinct') super.visitSelectModifier(node);
   }
 }
 
