@@ -79,6 +79,7 @@ export const MemberFilter = z.object({
     .enum(['met', 'on_track', 'short'])
     .optional()
     .describe('Active members, by this cycle’s requirement.'),
+  owes: z.enum(['unpaid', 'overdue']).optional().describe('Those who have such a bill.'),
   eventId: Id.optional().describe('Those who have a seat at this event, and its speakers.'),
   risk: z
     .enum(['may_leave'])

@@ -24,14 +24,14 @@ async function giveUpAll(tx: Tx, membershipId: string) {
 export const provisions = [
   memberDeparted.handle((tx, { membershipId }) => giveUpAll(tx, membershipId)),
 
-  filterCriteria.provide(async ({ db }, { eventId }) => {
+  filterCriteria.provide(({ db }, { eventId }) => {
     if (!eventId) return [];
     const attendees = db
       .selectFrom('registrations')
       .select('membershipId as id')
       .where('eventId', '=', eventId)
       .where('status', 'in', SEATED);
-    return [await criterion.isAmong(attendees)];
+    return [criterion.isAmong(attendees)];
   }),
 
   withAudiences.provide({

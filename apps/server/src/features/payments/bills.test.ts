@@ -10,6 +10,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { testServer, times } from '#test';
 import { billFor, payOffline } from '../../../test/paying';
 import { textOfPdf } from '../../../test/pdf-text';
+import { lastRun, namesMatching } from '../../../test/roll';
 import { move, openingPosition } from './position';
 
 const server = await testServer();
@@ -25,6 +26,27 @@ const bill = (id) => owner.call(payments.get, { id });
 const numbersOf = async (caller, filter) =>
   (await caller.call(payments.list, filter)).items.map(({ number }) => number);
 const reason = 'Agreed by the board';
+
+test('the member list and bulk actions find who owes money, once each, and not after they pay', async () => {
+  const [ada, bo] = [await guild.record({ name: 'Ada' }), await guild.record({ name: 'Bo' })];
+  const late = await billFor(guild, ada, 500, { dueOn: '2027-03-10' });
+  await billFor(guild, ada);
+  await payOffline(guild, await billFor(guild, bo), { amount: 1 });
+  await payOffline(guild, await billFor(guild, member));
+  const who = (owes) => namesMatching(owner, { owes });
+  expect([await who('unpaid'), await who('overdue')]).toEqual([['Ada', 'Bo'], []]);
+  server.clock.advance({ days: 1 });
+  expect(await who('overdue')).toEqual(['Ada']);
+
+  for (const [owes, people] of Object.entries({ overdue: 1, unpaid: 2 })) {
+    const lines = [{ description: 'Late fee', price: 100 }];
+    await owner.call(payments.raiseMany, { selection: { filter: { owes } }, lines, dueOn: '2027-04-01' });
+    await server.runJobs();
+    expect(await lastRun(owner)).toMatchObject({ total: people, done: people });
+  }
+  await payOffline(guild, late);
+  expect(await who('overdue')).toEqual([]);
+});
 
 test('a part payment leaves a balance, and an overpayment is kept and shown for refund', async () => {
   const id = await billFor(guild, member);

@@ -1,9 +1,12 @@
 import { currencyChanging } from '#features/communities';
-import { memberMoved, memberRenamed, personalData } from '#features/members';
+import { filterCriteria, memberMoved, memberRenamed, personalData } from '#features/members';
 import { invalid } from '#platform';
 import { lockBooks } from './books';
+import { debtorCriteria } from './debtors';
 
 export const provisions = [
+  filterCriteria.provide(debtorCriteria),
+
   personalData.provide({
     tables: ['bills', 'entries', 'cardRefunds'],
     async export({ db }, id) {

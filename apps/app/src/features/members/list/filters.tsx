@@ -13,6 +13,7 @@ const ACCOUNTS = {
   invited: { label: 'Invited' },
   signed_in: { label: 'Signed in' },
 };
+const DEBTS = { unpaid: { label: 'Has an unpaid bill' }, overdue: { label: 'Has an overdue bill' } };
 const EXPIRIES = [30, 90, -30, -90];
 
 export function Filters({ view, change, choices }: ViewState & { choices: RollChoices | undefined }) {
@@ -47,6 +48,12 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
         options={labelledOptions(ACCOUNTS)}
         value={view.account}
         onChange={(account) => change({ account })}
+      />
+      <FilterChip
+        label="Owes money"
+        options={labelledOptions(DEBTS)}
+        value={view.owes}
+        onChange={(owes) => change({ owes })}
       />
       {useCommunity().can({ id: 'credits.progress' }) && (
         <FilterChip

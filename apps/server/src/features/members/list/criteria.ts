@@ -19,8 +19,12 @@ export interface Criterion {
 
 /** Lists are read from the catalogue, which needs the same thing said its way. Whatever acts on people asks the database. */
 export interface FilterCriterion extends Criterion {
-  matching: Match;
+  /** One that takes a query is read only when a list needs it. */
+  matching: Match | { read: () => Promise<Match> };
 }
+
+export const matchingsOf = (criteria: FilterCriterion[]) =>
+  Promise.all(criteria.map(async ({ matching }) => ('read' in matching ? matching.read() : matching)));
 
 /**
  * The criterion with the fewest candidates, if any has few. No planner can know this, since it depends on the value

@@ -5,6 +5,7 @@ import { fieldsOf } from '../fields/definitions';
 import { readValues } from '../fields/values';
 import { presentRollEntry, selectStandings } from '../present';
 import { isWithinReach, rollCatalogue } from './catalogue';
+import { matchingsOf } from './criteria';
 import { criteriaOf } from './filter';
 
 const SORTED_BY = { name: 'sortName', joined: 'joinedOn', expiry: 'expiresOn' };
@@ -14,7 +15,7 @@ async function matchOf(ctx: Reader<Member>, filter: MemberFilter) {
   return match.all(
     match.words('record', prefixesIn(filter.q)),
     isWithinReach(ctx.actor, 'membership'),
-    ...criteria.map(({ matching }) => matching),
+    ...(await matchingsOf(criteria)),
   );
 }
 

@@ -1,12 +1,14 @@
 import type { MemberFilter } from '@rollbook/contract/members';
 import { expressionBuilder } from 'kysely';
 import { insertAll, match, prepared, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
-import type { FilterCriterion } from './criteria';
+import { matchingsOf, type FilterCriterion } from './criteria';
 
 // How a feature on a higher floor adds to the member filter: it marks people, and says which marks a filter asks for.
 
 export const filterCriteria =
-  slot<(ctx: Reader, filter: MemberFilter) => Promise<FilterCriterion[]>>('filterCriteria');
+  slot<(ctx: Reader, filter: MemberFilter) => FilterCriterion[] | Promise<FilterCriterion[]>>(
+    'filterCriteria',
+  );
 
 const eb = expressionBuilder<Tables, 'memberships'>();
 
@@ -38,25 +40,27 @@ export const criterion = {
     ),
   }),
   /** For a group that one index finds, and that needs no mark. The query gives each person once. */
-  isAmong: async (candidates: NonNullable<FilterCriterion['candidates']>): Promise<FilterCriterion> => ({
-    matching: match.oneOf(
-      'id',
-      (await candidates.execute()).map(({ id }) => id),
-    ),
+  isAmong: (candidates: NonNullable<FilterCriterion['candidates']>): FilterCriterion => ({
+    matching: {
+      async read() {
+        const ids = (await candidates.execute()).map(({ id }) => id);
+        return match.oneOf('id', ids);
+      },
+    },
     condition: eb(unindexed('memberships.id'), 'in', candidates),
     candidates,
     isExact: true,
   }),
   all: (...all: FilterCriterion[]): FilterCriterion => ({
-    matching: match.all(...all.map(({ matching }) => matching)),
+    matching: { read: async () => match.all(...(await matchingsOf(all))) },
     condition: eb.and(all.map(({ condition }) => condition)),
   }),
   any: (...any: FilterCriterion[]): FilterCriterion => ({
-    matching: match.any(...any.map(({ matching }) => matching)),
+    matching: { read: async () => match.any(...(await matchingsOf(any))) },
     condition: eb.or(any.map(({ condition }) => condition)),
   }),
-  not: ({ matching, condition }: FilterCriterion): FilterCriterion => ({
-    matching: match.not(matching),
-    condition: eb.not(condition),
+  not: (opposite: FilterCriterion): FilterCriterion => ({
+    matching: { read: async () => match.not(match.all(...(await matchingsOf([opposite])))) },
+    condition: eb.not(opposite.condition),
   }),
 };
