@@ -49,6 +49,13 @@ test('a member renews in two taps; a card is declined, and then one is taken', a
   await see(page, 'Paid. Thank you.');
   await checkpoint(page, 'payments-paid');
 
+  // However late Home's answer comes, its saved copy must not ask for the money again.
+  await page.route('**/api/v1/c/guild/home', () => undefined);
+  await link(page, 'Go to Home').click();
+  await expect(heading(page, 'Home')).toBeVisible();
+  await expect(button(page, 'Renew')).toHaveCount(0);
+  await page.unrouteAll();
+
   await billFor(guild, member, 4500);
   await page.goto('/c/guild/payments');
   await see(page, 'US$45.00 to pay');

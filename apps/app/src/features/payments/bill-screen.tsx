@@ -1,8 +1,8 @@
-import { memberTopics } from '@rollbook/contract/members';
 import { NOT_COMPLETED, payments, type BillDetail } from '@rollbook/contract/payments';
 import { useLocalSearchParams } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { refresh, useLive, useRead } from '@/platform/api';
+import { useEffect } from 'react';
+import { forgetOutdated, refresh, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { isFromAppStore, leaveToPay } from '@/platform/device/checkout';
@@ -11,9 +11,9 @@ import { BillFace, History } from './bill-parts';
 
 export function BillScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { path, membership } = useCommunity();
-  const query = useRead(payments.get, { id });
-  useLive(membership && memberTopics.member(membership.id), [payments.get]);
+  const { path } = useCommunity();
+  // Someone back from the checkout must not see the bill as it was before they paid.
+  const query = useRead(payments.get, { id }, { waitForNews: true });
   return (
     <Screen title={`Bill ${query.data?.number ?? ''}`} back={path('payments')} onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<Skeleton blocks={[220, 120]} />}>
@@ -42,6 +42,20 @@ export function BillScreen() {
 /** The checkout returns here, so this leads on to what was bought. */
 function Settled({ bill: { status, purpose, subjectId } }: { bill: BillDetail }) {
   const { path } = useCommunity();
+  const isOnline = useIsOnline();
+  // What was saved before the payment would ask for it again, for as long as a poor connection takes to answer.
+  useEffect(() => {
+    const bought = { id: subjectId };
+    if (isOnline)
+      forgetOutdated({
+        'home.get': {},
+        'dues.renewal': {},
+        'payments.mine': {},
+        'courses.get': bought,
+        'events.get': bought,
+      });
+  }, [isOnline, subjectId]);
+
   const onward = {
     dues: { label: 'Go to Home', href: path() },
     course: subjectId && { label: 'Open the course', href: path('courses', subjectId) },

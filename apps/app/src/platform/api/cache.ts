@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Operation } from '@rollbook/contract/operation';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import { partialMatchKey, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { clearPictures } from '../device/pictures';
 import { BUILD } from '../device/updates';
@@ -61,6 +61,15 @@ export async function refresh(operations?: readonly Operation[], { unasked = fal
     fetchStatus: 'fetching',
   });
   await queryClient.invalidateQueries({ predicate });
+}
+
+/** Drops these answers where they are off screen and known to be out of date, for when showing one would mislead. */
+export function forgetOutdated(answers: Record<Operation['id'], object>) {
+  void queryClient.resetQueries({
+    type: 'inactive',
+    predicate: ({ queryKey: [id, , , args], state }) =>
+      state.isInvalidated && Object.entries(answers).some((answer) => partialMatchKey([id, args], answer)),
+  });
 }
 
 /** For a list that has closed. It opens at its top next time, and must not wait for every page that it once had. */

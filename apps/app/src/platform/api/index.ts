@@ -1,5 +1,5 @@
 export { useLive } from '../live/use-live';
-export { refresh, wasRefused } from './cache';
+export { forgetOutdated, refresh, wasRefused } from './cache';
 export { call, type PickedFile } from './call';
 export { ApiError } from './http';
 export { patchCached } from './patch';

@@ -31,10 +31,11 @@ function useSharedOptions(args: { q?: string }, { save = !args.q, ...options }: 
   return { ...options, subscribed: useIsShown(), gcTime: save ? KEPT_MS : BRIEFLY_MS };
 }
 
+/** With `waitForNews`, a saved answer shows only where no newer one is on its way. */
 export function useRead<Op extends Operation>(
   operation: Op,
   args: Args<Op>,
-  options: ReadOptions = {},
+  { waitForNews, ...options }: ReadOptions & { waitForNews?: boolean } = {},
 ): Loaded<Output<Op>> & { fetchedAt: number } {
   const viewpoint = useViewpoint();
   const query = useQuery({
@@ -42,7 +43,8 @@ export function useRead<Op extends Operation>(
     queryKey: keyOf(operation, viewpoint, args),
     queryFn: () => call(operation, args as CallArgs<Op>, viewpoint),
   });
-  return { ...toLoaded(query.data, query), fetchedAt: query.dataUpdatedAt };
+  const isWaiting = waitForNews && query.isFetching && !query.isFetchedAfterMount;
+  return { ...toLoaded(isWaiting ? undefined : query.data, query), fetchedAt: query.dataUpdatedAt };
 }
 
 type ItemOf<Op extends Operation> = Output<Op> extends Page<infer Item> ? Item & { id: string } : never;

@@ -1,6 +1,6 @@
 import type { Renewal } from '@rollbook/contract/dues';
 import type { Standing } from '@rollbook/contract/members';
-import { FOR_LIFE, type MembershipRow } from '#features/members';
+import { FOR_LIFE, termsOf, type MembershipRow } from '#features/members';
 import { handles, openBillsOf, summarizeDebt } from '#features/payments';
 import { found, notFound, prepared, unindexed, type Member, type Reader } from '#platform';
 import { BILLED_DAYS_AHEAD } from './calendar';
@@ -29,6 +29,11 @@ export const openTermsOf = (ctx: Reader, membershipId: string) => readOpenTerms(
 export const awaitsPayment = async (ctx: Reader, membershipId: string) =>
   (await openTermsOf(ctx, membershipId)).some(({ activates }) => activates);
 
+/** A short term ends soon even when it has just been paid for, so one that has not begun is not renewed. */
+const isTooEarly = async (ctx: Reader, { id, expiresOn }: Renewer) =>
+  daysUntil(ctx, expiresOn) > MEMBERS_RENEW_DAYS_AHEAD ||
+  (await termsOf(ctx, id)).some(({ startsOn }) => startsOn > ctx.today);
+
 /** Someone's next term: the one they are billed for, or else the one they would get by renewing today. */
 export async function renewalOf(
   ctx: Reader,
@@ -39,7 +44,7 @@ export async function renewalOf(
   if (billed) return billed;
   const { stage, departure, expiresOn, categoryId } = person;
   if (stage !== 'admitted' || departure || expiresOn === FOR_LIFE) return null;
-  if (by === 'member' && daysUntil(ctx, expiresOn) > MEMBERS_RENEW_DAYS_AHEAD) return null;
+  if (by === 'member' && (await isTooEarly(ctx, person))) return null;
   const plan = await planOf(ctx, categoryId);
   return plan.price === null
     ? null

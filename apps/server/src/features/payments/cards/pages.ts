@@ -61,6 +61,18 @@ const CLOSED = {
   ],
 } as const;
 
+/** For someone who came from an e-mail, and has an account to go on to. */
+async function waysOn({ db, settings, community }: Context, { membershipId }: BillRow) {
+  const payer = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('id', '=', membershipId)
+    .executeTakeFirst();
+  return payer?.userId
+    ? [{ label: 'Open the app', url: settings.PUBLIC_URL + communityPath(community.slug) }]
+    : [];
+}
+
 async function showBill(ctx: Context, { bill, checkouts, backUrl }: Visit, problem?: string) {
   const { gateway, howToPay, taxName } = await getBooks(ctx);
   const money = (amount: number) => spellMoney(amount, bill);
@@ -76,7 +88,8 @@ async function showBill(ctx: Context, { bill, checkouts, backUrl }: Visit, probl
   if (state !== 'open') {
     const [title, words] = CLOSED[state];
     rows.push([`Bill ${bill.number}`, money(bill.total)]);
-    return { html: page({ ...common, title, paragraphs: [words], rows }) };
+    const links = backUrl ? common.links : await waysOn(ctx, bill);
+    return { html: page({ ...common, title, paragraphs: [words], rows, links }) };
   }
   if (bill.balance < bill.total) rows.push(['Already paid or credited', money(bill.balance - bill.total)]);
   return {
