@@ -119,6 +119,6 @@ test.describe('with no mail server', () => {
     await fill(page, { Name: 'Society of Writers' });
     await button(page, 'Create community').click();
     await expect(page).toHaveURL('/c/society-of-writers');
-    await see(page, '1 of 8 done');
+    await see(page, '1 of 9 done');
   });
 });

@@ -166,6 +166,7 @@ test('a person is added by hand past two likely mistakes, and their record is ke
   await button(page, 'Take this back').scrollIntoViewIfNeeded();
   await checkpoint(page, 'record-death');
   await button(page, 'Take this back').click();
+  await see(dialog(page), 'Any role or duty has to be given again by an owner.');
   await button(dialog(page), 'Take this back').click();
   await see(page, /^For life, from/);
   await notSee(page, 'Deceased');

@@ -57,7 +57,7 @@ test('an association goes from the printed link to a green scan, with no mail se
   await fill(page, { Password: PASSWORD });
   await button(page, 'Create community').dblclick();
 
-  await see(page, '0 of 8 done');
+  await see(page, '0 of 9 done');
   await expect(link(page, 'switch community').locator('img')).toBeVisible();
   await checkpoint(page, 'setup-next-steps');
   const applicant = await open(await text(page, `${server.url}/join/guild`).innerText());
@@ -82,7 +82,7 @@ test('an association goes from the printed link to a green scan, with no mail se
   await button(page, 'Check number').click();
   await see(page, 'Ada King');
   await page.goto('/');
-  await see(page, '4 of 8 done');
+  await see(page, '4 of 9 done');
 
   await button(page, 'Skip all').click();
   await notSee(page, 'Next steps');

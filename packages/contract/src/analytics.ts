@@ -85,6 +85,8 @@ export const Queue = z.enum([
   'reports',
   'claims',
   'bills',
+  'overpayments',
+  'renewals',
   'deliveries',
 ]);
 export type Queue = z.infer<typeof Queue>;

@@ -102,6 +102,10 @@ export const Review = Application.extend({
     .object({ email: z.string().nullable(), phone: z.string().nullable(), address: z.string().nullable() })
     .nullable()
     .describe('Only for staff with the membership duty.'),
+  firstBill: z
+    .object({ amount: z.number(), payFirst: z.boolean() })
+    .nullable()
+    .describe('What the last approval would bill today. Only for someone who can decide.'),
   can: z.object({ decide: z.boolean(), reject: z.boolean() }),
 });
 export type Review = z.infer<typeof Review>;

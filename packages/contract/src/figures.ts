@@ -151,7 +151,8 @@ const figures = {
     unit: 'money',
     by: 'Source',
     subject: 'bill',
-    definition: 'Receipts less refunds, net of tax, by the day received. Waivers are not revenue.',
+    definition:
+      'Receipts less refunds, net of tax, by the day received. An overpayment counts until it is refunded. Waivers are not revenue.',
   },
   dues: {
     area: 'revenue',

@@ -21,7 +21,17 @@ export const Reach = z
   .describe('Where the links made from PUBLIC_URL work.');
 export type Reach = z.infer<typeof Reach>;
 
-export const SetupStep = z.enum(['import', 'dues', 'application', 'share', 'admit', 'scan', 'team', 'mail']);
+export const SetupStep = z.enum([
+  'import',
+  'dues',
+  'payment',
+  'application',
+  'share',
+  'admit',
+  'scan',
+  'team',
+  'mail',
+]);
 export type SetupStep = z.infer<typeof SetupStep>;
 
 const SetupLink = z.object({ token: z.string().max(200).default('') });

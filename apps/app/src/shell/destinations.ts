@@ -258,7 +258,7 @@ const ADMIN_HUB: Record<string, Entry[]> = {
       needs: feed.createSpace,
     },
     {
-      label: 'Reports',
+      label: 'Moderation',
       hint: 'What members have reported',
       icon: Flag,
       path: ['reports'],

@@ -27,7 +27,7 @@ test('a list is rehearsed, imported and exported by command', async () => {
     created: 1,
     updated: 0,
     unchanged: 0,
-    refused: [{ row: 3, message: '"bo" is not an e-mail address.' }],
+    refused: [{ row: 3, message: '"bo" is not an e-mail address. Mend it, or empty the cell.' }],
   };
   expect([await json(`${words} --dry-run`), await json(words)]).toEqual([result, result]);
   expect(await json('export members')).toMatchObject([

@@ -1,4 +1,5 @@
 import { accounts } from '@rollbook/contract/accounts';
+import { useLocalSearchParams } from 'expo-router';
 import { useForm } from '@/platform/api';
 import { useNextPath, withNext } from '@/platform/session/next-path';
 import { beginSession, TOKEN_DELIVERY } from '@/platform/session/session';
@@ -9,7 +10,12 @@ import { WhileSignedOut } from './while-signed-out';
 
 export function SignUpScreen() {
   const next = useNextPath();
-  const form = useForm(accounts.signUp, { initial: TOKEN_DELIVERY, keepDraft: false, onDone: beginSession });
+  const { name } = useLocalSearchParams<{ name?: string }>();
+  const form = useForm(accounts.signUp, {
+    initial: { ...TOKEN_DELIVERY, name },
+    keepDraft: false,
+    onDone: beginSession,
+  });
   return (
     <WhileSignedOut>
       <CoverScreen title="Create an account" subtitle="One account serves every community you belong to.">

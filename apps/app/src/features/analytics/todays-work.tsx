@@ -1,8 +1,10 @@
 import { analytics, type Queue } from '@rollbook/contract/analytics';
+import { door } from '@rollbook/contract/door';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { Icon, ListRow, QueryView, RowsCard, Section, Text } from '@/ui';
+import { formatInstant, Icon, ListRow, QueryView, Row, RowsCard, Section, Text, type Loaded } from '@/ui';
 
 const WORDS: Record<Queue, { one: string; many: string; task: string; screen: string; filter?: string }> = {
   applications: {
@@ -24,6 +26,14 @@ const WORDS: Record<Queue, { one: string; many: string; task: string; screen: st
     screen: 'payments',
     filter: '?status=overdue',
   },
+  overpayments: {
+    one: 'bill',
+    many: 'bills',
+    task: 'with money to refund',
+    screen: 'payments',
+    filter: '?status=to_refund',
+  },
+  renewals: { one: 'renewal', many: 'renewals', task: 'to bill', screen: 'renewals' },
   deliveries: {
     one: 'failed delivery',
     many: 'failed deliveries',
@@ -34,40 +44,73 @@ const WORDS: Record<Queue, { one: string; many: string; task: string; screen: st
 
 const EVERY_MINUTE = 60_000;
 
-export function TodaysWork() {
-  const { path } = useCommunity();
+interface Task {
+  id: string;
+  title: string;
+  subtitle?: string;
+  href: string;
+  count?: number;
+}
+
+/** The doors that are open, and then each queue in which something waits. */
+export function useTasks(): Loaded<Task[]> {
+  const { path, can } = useCommunity();
+  const work = useRead(analytics.work, {}, { refetchInterval: EVERY_MINUTE });
+  const events = useRead(door.events, {}, { enabled: can(door.events) }).data?.items ?? [];
+  const doors = events.map(({ id, title, startsAt }) => ({
+    id,
+    title: `Open the door: ${title}`,
+    subtitle: formatInstant(startsAt),
+    href: `${path('admin', 'scanner')}?event=${id}`,
+  }));
+  const queues = work.data?.items
+    // A newer server may send queues that this app cannot name.
+    .filter(({ id, count }) => count > 0 && id in WORDS)
+    .map(({ id, count }) => {
+      const { one, many, task, screen, filter = '' } = WORDS[id];
+      return {
+        id,
+        count,
+        title: `${count === 1 ? one : many} ${task}`,
+        href: path('admin', screen) + filter,
+      };
+    });
+  return { ...work, data: queues && [...doors, ...queues] };
+}
+
+export function TodaysWork({ tasks }: { tasks: Loaded<Task[]> }) {
   return (
     <Section title="Today’s work">
-      <QueryView query={useRead(analytics.work, {}, { refetchInterval: EVERY_MINUTE })}>
-        {({ items }) => {
-          const waiting = items.filter(({ count }) => count > 0);
-          return (
-            <RowsCard>
-              {waiting.map(({ id, count }) => {
-                const { one, many, task, screen, filter = '' } = WORDS[id];
-                return (
-                  <ListRow
-                    key={id}
-                    href={path('admin', screen) + filter}
-                    title={`${count === 1 ? one : many} ${task}`}
-                    leading={
-                      <Text variant="heading" color="accent" align="right" style={{ minWidth: 32 }}>
-                        {count.toLocaleString()}
-                      </Text>
-                    }
-                  />
-                );
-              })}
-              {waiting.length === 0 && (
-                <ListRow
-                  title="Nothing is waiting for you"
-                  leading={<Icon icon={CircleCheck} color="good" />}
-                />
-              )}
-            </RowsCard>
-          );
-        }}
+      <QueryView
+        query={tasks}
+        empty={
+          <RowsCard>
+            <ListRow title="Nothing is waiting for you" leading={<Icon icon={CircleCheck} color="good" />} />
+          </RowsCard>
+        }
+      >
+        {(waiting) => (
+          <RowsCard>
+            {waiting.map(({ id, count, ...row }) => (
+              <ListRow key={id} {...row} leading={<Tally count={count} />} />
+            ))}
+          </RowsCard>
+        )}
       </QueryView>
     </Section>
+  );
+}
+
+function Tally({ count }: Pick<Task, 'count'>) {
+  return (
+    <Row justify="flex-end" style={{ minWidth: 32 }}>
+      {count ? (
+        <Text variant="heading" color="accent">
+          {count.toLocaleString()}
+        </Text>
+      ) : (
+        <Icon icon={ScanLine} color="accent" />
+      )}
+    </Row>
   );
 }

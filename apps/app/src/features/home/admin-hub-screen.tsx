@@ -1,14 +1,16 @@
-import { TodaysWork } from '@/features/analytics/todays-work';
+import { TodaysWork, useTasks } from '@/features/analytics/todays-work';
 import { useBackTo } from '@/platform/community';
 import { useDestinations } from '@/shell/destinations';
 import { Columns, ListRow, NoAccess, RowsCard, Screen, Section } from '@/ui';
 import { SetupPanel } from './setup-panel';
 
+const AllWork = () => <TodaysWork tasks={useTasks()} />;
+
 export function AdminHubScreen() {
   const { adminGroups } = useDestinations();
   return (
     <Screen title="Admin Hub" width="page" back={useBackTo('home')}>
-      {adminGroups.length === 0 ? <NoAccess /> : <TodaysWork />}
+      {adminGroups.length === 0 ? <NoAccess /> : <AllWork />}
       <SetupPanel />
       <Columns minWidth={320} gap={24}>
         {adminGroups.map(({ title, destinations }) => (

@@ -1,5 +1,6 @@
 import { applications } from '@rollbook/contract/applications';
 import { home } from '@rollbook/contract/home';
+import { lazy, Suspense } from 'react';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { ApplicationBanner } from '@/features/applications/application-banner';
 import { InvitationToApply } from '@/features/applications/invitation-to-apply';
@@ -16,6 +17,9 @@ import { useDestinations } from '@/shell/destinations';
 import { Button, ListRow, QueryView, RowsCard, Screen, Section, Skeleton, useWidth } from '@/ui';
 import { SetupPanel } from './setup-panel';
 import { StandingCard } from './standing-card';
+
+/** Loaded for staff and faculty, and not with everyone's Home. */
+const WorkPanel = lazy(() => import('./work-panel'));
 
 export function HomeScreen() {
   const { path, ...visit } = useCommunity();
@@ -41,6 +45,7 @@ export function HomeScreen() {
               <ShowCardButton />
             </StandingCard>
             {visit.can(applications.list) && <WaitingPanel />}
+            <Suspense>{visit.can({ id: 'analytics.work' }) && <WorkPanel />}</Suspense>
             <SetupPanel />
             <LearningPanels {...learning} />
             <EventsPanel events={events} />

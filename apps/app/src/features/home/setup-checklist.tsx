@@ -22,6 +22,11 @@ const wordsOf = (
     subtitle: 'Give each category its price and period.',
     href: admin('renewals'),
   },
+  payment: {
+    title: 'Say how members pay',
+    subtitle: 'Give your bank details, or take cards through Stripe or Razorpay.',
+    href: `${admin('books')}?tab=settings`,
+  },
   application: {
     title: 'Design the application',
     subtitle: 'Choose its questions, documents and approvers.',

@@ -47,7 +47,7 @@ function Invitation() {
             {isSignedIn ? (
               <Accept token={token} obstacle={obstacle} />
             ) : (
-              <WayIn label="Create an account" next={invitationPath(community.slug, token)} />
+              <WayIn label="Create an account" name={name} next={invitationPath(community.slug, token)} />
             )}
           </>
         )}

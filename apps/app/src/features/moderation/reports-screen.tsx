@@ -34,7 +34,7 @@ export function ReportsScreen() {
   const list = useList(moderation.queue, filter, { save: false });
   useLive(reportsTopic, [moderation.queue]);
   return (
-    <Screen title="Reports" fill back={useBackTo('admin')}>
+    <Screen title="Moderation" fill back={useBackTo('admin')}>
       <Tabs tabs={TABS} value={filter.status} onChange={(status) => setFilter({ status })} />
       <CardList
         list={list}

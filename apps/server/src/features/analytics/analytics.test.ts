@@ -7,6 +7,7 @@ import { communities } from '@rollbook/contract/communities';
 import { credits } from '@rollbook/contract/credits';
 import { dues } from '@rollbook/contract/dues';
 import { feed } from '@rollbook/contract/feed';
+import { payments } from '@rollbook/contract/payments';
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { insertAll } from '#platform';
@@ -50,6 +51,15 @@ test.each([
   const { owner } = await server.community();
   for (const operation of [analytics.get, analytics.report])
     expect(JSON.stringify(await owner.refusal(operation, period))).toContain(words);
+});
+
+test('an overpayment is revenue from the day it is received until it is refunded', async () => {
+  const guild = await server.community();
+  const id = await billFor(guild, await guild.member(), 10_000);
+  const entryId = await payOffline(guild, id, { amount: 13_000 });
+  expect(await valuesFor(guild.owner)).toMatchObject({ revenue: 13_000, refunds: 0, owed: 0 });
+  await guild.owner.call(payments.refund, { id, entryId, amount: 3000, reason: 'Paid too much' });
+  expect(await valuesFor(guild.owner)).toMatchObject({ revenue: 10_000, refunds: 3000, owed: 0 });
 });
 
 test('days are the community’s, across changes of the clock', () => {

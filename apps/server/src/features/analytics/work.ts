@@ -3,6 +3,7 @@ import { Queue } from '@rollbook/contract/analytics';
 import { communications } from '@rollbook/contract/announcements';
 import { applications, ApproverRole } from '@rollbook/contract/applications';
 import { credits } from '@rollbook/contract/credits';
+import { dues } from '@rollbook/contract/dues';
 import { moderation } from '@rollbook/contract/moderation';
 import type { Operation } from '@rollbook/contract/operation';
 import { payments } from '@rollbook/contract/payments';
@@ -13,6 +14,7 @@ import { isManagedBy } from '#features/announcements';
 import { visibleTo } from '#features/applications';
 import { isTaughtBy } from '#features/courses';
 import { selectReviewable } from '#features/credits';
+import { countAwaitingRun } from '#features/dues';
 import { withinReach } from '#features/members';
 import { selectReports } from '#features/moderation';
 import { handledBy } from '#features/payments';
@@ -90,6 +92,12 @@ const QUEUES: Record<Queue, Counter> = {
         .where(handledBy(actor))
         .select(COUNT),
   },
+  overpayments: {
+    needs: payments.record,
+    count: ({ db, actor }) =>
+      db.selectFrom('bills').where('isOverpaid', '=', true).where(handledBy(actor)).select(COUNT),
+  },
+  renewals: { needs: dues.switchRun, count: (ctx) => ({ execute: () => countAwaitingRun(ctx) }) },
   deliveries: {
     needs: communications.list,
     count: ({ db, actor, now }) =>

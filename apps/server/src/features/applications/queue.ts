@@ -7,6 +7,7 @@ import {
 } from '@rollbook/contract/applications';
 import type { Input } from '@rollbook/contract/operation';
 import type { InferResult } from 'kysely';
+import { firstBillOf } from '#features/dues';
 import {
   dayCell,
   exportTable,
@@ -114,12 +115,14 @@ export async function findApplication(ctx: Reader<Member>, id: string) {
 
 export async function getApplication(ctx: Reader<Member>, { id }: { id: string }): Promise<Review> {
   const row = await findApplication(ctx, id);
+  const decide = mayDecide(ctx.actor, row);
   return {
     ...row,
     ...presentEntry(ctx, row),
     ...(await contentsOf(ctx, row)),
     log: await logOf(ctx, id),
     contact: keepsTheRoll(ctx.actor) ? row : null,
-    can: { decide: mayDecide(ctx.actor, row), reject: mayReject(ctx.actor, row) },
+    firstBill: decide && row.categoryId ? await firstBillOf(ctx, row.categoryId) : null,
+    can: { decide, reject: mayReject(ctx.actor, row) },
   };
 }

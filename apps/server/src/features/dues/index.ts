@@ -12,8 +12,8 @@ export const duesFeature: Feature = {
   provides: provisions,
 };
 
-export { join } from './commands/join';
+export { firstBillOf, join } from './commands/join';
 export { adoptRenewalBills, isRenewalOf, withdrawCarriedBills } from './commands/carry-over';
 export { plansOf, savePlan } from './plans';
-export { switchRun } from './run/run';
+export { countAwaitingRun, switchRun } from './run/run';
 export { awaitsPayment, moneyNews } from './renewal';

@@ -116,6 +116,25 @@ test('a part refund keeps the term; a reversal or a full refund takes it back', 
   expect([await expiry(), (await billsOf(member))[0].status]).toEqual(['2027-01-20', 'cancelled']);
 });
 
+test('someone who has paid for next month is not asked to renew until it begins', async () => {
+  await plan({ period: { kind: 'rolling', months: 1 } });
+  const member = await guild.member({ endsInDays: 5 });
+  await payOffline(guild, (await member.call(dues.renew)).billId);
+  expect(await member.call(dues.renewal)).toEqual({ renewal: null });
+  expect((await member.refusal(dues.renew)).status).toBe(409);
+  on('2027-01-16');
+  expect((await member.call(dues.renewal)).renewal).toMatchObject({ startsOn: '2027-02-16' });
+});
+
+test('an approver is told what approving will bill', async () => {
+  const id = await sendApplication(await guild.applicant(), guild.categoryId);
+  const firstBill = async () => (await owner.call(applications.get, { id })).firstBill;
+  await plan({ joiningFee: 2500, payFirst: true });
+  expect(await firstBill()).toEqual({ amount: 14_500, payFirst: true });
+  await plan({ price: 0, joiningFee: null });
+  expect(await firstBill()).toBeNull();
+});
+
 test('with no price nobody renews themselves, and with a price of nothing they do so at once', async () => {
   const member = await guild.member({ endsInDays: -200 });
   await plan({ price: null });

@@ -18,3 +18,4 @@ export const importsFeature: Feature = {
 
 export { asOperator, importFile } from './by-command';
 export { wholeRoll } from './export-roll';
+export { importKept } from './facts';

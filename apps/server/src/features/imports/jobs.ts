@@ -2,6 +2,7 @@ import { DAYS_TO_UNDO } from '@rollbook/contract/imports';
 import { deleteFiles } from '#features/files';
 import { job, later, newId, recurringJob, rowLimit, type Tx } from '#platform';
 import { carryOn, importerOf } from './apply/advance';
+import { importKept } from './facts';
 import { rehearse } from './plan/rehearse';
 import type { ImportRow } from './tables';
 
@@ -81,7 +82,10 @@ export const tidyImports = recurringJob('tidy imports', { everyMinutes: 60 }, (c
       const days = UNAPPLIED.some((each) => each === state) ? 1 : DAYS_TO_UNDO;
       // Its job may have run out of tries, and half an import must not stay.
       if (UNDER_WAY.some((each) => each === state)) await carryingOn.enqueue(tx, { id });
-      else if (later(at, { days }) < tx.now) await forget(tx, { id, round, fileId });
+      else if (later(at, { days }) < tx.now) {
+        await forget(tx, { id, round, fileId });
+        if (state === 'applied') await importKept.publish(tx, { id });
+      }
     }
   }),
 );

@@ -224,3 +224,13 @@ Flo,2018/19,2027-12-31`;
     'Cy | 2020-07-01 | 2027-06-30',
   ]);
 });
+
+test('a word for "no address" is an empty cell, and a mistyped address refuses its row', async () => {
+  const cells = ['N/A', 'none', '-', '(no e-mail)', 'e@example.org;', 'f at example.org'];
+  const list = ['Name,Email', ...cells.map((cell, at) => `Person ${at},${cell}`)].join('\n');
+  const run = await bringIn(server, owner, list);
+  expect(pick(await rollOf(guild), 'E-mail')).toEqual(['', '', '', '', 'e@example.org']);
+  expect(await run.rows('refused')).toMatchObject([
+    { row: 7, notes: ['"f at example.org" is not an e-mail address. Mend it, or empty the cell.'] },
+  ]);
+});

@@ -7,13 +7,14 @@ import createFields from './migrations/0050-fields';
 import createRoll from './migrations/0051-roll';
 import createMarks from './migrations/0160-marks';
 import addInvited from './migrations/0201-invited';
+import addRunStart from './migrations/0255-run-start';
 import { recordData } from './personal-data';
 import { routes, topics } from './routes';
 import { mergingChapter } from './set-up/chapters';
 import { mergingCategory } from './set-up/delete-category';
 
 export const membersFeature: Feature = {
-  migrations: [createMembers, createFields, createRoll, createMarks, addInvited],
+  migrations: [createMembers, createFields, createRoll, createMarks, addInvited, addRunStart],
   routes,
   topics,
   jobs: [assigningChapter, fillingField, mergingChapter, mergingCategory],

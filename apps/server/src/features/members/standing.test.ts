@@ -22,8 +22,9 @@ test("the last day counts, until midnight in the community's time zone", async (
 
 test('people admitted at once get numbers with no gap, passing over one given by hand', async () => {
   const guild = await server.community();
+  await guild.record();
   await guild.record({ number: '00003' });
-  await times(5, () => guild.record());
+  await times(4, () => guild.record());
   const { items } = await guild.owner.call(members.list, { status: 'active' });
   expect(items.map(({ number }) => number).sort()).toEqual([
     '00001',

@@ -92,7 +92,7 @@ declare module '#platform' {
     };
     rollColumns: CommunityRow & { membershipId: string; columns: string };
     /** `membershipId` started it, and it has dealt with everyone up to `reachedId`. */
-    bulkRuns: CommunityRow & BulkRun & { membershipId: string; reachedId: string };
+    bulkRuns: CommunityRow & BulkRun & { membershipId: string; reachedId: string; startedAt: string | null };
     numbering: CommunityRow & { prefix: string; digits: number; last: number };
     notes: CommunityRow & { id: string; membershipId: string; authorId: string; text: string; at: string };
     activityLog: CommunityRow & {

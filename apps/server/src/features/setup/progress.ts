@@ -2,6 +2,7 @@ import { joinPath } from '@rollbook/contract/links';
 import type { Section } from '@rollbook/contract/sections';
 import { SetupStep } from '@rollbook/contract/setup';
 import { plansOf } from '#features/dues';
+import { getBooks } from '#features/payments';
 import { isOperator, type Member, type Reader, type Tx } from '#platform';
 import { reachOfLinks } from './queries';
 
@@ -13,9 +14,10 @@ const SECTION_OF: Partial<Record<SetupStep, Section>> = {
 };
 
 export async function getProgress(ctx: Reader<Member>) {
-  const [evidence, plans, ticked, canSendMail] = await Promise.all([
+  const [evidence, plans, books, ticked, canSendMail] = await Promise.all([
     readEvidence(ctx),
     plansOf(ctx),
+    getBooks(ctx),
     ctx.db.selectFrom('setupSteps').select('step').execute(),
     ctx.mail.isSetUp(ctx),
   ]);
@@ -25,6 +27,7 @@ export async function getProgress(ctx: Reader<Member>) {
     // A form that someone has been admitted through needs no more design.
     application: evidence.application || evidence.admit,
     dues: plans.some(({ price }) => price !== null),
+    payment: books.gateway ?? books.howToPay,
     mail: canSendMail,
   };
   return {
@@ -39,12 +42,13 @@ export async function getProgress(ctx: Reader<Member>) {
 
 function readEvidence({ db, actor }: Reader<Member>) {
   const people = db.selectFrom('memberships').select('id');
+  const applications = db.selectFrom('applications').select('id');
   return db
     .selectNoFrom((eb) => [
       eb.exists(db.selectFrom('imports').select('id').where('state', '=', 'applied')).as('import'),
       eb.exists(db.selectFrom('applicationForms').select('categoryId')).as('application'),
-      eb.exists(people.where('stage', 'in', ['applicant', 'admitted'])).as('share'),
-      eb.exists(people.where('stage', '=', 'admitted')).as('admit'),
+      eb.exists(applications).as('share'),
+      eb.exists(applications.where('status', '=', 'approved')).as('admit'),
       eb.exists(db.selectFrom('scans').select('id').where('finding', '=', 'active')).as('scan'),
       eb
         .exists(people.where('role', 'in', ['staff', 'faculty']).where('id', '!=', actor.membership.id))

@@ -1,3 +1,5 @@
+import { applications } from '@rollbook/contract/applications';
+import { books } from '@rollbook/contract/books';
 import { cards } from '@rollbook/contract/cards';
 import { communities, SETTINGS_TOPIC } from '@rollbook/contract/communities';
 import { dues } from '@rollbook/contract/dues';
@@ -7,7 +9,7 @@ import { operator, setup } from '@rollbook/contract/setup';
 import { expect, test } from 'vitest';
 import { clientOf, PASSWORD, testServer, times } from '#test';
 import { CHARTERED_FORM } from '../../../dev/demo/application-forms';
-import { designCategory } from '../../../test/applying';
+import { designCategory, sendApplication } from '../../../test/applying';
 import { setupLink } from './first-run';
 
 const [fresh, contested, signedUp, server] = await times(4, () => testServer({ mail: false }));
@@ -92,14 +94,27 @@ test('steps are done by doing them, or by ticking them off', async () => {
   const club = await server.community();
   const left = async () =>
     (await club.owner.call(setup.progress)).steps.filter(({ done }) => !done).map(({ step }) => step);
-  expect(await left()).toEqual(['import', 'dues', 'application', 'share', 'admit', 'scan', 'team']);
+  // Someone who came onto the roll without applying says nothing of the steps about applications.
+  const member = await club.member();
+  expect(await left()).toEqual([
+    'import',
+    'dues',
+    'payment',
+    'application',
+    'share',
+    'admit',
+    'scan',
+    'team',
+  ]);
+  await club.owner.call(books.saveSettings, { howToPay: 'By cheque' });
   await club.owner.call(dues.savePlan, { categoryId: club.categoryId, price: 5000 });
   await club.owner.call(setup.tickOff, { steps: ['import'] });
-  await Promise.all([club.applicant(), designCategory(club, CHARTERED_FORM)]);
+  const id = await sendApplication(await club.applicant(), club.categoryId);
+  await designCategory(club, CHARTERED_FORM);
   expect(await left()).toEqual(['admit', 'scan', 'team']);
   await club.owner.call(setup.tickOff, { steps: ['team', 'team'] });
   expect(await left()).toEqual(['admit', 'scan']);
-  const member = await club.member();
+  await club.owner.call(applications.approve, { id, step: 1 });
   expect(await left()).toEqual(['scan']);
   await club.owner.call(cards.scan, { number: (await member.call(home.visit)).membership.number });
   expect(await left()).toEqual([]);

@@ -1,6 +1,7 @@
 import { applications, type Review } from '@rollbook/contract/applications';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWrite } from '@/platform/api';
+import { useCommunity } from '@/platform/community';
 import { Button, Card, Field, Form, Section, Sheet, Text } from '@/ui';
 import { VacancyWarning } from '../vacancy-warning';
 import { describeStep } from '../words';
@@ -85,6 +86,12 @@ function useStartReview({ id, status, can }: Review) {
   }, [id, isNew]);
 }
 
+function describeAdmission(bill: Review['firstBill'], money: (amount: number) => string) {
+  if (bill?.payFirst) return `They are billed ${money(bill.amount)}, and become a member once it is paid.`;
+  const billed = bill ? `, and are billed ${money(bill.amount)}` : '';
+  return `They become a member today, with a number and their first term${billed}.`;
+}
+
 function DecisionSheet({
   application,
   choice,
@@ -94,7 +101,8 @@ function DecisionSheet({
   choice: Choice;
   close: () => void;
 }) {
-  const { id, applicant, steps, currentStep } = application;
+  const { id, applicant, steps, currentStep, firstBill } = application;
+  const { money } = useCommunity();
   const form = useForm(choice.operation, {
     initial: { id, step: currentStep ?? undefined },
     done: choice.done,
@@ -113,7 +121,7 @@ function DecisionSheet({
           <Text>
             {nextStep
               ? `It goes on to the next step: ${nextStep.name}.`
-              : 'This is the last step. They become a member today, with a number and their first term.'}
+              : `This is the last step. ${describeAdmission(firstBill, money)}`}
           </Text>
         )}
         <Field kind="multiline" {...choice.note} {...form.field('note')} />

@@ -1,10 +1,16 @@
 import { addToDay } from '@rollbook/contract/calendar';
 import { admitMember, FOR_LIFE, updateMembership, type MembershipRow } from '#features/members';
 import { raiseBill } from '#features/payments';
-import type { Tx } from '#platform';
+import type { Reader, Tx } from '#platform';
 import { planOf } from '../plans';
 import { quote } from '../quote';
 import { cancelBilledTerms } from './settle';
+
+export async function firstBillOf(ctx: Reader, categoryId: string) {
+  const plan = await planOf(ctx, categoryId);
+  const { amount } = quote(plan, 'joining', ctx.today);
+  return amount > 0 ? { amount, payFirst: plan.payFirst } : null;
+}
 
 /** Admits an approved applicant and raises their first bill. Where the plan wants payment first, the bill admits them. */
 export async function join(tx: Tx, applicant: MembershipRow, categoryId: string) {

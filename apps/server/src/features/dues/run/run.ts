@@ -20,6 +20,14 @@ export async function getRun({ db, today }: Reader) {
   };
 }
 
+/** How many the run would have billed by now, were it on. */
+export async function countAwaitingRun(ctx: Reader) {
+  if ((await getRun(ctx)).isOn) return [];
+  return selectUnbilled(ctx, await plansOf(ctx), ctx.today)
+    .select(ctx.db.fn.countAll<number>().as('count'))
+    .execute();
+}
+
 export async function switchRun(tx: Tx, { isOn }: { isOn: boolean }) {
   await tx.db
     .insertInto('renewalRun')

@@ -43,9 +43,12 @@ export interface Glossary {
 
 const LONGEST = Object.entries({ name: 200, phone: 40, address: 500, number: 40, category: 80, chapter: 80 });
 const SUMS_UP = /^(grand |sub-?)?totals?( members)?[:\d ]*$/i;
+const NO_ADDRESS = /^[-–—?.\s(]*(0|n\/?a|none|nil|null|unknown|no( e-?mail)?( address)?)?[.)]*$/i;
 const LONGEST_NOTE = 20_000;
 
 const oneLine = (text: string | undefined) => text?.replace(/\s+/g, ' ');
+const addressIn = (text = '') =>
+  NO_ADDRESS.test(text) ? undefined : text.replace(/^mailto:|^[^<]*<|>$|[;,.]$/gi, '').toLowerCase();
 const quoted = (text: string) => `"${text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text}"`;
 
 export function rowReader(columns: Column[]) {
@@ -64,9 +67,7 @@ export function rowReader(columns: Column[]) {
     const parts = (['firstName', 'middleName', 'lastName'] as const).map((part) => first(cells, part));
     return {
       name: first(cells, 'name') ?? (parts.filter(Boolean).join(' ') || undefined),
-      email: first(cells, 'email')
-        ?.replace(/^mailto:|^[^<]*<|>$/gi, '')
-        .toLowerCase(),
+      email: addressIn(first(cells, 'email')),
       number: first(cells, 'number')?.replace(/^'|^="(.*)"$/, '$1'),
       phone: first(cells, 'phone'),
       address: all(cells, 'address').join('\n') || undefined,
@@ -80,8 +81,9 @@ export function rowReader(columns: Column[]) {
       );
     const person: Person = Object.assign(identify(cells), { terms: [] });
     if (!person.name && !person.email) return new Fault('This row has neither a name nor an e-mail address.');
+    // Brought in without it, they would get no bills, and their mended row would make a second record.
     if (person.email && !Email.safeParse(person.email).success)
-      return new Fault(`${quoted(person.email)} is not an e-mail address.`);
+      return new Fault(`${quoted(person.email)} is not an e-mail address. Mend it, or empty the cell.`);
 
     if (!person.email && SUMS_UP.test(person.name ?? ''))
       return new Fault('This looks like a total, not a person.');

@@ -110,7 +110,17 @@ export function bulkAction<Params extends object>(name: string, { duty, apply, f
       .execute();
     await tx.db
       .insertInto('bulkRuns')
-      .values({ id, membershipId, title, total, state: 'running', done: 0, skipped: 0, reachedId: '' })
+      .values({
+        id,
+        membershipId,
+        title,
+        total,
+        state: 'running',
+        done: 0,
+        skipped: 0,
+        reachedId: '',
+        startedAt: tx.now,
+      })
       .execute();
     await batches.enqueue(tx, { runId: id, selection, params, afterId: '' });
     return { id };

@@ -1,4 +1,4 @@
-import { conflict, found, wholeList, type Member, type Reader, type Tx } from '#platform';
+import { conflict, found, later, wholeList, type Member, type Reader, type Tx } from '#platform';
 
 export const selectRunning = ({ db }: Reader, id: string, reachedId: string) =>
   db
@@ -15,8 +15,12 @@ const selectOwn = ({ db, actor }: Reader<Member>) =>
 const findOwn = async (ctx: Reader<Member>, id: string) =>
   found(await selectOwn(ctx).where('id', '=', id).executeTakeFirst());
 
-export const listRuns = async (ctx: Reader<Member>) =>
-  wholeList(await selectOwn(ctx).orderBy('id').execute());
+/** One that has finished is news for a day. Any other shows until it is dismissed. */
+export async function listRuns(ctx: Reader<Member>) {
+  const yesterday = later(ctx.now, { days: -1 });
+  const shown = selectOwn(ctx).where((eb) => eb('state', '!=', 'finished').or('startedAt', '>', yesterday));
+  return wholeList(await shown.orderBy('id').execute());
+}
 
 export async function stopRun(tx: Tx<Member>, { id }: { id: string }) {
   await findOwn(tx, id);

@@ -199,6 +199,16 @@ test.each(['resigned', 'died'])(
   },
 );
 
+test('taking back a resignation restores no duty, since only an owner gives those', async () => {
+  const guild = await server.community();
+  const treasurer = await guild.member({ duties: ['membership', 'finance'] });
+  const { id } = treasurer;
+  await guild.owner.call(records.depart, { id, kind: 'resigned', on: inDays(-1) });
+  await guild.owner.call(records.takeBackDeparture, { id });
+  expect(await guild.owner.call(records.get, { id })).toMatchObject({ status: 'active', role: 'member' });
+  expect((await treasurer.refusal(records.get, { id })).status).toBe(403);
+});
+
 test('a death after a resignation is taken back one step at a time', async () => {
   const { owner, record } = await server.community();
   const id = await record();

@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { YEAR_MARK, type NumberPattern } from '@rollbook/contract/numbering';
 import { found, invalid, type Member, type Reader, type Tx } from '#platform';
 import { withinReach } from '../access';
+import { patternOf } from './pattern-of';
 
 const AT_FIRST = { prefix: '', digits: 5, last: 0 };
 const MAX_TRIED_AT_ONCE = 5000;
@@ -11,8 +13,15 @@ const toPattern = ({ prefix, digits, last }: typeof AT_FIRST): NumberPattern => 
   next: last + 1,
 });
 
-export const getPattern = async ({ db }: Reader) =>
-  toPattern((await db.selectFrom('numbering').selectAll().executeTakeFirst()) ?? AT_FIRST);
+/** Until a pattern is chosen or used, numbers go on from those that an import or the office has brought. */
+async function inForce({ db }: Reader, stored: NumberPattern, arriving: (string | null)[] = []) {
+  if (!isDeepStrictEqual(stored, toPattern(AT_FIRST))) return stored;
+  const held = await db.selectFrom('memberships').select('number').where('number', 'is not', null).execute();
+  return patternOf(held.map(({ number }) => number).concat(arriving)) ?? stored;
+}
+
+export const getPattern = async (ctx: Reader) =>
+  inForce(ctx, toPattern((await ctx.db.selectFrom('numbering').selectAll().executeTakeFirst()) ?? AT_FIRST));
 
 /** Whoever gives out a number holds this lock, so no two people get the same one. */
 async function lockPattern({ db }: Tx) {
@@ -79,7 +88,7 @@ export async function claimNumber(tx: Tx<Member>, membershipId: string, number: 
     .where('id', '!=', membershipId);
   if (!(await holders.executeTakeFirst())) return;
   const known = await holders.where(withinReach(tx.actor, 'membership')).executeTakeFirst();
-  const free = found((await firstFree(tx, pattern, 1))[0]);
+  const free = found((await firstFree(tx, await inForce(tx, pattern), 1))[0]);
   throw invalid({
     [input]: `${known?.name ?? 'Someone else'} already has this number. The next free one is ${free.number}.`,
   });
@@ -87,14 +96,19 @@ export async function claimNumber(tx: Tx<Member>, membershipId: string, number: 
 
 /** Gives each of many people the number they bring or, where they bring none or it is taken, the next free one. */
 export async function settleNumbers(tx: Tx, brought: (string | null)[]) {
-  const pattern = await lockPattern(tx);
+  const stored = await lockPattern(tx);
   const taken = await takenOf(
     tx,
     brought.filter((number) => number !== null),
   );
   const kept = brought.map((number) => (number && !taken.has(number) ? number : null));
+  const pattern = kept.includes(null) ? await inForce(tx, stored, kept) : stored;
   const free = await firstFree(tx, pattern, kept.filter((number) => !number).length, new Set(kept));
   const last = free.at(-1)?.serial;
-  if (last) await tx.db.updateTable('numbering').set({ last }).execute();
+  if (last)
+    await tx.db
+      .updateTable('numbering')
+      .set({ prefix: pattern.prefix, digits: pattern.digits, last })
+      .execute();
   return kept.map((number) => number ?? found(free.shift()).number);
 }
