@@ -142,6 +142,7 @@ test('check 4: staff and then faculty approve, and Home reads Approved', async (
   await link(faculty, 'Ada King').click();
   await expect(button(faculty, 'Approve')).toBeInViewport();
   await see(faculty, 'Rang the registrar.');
+  await notSee(page, /^(Approved|Active)$/);
   await decide(faculty, 'Approve');
   await see(page, /^Approved$/);
   await see(page, /^Active$/);

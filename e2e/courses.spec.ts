@@ -42,7 +42,7 @@ async function travel(server, pages, instant) {
     await page.clock.fastForward(Date.parse(instant) - (await page.evaluate(() => Date.now())));
 }
 
-test('faculty build a course, and a member enrols, waits for a locked lesson, completes it and rates it', async ({
+test('check 6: faculty build a course, and a member enrols, waits for a locked lesson, completes it and rates it', async ({
   guild,
   server,
   open,
@@ -128,7 +128,6 @@ test('faculty build a course, and a member enrols, waits for a locked lesson, co
   await see(ada, '2 of 3');
   await checkpoint(ada, 'course');
 
-  // Acceptance check 6.
   await link(ada, 'The checklist').click();
   await expect(heading(ada, 'Lesson 3 of 3')).toBeVisible();
   await see(ada, /^Available from 11 Mar 2031, 0?9:00$/);

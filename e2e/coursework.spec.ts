@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { activities } from '@rollbook/contract/activities';
+import { courses } from '@rollbook/contract/courses';
 import { questions } from '@rollbook/contract/questions';
 import { textOfPdf } from '../apps/server/test/pdf-text';
 import { finishLessons, publishCourse } from '../apps/server/test/learning';
@@ -30,7 +31,7 @@ async function pdfFrom(page, control) {
   return textOfPdf(await readFile(await download.path()));
 }
 
-test('an assignment made offline and a log book that is first sent back earn a certificate', async ({
+test('check 7: an assignment made offline and a log book that is first sent back earn a certificate', async ({
   guild,
   open,
 }) => {
@@ -124,12 +125,12 @@ test('an assignment made offline and a log book that is first sent back earn a c
   await button(ada, 'Submit').click();
   await confirm(ada, 'Submit');
   await link(leila, 'Ada Quick').click();
+  expect((await member.call(courses.get, course)).enrolment.completedAt).toBeNull();
   await evaluate('Pass', { 'Score out of 100': '90' });
   await see(article(ada, 'Attempt 2'), '90 of 100');
   await see(article(ada, 'Attempt 1'), 'One entry needs detail.');
   expect(await pdfFrom(ada, button(ada, 'Download PDF'))).toContain('Passed by Leila Farrokh');
 
-  // Acceptance check 7.
   await button(ada, 'Back').click();
   await see(ada, 'How was this course?');
   await checkpoint(ada, 'course-certificate');

@@ -50,14 +50,15 @@ export const test = base.extend({
   },
 
   /**
-   * `open(path, person?)` gives a page in a browser of its own, signed in as that person. The journey fails if any
+   * `open(path, person?, device?)` gives a page in a browser of its own, signed in as that person. The journey fails if any
    * page logs an error, asks another host for anything, or ends on a screen that is not accessible.
    */
   async open({ browser, server }, provide, info) {
     const contexts = [];
     const faults = [];
-    await provide(async (path, person) => {
+    await provide(async (path, person, device) => {
       const context = await browser.newContext({
+        ...device,
         baseURL: server.url,
         storageState: person && sessionOf(server, person),
       });
