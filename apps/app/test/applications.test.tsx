@@ -12,7 +12,7 @@ test('an applicant fills in the form across a restart, uploads a document and su
 
   await choose('Chartered');
   await fill({ Employer: ANSWERS.employer, 'Years in practice': '6' });
-  await chooseDate('Date of graduation', ANSWERS.graduated);
+  await chooseDate('Date of graduation', ANSWERS.graduated, () => see('Your draft is saved.'));
   await choose('Design');
   await choose('No');
   await see('Your draft is saved.');

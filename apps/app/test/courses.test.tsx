@@ -4,14 +4,18 @@ import {
   choose,
   chooseDate,
   chooseTime,
+  device,
   fill,
+  goTo,
   launch,
   learning,
   player,
   press,
+  screen,
   see,
   server,
   waitFor,
+  within,
 } from './support';
 
 test('a member enrols from the Learn tab, and a video lesson shows its captions and marks itself done', async () => {
@@ -30,11 +34,15 @@ test('a member enrols from the Learn tab, and a video lesson shows its captions 
   expect((await guild.visitor.download(player.source())).status).toBe(200);
   player.emit('timeUpdate', { currentTime: 2 });
   await see('A beam sways.');
+  await press('Fullscreen');
+  player.emit('timeUpdate', { currentTime: 3 });
+  await within(screen.getByTestId('window')).findByText('A beam sways.');
+  await press('Close');
   player.emit('playToEnd');
   await see('How was this course?');
 });
 
-test("faculty schedule a class with the phone's date and time pickers", async () => {
+test("faculty schedule a class with the phone's date and time pickers, and add it to its calendar", async () => {
   const guild = await server.community();
   const course = await learning.publishCourse(guild.owner);
   await launch(`/c/${guild.slug}/admin/learning/${course.id}?tab=classes`, guild.owner);
@@ -50,4 +58,10 @@ test("faculty schedule a class with the phone's date and time pickers", async ()
   await waitFor(async () =>
     expect((await guild.owner.call(courses.classes, course)).items).toMatchObject([hours]),
   );
+
+  const [{ id }] = (await guild.owner.call(courses.classes, course)).items;
+  await goTo(`/c/${guild.slug}/courses/${course.id}/classes/${id}`);
+  await press('Add to calendar');
+  const handOver = process.env.EXPO_OS === 'ios' ? /^open http/ : /^view text\/calendar .*Clinic.ics$/;
+  await waitFor(() => expect(device.requests).toEqual([expect.stringMatching(handOver)]));
 });

@@ -7,6 +7,7 @@ import {
   notSee,
   openLink,
   press,
+  replacePushToken,
   screen,
   see,
   server,
@@ -43,10 +44,23 @@ test('check 12: a chat push opens its conversation in its community, whatever st
   await press('Turn on notifications');
   await see('Notifications are on.');
   await isIn(surveyors);
+  device.traffic.length = 0;
+  replacePushToken(service.newDevice().token);
+  await waitFor(() =>
+    expect(device.traffic.filter(({ body }) => body?.includes(device.push.token))).toMatchObject([
+      { status: 200 },
+    ]),
+  );
 
   await writers.owner.call(chat.send, { id, text: 'Shall we meet on Friday?' });
   const [data] = await pushesReceived();
   expect(data).toEqual({ type: 'chat.request', deepLink: expect.any(String), communityId: writers.id });
+  const whenInFront = (news) =>
+    device.push.handler.handleNotification({ request: { content: { data: news } } });
+  expect(await whenInFront(data)).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: service === server.fcm,
+  });
   const seeConversation = () => screen.findByRole('button', { name: 'Accept' });
 
   await tapPush(data, { killed: true });
@@ -54,6 +68,7 @@ test('check 12: a chat push opens its conversation in its community, whatever st
   await seeConversation();
   await see('Shall we meet on Friday?');
   await isIn(writers);
+  expect(await whenInFront(data)).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
   await screen.findByRole('link', { name: 'Feed' });
   await systemBack();
   await see('Ada Lovelace');

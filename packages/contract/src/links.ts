@@ -2,8 +2,10 @@
 export const communityPath = (slug: string, ...parts: string[]) =>
   ['/c', ...[slug, ...parts].map(encodeURIComponent)].join('/');
 
-/** Opens a screen in the phone app. */
-export const appLink = (path: string) => `rollbook:/${path}`;
+export const DEFAULT_SCHEME = 'rollbook';
+
+/** Opens a screen in the phone app. An association's own app has a scheme of its own. */
+export const appLink = (path: string, scheme = DEFAULT_SCHEME) => `${scheme}:/${path}`;
 
 /** The public page that an association links to from its website. */
 export const joinPath = (slug: string) => `/join/${slug}`;

@@ -11,9 +11,14 @@ import {
 import { operations } from './operation';
 
 /** The screen to which the browser comes back. */
-export const RETURN_LINKS = { web: '/sso', app: 'rollbook://sso' };
+export const RETURN_PATH = '/sso';
+export const ReturnTo = z.enum(['web', 'app']);
 
-const Departure = z.object({ returnTo: z.enum(['web', 'app']) });
+const Departure = z.object({
+  returnTo: ReturnTo,
+  scheme: z.string().max(100).optional().describe("A phone app's scheme, to be checked against APP_SCHEME."),
+});
+export type Departure = z.infer<typeof Departure>;
 
 const Trip = z.object({
   url: z.string().describe("The provider's page, to open in a browser."),

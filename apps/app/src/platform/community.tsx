@@ -4,7 +4,7 @@ import { formatMoney } from '@rollbook/contract/money';
 import type { Operation, Output } from '@rollbook/contract/operation';
 import { useLocalSearchParams } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
-import { Column, QueryView, Skeleton, Theme, useWidth } from '@/ui';
+import { Column, QueryView, Skeleton, StatusBarInk, Theme, useWidth } from '@/ui';
 import { useRead } from './api/use-read';
 import { CurrentSlug } from './api/viewpoint';
 
@@ -28,6 +28,7 @@ function LoadVisit({ children }: { children: ReactNode }) {
         <QueryView query={visit} skeleton={<Skeleton blocks={[]} />}>
           {() => null}
         </QueryView>
+        <StatusBarInk />
       </Column>
     );
   }

@@ -27,7 +27,8 @@ export function reportUnreachable() {
 }
 
 export function watchConnection() {
-  NetInfo.configure({ reachabilityUrl: serverUrl('/healthz'), reachabilityShouldRun: () => false });
+  // Otherwise it asks an address of Google's.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(() =>
     NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === false) reportUnreachable();

@@ -3,18 +3,29 @@ import { router, useFocusEffect } from 'expo-router';
 import { atom, getDefaultStore, useAtom } from 'jotai';
 import { useCallback, type ReactNode } from 'react';
 
-// The router takes all communities for one screen, and would open another's link inside the one that is showing. So a
-// link from outside the app is held while the app goes to its start screen, and is opened from there.
+interface IncomingLink {
+  path: string;
+  slug: string;
+}
 
-const heldAtom = atom<{ path: string; slug: string } | null>(null);
+const heldAtom = atom<IncomingLink | null>(null);
 
-/** Reads a path, a web address or a `rollbook://` link that leads into a community. */
-export function readLink(link: unknown) {
-  const [, path, slug] = /^(?:https?:\/\/[^/]+|rollbook:\/{0,2})?(\/c\/([\w-]+).*)/.exec(String(link)) ?? [];
+/** The path of the screen that is in front. */
+export const shownPathAtom = atom('/');
+
+/** Reads a path, a web address or a link in the app's scheme that leads into a community. Its host counts for nothing. */
+export function readLink(link: unknown): IncomingLink | null {
+  const [, path, slug] = /^(?:https?:\/\/[^/]+|[\w.-]+:\/{0,2})?(\/c\/([\w-]+).*)/.exec(String(link)) ?? [];
   return path && slug ? { path, slug } : null;
 }
 
-export const holdLink = (link: ReturnType<typeof readLink>) => getDefaultStore().set(heldAtom, link);
+/** For an app that is running. Back then returns to what was in front. */
+export function followLink({ path }: IncomingLink) {
+  if (path !== getDefaultStore().get(shownPathAtom)) router.push(path);
+}
+
+/** For an app that is starting. Its start screen opens the link. */
+export const holdLink = (link: IncomingLink | null) => getDefaultStore().set(heldAtom, link);
 
 /** Opens the link that is held, above its community's Home so that Back works. With none, shows its children. */
 export function HeldLinkOr({ children }: { children: ReactNode }) {

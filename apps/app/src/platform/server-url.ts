@@ -1,7 +1,6 @@
-const SERVER = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/$/, '');
+import { atom, getDefaultStore } from 'jotai';
 
-export function serverUrl(path: string) {
-  if (!SERVER)
-    throw new Error("Set EXPO_PUBLIC_SERVER_URL to your server's address before building the app.");
-  return SERVER + path;
-}
+/** The origin of the server in use. Only `session/server` sets it, and while there is none no screen of the app is shown. */
+export const serverAtom = atom<string | null>(null);
+
+export const serverUrl = (path: string) => (getDefaultStore().get(serverAtom) ?? '') + path;

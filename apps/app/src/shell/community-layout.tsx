@@ -10,7 +10,7 @@ import { VerificationBanner } from '@/features/verification/verification-banner'
 import { refresh, useLive } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
 import { rememberCommunity } from '@/platform/session/session';
-import { Column, Row, ScreenSurroundings, useWidth } from '@/ui';
+import { Column, Row, ScreenSurroundings, StatusBarInk, useWidth } from '@/ui';
 import { AppBanners } from './banners';
 import { RequireSignIn } from './require-sign-in';
 import { ScreenStack } from './screen-stack';
@@ -62,7 +62,7 @@ function Navigation() {
         <ScreenSurroundings value={surroundings}>
           <ScreenStack />
         </ScreenSurroundings>
-        {isNarrow && <TabBar />}
+        {isNarrow ? <TabBar /> : <StatusBarInk />}
       </Column>
     </Row>
   );

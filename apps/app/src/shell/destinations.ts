@@ -342,6 +342,10 @@ export function useDestinations() {
   return { forMembers: open(FOR_MEMBERS), adminGroups, adminHub };
 }
 
+/** By the name that a community's stack gives it. */
+export const isTabRoute = (name: string) =>
+  FOR_MEMBERS.some(({ tab, path }) => tab && path[0] === name.replace('/index', ''));
+
 /** Of several destinations, the one that a screen belongs to most closely. */
 export const closestTo = (pathname: string, destinations: Destination[]) =>
   destinations

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, RADIUS, TAP_TARGET, Text, Touchable, useColors, useWidth } from '@/ui';
@@ -5,10 +6,20 @@ import type { Destination } from './destinations';
 
 interface NavItemProps extends Destination {
   isCurrent: boolean;
+  /** A screen to go back to first, so that it alone lies beneath this one. */
+  over?: string;
 }
 
 /** A row of the sidebar, or an icon above its name in the rail and the tabs. */
-export const NavItem = memo(function NavItem({ label, tab, icon, href, isCurrent, count = 0 }: NavItemProps) {
+export const NavItem = memo(function NavItem({
+  label,
+  tab,
+  icon,
+  href,
+  isCurrent,
+  over,
+  count = 0,
+}: NavItemProps) {
   const width = useWidth();
   const { tones } = useColors();
   const isRow = width === 'wide';
@@ -16,7 +27,8 @@ export const NavItem = memo(function NavItem({ label, tab, icon, href, isCurrent
   return (
     <Touchable
       href={href}
-      navigation={width === 'narrow' ? 'switch' : 'push'}
+      navigation={width === 'narrow' && !over ? 'switch' : 'push'}
+      onPress={over ? () => router.dismissTo(over) : undefined}
       aria-current={isCurrent ? 'page' : undefined}
       style={[
         styles.item,

@@ -1,12 +1,13 @@
 import { notifications } from '@rollbook/contract/notifications';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
+import { useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { call } from '@/platform/api/call';
 import { useIsOnline } from '@/platform/connection';
 import { dismissPushes, listenToPushes } from '@/platform/device/push';
-import { holdLink, readLink } from '@/platform/incoming-link';
-import { registerForPush, usePushState } from '@/platform/push';
+import { followLink, holdLink, readLink, shownPathAtom } from '@/platform/incoming-link';
+import { registerForPush, renewToken, usePushState } from '@/platform/push';
 import { useUserId } from '@/platform/session/session';
 
 /** Keeps this device registered for whoever is signed in, and opens the pushes that they tap. */
@@ -15,6 +16,8 @@ export function PushLinks() {
   const pathname = usePathname();
   const isOnline = useIsOnline();
   const isOn = usePushState() === 'granted';
+  const setShownPath = useSetAtom(shownPathAtom);
+  useEffect(() => setShownPath(pathname), [pathname, setShownPath]);
 
   useEffect(() => {
     if (!userId) dismissPushes().catch(() => undefined);
@@ -35,14 +38,12 @@ export function PushLinks() {
   const onTap = useEffectEvent((deepLink: unknown, { startedTheApp }: { startedTheApp: boolean }) => {
     const link = readLink(deepLink);
     if (!link) return;
-    if (link.slug !== readLink(pathname)?.slug) {
-      holdLink(link);
-      if (!startedTheApp) router.push('/');
-    } else if (link.path !== pathname) router.push(link.path);
+    if (startedTheApp) holdLink(link);
+    else followLink(link);
     if (userId)
       call(notifications.markRead, { deepLink: link.path }, { slug: link.slug }).catch(() => undefined);
   });
   // Before the start screen's own effect can lead to the community that was last open.
-  useLayoutEffect(() => listenToPushes({ isInFront, onTap }), []);
+  useLayoutEffect(() => listenToPushes({ isInFront, onTap, onToken: renewToken }), []);
   return null;
 }

@@ -15,7 +15,7 @@ export function SideBar() {
   const { path, membership } = useCommunity();
   const count = useUnreadCount();
   const isWide = useWidth() === 'wide';
-  const { top, bottom, left } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   const inbox = membership
     ? [{ label: 'Notifications', icon: Bell, href: path('notifications'), count }]
@@ -36,10 +36,9 @@ export function SideBar() {
         aria-label="Main"
         background="surface"
         style={{
-          width: left + (isWide ? 256 : 96),
+          width: isWide ? 256 : 96,
           paddingTop: top,
           paddingBottom: bottom,
-          paddingLeft: left,
           overflow: 'hidden',
         }}
       >

@@ -1,8 +1,10 @@
+import { communityPath } from '@rollbook/contract/links';
 import { notifications } from '@rollbook/contract/notifications';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { View } from 'react-native';
 import { useRead } from '@/platform/api';
+import { BRAND } from '@/platform/brand';
 import { useCommunity } from '@/platform/community';
 import { Avatar, Badge, Button, Icon, IconButton, RADIUS, Row, Text, Touchable } from '@/ui';
 
@@ -13,11 +15,13 @@ export function useUnreadCount() {
 }
 
 export function CommunitySwitcher({ logoOnly }: { logoOnly?: boolean }) {
-  const { name, logo } = useCommunity().community;
+  const { name, logo, slug } = useCommunity().community;
+  const isTheOnlyOne = slug === BRAND.community;
   return (
     <Touchable
-      href="/communities"
-      aria-label={`${name}: switch community`}
+      href={isTheOnlyOne ? communityPath(slug) : '/communities'}
+      navigation={isTheOnlyOne ? 'switch' : 'push'}
+      aria-label={isTheOnlyOne ? name : `${name}: switch community`}
       style={{ flexShrink: 1, borderRadius: RADIUS.small }}
     >
       <Row gap={8} padding={8} justify={logoOnly ? 'center' : 'flex-start'}>
@@ -27,7 +31,7 @@ export function CommunitySwitcher({ logoOnly }: { logoOnly?: boolean }) {
             <Text variant="small" weight="semibold" numberOfLines={2}>
               {name}
             </Text>
-            <Icon icon={ChevronsUpDown} size={16} />
+            {!isTheOnlyOne && <Icon icon={ChevronsUpDown} size={16} />}
           </>
         )}
       </Row>
@@ -57,12 +61,12 @@ export function CommunityTopBar() {
   );
 }
 
-export function RollbookTopBar() {
+export function AppTopBar() {
   return (
     <Row grow justify="space-between">
-      <Touchable href="/">
+      <Touchable href="/" style={{ flexShrink: 1 }}>
         <Row paddingX={8} paddingY={12}>
-          <Text variant="heading">Rollbook</Text>
+          <Text variant="heading">{BRAND.name}</Text>
         </Row>
       </Touchable>
       <Button kind="quiet" label="Account" href="/account" />

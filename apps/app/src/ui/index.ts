@@ -68,12 +68,14 @@ export { FilterChip, labelledOptions, namedOptions, RemovableChip, Select } from
 export { TickBox } from './forms/tick-box';
 
 export { Confirm, ConfirmButton } from './overlays/confirm';
+export { FullScreen } from './overlays/full-screen';
 export { Menu, MenuButton, type MenuItem } from './overlays/menu';
 export { Sheet, SheetButton } from './overlays/sheet';
 export { toast, ToastHost } from './overlays/toast';
 
 export { CoverScreen } from './screens/cover-screen';
 export { ListPane, SplitIndex } from './screens/panes';
+export { ClearOfSides, StatusBarInk } from './screens/safe-areas';
 export { goBack, Screen, ScreenSurroundings } from './screens/screen';
 
 export { useFontsReady } from './theme/fonts';

@@ -11,21 +11,25 @@ export default class extends ReactNativeEnvironment {
     const pictures = await import('../../../server/dev/pictures.ts');
     const signingIn = await import('../../../server/test/signing-in.ts');
     const learning = await import('../../../server/test/learning.ts');
-    this.server = await startServer();
-    this.global.process.env.EXPO_PUBLIC_SERVER_URL = this.server.url;
+    const paying = await import('../../../server/test/paying.ts');
+    this.servers = [];
+    const anotherServer = async (options) => this.servers[this.servers.push(await startServer(options)) - 1];
     this.global.outside = {
-      server: this.server,
+      server: await anotherServer(),
+      anotherServer,
+      openDemo: async (server) => (await import('../../../server/test/demo.ts')).openDemo(server),
       PASSWORD,
       ...pictures,
       ...signingIn,
       learning,
+      paying,
       fetch,
       WebSocket,
     };
   }
 
   async teardown() {
-    await this.server?.close();
+    await Promise.all(this.servers?.map((server) => server.close()) ?? []);
     await super.teardown();
   }
 }

@@ -2,10 +2,11 @@ import { device, resetDevice } from './device';
 import { killProcess } from './runtime';
 
 export { device };
-export const { server, PASSWORD, drawPdf, drawPortrait, browseProvider, linkProvider, learning } = outside;
+export const { server, anotherServer, openDemo, PASSWORD } = outside;
+export const { drawPdf, drawPortrait, browseProvider, linkProvider, learning, paying } = outside;
 
 // These belong to the app that is running, and are replaced by each `launch`.
-export let screen, waitFor;
+export let screen, waitFor, within;
 let library, user;
 
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
@@ -44,11 +45,18 @@ export async function launch(path, person) {
   const { createElement } = jest.requireActual('react');
   const { ExpoRoot } = jest.requireActual('expo-router');
   library.render(createElement(ExpoRoot, { context: library.getMockContext('./app'), location: path }));
-  ({ screen, waitFor } = library);
+  ({ screen, waitFor, within } = library);
   if (person) await signIn(person);
 }
 
 export const goTo = (path) => library.act(async () => jest.requireActual('expo-router').router.replace(path));
+export const pushTo = (path) => library.act(async () => jest.requireActual('expo-router').router.push(path));
+
+export const pathShown = () =>
+  jest
+    .requireActual('jotai')
+    .getDefaultStore()
+    .get(jest.requireActual('../../src/platform/incoming-link').shownPathAtom);
 
 export const see = (words) => screen.findAllByText(words, { exact: false });
 export const notSee = (words) =>
@@ -62,15 +70,16 @@ export async function press(name, role = /button|link/) {
 
 export const choose = (name) => press(name, /radio|checkbox|switch/);
 
-export async function chooseDate(label, day) {
+export async function chooseDate(label, day, meanwhile) {
   await press(label);
-  library.fireEvent(screen.getByTestId('date picker'), 'valueChange', {}, new Date(`${day}T00:00`));
+  await meanwhile?.();
+  library.act(() => device.datePicker.onValueChange({}, new Date(`${day}T00:00`)));
   if (process.env.EXPO_OS === 'ios') await press('Done');
 }
 
 export async function chooseTime(label, time) {
   await press(label);
-  library.fireEvent(screen.getByTestId('date picker'), 'valueChange', {}, new Date(`2000-01-01T${time}`));
+  library.act(() => device.datePicker.onValueChange({}, new Date(`2000-01-01T${time}`)));
 }
 
 const shownPlayer = () => screen.getByTestId('video').props.player;
@@ -90,7 +99,11 @@ export async function signIn({ email }, password = PASSWORD) {
 
 /** Waits until an operation's answer is on the device's storage. */
 export const saved = ({ id }) =>
-  waitFor(() => expect(device.storage.get('rollbook.cache')).toContain(`"queryKey":["${id}"`));
+  waitFor(() =>
+    expect(
+      device.storage.get('rollbook.cache') ?? device.files.get('file:///documents/rollbook.cache'),
+    ).toContain(`"queryKey":["${id}"`),
+  );
 
 /** The keys under which the pictures on screen are cached. */
 export const picturesShown = () =>
@@ -116,8 +129,18 @@ export async function tapPush(data, { killed = false } = {}) {
 /** Opens a shared link while the app is running. */
 export const openLink = (url) => tell('link', { url });
 
-/** Android's button or the swipe on iOS. With no screen beneath, it fails. */
-export const systemBack = () => library.act(async () => jest.requireActual('expo-router').router.back());
+export function replacePushToken(token) {
+  device.push.token = token;
+  tell('pushToken', { data: token });
+}
+
+/** Android's button, or the swipe on iOS, which fails with no screen beneath. */
+export const systemBack = () =>
+  library.act(async () => {
+    if (process.env.EXPO_OS === 'ios') jest.requireActual('expo-router').router.back();
+    else if (device.windows.size > 0) [...device.windows].at(-1).current.onRequestClose();
+    else jest.requireMock('react-native').DeviceEventEmitter.emit('hardwareBackPress');
+  });
 
 export async function holdUpToCamera(data) {
   await waitFor(() => expect(screen.getByTestId('camera').props.onBarcodeScanned).toBeDefined());

@@ -40,10 +40,20 @@ globalThis.WebSocket = class extends outside.WebSocket {
 
 // Otherwise each start of the app puts Expo's native `fetch` in the place of this one.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-globalThis.fetch = async (...args) => {
+globalThis.fetch = async (url, init) => {
   if (!device.isOnline) throw new TypeError('Network request failed');
   const caller = running;
-  return outside.fetch(...args).finally(() => caller === running || new Promise(() => undefined));
+  const sent = { url, headers: init?.headers, body: init?.body };
+  device.traffic.push(sent);
+  try {
+    const response = await outside.fetch(url, init);
+    await device.delay(url);
+    sent.status = response.status;
+    return response;
+  } finally {
+    sent.isOver = true;
+    if (caller !== running) await new Promise(() => undefined);
+  }
 };
 
 /** No timer fires after this, and no request is answered. */

@@ -1,4 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
+import { DEFAULT_SCHEME } from '@rollbook/contract/links';
 import { z } from 'zod';
 
 const APP_ID = 'org.rollbook.app';
@@ -40,6 +41,10 @@ const ServiceAccount = z.object({
 /** The settings of push, app links, messaging and the pace of mail. */
 export const CHANNEL_SETTINGS = {
   MAIL_PER_MINUTE: z.coerce.number(RATE_RULE).int(RATE_RULE).positive(RATE_RULE).optional(),
+  APP_SCHEME: z
+    .string()
+    .regex(/^(?!https?$)[a-z][a-z\d.-]+$/, "must be the app's scheme in lower case, without ://")
+    .default(DEFAULT_SCHEME),
   APNS_KEY: readBy(toPem, 'must be the text of the .p8 file').optional(),
   APNS_KEY_ID: z.string().optional(),
   APNS_TEAM_ID: z.string().optional(),

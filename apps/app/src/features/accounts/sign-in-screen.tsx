@@ -6,6 +6,7 @@ import { failedWith } from '@/platform/api/http';
 import { useNextPath, withNext } from '@/platform/session/next-path';
 import { beginSession, TOKEN_DELIVERY } from '@/platform/session/session';
 import { Button, CoverScreen, Field, Form, Row } from '@/ui';
+import { ChosenServer } from './server/chosen-server';
 import { ProviderButtons } from './sso/provider-buttons';
 import { TwoStepField } from './two-step/two-step-field';
 import { WhileSignedOut } from './while-signed-out';
@@ -38,6 +39,7 @@ function FirstStep({ onNeedsCode }: { onNeedsCode: (typed: Typed) => void }) {
   });
   return (
     <CoverScreen title="Sign in">
+      <ChosenServer />
       <Form form={form} submitLabel="Sign in" stacked>
         <Field label="E-mail address" kind="email" {...form.field('email')} />
         <Field label="Password" kind="password" {...form.field('password')} />

@@ -7,7 +7,8 @@ import { SignOutButton } from '@/features/accounts/sign-out-button';
 import { ProvidersPanel } from '@/features/accounts/sso/providers-panel';
 import { MyDataPanel } from '@/features/privacy/my-data-panel';
 import { refresh, useRead } from '@/platform/api';
-import { Avatar, ListRow, QueryView, RowsCard, Screen, Skeleton } from '@/ui';
+import { BRAND } from '@/platform/brand';
+import { Avatar, ListRow, QueryView, RowsCard, Screen, Skeleton, TextLink } from '@/ui';
 
 export function AccountScreen() {
   const me = useRead(home.me, {});
@@ -33,6 +34,7 @@ export function AccountScreen() {
       <ProvidersPanel />
       <SignInsPanel />
       <MyDataPanel />
+      {BRAND.privacyPolicy ? <TextLink href={BRAND.privacyPolicy}>Privacy policy</TextLink> : null}
     </Screen>
   );
 }

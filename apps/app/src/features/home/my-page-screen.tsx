@@ -9,6 +9,7 @@ import { BlockedPanel } from '@/features/moderation/blocked-panel';
 import { LeaveButton } from '@/features/privacy/leave-button';
 import { ProfilePanel } from '@/features/profiles/profile-panel';
 import { refresh } from '@/platform/api';
+import { BRAND } from '@/platform/brand';
 import { useCommunity } from '@/platform/community';
 import { ListRow, NoAccess, RowsCard, Screen } from '@/ui';
 import { StandingCard } from './standing-card';
@@ -33,7 +34,7 @@ export function MyPageScreen() {
           <ListRow icon={Bell} title="Notification settings" href={path('me', 'notifications')} />
         )}
         <ListRow icon={KeyRound} title="Account" href="/account" />
-        <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />
+        {!BRAND.community && <ListRow icon={ArrowLeftRight} title="My communities" href="/communities" />}
       </RowsCard>
       <BlockedPanel />
       <LeaveButton />

@@ -2,7 +2,7 @@ import { hashKey, InfiniteQueryObserver } from '@tanstack/react-query';
 import { afterEach, expect, test, vi } from 'vitest';
 import { queryClient, refresh, shortenList } from './cache';
 
-vi.mock('@react-native-async-storage/async-storage', () => ({ default: undefined }));
+vi.mock('../device/large-storage', () => ({ largeStorage: undefined }));
 vi.mock('../device/pictures', () => ({}));
 vi.mock('../device/updates', () => ({}));
 vi.mock('./http', () => ({}));

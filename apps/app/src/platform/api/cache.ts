@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Operation } from '@rollbook/contract/operation';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { partialMatchKey, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { largeStorage } from '../device/large-storage';
 import { clearPictures } from '../device/pictures';
 import { BUILD } from '../device/updates';
 import { failedWith } from './http';
@@ -82,7 +82,7 @@ export function shortenList(queryHash: string) {
 export const wasRefused = (error: unknown) => failedWith(error, 'forbidden', 'not_found');
 
 const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
+  storage: largeStorage,
   key: 'rollbook.cache',
   throttleTime: 500,
   retry: removeOldestQuery,

@@ -27,6 +27,7 @@ export async function send<Op extends Operation>(
   options: Parameters<typeof toRequest>[2] = {},
 ): Promise<Output<Op>> {
   const { path, init } = toRequest(operation, args, options);
+  const url = serverUrl(path);
   const patience = new AbortController();
   const timer = setTimeout(
     () => patience.abort(),
@@ -35,7 +36,7 @@ export async function send<Op extends Operation>(
 
   let answer: { ok: boolean; body: unknown };
   try {
-    const response = await fetch(serverUrl(path), { ...init, signal: patience.signal });
+    const response = await fetch(url, { ...init, signal: patience.signal });
     // Whatever is not JSON came from a proxy or a hotel's sign-in page, and not from our server.
     answer = {
       ok: response.ok,
@@ -50,6 +51,8 @@ export async function send<Op extends Operation>(
     clearTimeout(timer);
   }
 
+  // A phone may have changed its server meanwhile, and must not take the last one's tokens to the next.
+  if (url !== serverUrl(path)) throw new ApiError('offline', 'The address has changed. Try again.');
   if (answer.ok) return answer.body as Output<Op>;
   const { code, message, fields } = answer.body as ErrorBody;
   throw new ApiError(code, message, fields);

@@ -20,23 +20,29 @@ export async function pushPermission({ ask = false } = {}): Promise<PushPermissi
   return canAskAgain ? 'undecided' : 'denied';
 }
 
-export async function pushDevice(_webPushKey: () => Promise<string>): Promise<Device> {
-  const token = String((await Notifications.getDevicePushTokenAsync()).data);
-  return { service: IS_ANDROID ? 'fcm' : 'apns', token };
-}
+const deviceOf = ({ data }: Notifications.DevicePushToken): Device => ({
+  service: IS_ANDROID ? 'fcm' : 'apns',
+  token: String(data),
+});
+
+export const pushDevice = async (_webPushKey: () => Promise<string>) =>
+  deviceOf(await Notifications.getDevicePushTokenAsync());
 
 interface Listeners {
   /** A push about the screen that is in front is not shown. */
   isInFront: (link: unknown) => boolean;
   onTap: (link: unknown, how: { startedTheApp: boolean }) => void;
+  /** The service may replace the token while the app runs. */
+  onToken: (device: Device) => void;
 }
 
-export function listenToPushes({ isInFront, onTap }: Listeners) {
+export function listenToPushes({ isInFront, onTap, onToken }: Listeners) {
   Notifications.setNotificationHandler({
     handleNotification(notification) {
       const isNews = !isInFront(linkIn(notification));
       const shown = { shouldShowBanner: isNews, shouldShowList: isNews };
-      return Promise.resolve({ ...shown, shouldPlaySound: false, shouldSetBadge: false });
+      // Android shows no banner without its sound.
+      return Promise.resolve({ ...shown, shouldPlaySound: isNews && IS_ANDROID, shouldSetBadge: false });
     },
   });
   function follow(response: Notifications.NotificationResponse | null, startedTheApp: boolean) {
@@ -46,7 +52,17 @@ export function listenToPushes({ isInFront, onTap }: Listeners) {
   }
   follow(Notifications.getLastNotificationResponse(), true);
   const taps = Notifications.addNotificationResponseReceivedListener((response) => follow(response, false));
-  return () => taps.remove();
+  const tokens = Notifications.addPushTokenListener((token) => onToken(deviceOf(token)));
+  return () => {
+    taps.remove();
+    tokens.remove();
+  };
 }
 
 export const dismissPushes = () => Notifications.dismissAllNotificationsAsync();
+
+/** Gives up the token that a server may still hold. A build with no push service has none to give up. */
+export function forgetPushes() {
+  Notifications.clearLastNotificationResponse();
+  Notifications.unregisterForNotificationsAsync().catch(() => undefined);
+}

@@ -4,7 +4,7 @@ const KEY = 'rollbook.sign-on';
 
 /** The tab itself goes there and back, so nothing depends on a pop-up. */
 export const signOnBrowser: typeof Native.signOnBrowser = {
-  returnTo: 'web',
+  departure: { returnTo: 'web' },
 
   leaveFor(url, note) {
     sessionStorage.setItem(KEY, note);

@@ -56,8 +56,8 @@ function sendWaiting() {
     });
 }
 
-async function forgetUser(userId: string) {
-  const others = await outbox.discard((item) => item.userId === userId);
+export async function discardAll(isUnwanted: (item: OutboxItem) => boolean) {
+  const others = await outbox.discard(isUnwanted);
   // The images of drafts that were never posted belong to no item.
   if (others.length === 0) await forgetAllFiles().catch(() => undefined);
 }
@@ -69,7 +69,7 @@ export function useOutboxDelivery() {
   const lastUserId = useRef(userId);
   useEffect(() => {
     const leaver = leftOnPurpose && lastUserId.current;
-    if (leaver) void forgetUser(leaver);
+    if (leaver) void discardAll((item) => item.userId === leaver);
     lastUserId.current = userId;
     sendWaiting();
   }, [userId, leftOnPurpose, isOnline]);

@@ -17,6 +17,9 @@ interface TouchableProps extends Action, Omit<PressableProps, 'onPress' | 'style
   solid?: boolean;
 }
 
+/** A phone's stack can freeze when a screen is moved to its top, so there those above it are closed. */
+const SWITCHING = process.env.EXPO_OS === 'web' ? { dangerouslySingular: true } : { dismissTo: true };
+
 /** Everything that can be tapped is made of this, so all of it answers a hover, a press and the keyboard alike. */
 export function Touchable({ href, navigation = 'push', style, onPress, ...rest }: TouchableProps) {
   // Called with no arguments, so that the press event never ends up in a handler's optional parameter.
@@ -24,12 +27,7 @@ export function Touchable({ href, navigation = 'push', style, onPress, ...rest }
   if (!href || rest.disabled)
     return <Surface role="button" look={style} onPress={press} onSpace={press} {...rest} />;
   return (
-    <Link
-      href={href}
-      replace={navigation === 'replace'}
-      dangerouslySingular={navigation === 'switch' || undefined}
-      asChild
-    >
+    <Link href={href} replace={navigation === 'replace'} {...(navigation === 'switch' && SWITCHING)} asChild>
       <Surface look={style} onPress={press} {...rest} />
     </Link>
   );

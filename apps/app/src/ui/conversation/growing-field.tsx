@@ -5,6 +5,9 @@ import { Labelled, useControlStyle, type ControlProps } from '../forms/labelled'
 import { useColors } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
 
+/** A phone's field grows by itself, and that of iOS reports no new size while its height is fixed. */
+const NEEDS_A_HEIGHT = process.env.EXPO_OS === 'web';
+
 const SIZES = {
   message: { minHeight: TAP_TARGET, maxHeight: 140 },
   post: { minHeight: 140, maxHeight: 300 },
@@ -51,8 +54,8 @@ export function GrowingField({
               paddingTop: 10,
               paddingBottom: 10,
               textAlignVertical: 'top',
-              height: value ? height : 0,
             },
+            NEEDS_A_HEIGHT && { height: value ? height : 0 },
           ]}
         />
         {beside}

@@ -61,7 +61,11 @@ export function DataTable<Item extends { id: string }, Sort extends string = nev
   const minWidth = columns.reduce((sum, { width }) => sum + width, selecting ? TAP_TARGET : 0);
   return (
     <ListFrame {...rows}>
-      <ScrollView horizontal contentContainerStyle={{ flexGrow: 1, width: minWidth }}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, width: minWidth }}
+      >
         <View role="table" aria-label={label} style={styles.fill}>
           <Row role="row" background="surface">
             {selecting && (

@@ -27,6 +27,7 @@ export function LongList<Item>({ rowsInView, ...props }: LongListProps<Item>) {
       {...props}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
     />
   );
 }

@@ -43,7 +43,7 @@ export function ListFrame({
       {list.data?.length ? (
         children
       ) : (
-        <ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled">
           <QueryView query={list}>{() => empty}</QueryView>
         </ScrollView>
       )}

@@ -1,15 +1,13 @@
 import type { Picture as PictureSource } from '@rollbook/contract/files';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../basics/button';
 import { Column, Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
-import { Theme, useColors } from '../theme/theme';
+import { FullScreen } from '../overlays/full-screen';
+import { useColors } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import { Picture } from './picture';
 
@@ -58,43 +56,27 @@ function Viewer({
   index: number;
   onTurn: (index?: number) => void;
 }) {
-  const { top, bottom } = useSafeAreaInsets();
   const picture = pictures[index];
   const turnBy = (step: number) => onTurn((index + step + pictures.length) % pictures.length);
+  const bar = (
+    <>
+      <Text grow variant="caption">{`${index + 1} of ${pictures.length}`}</Text>
+      {pictures.length > 1 && (
+        <IconButton label="Previous image" icon={ChevronLeft} onPress={() => turnBy(-1)} />
+      )}
+      {pictures.length > 1 && <IconButton label="Next image" icon={ChevronRight} onPress={() => turnBy(1)} />}
+    </>
+  );
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Image viewer"
-      onRequestClose={() => onTurn()}
-    >
-      <Theme ink>
-        <Column grow background="surface" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <Row gap={8} padding={8}>
-            <IconButton label="Close" icon={X} onPress={onTurn} />
-            <Text grow variant="caption">{`${index + 1} of ${pictures.length}`}</Text>
-            {pictures.length > 1 && (
-              <IconButton label="Previous image" icon={ChevronLeft} onPress={() => turnBy(-1)} />
-            )}
-            {pictures.length > 1 && (
-              <IconButton label="Next image" icon={ChevronRight} onPress={() => turnBy(1)} />
-            )}
-          </Row>
-          <Column grow>
-            {picture && (
-              <Picture
-                picture={picture}
-                alt=""
-                contentFit="contain"
-                style={{ width: '100%', height: '100%' }}
-              />
-            )}
-          </Column>
-          <Column padding={16}>
-            <Text align="center">{picture?.alt}</Text>
-          </Column>
-        </Column>
-      </Theme>
-    </Modal>
+    <FullScreen label="Image viewer" bar={bar} onClose={onTurn}>
+      <Column grow>
+        {picture && (
+          <Picture picture={picture} alt="" contentFit="contain" style={{ width: '100%', height: '100%' }} />
+        )}
+      </Column>
+      <Column padding={16}>
+        <Text align="center">{picture?.alt}</Text>
+      </Column>
+    </FullScreen>
   );
 }

@@ -23,7 +23,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
   const choose = useCallback((chosen: string) => latest.current(chosen as Value), []);
   return (
     <View style={{ borderBottomWidth: 1, borderColor: useColors().border }}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
         <Row role="tablist">
           {tabs.slice(0, drawn).map((tab) => (
             <Tab key={tab.value} {...tab} selected={tab.value === value} choose={choose} />

@@ -1,9 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 import { Button, IconButton } from '../basics/button';
 import { Icon } from '../basics/icon';
 import { Row } from '../basics/layout';
@@ -11,9 +9,7 @@ import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
 import { formatDay } from '../format';
 import { Labelled, useControlStyle, type ControlProps } from './labelled';
-
-/** Android asks in a dialog. iOS shows a calendar in place, which reports each turn of its month and year wheels. */
-const IS_INLINE = Platform.OS === 'ios';
+import { IS_INLINE, SystemPicker } from './system-picker';
 
 /** A calendar date, or `''` when empty. */
 export function DateField({ value, onChange, ...labelling }: ControlProps<string>) {
@@ -46,10 +42,10 @@ export function DateField({ value, onChange, ...labelling }: ControlProps<string
         ) : null}
       </Row>
       {isOpen && (
-        <DateTimePicker
+        <SystemPicker
           value={shown}
-          display={IS_INLINE ? 'inline' : 'default'}
-          onValueChange={(_, date) => choose(date, { isFinal: !IS_INLINE })}
+          mode="date"
+          onChange={(date) => choose(date, { isFinal: !IS_INLINE })}
           onDismiss={() => setOpen(false)}
         />
       )}

@@ -14,7 +14,8 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 /** Each kind brings the right keypad and lets the device fill it in. */
 const KINDS = {
   text: {},
-  multiline: { multiline: true },
+  // It grows with its text. One that scrolls by itself is not moved clear of the keyboard by iOS.
+  multiline: { multiline: true, scrollEnabled: false },
   name: { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },

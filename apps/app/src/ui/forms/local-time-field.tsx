@@ -1,13 +1,12 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import Clock from 'lucide-react-native/icons/clock';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 import { Button } from '../basics/button';
 import { Column } from '../basics/layout';
 import { formatTime } from '../format';
 import { DateField } from './date-field';
 import type { ControlProps } from './labelled';
+import { IS_INLINE, SystemPicker } from './system-picker';
 
 /** A date and a time of day in no zone, such as `2027-03-14T09:00`. Null when empty. */
 export function LocalTimeField({ value, onChange, ...labelling }: ControlProps<string | null>) {
@@ -32,12 +31,11 @@ export function LocalTimeField({ value, onChange, ...labelling }: ControlProps<s
         />
       ) : null}
       {day && isOpen ? (
-        <DateTimePicker
+        <SystemPicker
           mode="time"
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
           value={DateTime.fromISO(shown).toJSDate()}
-          onValueChange={(_, chosen) => {
-            setOpen(Platform.OS === 'ios');
+          onChange={(chosen) => {
+            setOpen(IS_INLINE);
             onChange(`${day}T${DateTime.fromJSDate(chosen).toFormat('HH:mm', { locale: 'en-US' })}`);
           }}
           onDismiss={() => setOpen(false)}

@@ -24,14 +24,21 @@ export function Menu({ title, items, onClose }: MenuProps & { onClose: () => voi
   // What it opened follows the data, for as long as the item is still offered.
   const chosen = items.find((item) => item && item.label === pressed?.label) || pressed;
 
-  function choose(item: MenuItem) {
-    if (item.opens) return setChosen(item);
+  const [leavingFor, setLeavingFor] = useState<MenuItem>();
+
+  function finish(item: MenuItem) {
     onClose();
     item.onPress?.();
   }
+  function choose(item: MenuItem) {
+    if (item.opens) setChosen(item);
+    // On iOS a share sheet or a picker that opens while the menu closes is closed in its place.
+    else if (process.env.EXPO_OS === 'ios' && item.onPress) setLeavingFor(item);
+    else finish(item);
+  }
 
   return (
-    <Sheet title={chosen?.label ?? title} onClose={onClose}>
+    <Sheet title={chosen?.label ?? title} onClose={onClose} onGone={leavingFor && (() => finish(leavingFor))}>
       {chosen?.opens?.(onClose) ?? (
         <RowsCard>
           {items.map(

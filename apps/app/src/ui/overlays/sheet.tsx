@@ -1,32 +1,29 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, type ButtonProps } from '../basics/button';
 import { Column, Divider, Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Theme, useColors, useWidth } from '../theme/theme';
 import { FLOATING_SHADOW, MAX_WIDTH, RADIUS } from '../theme/tokens';
+import { Overlay } from './overlay';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** For iOS. Given this, the sheet leaves the screen and then calls it. */
+  onGone?: () => void;
   children: ReactNode;
 }
 
 /** A sheet from the bottom of a phone, and a dialog when wide. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, onGone, children }: SheetProps) {
   const isNarrow = useWidth() === 'narrow';
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { scrim } = useColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent visible={!onGone} onDismiss={onGone} aria-label={title} onRequestClose={onClose}>
       <Theme ink={false}>
         <View
           style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
@@ -39,7 +36,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         >
           <Column
             background="raised"
-            style={[styles.panel, isNarrow ? { paddingBottom: bottom } : styles.dialog]}
+            style={[
+              styles.panel,
+              isNarrow ? { paddingBottom: bottom, paddingLeft: left, paddingRight: right } : styles.dialog,
+            ]}
           >
             <Row gap={8} padding={8} style={{ paddingLeft: isNarrow ? 16 : 24 }}>
               <Text variant="heading" level={2} grow>
@@ -56,7 +56,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           </Column>
         </KeyboardAvoidingView>
       </Theme>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -2,7 +2,7 @@ import { atom, getDefaultStore, useAtom } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../basics/icon';
 import { Row } from '../basics/layout';
@@ -11,7 +11,7 @@ import { Theme } from '../theme/theme';
 import { FLOATING_SHADOW, MAX_WIDTH, RADIUS } from '../theme/tokens';
 
 const SHOWN_MS = { good: 3500, bad: 8000 };
-const ABOVE_TABS = 76;
+const PAST_THE_BAR = 76;
 const toastAtom = atom<{ text: string; tone: 'good' | 'bad' } | null>(null);
 
 /** A few words about what just happened. */
@@ -22,7 +22,7 @@ export function toast(text: string, tone: 'good' | 'bad' = 'good') {
 
 export function ToastHost() {
   const [shown, setShown] = useAtom(toastAtom);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!shown) return;
     // A newer one may have arrived, and not been drawn yet.
@@ -33,8 +33,9 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [shown, setShown]);
 
+  const place = Keyboard.isVisible() ? { top: top + PAST_THE_BAR } : { bottom: bottom + PAST_THE_BAR };
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + ABOVE_TABS }]}>
+    <View role="status" style={[styles.host, place]}>
       {shown && (
         <Theme ink>
           <Row background="raised" gap={12} paddingX={16} paddingY={12} style={styles.toast}>

@@ -2,6 +2,7 @@ import type { Picture } from '@rollbook/contract/files';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BRAND } from '@/platform/brand';
 import { Column } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Avatar } from '../display/avatar';
@@ -9,6 +10,7 @@ import { Guilloche } from '../display/guilloche';
 import { Theme, useColors, useWidth } from '../theme/theme';
 import { MAX_WIDTH } from '../theme/tokens';
 import { usePageTitle } from './page-title';
+import { StatusBarInk } from './safe-areas';
 import { ScreenSurroundings } from './screen';
 
 interface Cover {
@@ -17,9 +19,9 @@ interface Cover {
   logo?: Picture | null;
 }
 
-const ROLLBOOK: Cover = {
-  name: 'Rollbook',
-  about: 'Your association, your card and your colleagues, in one place.',
+const OWN_COVER: Cover = {
+  name: BRAND.name,
+  about: BRAND.about ?? 'Your association, your card and your colleagues, in one place.',
 };
 
 interface CoverScreenProps {
@@ -31,7 +33,7 @@ interface CoverScreenProps {
 }
 
 /** For the way in: an engraved cover, like a passport's, beside or above a short form. */
-export function CoverScreen({ title, subtitle, cover = ROLLBOOK, children }: CoverScreenProps) {
+export function CoverScreen({ title, subtitle, cover = OWN_COVER, children }: CoverScreenProps) {
   const isNarrow = useWidth() === 'narrow';
   const { top, bottom } = useSafeAreaInsets();
   const rosette = isNarrow ? 250 : 760;
@@ -92,6 +94,7 @@ export function CoverScreen({ title, subtitle, cover = ROLLBOOK, children }: Cov
           </Column>
         </Column>
       </ScrollView>
+      <StatusBarInk />
     </KeyboardAvoidingView>
   );
 }

@@ -132,13 +132,10 @@ export function Screen({
 export const goBack = (fallback: string) => (router.canGoBack() ? router.back() : router.replace(fallback));
 
 function InkBar({ children }: { children: ReactNode }) {
-  const { top, left, right } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   return (
     <Theme ink>
-      <Column
-        background="surface"
-        style={{ paddingTop: top, paddingLeft: left, paddingRight: right, overflow: 'hidden' }}
-      >
+      <Column background="surface" style={{ paddingTop: top, overflow: 'hidden' }}>
         <Guilloche pattern="rosette" width={220} height={220} right={-70} bottom={-130} opacity={0.2} />
         <Row paddingX={8} style={{ minHeight: 56 }}>
           {children}

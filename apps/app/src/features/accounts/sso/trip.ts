@@ -7,7 +7,7 @@ export interface Note {
   next: string;
 }
 
-export const DEPARTURE = { returnTo: signOnBrowser.returnTo };
+export const DEPARTURE = signOnBrowser.departure;
 
 export const setOut = ({ url, verifier }: Trip, next: string) =>
   signOnBrowser.leaveFor(url, JSON.stringify({ verifier, next } satisfies Note));

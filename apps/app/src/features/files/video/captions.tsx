@@ -12,9 +12,12 @@ export interface CaptionsProps {
   view: RefObject<VideoView | null>;
 }
 
+/** Whether they still show in the player's own fullscreen. */
+export const ARE_IN_THE_PLAYER: boolean = false;
+
 /** The phones' players take no captions from beside a video, so they are drawn over it. */
 export function Captions({ cues, shown, player }: CaptionsProps) {
-  const time = useEvent(player, 'timeUpdate')?.currentTime ?? 0;
+  const time = useEvent(player, 'timeUpdate')?.currentTime ?? player.currentTime;
   const cue = cues.find(({ from, to }) => from <= time && time < to);
   if (!shown || !cue) return null;
   return (

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import type { CaptionsProps } from './captions';
 
+export const ARE_IN_THE_PLAYER = true;
+
 /** A cue's text is read as markup. */
 const escaped = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 

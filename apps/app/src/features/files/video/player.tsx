@@ -10,8 +10,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRead } from '@/platform/api';
 import { isPictureInPictureSupported } from '@/platform/device/video';
-import { Button, Card, Column, FilterChip, IconButton, Row, Text, toast } from '@/ui';
-import { Captions } from './captions';
+import { Button, Card, Column, FilterChip, FullScreen, IconButton, Row, Text, toast } from '@/ui';
+import { ARE_IN_THE_PLAYER, Captions } from './captions';
 import { Poster } from './poster';
 import { usePlayback, type Playback } from './use-playback';
 import { formatDuration, NOT_READY } from './words';
@@ -72,6 +72,8 @@ function Stage({ video, onEnded, onRetry }: PlayerProps<Playback> & { onRetry: (
   const view = useRef<VideoView>(null);
   const [showsCaptions, setShowsCaptions] = useState(true);
   const [isFloating, setFloating] = useState(false);
+  const [fillsScreen, setFillsScreen] = useState(false);
+  const needsOwnFullscreen = video.hasCaptions && showsCaptions && !ARE_IN_THE_PLAYER;
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused && !isFloating) player.pause();
@@ -79,27 +81,40 @@ function Stage({ video, onEnded, onRetry }: PlayerProps<Playback> & { onRetry: (
 
   function enter(mode: 'enterFullscreen' | 'startPictureInPicture') {
     if (!hasBegun) playFrom(video.resumeAt);
+    if (mode === 'enterFullscreen' && needsOwnFullscreen) return setFillsScreen(true);
     view.current?.[mode]().catch(() =>
       toast('That did not work. Try again once the video is playing.', 'bad'),
     );
   }
 
+  // In one place at a time, since Android shows a player in only one view.
+  const picture = (
+    <>
+      <VideoView
+        ref={view}
+        player={player}
+        nativeControls={hasBegun}
+        contentFit="contain"
+        playsInline
+        fullscreenOptions={{ enable: !needsOwnFullscreen }}
+        allowsPictureInPicture
+        onPictureInPictureStart={() => setFloating(true)}
+        onPictureInPictureStop={() => setFloating(false)}
+        style={styles.picture}
+      />
+      {video.hasCaptions && <Captions cues={video.captions} shown={showsCaptions} {...{ player, view }} />}
+    </>
+  );
   return (
     <>
       <Column style={styles.screen}>
-        <VideoView
-          ref={view}
-          player={player}
-          nativeControls={hasBegun}
-          contentFit="contain"
-          playsInline
-          fullscreenOptions={{ enable: true }}
-          allowsPictureInPicture
-          onPictureInPictureStart={() => setFloating(true)}
-          onPictureInPictureStop={() => setFloating(false)}
-          style={styles.picture}
-        />
-        {video.hasCaptions && <Captions cues={video.captions} shown={showsCaptions} {...{ player, view }} />}
+        {fillsScreen ? (
+          <FullScreen label="Video" onClose={() => setFillsScreen(false)}>
+            <Column grow>{picture}</Column>
+          </FullScreen>
+        ) : (
+          picture
+        )}
         {(hasFailed || !hasBegun) && (
           <Column style={StyleSheet.absoluteFill}>
             {hasFailed ? (

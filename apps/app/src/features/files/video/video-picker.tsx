@@ -3,6 +3,7 @@ import { NEEDS_CONNECTION } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { useLeaveWarning } from '@/platform/device/leave-warning';
+import { UNREADABLE } from '@/platform/device/pick-file';
 import { pickVideo, type PickedVideo } from '@/platform/device/video';
 import { Button, Card, dotted, FilePicker, formatSize, Labelled, Progress, Row, Text } from '@/ui';
 import { uploadVideo } from './upload';
@@ -42,7 +43,7 @@ export function VideoPicker({ label, error, onUploaded }: VideoPickerProps) {
   function choose() {
     setShare(0);
     setFailure(undefined);
-    void pickVideo().then(setVideo);
+    pickVideo().then(setVideo, () => setFailure(UNREADABLE));
   }
 
   if (!video) {

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { PersonName } from '@rollbook/contract/accounts';
+import { appLink } from '@rollbook/contract/links';
 import type { Input } from '@rollbook/contract/operation';
 import { toRequest } from '@rollbook/contract/request';
 import { Email } from '@rollbook/contract/schemas';
-import { RETURN_LINKS, sso, type Trip } from '@rollbook/contract/sso';
+import { RETURN_PATH, ReturnTo, sso, type Trip } from '@rollbook/contract/sso';
 import {
   conflict,
   forbidden,
@@ -40,6 +41,8 @@ export async function startTrip(
   linkingSignInId?: string,
 ): Promise<Trip> {
   const provider = getProvider(ctx, input);
+  if (input.scheme && input.scheme !== ctx.settings.APP_SCHEME)
+    throw conflict(`${provider.name} leads back to another app. Use your association's own, or a browser.`);
   const nonce = unguessable();
   const request = {
     redirectUri: ctx.settings.PUBLIC_URL + toRequest(sso.callback, { provider: provider.id }, {}).path,
@@ -58,11 +61,11 @@ export async function startTrip(
 /** The state is bound to its provider, so that one provider's code is never shown to another. */
 export function passAnswerToApp(ctx: RequestContext, { provider, ...answer }: Input<typeof sso.callback>) {
   const [nonce = '', signature = ''] = answer.state.split('.');
-  const [, link] =
-    Object.entries(RETURN_LINKS).find(([returnTo]) =>
-      ctx.keys.verify(STATE, `${provider}:${returnTo}:${nonce}`, signature),
-    ) ?? [];
-  const location = link ? `${link}?${new URLSearchParams(answer).toString()}` : RETURN_LINKS.web;
+  const returnTo = ReturnTo.options.find((to) =>
+    ctx.keys.verify(STATE, `${provider}:${to}:${nonce}`, signature),
+  );
+  const link = returnTo === 'app' ? appLink(RETURN_PATH, ctx.settings.APP_SCHEME) : RETURN_PATH;
+  const location = returnTo ? `${link}?${new URLSearchParams(answer).toString()}` : link;
   ctx.http.reply.status(303).header('location', location);
   return '';
 }

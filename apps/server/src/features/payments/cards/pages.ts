@@ -42,8 +42,9 @@ const visiting =
 
     const path = communityPath(ctx.community.slug, 'payments', id);
     const origin = query.get('from');
+    const { APP_SCHEME, PUBLIC_URL } = ctx.settings;
     const backUrl =
-      origin === 'app' ? appLink(path) : origin === 'web' ? ctx.settings.PUBLIC_URL + path : undefined;
+      origin === 'app' ? appLink(path, APP_SCHEME) : origin === 'web' ? PUBLIC_URL + path : undefined;
     const [bill, checkouts] = [await findBill(ctx, id), await checkoutsOf(ctx, id)];
     return answer(ctx, { bill, checkouts, backUrl, from: backUrl ? `?from=${origin ?? ''}` : '' });
   };

@@ -1,0 +1,3 @@
+import type { Brand } from './brand';
+
+export const BRAND: Brand = { name: 'Rollbook' };

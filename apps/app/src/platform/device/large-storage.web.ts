@@ -1,0 +1,1 @@
+export { default as largeStorage } from '@react-native-async-storage/async-storage';
