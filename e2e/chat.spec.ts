@@ -62,7 +62,8 @@ test('check 8: a second message is blocked until the request is accepted, and th
   await say(ada, 'Hello?');
   await see(ada, 'Not sent. This person cannot be reached');
   await button(ben, 'Unblock').click();
-  await see(ben, 'no longer blocked');
+  const toast = await ben.getByRole('status').filter({ hasText: 'no longer blocked' }).boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await field(ben, 'Write a message').boundingBox()).y);
   await button(ada, 'Retry').click();
   await see(ben, 'Hello?');
 });

@@ -25,6 +25,10 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+        max-height: 60vh;
+      }
       :focus-visible {
         outline-width: 2px;
         outline-style: solid;

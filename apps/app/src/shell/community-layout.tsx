@@ -15,6 +15,7 @@ import { AppBanners } from './banners';
 import { RequireSignIn } from './require-sign-in';
 import { ScreenStack } from './screen-stack';
 import { SideBar } from './side-bar';
+import { SkipLink } from './skip-link';
 import { TabBar } from './tab-bar';
 import { CommunityTopBar } from './top-bar';
 
@@ -57,6 +58,7 @@ function Navigation() {
   );
   return (
     <Row grow align="stretch">
+      {!isNarrow && <SkipLink />}
       {!isNarrow && <SideBar />}
       <Column grow>
         <ScreenSurroundings value={surroundings}>

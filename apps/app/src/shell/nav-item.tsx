@@ -54,9 +54,11 @@ export const NavItem = memo(function NavItem({
   );
 });
 
+export const ROW_HEIGHT = 32;
+
 const styles = StyleSheet.create({
   item: { alignItems: 'center', minHeight: TAP_TARGET, borderRadius: RADIUS.small },
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 12, minHeight: 32 },
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 12, minHeight: ROW_HEIGHT },
   stacked: { paddingVertical: 8 },
   tab: { flex: 1 },
   corner: { position: 'absolute', top: 4, left: '54%' },

@@ -1,6 +1,7 @@
 import { Navigator } from 'expo-router';
-import type { CSSProperties } from 'react';
+import { useState, type CSSProperties, type ReactNode } from 'react';
 import { Column } from '@/ui';
+import { useScreenFocus } from '@/ui/keyboard/focus.web';
 import { StackedScreen } from './stacked-screen';
 
 // The router's own stack takes a covered screen out of the layout, and moves one that returns to the top. Either makes
@@ -24,18 +25,25 @@ export function ScreenStack() {
 function Screens() {
   const { state, descriptors, NavigationContent } = Navigator.useContext();
   const fromTheTop = state.routes.map(({ key }) => key).reverse();
+  const [firstKey] = useState(fromTheTop[0]);
   return (
     <NavigationContent>
       <Column grow background="surface">
-        {[...fromTheTop].sort().map((key) => {
-          const depth = fromTheTop.indexOf(key);
-          return (
-            <div key={key} aria-hidden={depth > 0} style={depth > 0 ? COVERED : SHOWN}>
-              <StackedScreen depth={depth}>{descriptors[key]?.render()}</StackedScreen>
-            </div>
-          );
-        })}
+        {[...fromTheTop].sort().map((key) => (
+          <Layer key={key} depth={fromTheTop.indexOf(key)} isFirst={key === firstKey}>
+            {descriptors[key]?.render()}
+          </Layer>
+        ))}
       </Column>
     </NavigationContent>
+  );
+}
+
+function Layer({ depth, isFirst, children }: { depth: number; isFirst: boolean; children: ReactNode }) {
+  const isOnTop = depth === 0;
+  return (
+    <div {...useScreenFocus(isOnTop, { isFirst })} aria-hidden={!isOnTop} style={isOnTop ? SHOWN : COVERED}>
+      <StackedScreen depth={depth}>{children}</StackedScreen>
+    </div>
   );
 }

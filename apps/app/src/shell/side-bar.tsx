@@ -1,13 +1,16 @@
 import { usePathname } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommunity } from '@/platform/community';
-import { Column, Divider, Guilloche, Text, Theme, useWidth } from '@/ui';
+import { Column, Divider, Guilloche, Theme, useWidth } from '@/ui';
+import { AdminGroups } from './admin-groups';
 import { closestTo, useDestinations, type Destination } from './destinations';
-import { NavItem } from './nav-item';
+import { NavItem, ROW_HEIGHT } from './nav-item';
 import { CommunitySwitcher, useUnreadCount } from './top-bar';
+
+const HEAD_AND_FOOT = 140;
 
 /** The rail, and when wide the labelled sidebar. */
 export function SideBar() {
@@ -23,8 +26,19 @@ export function SideBar() {
   // Both sets together would run far below the fold, so inside the Admin Hub its sections take the members' place.
   const pathname = usePathname();
   const groups = isWide && closestTo(pathname, adminHub) ? adminGroups : [];
-  const main = [...(groups.length > 0 ? forMembers.slice(0, 1) : forMembers), ...inbox, ...adminHub];
-  const current = closestTo(pathname, [...main, ...groups.flatMap(({ destinations }) => destinations)]);
+  const main = [
+    ...(groups.length > 0 ? forMembers.slice(0, 1) : forMembers),
+    ...inbox,
+    ...(isWide ? adminHub : []),
+  ];
+  const foot = [...(isWide ? [] : adminHub), { label: 'Account', icon: KeyRound, href: '/account' }];
+  const padding = isWide ? 8 : 0;
+  const current = closestTo(pathname, [
+    ...main,
+    ...foot,
+    ...groups.flatMap(({ destinations }) => destinations),
+  ]);
+  const room = useWindowDimensions().height - top - bottom - HEAD_AND_FOOT - main.length * ROW_HEIGHT;
   const item = (destination: Destination) => (
     <NavItem key={destination.href} {...destination} isCurrent={destination === current} />
   );
@@ -48,20 +62,13 @@ export function SideBar() {
         </Column>
         <Divider />
         <ScrollView>
-          <Column padding={8} gap={16}>
-            <Column>{main.map(item)}</Column>
-            {groups.map(({ title, destinations }) => (
-              <Column key={title}>
-                <Column paddingX={12} paddingY={4}>
-                  <Text variant="caption">{title}</Text>
-                </Column>
-                {destinations.map(item)}
-              </Column>
-            ))}
+          <Column padding={padding}>
+            {main.map(item)}
+            {groups.length > 0 && <AdminGroups groups={groups} current={current} room={room} />}
           </Column>
         </ScrollView>
         <Divider />
-        <Column padding={8}>{item({ label: 'Account', icon: KeyRound, href: '/account' })}</Column>
+        <Column padding={padding}>{foot.map(item)}</Column>
       </Column>
     </Theme>
   );

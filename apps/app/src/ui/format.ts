@@ -33,5 +33,8 @@ export function formatSize(bytes: number) {
 
 export const formatWebsite = (url: string) => url.replace(/^https?:\/\/|\/$/g, '');
 
-/** The parts that are there, with a dot between them. */
-export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
+const AFTER_RIGHT_TO_LEFT = /([\u0590-\u08ff]) · /g;
+
+/** The parts that are there, with a dot between them. A mark keeps a name in Arabic from pulling the next part into it. */
+export const dotted = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ').replace(AFTER_RIGHT_TO_LEFT, '$1\u200e · ');

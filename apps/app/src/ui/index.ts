@@ -69,7 +69,7 @@ export { TickBox } from './forms/tick-box';
 
 export { Confirm, ConfirmButton } from './overlays/confirm';
 export { FullScreen } from './overlays/full-screen';
-export { Menu, MenuButton, type MenuItem } from './overlays/menu';
+export { Menu, MenuButton, OptionsMenu, type MenuItem } from './overlays/menu';
 export { Sheet, SheetButton } from './overlays/sheet';
 export { toast, ToastHost } from './overlays/toast';
 

@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     ...centred,
     flexDirection: 'row',
     gap: 8,
+    minWidth: TAP_TARGET,
     minHeight: TAP_TARGET,
     paddingHorizontal: 8,
     paddingVertical: 8,

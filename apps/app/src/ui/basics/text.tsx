@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { AS_SCREEN_HEADING } from '../keyboard/focus';
 import { FONTS } from '../theme/fonts';
 import type { ColorName } from '../theme/palette';
 import { useColors } from '../theme/theme';
@@ -57,6 +58,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      {...(level === 1 && AS_SCREEN_HEADING)}
       {...rest}
       style={[
         styles.text,

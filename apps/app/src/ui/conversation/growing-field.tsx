@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Row } from '../basics/layout';
 import { Labelled, useControlStyle, type ControlProps } from '../forms/labelled';
+import { useSubmitKey } from '../keyboard/use-submit-key';
 import { useColors } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
 
@@ -29,6 +30,7 @@ export function GrowingField({
   ...labelling
 }: GrowingFieldProps) {
   const [height, setHeight] = useState(0);
+  const submitKey = useSubmitKey({ multiline: true });
   return (
     <Labelled {...labelling}>
       <Row gap={4} align="flex-end">
@@ -41,7 +43,7 @@ export function GrowingField({
           placeholderTextColor={useColors().muted}
           value={value ?? ''}
           onChangeText={onChange}
-          onKeyPress={onKeyPress}
+          onKeyPress={onKeyPress ?? submitKey}
           // A browser reports the inside of the box when the text is shorter, so following it down would loop.
           onContentSizeChange={({ nativeEvent }) =>
             setHeight(Math.max(nativeEvent.contentSize.height, value ? height : 0))

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Card } from '../display/card';
+import { ARROW_KEYS } from '../keyboard/arrow-keys';
 import { useWidth } from '../theme/theme';
 import { QueryView, type LoadedList } from './query-view';
 import { VirtualRows } from './virtual-rows';
@@ -39,7 +40,7 @@ export function ListFrame({
   children: ReactNode;
 }) {
   return (
-    <Card grow padding={0} gap={0} style={useWidth() === 'narrow' && EDGE_TO_EDGE}>
+    <Card grow padding={0} gap={0} style={useWidth() === 'narrow' && EDGE_TO_EDGE} {...ARROW_KEYS.down}>
       {list.data?.length ? (
         children
       ) : (

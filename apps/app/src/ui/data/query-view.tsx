@@ -24,9 +24,14 @@ export interface LoadedList<Item> extends Loaded<Item[]> {
 interface QueryViewProps<Data> {
   query: Loaded<Data>;
   skeleton?: ReactNode;
-  /** Shown for a list with nothing in it. */
+  /** Shown for a list, or a page of one, with nothing in it. */
   empty?: ReactNode;
   children: (data: Data) => ReactNode;
+}
+
+function isEmptyList(data: unknown): boolean {
+  if (Array.isArray(data)) return data.length === 0;
+  return typeof data === 'object' && data !== null && 'items' in data && isEmptyList(data.items);
 }
 
 /** Draws every state of a query, so that no screen has to. */
@@ -36,7 +41,7 @@ export function QueryView<Data>({
   empty,
   children,
 }: QueryViewProps<Data>) {
-  if (data !== undefined) return empty && Array.isArray(data) && data.length === 0 ? empty : children(data);
+  if (data !== undefined) return empty && isEmptyList(data) ? empty : children(data);
   switch (problem?.kind) {
     case undefined:
       return skeleton;

@@ -5,7 +5,7 @@ import { ScreenSurroundings } from '../screens/screen';
 import { useWidth } from '../theme/theme';
 
 /** A search field and filter chips above a list. On a phone the chips scroll sideways beneath the field. */
-export function Toolbar({ search, children }: { search?: ReactNode; children: ReactNode }) {
+export function Toolbar({ search, children }: { search?: ReactNode; children?: ReactNode }) {
   const { isPane } = use(ScreenSurroundings);
   if (useWidth() !== 'narrow') {
     return (
@@ -15,6 +15,7 @@ export function Toolbar({ search, children }: { search?: ReactNode; children: Re
       </Row>
     );
   }
+  if (!children) return search;
   return (
     <Column gap={8}>
       {search}

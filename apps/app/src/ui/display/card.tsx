@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column, Divided, Row, type BoxProps } from '../basics/layout';
 import { Text } from '../basics/text';
+import { ARROW_KEYS } from '../keyboard/arrow-keys';
 import { Theme, useColors } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import { Guilloche } from './guilloche';
@@ -18,7 +19,7 @@ export function Card({ padding = 16, gap = 16, style, ...rest }: BoxProps) {
 /** A card of rows, with hairlines between them. */
 export function RowsCard({ children }: { children: ReactNode }) {
   return (
-    <Card padding={0} gap={0}>
+    <Card padding={0} gap={0} {...ARROW_KEYS.down}>
       <Divided>{children}</Divided>
     </Card>
   );

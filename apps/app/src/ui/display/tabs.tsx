@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
+import { ARROW_KEYS, tabStopAmong } from '../keyboard/arrow-keys';
 import { useColors, useWidth } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
 import { Badge } from './status-pill';
@@ -18,15 +19,22 @@ const AT_FIRST = 6;
 
 export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>) {
   const drawn = useDeferredValue(Infinity, useWidth() === 'narrow' ? AT_FIRST : Infinity);
+  const tabStop = tabStopAmong(tabs, value);
   const latest = useRef(onChange);
   useEffect(() => void (latest.current = onChange));
   const choose = useCallback((chosen: string) => latest.current(chosen as Value), []);
   return (
     <View style={{ borderBottomWidth: 1, borderColor: useColors().border }}>
       <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
-        <Row role="tablist">
+        <Row role="tablist" {...ARROW_KEYS.across}>
           {tabs.slice(0, drawn).map((tab) => (
-            <Tab key={tab.value} {...tab} selected={tab.value === value} choose={choose} />
+            <Tab
+              key={tab.value}
+              {...tab}
+              selected={tab.value === value}
+              isTabStop={tab.value === tabStop}
+              choose={choose}
+            />
           ))}
         </Row>
       </ScrollView>
@@ -34,14 +42,19 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
   );
 }
 
-type TabProps = TabsProps<string>['tabs'][number] & { selected: boolean; choose: (value: string) => void };
+type TabProps = TabsProps<string>['tabs'][number] & {
+  selected: boolean;
+  isTabStop: boolean;
+  choose: (value: string) => void;
+};
 
-const Tab = memo(function Tab({ value, label, count = 0, selected, choose }: TabProps) {
+const Tab = memo(function Tab({ value, label, count = 0, selected, isTabStop, choose }: TabProps) {
   const colors = useColors();
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
+      tabIndex={isTabStop ? 0 : -1}
       onPress={() => choose(value)}
       style={[styles.tab, selected && { borderColor: colors.accent }]}
     >
@@ -59,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 12,
+    minWidth: TAP_TARGET,
     minHeight: TAP_TARGET,
     borderBottomWidth: 2,
     borderColor: 'transparent',

@@ -7,6 +7,7 @@ import { Column, Divided, Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
 import { Card } from '../display/card';
+import { ARROW_KEYS, tabStopAmong } from '../keyboard/arrow-keys';
 import { useColors } from '../theme/theme';
 import { RADIUS, TAP_TARGET } from '../theme/tokens';
 import { Labelled, type ControlProps, type Option } from './labelled';
@@ -42,16 +43,18 @@ interface ChoiceProps {
   label: string;
   hint?: string;
   checked: boolean;
+  tabIndex?: 0 | -1;
   onPress: () => void;
 }
 
-function Choice({ role, label, hint, checked, onPress }: ChoiceProps) {
+function Choice({ role, label, hint, checked, tabIndex, onPress }: ChoiceProps) {
   return (
     <Touchable
       role={role}
       aria-checked={checked}
       aria-label={label}
       accessibilityHint={hint}
+      tabIndex={tabIndex}
       onPress={onPress}
     >
       <Row gap={12} paddingX={12} paddingY={8} style={[styles.choice, role === 'switch' && styles.markLast]}>
@@ -98,7 +101,13 @@ function Group({
   children: ReactNode;
 }) {
   return (
-    <Card role={role} aria-label={label} padding={0} gap={0}>
+    <Card
+      role={role}
+      aria-label={label}
+      padding={0}
+      gap={0}
+      {...(role === 'radiogroup' && ARROW_KEYS.choosing)}
+    >
       <Divided>{children}</Divided>
     </Card>
   );
@@ -120,6 +129,7 @@ export function RadioGroup<Value extends string>({
             role="radio"
             {...option}
             checked={option.value === value}
+            tabIndex={option.value === tabStopAmong(options, value) ? 0 : -1}
             onPress={() => onChange(option.value)}
           />
         ))}

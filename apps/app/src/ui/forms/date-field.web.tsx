@@ -1,3 +1,4 @@
+import { useSubmitKey } from '../keyboard/use-submit-key';
 import { Labelled, useControlStyle, type ControlProps } from './labelled';
 
 export function DateField({ value, onChange, ...labelling }: ControlProps<string>) {
@@ -10,6 +11,7 @@ export function DateField({ value, onChange, ...labelling }: ControlProps<string
         aria-invalid={Boolean(labelling.error)}
         value={value ?? ''}
         onChange={({ target }) => onChange(target.value)}
+        onKeyDown={useSubmitKey()}
         style={{ ...useControlStyle(labelling.error), boxSizing: 'border-box', width: '100%' }}
       />
     </Labelled>

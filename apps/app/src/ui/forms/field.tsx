@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from '../basics/button';
+import { useSubmitKey } from '../keyboard/use-submit-key';
 import { FONTS } from '../theme/fonts';
 import { useColors } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
@@ -63,6 +64,7 @@ export function Field({
           aria-invalid={Boolean(error)}
           value={value ?? ''}
           onChangeText={onChange}
+          onKeyPress={useSubmitKey({ multiline: kind === 'multiline' })}
           onSubmitEditing={kind === 'multiline' ? undefined : form?.submit}
           secureTextEntry={isSecret && !isRevealed}
           placeholderTextColor={useColors().muted}

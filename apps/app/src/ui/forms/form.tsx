@@ -2,6 +2,7 @@ import { createContext, type ReactNode } from 'react';
 import { Button, type ButtonProps } from '../basics/button';
 import { Column } from '../basics/layout';
 import { Banner } from '../display/banner';
+import { AS_FORM } from '../keyboard/focus';
 import { useWidth } from '../theme/theme';
 
 export interface FormState {
@@ -31,7 +32,7 @@ interface FormProps {
 
 export function Form({ form, submitLabel, submitKind = 'primary', secondary, stacked, children }: FormProps) {
   return (
-    <Column role="form" gap={16}>
+    <Column role="form" gap={16} {...AS_FORM}>
       {form.discardRestored && (
         <Banner tone="neutral" text="What you typed earlier is still here, and is not saved yet.">
           <Button kind="quiet" label="Discard" onPress={form.discardRestored} />

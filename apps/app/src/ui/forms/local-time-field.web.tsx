@@ -1,4 +1,5 @@
 import { use, useEffect, useRef } from 'react';
+import { useSubmitKey } from '../keyboard/use-submit-key';
 import { CurrentForm } from './form';
 import { Labelled, useControlStyle, type ControlProps } from './labelled';
 
@@ -18,6 +19,7 @@ export function LocalTimeField({ value, onChange, ...labelling }: ControlProps<s
         aria-invalid={Boolean(labelling.error)}
         value={value ?? ''}
         onChange={({ target }) => onChange(target.value || null)}
+        onKeyDown={useSubmitKey()}
         style={{ ...useControlStyle(labelling.error), boxSizing: 'border-box', width: '100%' }}
       />
     </Labelled>

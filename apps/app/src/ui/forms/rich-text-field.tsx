@@ -8,6 +8,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Button, IconButton } from '../basics/button';
 import { Row } from '../basics/layout';
 import { emphasize, insert, link, markLines, type Edit } from './markdown-edits';
+import { useSubmitKey } from '../keyboard/use-submit-key';
 import { Labelled, useControlStyle, type ControlProps } from './labelled';
 
 const TOOLS = [
@@ -58,6 +59,7 @@ export function RichTextField({ value, onChange, inserts = [], ...labelling }: R
           setWanted(undefined);
           onChange(typed);
         }}
+        onKeyPress={useSubmitKey({ multiline: true })}
         selection={wanted}
         onSelectionChange={({ nativeEvent }) => {
           selected.current = nativeEvent.selection;

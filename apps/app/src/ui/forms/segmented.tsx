@@ -2,6 +2,7 @@ import { Icon, type Glyph } from '../basics/icon';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
+import { ARROW_KEYS, tabStopAmong } from '../keyboard/arrow-keys';
 import { useColors } from '../theme/theme';
 import { RADIUS, TAP_TARGET } from '../theme/tokens';
 import type { ControlProps } from './labelled';
@@ -24,6 +25,8 @@ export function Segmented<Value extends string>({
     <Row
       role="radiogroup"
       aria-label={label}
+      // A choice may be saved at once, so passing over one does not make it.
+      {...ARROW_KEYS.across}
       wrap
       background="raised"
       style={{ borderWidth: 1, borderColor: border, borderRadius: RADIUS.small, overflow: 'hidden' }}
@@ -37,6 +40,7 @@ export function Segmented<Value extends string>({
             role="radio"
             aria-checked={checked}
             disabled={disabled}
+            tabIndex={option.value === tabStopAmong(options, value) ? 0 : -1}
             solid={checked}
             onPress={() => onChange(option.value)}
             style={[{ flexGrow: 1, outlineOffset: -2 }, checked && { backgroundColor: tones.accent.soft }]}

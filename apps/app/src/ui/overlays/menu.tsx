@@ -75,3 +75,13 @@ export function MenuButton({
     </>
   );
 }
+
+/** A `MenuButton` whose items are at hand. With none, it is not there. */
+export function OptionsMenu({ label, ...menu }: MenuProps & { label?: string }) {
+  if (!menu.items.some(Boolean)) return null;
+  return (
+    <MenuButton label={label ?? `Options for ${menu.title}`}>
+      {(close) => <Menu {...menu} onClose={close} />}
+    </MenuButton>
+  );
+}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, type ButtonProps } from '../basics/button';
 import { Column, Divider, Row } from '../basics/layout';
 import { Text } from '../basics/text';
+import { useFocusReturn } from '../keyboard/focus';
 import { Theme, useColors, useWidth } from '../theme/theme';
 import { FLOATING_SHADOW, MAX_WIDTH, RADIUS } from '../theme/tokens';
 import { Overlay } from './overlay';
@@ -22,6 +23,7 @@ export function Sheet({ title, onClose, onGone, children }: SheetProps) {
   const isNarrow = useWidth() === 'narrow';
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { scrim } = useColors();
+  useFocusReturn();
   return (
     <Overlay transparent visible={!onGone} onDismiss={onGone} aria-label={title} onRequestClose={onClose}>
       <Theme ink={false}>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../basics/icon';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
-import { Theme } from '../theme/theme';
+import { Theme, useWidth } from '../theme/theme';
 import { FLOATING_SHADOW, MAX_WIDTH, RADIUS } from '../theme/tokens';
 
 const SHOWN_MS = { good: 3500, bad: 8000 };
@@ -33,7 +33,9 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [shown, setShown]);
 
-  const place = Keyboard.isVisible() ? { top: top + PAST_THE_BAR } : { bottom: bottom + PAST_THE_BAR };
+  // The bottom of a phone is where people write.
+  const isAtTop = useWidth() === 'narrow' || Keyboard.isVisible();
+  const place = isAtTop ? { top: top + PAST_THE_BAR } : { bottom: bottom + PAST_THE_BAR };
   return (
     <View role="status" style={[styles.host, place]}>
       {shown && (

@@ -91,7 +91,10 @@ export function Screen({
     >
       <Column grow={fill} gap={fill ? 16 : 24} style={{ width: '100%', maxWidth }}>
         {!titleIsInBar || actions || subtitle ? (
-          <Column gap={4}>
+          <Column
+            gap={titleIsInBar && actions ? 12 : 4}
+            style={titleIsInBar && { flexDirection: 'column-reverse' }}
+          >
             <Row wrap gap={8}>
               {!titleIsInBar && heading}
               {actions}

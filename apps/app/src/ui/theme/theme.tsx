@@ -1,6 +1,6 @@
 import { DEFAULT_BRAND_COLOR } from '@rollbook/contract/communities';
-import { createContext, use, type ReactNode } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 import { paletteOf, type Ground, type Palette } from './palette';
 import { BREAKPOINT } from './tokens';
 
@@ -15,11 +15,18 @@ function cachedPalette(brandColor: string, ground: Ground) {
   return palette;
 }
 
+// The web's `useColorScheme` listens afresh at each render, and so misses a change that comes during one.
+const readScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+function followScheme(onChange: () => void) {
+  const changes = Appearance.addChangeListener(onChange);
+  return () => changes.remove();
+}
+
 /** Colours what is inside it. `ink` makes every part draw itself for the deep brand ground. Both are inherited. */
 export function Theme({ children, ...own }: { brandColor?: string; ink?: boolean; children: ReactNode }) {
   const brandColor = own.brandColor ?? use(BrandColor);
   const ink = own.ink ?? use(IsInk);
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useSyncExternalStore(followScheme, readScheme);
   return (
     <BrandColor value={brandColor}>
       <IsInk value={ink}>

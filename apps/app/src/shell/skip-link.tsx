@@ -1,0 +1,2 @@
+/** A phone has no Tab key to spare anyone. */
+export const SkipLink = () => null;
