@@ -1,3 +1,4 @@
+import { door as doors } from '@rollbook/contract/door';
 import { events } from '@rollbook/contract/events';
 import { aPlan, FOR_GUESTS, publishEvent } from '../apps/server/test/attending';
 import { creditKind } from '../apps/server/test/earning';
@@ -87,6 +88,7 @@ test('a paid event, from its creation through a full house and the door to the t
   await field(office, 'Search by name').fill('ben');
   await office.getByRole('button', { name: /^(BO )?Ben Okri/ }).click();
   await see(result, 'Not registered');
+  await see(result, 'They will be billed US$45.00');
   await checkpoint(office, 'events-walk-in');
 
   await see(page, 'Your certificate');
@@ -133,7 +135,23 @@ test('the door admits walk-ins and undoes a mistake, and hours are declared afte
   await see(page, '4.5 hours of CPD');
 });
 
+test('the office declares the hours of an attendee who has not', async ({ guild, open }) => {
+  const credits = [{ kindId: await creditKind(guild), hours: 6 }];
+  const { id } = await publishEvent(guild, { inHours: -6, hours: 7, credits });
+  const ada = await guild.member({ name: 'Ada Quill' });
+  await guild.owner.call(doors.admit, { id, membershipId: ada.id });
+  const office = await open(`/c/guild/admin/events/${id}`, guild.owner);
+  await button(office, 'Options for Ada Quill').click();
+  await button(office, 'Declare their hours').click();
+  await fill(office, { 'CPD (hours)': '5' });
+  await checkpoint(office, 'events-declare-for');
+  await button(office, 'Declare').click();
+  await see(office, 'The hours are on record.');
+  expect((await ada.call(events.get, { id })).can.declare).toBe(false);
+});
+
 test('a guest registers on the public page, and the office adds a speaker, writes, moves and cancels', async ({
+  server,
   guild,
   open,
 }) => {
@@ -147,8 +165,10 @@ test('a guest registers on the public page, and the office adds a speaker, write
   await fill(page, { 'Full name': 'Owen Pryce', 'E-mail address': 'owen@example.org' });
   await checkpoint(page, 'events-public');
   await button(page, 'Register').click();
+  await see(page, 'The link to your ticket is on its way to owen@example.org.');
+  await checkpoint(page, 'events-mailed');
+  await page.goto(/http\S+/.exec((await server.mailTo('owen@example.org'))[0].text)[0]);
   await expect(qrCode(page)).toBeVisible();
-  await page.reload();
   expect(await downloaded(page, 'Add to calendar')).toContain('SUMMARY:Spring lecture');
   await checkpoint(page, 'events-guest-ticket');
 

@@ -1,5 +1,7 @@
+import { guests } from '@rollbook/contract/events';
 import { organizing } from '@rollbook/contract/organizing';
 import { later } from '#platform';
+import { keyOf } from '../src/features/events/tickets';
 
 export const ticketAt = (price, more) => ({ id: 'member', name: 'Member', price, ...more });
 export const FOR_GUESTS = { id: 'guest', name: 'Guest', price: 0, forGuests: true };
@@ -14,6 +16,15 @@ export function aPlan(guild, { inHours = 240, hours = 2, ...more } = {}) {
     endsAt: later(startsAt, { hours }),
     ...more,
   };
+}
+
+/** Gives the key of the ticket that is mailed to them. */
+export async function registerGuest(guild, request) {
+  await guild.visitor.call(guests.register, request);
+  const ctx = guild.context();
+  const registrations = ctx.db.selectFrom('registrations').selectAll().where('eventId', '=', request.id);
+  const record = ctx.db.selectFrom('memberships').select('id').where('email', '=', request.email);
+  return keyOf(ctx, await registrations.where('membershipId', 'in', record).executeTakeFirstOrThrow());
 }
 
 /** Gives its plan and its id. */

@@ -29,7 +29,17 @@ export const Arrival = Person.extend({
 });
 export type Arrival = z.infer<typeof Arrival>;
 
-export const DoorAnswer = z.object({ finding: DoorFinding, person: Arrival.nullable() });
+const WalkInTicket = z.object({ name: z.string(), price: z.number() });
+export type WalkInTicket = z.infer<typeof WalkInTicket>;
+
+export const DoorEvent = OfficeEvent.extend({ guestTicket: WalkInTicket });
+export type DoorEvent = z.infer<typeof DoorEvent>;
+
+export const DoorAnswer = z.object({
+  finding: DoorFinding,
+  person: Arrival.nullable(),
+  walkInTicket: WalkInTicket.nullable().describe('What someone with no seat is billed for if admitted.'),
+});
 export type DoorAnswer = z.infer<typeof DoorAnswer>;
 
 export const door = operations('door', {
@@ -37,7 +47,7 @@ export const door = operations('door', {
     method: 'GET',
     path: '/c/:slug/doors',
     summary: 'The events within a day of now whose door I may keep, with their counts',
-    output: pageOf(OfficeEvent),
+    output: pageOf(DoorEvent),
   },
   find: {
     method: 'GET',

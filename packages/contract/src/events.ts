@@ -60,7 +60,7 @@ export const Request = z.object({
 });
 export type Request = z.infer<typeof Request>;
 
-const Declaration = z.object({
+export const Declaration = z.object({
   credits: Awards.refine((awards) => awards.length > 0, 'Enter the hours that you attended.'),
 });
 
@@ -118,9 +118,12 @@ export const guests = operations('guests', {
   register: {
     method: 'POST',
     path: '/c/:slug/public-events/:id/registration',
-    summary: 'Register as a guest',
+    summary: 'Register as a guest. The answer does not say whether they had registered before',
     input: Request.extend({ name: line(), email: Email }),
-    output: Key.extend({ id: Id }),
+    output: z.object({
+      id: Id.nullable(),
+      key: z.string().nullable().describe('Both are null where mail is set up, since the ticket is mailed.'),
+    }),
   },
   ticket: {
     method: 'GET',

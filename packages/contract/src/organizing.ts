@@ -4,7 +4,7 @@ import { Channel } from './channels';
 import { CommunitySettings } from './communities';
 import { Awards } from './credits';
 import { EventSummary, RegistrationStatus } from './event-summary';
-import { Answers, EventStatus, PartId, Question } from './events';
+import { Answers, Declaration, EventDetail, EventStatus, PartId, Question } from './events';
 import { exportOf } from './exports';
 import { Person } from './members';
 import { Amount } from './money';
@@ -25,7 +25,10 @@ export const TicketKind = z.object({
   name: line(80),
   price: Amount,
   earlyPrice: Amount.nullable().default(null),
-  forGuests: z.boolean().default(false).describe('Open to anyone, whatever `categoryIds` says.'),
+  forGuests: z
+    .boolean()
+    .default(false)
+    .describe('Open to anyone who has no members’ ticket as cheap, whatever `categoryIds` says.'),
   categoryIds: z.array(Id).max(100).default([]).describe('Empty, it is for every member.'),
 });
 export type TicketKind = z.infer<typeof TicketKind>;
@@ -95,6 +98,7 @@ export type OfficeEvent = z.infer<typeof OfficeEvent>;
 
 export const ManagedEvent = OfficeEvent.extend({
   plan: EventPlan,
+  credits: EventDetail.shape.credits,
   publicUrl: z.string().nullable(),
   channels: z.array(Channel).describe('Those that are set up, for writing to its attendees.'),
   can: z.object({ cancel: z.boolean(), checkIn: z.boolean(), scan: z.boolean() }),
@@ -112,6 +116,7 @@ export const Attendee = z.object({
   answers: Answers,
   registeredAt: Instant,
   checkedInAt: Instant.nullable(),
+  can: z.object({ declare: z.boolean() }),
 });
 export type Attendee = z.infer<typeof Attendee>;
 
@@ -199,6 +204,12 @@ export const organizing = operations('organizing', {
     method: 'DELETE',
     path: `${ONE}/attendees/:membershipId`,
     summary: 'Cancel someone’s registration and its bill',
+  },
+  declare: {
+    method: 'POST',
+    path: `${ONE}/attendees/:membershipId/hours`,
+    summary: 'Declare the hours that someone attended, in their place',
+    input: Declaration,
   },
   write: {
     method: 'POST',

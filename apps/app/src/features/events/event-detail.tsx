@@ -6,8 +6,9 @@ import { useForm, useLive, useRead, useWrite } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { isFromAppStore } from '@/platform/device/checkout';
 import { Banner, Button, Card, Form, QueryView, Screen, SheetButton, Skeleton, Text } from '@/ui';
-import { About, Offer, Particulars, Ticket } from './event-parts';
+import { About, Offer, Particulars } from './event-parts';
 import { askingLabel, blankRequest, HoursField, RequestFields } from './fields';
+import { Ticket } from './ticket';
 
 /** `panels` come from the features above. */
 export function EventDetail({ panels }: { panels: (event: Detail) => ReactNode }) {

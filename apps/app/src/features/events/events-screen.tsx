@@ -2,7 +2,7 @@ import { events, EventTab } from '@rollbook/contract/events';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { z } from 'zod';
 import { useList } from '@/platform/api';
-import { useCommunity } from '@/platform/community';
+import { useBackTo, useCommunity } from '@/platform/community';
 import { useAddressState } from '@/platform/use-address-state';
 import { Button, EmptyState, labelledOptions, PagedList, Screen, Tabs } from '@/ui';
 import { EventRow } from './home-panel';
@@ -25,6 +25,7 @@ export function EventsScreen() {
     <Screen
       title="Events"
       fill
+      back={useBackTo('home')}
       actions={
         can({ id: 'organizing.list' }) && <Button label="Manage events" href={path('admin', 'events')} />
       }

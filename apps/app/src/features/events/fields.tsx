@@ -42,8 +42,8 @@ export function HoursField({
   event: { credits },
   value,
   onChange,
-  error,
-}: Omit<ControlProps<Awards>, 'label'> & { event: EventDetail }) {
+  ...labelling
+}: Omit<ControlProps<Awards>, 'label'> & { event: Pick<EventDetail, 'credits'>; label?: string }) {
   const change = (kindId: string, hours: number) =>
     onChange([
       ...(value ?? []).filter((one) => one.kindId !== kindId),
@@ -53,7 +53,7 @@ export function HoursField({
     <Labelled
       label="Hours that you attended"
       hint="In quarter hours. You can declare them only once, so wait until you leave."
-      error={error}
+      {...labelling}
     >
       <Columns minWidth={140}>
         {credits.map(({ kindId, kind, hours: most }) => (

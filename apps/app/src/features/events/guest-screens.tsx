@@ -1,12 +1,13 @@
 import { guests, ticketPath, type EventDetail } from '@rollbook/contract/events';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useForm, useRead, useWrite } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
 import { Banner, Button, CoverScreen, Field, Form, QueryView } from '@/ui';
-import { About, liveRegistration, Offer, Particulars, Ticket } from './event-parts';
+import { About, liveRegistration, Offer, Particulars } from './event-parts';
 import { askingLabel, blankRequest, HoursField, RequestFields } from './fields';
+import { Ticket } from './ticket';
 
 // These need no sign-in.
 
@@ -46,7 +47,7 @@ function PublicEvent() {
             <About event={event} />
             <Button label="I am a member" href={path('events', id)} />
             <Offer event={event}>
-              <GuestForm event={event} />
+              <GuestRegistration event={event} />
             </Offer>
           </>
         )}
@@ -55,12 +56,29 @@ function PublicEvent() {
   );
 }
 
-function GuestForm({ event }: { event: EventDetail }) {
+function GuestRegistration({ event }: { event: EventDetail }) {
+  const [mailedTo, setMailedTo] = useState<string>();
+  if (!mailedTo) return <GuestForm event={event} onMailed={setMailedTo} />;
+  const aboutPaying = event.tickets.some(({ price }) => price > 0) ? ' Open it now to pay anything due.' : '';
+  return (
+    <>
+      <Banner
+        tone="good"
+        title="Check your e-mail"
+        text={`The link to your ticket is on its way to ${mailedTo}.${aboutPaying}`}
+      />
+      <Button label="Register someone else" onPress={() => setMailedTo(undefined)} />
+    </>
+  );
+}
+
+function GuestForm({ event, onMailed }: { event: EventDetail; onMailed: (to: string) => void }) {
   const { slug } = useCommunity().community;
   const form = useForm(guests.register, {
     initial: blankRequest(event),
     keepDraft: false,
-    onDone: (key) => router.push(ticketPath(slug, key)),
+    onDone: ({ id, key }, { email }) =>
+      id && key ? router.push(ticketPath(slug, { id, key })) : onMailed(email),
   });
   return (
     <Form form={form} stacked submitLabel={askingLabel(event)}>

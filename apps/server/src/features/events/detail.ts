@@ -17,6 +17,7 @@ import {
 import { allowed, isInvited, isOnPublicPage, mayManage } from './access';
 import { findEvent, ownRegistration } from './open';
 import {
+  awaitsHours,
   declaresHours,
   IS_SUSPENDED,
   isFull,
@@ -90,7 +91,7 @@ async function present(ctx: Reader, event: EventRow, viewer: Viewer): Promise<Ev
     can: {
       register: !closedBecause && !isLive(own),
       cancel: event.status === 'published' && !whyNotCancel(event, own, now),
-      declare: Boolean(own?.checkedInAt) && !own?.isCredited && now >= event.startsAt,
+      declare: own !== undefined && awaitsHours(event, own, now),
       manage: viewer.manages ?? false,
     },
   };

@@ -7,7 +7,7 @@ import { organizing } from '@rollbook/contract/organizing';
 import { expect, test } from 'vitest';
 import { findBill } from '#features/payments';
 import { testServer, times } from '#test';
-import { publishEvent, ticketAt } from '../../../test/attending';
+import { FOR_GUESTS, publishEvent, ticketAt } from '../../../test/attending';
 import { creditKind } from '../../../test/earning';
 import { payOffline } from '../../../test/paying';
 import { textOfPdf } from '../../../test/pdf-text';
@@ -108,6 +108,48 @@ test('at an event of over four hours, those checked in declare their hours, once
   await ada.call(events.declare, { id, ...giving(4.25) });
   expect(await whyNot(6)).toMatch(/already/);
   expect(await earnedBy(ada)).toEqual({ hours: [4.25], certificates: 1 });
+});
+
+test('the office declares hours for someone who has not, under the same limits', async () => {
+  const { id } = await publishEvent(guild, { inHours: -7, hours: 8, ...giving(6) });
+  const ada = await guild.member();
+  const hers = { id, membershipId: ada.id };
+  const canDeclare = async () => (await owner.call(organizing.attendees, { id })).items[0].can.declare;
+  await keeper.call(door.admit, hers);
+  expect(await canDeclare()).toBe(true);
+  expect((await owner.refusal(organizing.declare, { ...hers, ...giving(7) })).message).toMatch(/at most 6/);
+  await owner.call(organizing.declare, { ...hers, ...giving(5) });
+  expect(await earnedBy(ada)).toEqual({ hours: [5], certificates: 1 });
+  expect(await canDeclare()).toBe(false);
+  expect((await ada.refusal(events.declare, { id, ...giving(6) })).message).toMatch(/already/);
+});
+
+test('the door names the price that a walk-in is then billed', async () => {
+  const tickets = [ticketAt(5000), { ...FOR_GUESTS, price: 8000 }];
+  const codes = [{ code: 'HALF', percent: 50 }];
+  const { id, plan } = await publishEvent(guild, { inHours: 1, capacity: 1, tickets, codes });
+  const [seated, waiting, walkIn] = await times(3, () => guild.member());
+  for (const one of [seated, waiting]) await one.call(events.register, { id, code: 'HALF' });
+  const quote = async (one) => (await keeper.call(door.check, { id, membershipId: one.id })).walkInTicket;
+  expect(await quote(seated)).toBeNull();
+  expect(await quote(waiting)).toEqual({ name: 'Member', price: 2500 });
+  expect(await quote(walkIn)).toEqual({ name: 'Member', price: 5000 });
+  const { guestTicket } = (await keeper.call(door.events)).items.find((event) => event.id === id);
+  expect(guestTicket).toEqual({ name: 'Guest', price: 8000 });
+
+  await owner.call(organizing.update, { ...plan, capacity: 4 });
+  for (const who of [{ membershipId: walkIn.id }, { name: 'Gus' }])
+    await keeper.call(door.admit, { id, ...who });
+  const { items } = await owner.call(organizing.attendees, { id });
+  expect(items.map(({ price }) => price)).toEqual([2500, 2500, 5000, 8000]);
+});
+
+test('a badge does not say who was let in free', async () => {
+  const { id } = await publishEvent(guild);
+  await owner.call(organizing.add, { id, name: 'Owen Pryce', as: 'free' });
+  const printed = await textOfPdf(await owner.call(organizing.badges, { id }));
+  expect(printed).toContain('Attendee');
+  expect(printed).not.toContain('Invited');
 });
 
 test('a speaker takes no seat, and gets a ticket, a badge and a certificate', async () => {

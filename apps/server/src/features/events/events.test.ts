@@ -7,12 +7,13 @@ import { payments } from '@rollbook/contract/payments';
 import { expect, test } from 'vitest';
 import { later } from '#platform';
 import { testServer, times } from '#test';
-import { aPlan, FOR_GUESTS, publishEvent, ticketAt } from '../../../test/attending';
+import { aPlan, FOR_GUESTS, publishEvent, registerGuest, ticketAt } from '../../../test/attending';
 import { payOffline } from '../../../test/paying';
 import { attachHere } from '../invitations/commands/attach-account';
 
 const server = await testServer({ now: '2027-02-01T12:00:00.000Z' });
 const guild = await server.community();
+const withoutMail = await (await testServer({ mail: false })).community();
 const { owner, visitor } = guild;
 
 const inHours = (hours) => later(guild.context().now, { hours });
@@ -184,8 +185,7 @@ test('a guest who types a member’s address gets a guest’s price and record, 
   });
   expect((await visitor.call(guests.event, { id })).tickets).toMatchObject([{ price: 8000 }]);
   await visitor.refusal(guests.register, { id, ...typed, ticketId: 'member' });
-  const key = await visitor.call(guests.register, { id, ...typed });
-  expect((await visitor.refusal(guests.register, { id, ...typed })).message).toMatch(/registered already/);
+  const key = await registerGuest(guild, { id, ...typed });
 
   const [{ person }] = (await owner.call(organizing.attendees, { id })).items;
   expect(person.id).not.toBe(memberId);
@@ -201,6 +201,36 @@ test('a guest who types a member’s address gets a guest’s price and record, 
   const maya = await server.user(typed);
   await guild.transaction((tx) => attachHere(tx, maya.userId, maya.email));
   expect((await maya.in(guild).call(home.visit)).membership.id).toBe(memberId);
+});
+
+test('the public page answers a repeat like a first request, and mails the same ticket again', async () => {
+  const { id } = await publishEvent(guild, { isPublic: true, tickets: [FOR_GUESTS] });
+  const typed = { id, name: 'Owen Pryce', email: 'owen@example.org' };
+  expect(await visitor.call(guests.register, typed)).toEqual({ id: null, key: null });
+  expect(await visitor.call(guests.register, typed)).toEqual({ id: null, key: null });
+  const links = (await server.mailTo(typed.email)).map(({ text }) => /http\S+\/ticket\/\S+/.exec(text)[0]);
+  expect(links).toEqual([links[0], links[0]]);
+  expect((await owner.call(organizing.get, { id })).registeredCount).toBe(1);
+});
+
+test('with no mail, a repeat gets a ticket of its own and never the first one', async () => {
+  const { id } = await publishEvent(withoutMail, { isPublic: true, tickets: [FOR_GUESTS] });
+  const typed = { id, name: 'Owen Pryce', email: 'owen@example.org' };
+  const first = await withoutMail.visitor.call(guests.register, typed);
+  const ticket = await withoutMail.visitor.call(guests.register, typed);
+  expect(ticket.id).not.toBe(first.id);
+  expect((await withoutMail.visitor.call(guests.ticket, ticket)).name).toBe(typed.name);
+});
+
+test('a member is offered a guest’s ticket only where it is the cheaper, or the only one', async () => {
+  const ada = await guild.member();
+  async function offered(...tickets) {
+    const { id } = await publishEvent(guild, { tickets: [...tickets, { ...FOR_GUESTS, price: 8000 }] });
+    return (await ada.call(events.get, { id })).tickets.map(({ name }) => name);
+  }
+  expect(await offered(ticketAt(8000))).toEqual(['Member']);
+  expect(await offered(ticketAt(9000))).toEqual(['Guest', 'Member']);
+  expect(await offered(ticketAt(0, { categoryIds: [await guild.category()] }))).toEqual(['Guest']);
 });
 
 test('a chapter’s organizer runs its events alone, and writes to all who come to them', async () => {

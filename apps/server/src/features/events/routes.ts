@@ -11,7 +11,7 @@ import { admit, checkAtDoor, undoCheckIn } from './door/commands';
 import { answerAtDoor, findArrivals, listDoors, openDoor } from './door/queries';
 import { listEvents } from './list';
 import { downloadBadges } from './office/badges';
-import { addAttendee, withdrawAttendee, writeToAttendees } from './office/by-hand';
+import { addAttendee, declareForAttendee, withdrawAttendee, writeToAttendees } from './office/by-hand';
 import {
   exportAttendees,
   exportEvents,
@@ -59,6 +59,7 @@ export const routes = [
   read(organizing.badges, runsEvents, downloadBadges),
   write(organizing.add, runsEvents, addAttendee),
   write(organizing.withdraw, runsEvents, withdrawAttendee),
+  write(organizing.declare, runsEvents, declareForAttendee),
   write(organizing.write, runsEvents, writeToAttendees),
 
   read(door.events, keepsDoors, listDoors),

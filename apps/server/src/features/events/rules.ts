@@ -6,6 +6,8 @@ import { hoursAfter, spellTime } from './times';
 export const OWING: RegistrationStatus[] = ['unpaid', 'offered'];
 export const SEATED: RegistrationStatus[] = ['registered', ...OWING];
 export const DOOR_HOURS = 24;
+/** The ticket of someone whom the office lets in free. */
+export const INVITED = 'Invited';
 export const IS_SUSPENDED = 'Your membership is suspended.';
 export const IS_CANCELLED = 'This event is cancelled.';
 
@@ -32,6 +34,12 @@ export const declaresHours = ({ credits, creditRule, startsAt, endsAt }: EventRo
     ? endsAt > hoursAfter(startsAt, HOURS_GRANTED_AT_THE_DOOR)
     : creditRule === 'declared');
 
+export const awaitsHours = (
+  { startsAt }: EventRow,
+  { checkedInAt, isCredited }: Pick<RegistrationRow, 'checkedInAt' | 'isCredited'>,
+  now: string,
+) => checkedInAt !== null && !isCredited && now >= startsAt;
+
 export function priced({ earlyUntil }: EventRow, { id, name, price, earlyPrice }: TicketKind, now: string) {
   const isEarly = earlyPrice !== null && earlyUntil !== null && now < earlyUntil;
   return { id, name, price: isEarly ? earlyPrice : price, isEarly };
@@ -40,12 +48,19 @@ export function priced({ earlyUntil }: EventRow, { id, name, price, earlyPrice }
 const isOpenTo = (buyer: Buyer, { forGuests, categoryIds }: TicketKind) =>
   forGuests || (buyer !== null && (categoryIds.length === 0 || categoryIds.includes(buyer.categoryId ?? '')));
 
-/** The cheapest first. */
-export const ticketsFor = (event: EventRow, buyer: Buyer, now: string) =>
-  event.tickets
+/** The cheapest first. A member is offered a guest's ticket only if it costs less than any of their own. */
+export function ticketsFor(event: EventRow, buyer: Buyer, now: string) {
+  const open = event.tickets
     .filter((kind) => isOpenTo(buyer, kind))
-    .map((kind) => priced(event, kind, now))
+    .map((kind) => ({ ...priced(event, kind, now), forGuests: kind.forGuests }))
     .sort((a, b) => a.price - b.price);
+  const ownPrice = open.find(({ forGuests }) => !forGuests)?.price ?? Infinity;
+  return open.filter(({ forGuests, price }) => !forGuests || price < ownPrice);
+}
+
+/** The cheapest that is open to them or, where none is, the dearest. */
+export const ticketAtDoor = (event: EventRow, buyer: Buyer, now: string) =>
+  ticketsFor(event, buyer, now)[0] ?? event.tickets.reduce((a, b) => (b.price > a.price ? b : a));
 
 export function whyClosed(event: EventRow, buyer: Buyer, now: string) {
   const { status, opensAt, closesAt, startsAt } = event;

@@ -5,7 +5,7 @@ import { createMemberships } from '#features/members';
 import { newId } from '#platform';
 import { enter } from '../../../src/features/events/commands/register';
 import { lockEvent } from '../../../src/features/events/open';
-import { aPlan, FOR_GUESTS, publishEvent } from '../../attending';
+import { aPlan, FOR_GUESTS, publishEvent, registerGuest } from '../../attending';
 import { creditKind } from '../../earning';
 import { EVERYONE, ON_RECORD, TAKING_PART } from '../personas';
 
@@ -38,7 +38,7 @@ const attended = (world) => ({ id: world.event.id, membershipId: world.member.id
 
 const aGuest = () => ({ name: 'Gus Guest', email: `${newId()}@example.org` });
 const aTicket = async (world, event = open) =>
-  world.visitor.call(guests.register, { ...(await event(world)), ...aGuest() });
+  registerGuest(world.guild, { ...(await event(world)), ...aGuest() });
 async function aUsedTicket(world) {
   const key = await aTicket(world, toDeclare);
   const { id, registration } = (await world.visitor.call(guests.ticket, key)).event;
@@ -50,6 +50,10 @@ const theTicket = (world) => (world.ticket ??= aTicket(world));
 /** Those who will be refused need nothing fresh. */
 const fresh = (make) => (world, caller) => (isAmong(OFFICE, world, caller) ? make(world) : attended(world));
 const aDraft = fresh(({ guild }) => guild.owner.call(organizing.create, aPlan(guild)));
+const aWalkIn = fresh(async (world) => {
+  const { id } = await toDeclare(world);
+  return { id, membershipId: (await world.owner.call(door.admit, { id, name: 'Wal Kin' })).person.id };
+});
 
 export async function seed(world) {
   world.event = await publishEvent(world.guild, {
@@ -127,6 +131,10 @@ export const cases = [
         const { id } = await open(world);
         return { id, ...(await world.owner.call(organizing.add, { id, name: 'Ivy Invited' })) };
       }),
+    ],
+    [
+      organizing.declare,
+      async (world, caller) => ({ ...(await aWalkIn(world, caller)), credits: await anHour(world) }),
     ],
     [
       organizing.write,

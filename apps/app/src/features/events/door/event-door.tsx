@@ -1,5 +1,4 @@
-import { door, doorTopic, type DoorAnswer } from '@rollbook/contract/door';
-import type { OfficeEvent } from '@rollbook/contract/organizing';
+import { door, doorTopic, type DoorAnswer, type DoorEvent } from '@rollbook/contract/door';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -7,7 +6,6 @@ import { describePerson } from '@/features/members/words';
 import { useForm, useList, useLive } from '@/platform/api';
 import { Camera } from '@/platform/device/camera';
 import {
-  Avatar,
   Card,
   Column,
   EmptyState,
@@ -26,13 +24,10 @@ import {
 } from '@/ui';
 import { statusOf } from '../words';
 import { useDoor } from './use-door';
-import { Verdict } from './verdict';
+import { Verdict, WalkInPrice } from './verdict';
 
-export function EventDoor({
-  event: { id, checkedInCount, registeredCount, speakerCount },
-}: {
-  event: OfficeEvent;
-}) {
+export function EventDoor({ event }: { event: DoorEvent }) {
+  const { id, checkedInCount, registeredCount, speakerCount } = event;
   const keeper = useDoor(id);
   const cameraHeight = useWidth() === 'narrow' ? 180 : 260;
   const expected = registeredCount + speakerCount;
@@ -54,7 +49,7 @@ export function EventDoor({
       <SheetButton label="Admit a guest" icon={UserPlus}>
         {(close) => (
           <WalkInForm
-            id={id}
+            event={event}
             onDone={(answer) => {
               close();
               keeper.show(answer);
@@ -94,8 +89,7 @@ function NameSearch({ id, onChoose }: { id: string; onChoose: (membershipId: str
             {found.map(({ status, checkedInAt, ...person }) => (
               <ListRow
                 key={person.id}
-                leading={<Avatar name={person.name} picture={person.photo} />}
-                title={person.name}
+                person={person}
                 subtitle={describePerson(person)}
                 trailing={status && <StatusPill {...statusOf({ status, checkedInAt })} />}
                 onPress={() => {
@@ -112,8 +106,8 @@ function NameSearch({ id, onChoose }: { id: string; onChoose: (membershipId: str
   );
 }
 
-function WalkInForm({ id, onDone }: { id: string; onDone: (answer: DoorAnswer) => void }) {
-  const form = useForm(door.admit, { initial: { id }, keepDraft: false, onDone });
+function WalkInForm({ event, onDone }: { event: DoorEvent; onDone: (answer: DoorAnswer) => void }) {
+  const form = useForm(door.admit, { initial: { id: event.id }, keepDraft: false, onDone });
   return (
     <Form form={form} submitLabel="Admit">
       <Field label="Full name" autoFocus {...form.field('name')} />
@@ -124,6 +118,7 @@ function WalkInForm({ id, onDone }: { id: string; onDone: (answer: DoorAnswer) =
         hint="Any bill, and their certificate, go there."
         {...form.field('email')}
       />
+      <WalkInPrice {...event.guestTicket} />
     </Form>
   );
 }

@@ -24,12 +24,7 @@ export const FINDINGS: Record<DoorFinding, Meaning> = {
     admit: 'Let in',
   },
   waitlisted: { light: 'red', text: 'On the waitlist', admit: 'Admit as a walk-in' },
-  not_registered: {
-    light: 'red',
-    text: 'Not registered',
-    advice: 'A walk-in takes a free seat, and is billed for any price.',
-    admit: 'Admit as a walk-in',
-  },
+  not_registered: { light: 'red', text: 'Not registered', admit: 'Admit as a walk-in' },
   suspended: { light: 'red', text: 'Suspended', advice: 'Refer them to the office.' },
   other_event: {
     light: 'red',

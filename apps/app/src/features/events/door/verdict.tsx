@@ -1,7 +1,18 @@
+import type { WalkInTicket } from '@rollbook/contract/door';
 import { describePerson } from '@/features/members/words';
+import { useCommunity } from '@/platform/community';
 import { Avatar, Banner, Button, Card, Column, dotted, formatWhen, Row, Signal, Text } from '@/ui';
 import { FINDINGS } from './findings';
 import type { Door } from './use-door';
+
+export function WalkInPrice({ name, price }: WalkInTicket) {
+  const { money } = useCommunity();
+  return (
+    <Text weight="semibold">
+      {price > 0 ? `They will be billed ${money(price)} (${name}).` : 'They have nothing to pay.'}
+    </Text>
+  );
+}
 
 export function Verdict({ keeper: { outcome, busy, admit, undo } }: { keeper: Door }) {
   if (outcome instanceof Error) return <Banner tone="bad" title="Not checked in" text={outcome.message} />;
@@ -15,7 +26,7 @@ export function Verdict({ keeper: { outcome, busy, admit, undo } }: { keeper: Do
       </Card>
     );
   }
-  const { finding, person } = outcome;
+  const { finding, person, walkInTicket } = outcome;
   const { light, text, advice, admit: admitLabel } = FINDINGS[finding];
   return (
     <Card padding={0} gap={0}>
@@ -42,6 +53,7 @@ export function Verdict({ keeper: { outcome, busy, admit, undo } }: { keeper: Do
           </Row>
         )}
         {advice ? <Text variant="small">{advice}</Text> : null}
+        {walkInTicket && <WalkInPrice {...walkInTicket} />}
         {person && admitLabel ? (
           <Button kind="primary" label={admitLabel} onPress={() => admit(person.id)} />
         ) : null}

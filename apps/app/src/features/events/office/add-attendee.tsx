@@ -1,7 +1,7 @@
 import { door } from '@rollbook/contract/door';
 import { organizing, type ManagedEvent } from '@rollbook/contract/organizing';
 import { useState } from 'react';
-import { describePerson } from '@/features/members/words';
+import { personOption } from '@/features/members/words';
 import { useForm, useList } from '@/platform/api';
 import { Field, Form, namedOptions, RadioGroup, SearchField, Select, Text, toast } from '@/ui';
 
@@ -38,16 +38,7 @@ export function AddAttendee({ event: { id, plan }, close }: { event: ManagedEven
       <SearchField label="Find a member" value={q} onChange={search} />
       {q !== '' && found?.length === 0 && <Text color="muted">No current member has that name.</Text>}
       {q !== '' && found && found.length > 0 && (
-        <RadioGroup
-          label="Members found"
-          hideLabel
-          options={found.map((person) => ({
-            value: person.id,
-            label: person.name,
-            hint: describePerson(person),
-          }))}
-          {...member}
-        />
+        <RadioGroup label="Members found" hideLabel options={found.map(personOption)} {...member} />
       )}
       {!member.value && (
         <>

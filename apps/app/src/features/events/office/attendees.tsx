@@ -1,40 +1,29 @@
-import { door } from '@rollbook/contract/door';
 import { AttendeeFilter, organizing, type Attendee, type ManagedEvent } from '@rollbook/contract/organizing';
-import Check from 'lucide-react-native/icons/check';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Undo from 'lucide-react-native/icons/undo-2';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { PersonCell } from '@/features/members/person-cell';
-import { useList, useWrite } from '@/platform/api';
+import { useList } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { ConfirmWrite } from '@/platform/confirm-write';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
-  Avatar,
   DataTable,
-  Details,
   dotted,
   EmptyState,
   FilterChip,
-  formatInstant,
   labelledOptions,
   ListRow,
-  Menu,
-  MenuButton,
   Row,
   SearchField,
   SheetButton,
   StatusPill,
   Toolbar,
-  type MenuItem,
   type TableColumn,
 } from '@/ui';
 import { REGISTRATIONS } from '../home-panel';
 import { CHECKED_IN, statusOf } from '../words';
 import { AddAttendee } from './add-attendee';
+import { AttendeeMenu } from './attendee-menu';
 
 const GROUPS = labelledOptions({ checked_in: CHECKED_IN, ...REGISTRATIONS });
 
@@ -53,7 +42,7 @@ export function Attendees({ event }: { event: ManagedEvent }) {
     { title: 'Name', width: 220, cell: ({ person }) => <PersonCell person={person} /> },
     { title: 'Status', width: 150, cell: (attendee) => <StatusPill {...statusOf(attendee)} /> },
     { title: 'Ticket', width: 150, cell: ({ ticket, discountCode }) => dotted(ticket, discountCode) },
-    { title: 'Answers', width: 240, cell: answersOf },
+    { title: 'Answers', width: 160, cell: answersOf },
     {
       title: 'More',
       width: 68,
@@ -100,8 +89,7 @@ export function Attendees({ event }: { event: ManagedEvent }) {
         }
         renderItem={(attendee) => (
           <ListRow
-            leading={<Avatar name={attendee.person.name} picture={attendee.person.photo} />}
-            title={attendee.person.name}
+            person={attendee.person}
             subtitle={dotted(attendee.ticket, answersOf(attendee))}
             actions={<AttendeeMenu key={attendee.id} {...{ event, attendee }} />}
           >
@@ -112,51 +100,5 @@ export function Attendees({ event }: { event: ManagedEvent }) {
         )}
       />
     </>
-  );
-}
-
-function AttendeeMenu({ event, attendee }: { event: ManagedEvent; attendee: Attendee }) {
-  const { person, status, checkedInAt, answers } = attendee;
-  const args = { id: event.id, membershipId: person.id };
-  const { run: admit } = useWrite(door.admit, { done: `${person.name} is checked in.` });
-  const isExpected = status !== 'cancelled' && !checkedInAt;
-  const details = [
-    { label: 'Asked', value: formatInstant(attendee.registeredAt) },
-    { label: 'Checked in', value: checkedInAt && formatInstant(checkedInAt) },
-    { label: 'E-mail address', value: attendee.email, fullWidth: true },
-    ...answers.map(({ question, answer }) => ({ label: question, value: answer, fullWidth: true })),
-  ];
-  const items: (MenuItem | false)[] = [
-    { label: 'Details and answers', icon: MessageSquare, opens: () => <Details items={details} /> },
-    isExpected && event.can.checkIn && { label: 'Check in', icon: Check, onPress: () => admit(args) },
-    checkedInAt !== null && {
-      label: 'Undo the check-in',
-      icon: Undo,
-      opens: (close) => (
-        <ConfirmWrite
-          operation={door.undo}
-          text="The credits and the certificate for this event are taken back. A walk-in who has not paid also loses the seat and its bill."
-          label="Undo"
-          {...{ args, close }}
-        />
-      ),
-    },
-    isExpected && {
-      label: 'Take off the list',
-      icon: UserMinus,
-      opens: (close) => (
-        <ConfirmWrite
-          operation={organizing.withdraw}
-          text={`${person.name} is told. Any bill is cancelled, and what was paid is listed for refund.`}
-          label="Take off"
-          {...{ args, close }}
-        />
-      ),
-    },
-  ];
-  return (
-    <MenuButton label={`Options for ${person.name}`}>
-      {(close) => <Menu title={person.name} items={items} onClose={close} />}
-    </MenuButton>
   );
 }

@@ -20,8 +20,7 @@ import {
   Field,
   Form,
   goBack,
-  Menu,
-  MenuButton,
+  OptionsMenu,
   RichTextField,
   Text,
   type MenuItem,
@@ -85,11 +84,7 @@ export function EventMenu({ event }: Pick<Props, 'event'>) {
       ),
     },
   ];
-  return (
-    <MenuButton label="Options for this event">
-      {(close) => <Menu title={event.title} items={items} onClose={close} />}
-    </MenuButton>
-  );
+  return <OptionsMenu label="Options for this event" title={event.title} items={items} />;
 }
 
 function MessageForm({ event: { id, channels }, close }: Props) {

@@ -47,12 +47,8 @@ export function OfficeEventsScreen() {
       width="full"
       fill
       back={useBackTo('admin')}
-      actions={
-        <>
-          <ExportButton operation={organizing.export} filter={filter} name="Events" />
-          <Button kind="primary" icon={Plus} label="New event" href={path('admin', 'events', 'new')} />
-        </>
-      }
+      menu={<ExportButton operation={organizing.export} filter={filter} name="Events" />}
+      actions={<Button kind="primary" icon={Plus} label="New event" href={path('admin', 'events', 'new')} />}
     >
       <Tabs tabs={labelledOptions(TABS)} value={filter.when} onChange={(when) => setFilter({ when })} />
       <DataTable

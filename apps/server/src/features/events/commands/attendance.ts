@@ -42,7 +42,7 @@ export async function declareHours(
   awards: Awards,
 ) {
   if (!registration?.checkedInAt) throw conflict('Only those who were checked in can declare hours.');
-  if (registration.isCredited) throw conflict('Your hours for this event are on record already.');
+  if (registration.isCredited) throw conflict('The hours for this event are on record already.');
   if (tx.now < event.startsAt) throw conflict('This event has not begun.');
   for (const { kindId, hours } of awards) {
     const most = event.credits.find((offered) => offered.kindId === kindId)?.hours ?? 0;

@@ -1,10 +1,11 @@
 import type { guests } from '@rollbook/contract/events';
 import type { Input } from '@rollbook/contract/operation';
 import { createMembership } from '#features/members';
-import { conflict, fold, throttle, type RequestContext, type Tx } from '#platform';
+import { fold, throttle, type RequestContext, type Tx } from '#platform';
 import { allowed, isOnPublicPage } from '../access';
 import { lockEvent, registrationOf } from '../open';
 import { isLive } from '../rules';
+import type { EventRow, RegistrationRow } from '../tables';
 import { tell } from '../tell';
 import { keyOf, openTicket, type TicketKey } from '../tickets';
 import { spellTime } from '../times';
@@ -34,26 +35,47 @@ async function recordOf(tx: Tx, { name, email }: GuestRequest) {
   return returning?.membershipId ?? createMembership(tx, { name, email });
 }
 
+const MAILED = { id: null, key: null };
+
+const acknowledge = (tx: Tx, event: EventRow, guest: RegistrationRow) =>
+  tell(tx, event, [guest], {
+    type: 'event.received',
+    title: guest.heldUntil
+      ? `Your seat at ${event.title} is held`
+      : `You are on the waitlist for ${event.title}`,
+    body: guest.heldUntil
+      ? `Pay by ${spellTime(event, guest.heldUntil)} to be sure of it.`
+      : 'We will write to you if a seat becomes free.',
+  });
+
+/**
+ * Anyone can type any name, so a repeat is answered like a first request. Its ticket is mailed again or, where nothing
+ * can be mailed, it counts as someone new.
+ */
 export async function registerGuest(tx: Tx, request: GuestRequest) {
+  const { name, email } = request;
   const event = allowed(tx.actor, isOnPublicPage, await lockEvent(tx, request.id));
-  const order = await checkRequest(tx, event, null, request);
+  const order = { ...(await checkRequest(tx, event, null, request)), guestName: name };
+  const isMailed = await tx.mail.isSetUp(tx);
   const membershipId = await recordOf(tx, request);
   const earlier = await registrationOf(tx, event, membershipId);
-  if (isLive(earlier))
-    throw conflict('You have registered already. The link to your ticket is in your e-mail.');
-
-  const guest = await book(tx, event, earlier, { ...order, membershipId, guestName: request.name });
-  if (guest.status !== 'registered')
-    await tell(tx, event, [guest], {
+  if (earlier && isLive(earlier) && isMailed) {
+    await tell(tx, event, [earlier], {
       type: 'event.received',
-      title: guest.heldUntil
-        ? `Your seat at ${event.title} is held`
-        : `You are on the waitlist for ${event.title}`,
-      body: guest.heldUntil
-        ? `Pay by ${spellTime(event, guest.heldUntil)} to be sure of it.`
-        : 'We will write to you if a seat becomes free.',
+      title: `Your ticket for ${event.title}`,
+      body: 'You had registered already, so nothing has changed.',
     });
-  return keyOf(tx, guest);
+    return MAILED;
+  }
+
+  const guest = isLive(earlier)
+    ? await book(tx, event, undefined, {
+        ...order,
+        membershipId: await createMembership(tx, { name, email }),
+      })
+    : await book(tx, event, earlier, { ...order, membershipId });
+  if (guest.status !== 'registered') await acknowledge(tx, event, guest);
+  return isMailed ? MAILED : keyOf(tx, guest);
 }
 
 async function lockTicket(tx: Tx, key: TicketKey) {

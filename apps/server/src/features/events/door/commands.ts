@@ -11,7 +11,7 @@ import { release, reviewSeats, termsOfSeat } from '../commands/seats';
 import { attendanceUndone } from '../facts';
 import { recordFor } from '../office/by-hand';
 import { lockEvent, lockEventAlone, registrationOf } from '../open';
-import { hasDoorClosed, hasDoorOpened, hasSeat, IS_CANCELLED, SEATED, ticketsFor } from '../rules';
+import { hasDoorClosed, hasDoorOpened, hasSeat, IS_CANCELLED, SEATED, ticketAtDoor } from '../rules';
 import type { EventRow, RegistrationRow } from '../tables';
 import { findByCode } from '../tickets';
 
@@ -63,8 +63,7 @@ export async function checkAtDoor(tx: Tx<Member>, input: Input<typeof door.check
   return { finding: FINDINGS[registration?.status ?? 'cancelled'], membershipId };
 }
 
-/** The cheapest that is open to them or, where none is, the dearest. */
-async function ticketForWalkIn({ db, today, now }: Reader, event: EventRow, id: string) {
+export async function ticketForWalkIn({ db, today, now }: Reader, event: EventRow, id: string) {
   const member = await db
     .selectFrom('memberships')
     .select(['categoryId', 'chapterId'])
@@ -72,7 +71,7 @@ async function ticketForWalkIn({ db, today, now }: Reader, event: EventRow, id: 
     .where((eb) => eb.or([isCurrentOn(today), takesPartOn(today)]))
     .executeTakeFirst();
   const buyer = member && (event.chapterId === null || event.chapterId === member.chapterId) ? member : null;
-  return ticketsFor(event, buyer, now)[0] ?? found(event.tickets.toSorted((a, b) => b.price - a.price)[0]);
+  return ticketAtDoor(event, buyer, now);
 }
 
 async function seatWalkIn(tx: Tx, event: EventRow, membershipId: string, earlier?: RegistrationRow) {

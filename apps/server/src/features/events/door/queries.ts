@@ -12,29 +12,43 @@ import {
 import { prepared, wholeList, type Db, type Member, type Reader } from '#platform';
 import { allowed, DOOR_DUTIES, mayKeepDoor } from '../access';
 import { findEvent } from '../open';
-import { DOOR_HOURS } from '../rules';
+import { DOOR_HOURS, ticketAtDoor } from '../rules';
 import { earliestStartOfCurrent, hoursAfter } from '../times';
-import type { Outcome } from './commands';
+import { ticketForWalkIn, type Outcome } from './commands';
 
 const selectArrivals = (db: Db, eventId: string) =>
   selectPeople(db)
     .leftJoin('registrations', (join) =>
       join.onRef('registrations.membershipId', '=', 'memberships.id').on('eventId', '=', eventId),
     )
-    .select(['status', 'ticket', 'checkedInAt']);
+    .select(['status', 'ticket', 'price', 'checkedInAt']);
+type ArrivalRow = InferResult<ReturnType<typeof selectArrivals>>[number];
 
 const readArrival = prepared((db, { id, membershipId }: Record<'id' | 'membershipId', string>) =>
   selectArrivals(db, id).where('memberships.id', '=', membershipId),
 );
 
-function presentArrival(ctx: Reader, row: InferResult<ReturnType<typeof selectArrivals>>[number]): Arrival {
+function presentArrival(ctx: Reader, row: ArrivalRow): Arrival {
   const { status, ticket, checkedInAt } = row;
   return { status, ticket: status === 'cancelled' ? null : ticket, checkedInAt, ...presentPerson(ctx, row) };
 }
 
+/** Someone from the waitlist keeps the ticket that they asked for. */
+const walkInTicketOf = async (
+  ctx: Reader,
+  eventId: string,
+  { membershipId, status, ticket, price }: ArrivalRow,
+) =>
+  status === 'waitlisted' && ticket !== null && price !== null
+    ? { name: ticket, price }
+    : ticketForWalkIn(ctx, await findEvent(ctx, eventId), membershipId);
+
 export async function answerAtDoor(ctx: Reader, { finding, membershipId }: Outcome, { id }: { id: string }) {
   const [row] = membershipId ? await readArrival(ctx, { id, membershipId }) : [];
-  return { finding, person: row ? presentArrival(ctx, row) : null };
+  if (!row) return { finding, person: null, walkInTicket: null };
+  const hasNoSeat = finding === 'not_registered' || finding === 'waitlisted';
+  const walkInTicket = hasNoSeat ? await walkInTicketOf(ctx, id, row) : null;
+  return { finding, person: presentArrival(ctx, row), walkInTicket };
 }
 
 export const openDoor = async (ctx: Reader, id: string) =>
@@ -50,7 +64,8 @@ export async function listDoors({ db, actor, now }: Reader<Member>) {
     .where('status', '=', 'published')
     .orderBy('startsAt')
     .execute();
-  return wholeList(near.filter((event) => mayKeepDoor(actor, event)));
+  const mine = near.filter((event) => mayKeepDoor(actor, event));
+  return wholeList(mine.map((event) => ({ ...event, guestTicket: ticketAtDoor(event, null, now) })));
 }
 
 export async function findArrivals(ctx: Reader<Member>, input: Input<typeof door.find>) {

@@ -15,7 +15,7 @@ import {
   type Sheet,
 } from '#platform';
 import { openToManage } from '../open';
-import { SEATED } from '../rules';
+import { INVITED, SEATED } from '../rules';
 import { codeOf } from '../tickets';
 
 // Eight of 90 by 60 mm in the middle of an A4 sheet, in points.
@@ -61,7 +61,9 @@ export async function downloadBadges(
       if (place === 0) sheet.doc.addPage();
       const { name, category, chapter } = presentPerson(ctx, wearer);
       drawBadge(sheet, LEFT + (place % ACROSS) * WIDTH, TOP + Math.floor(place / ACROSS) * HEIGHT, {
-        ...{ name, color, event: event.title, ticket: wearer.ticket },
+        ...{ name, color, event: event.title },
+        // Who did not pay is nobody else's business.
+        ticket: wearer.ticket === INVITED ? 'Attendee' : wearer.ticket,
         about: [category, chapter].filter(Boolean).join(' · '),
         code: codeOf(ctx, wearer),
       });

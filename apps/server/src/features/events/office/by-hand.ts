@@ -3,10 +3,11 @@ import type { Newcomer, organizing } from '@rollbook/contract/organizing';
 import { announceTo } from '#features/announcements';
 import { createMembership, logActivity } from '#features/members';
 import { conflict, found, invalid, type Member, type Tx } from '#platform';
+import { declareHours } from '../commands/attendance';
 import { book } from '../commands/register';
 import { release, reviewSeats } from '../commands/seats';
 import { lockToManage, openToManage, registrationOf } from '../open';
-import { IS_CANCELLED, isFull, isLive, isPriced, priced } from '../rules';
+import { INVITED, IS_CANCELLED, isFull, isLive, isPriced, priced } from '../rules';
 import type { EventRow } from '../tables';
 import { tell } from '../tell';
 
@@ -22,7 +23,7 @@ export async function recordFor(tx: Tx, { membershipId, name, email }: Newcomer)
 }
 
 function ticketOf(event: EventRow, { as, ticketId }: Addition, now: string) {
-  if (as !== 'ticket') return { name: as === 'speaker' ? 'Speaker' : 'Invited', price: 0 };
+  if (as !== 'ticket') return { name: as === 'speaker' ? 'Speaker' : INVITED, price: 0 };
   const kind = event.tickets.find(({ id }) => id === ticketId);
   if (!kind) throw invalid({ ticketId: 'Choose a ticket.' });
   return priced(event, kind, now);
@@ -65,6 +66,15 @@ export async function withdrawAttendee(
     body: `If you did not expect this, ask the office of ${tx.community.name}.`,
   });
   await reviewSeats(tx, event);
+}
+
+export async function declareForAttendee(
+  tx: Tx<Member>,
+  { id, membershipId, credits }: Input<typeof organizing.declare>,
+) {
+  const event = await lockToManage(tx, id);
+  await declareHours(tx, event, found(await registrationOf(tx, event, membershipId)), credits);
+  await logActivity(tx, membershipId, 'Hours declared by the office', { detail: event.title });
 }
 
 export async function writeToAttendees(

@@ -3,6 +3,7 @@ import { publicEventPath } from '@rollbook/contract/events';
 import { toDecimal } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import type { Attendee, organizing } from '@rollbook/contract/organizing';
+import { nameAwards } from '#features/credits';
 import {
   dayCell,
   exportTable,
@@ -16,7 +17,7 @@ import { channelsSetUp } from '#features/notifications';
 import { reachOf, readPage, unindexed, type Member, type Reader, type RequestContext } from '#platform';
 import { isOnPublicPage } from '../access';
 import { openToManage } from '../open';
-import { hasDoorClosed, hasDoorOpened } from '../rules';
+import { awaitsHours, hasDoorClosed, hasDoorOpened } from '../rules';
 import { earliestStartOfCurrent, toVenueTimes } from '../times';
 import { whyNotCallOff } from './save-event';
 
@@ -49,6 +50,7 @@ export async function getManaged(ctx: Reader<Member>, { id }: { id: string }) {
   return {
     ...event,
     plan: { ...event, ...toVenueTimes(event) },
+    credits: await nameAwards(ctx, event.credits),
     publicUrl: isOnPublicPage(ctx.actor, event) ? publicUrl : null,
     channels: Channel.options.filter((channel) => setUp[channel]),
     can: { cancel: !whyNotCallOff(event), checkIn, scan: checkIn && !hasDoorClosed(event, ctx.now) },
@@ -61,7 +63,7 @@ export async function listAttendees(ctx: Reader<Member>, input: Input<typeof org
   let query = selectPeople(ctx.db)
     .innerJoin('registrations', 'registrations.membershipId', 'memberships.id')
     .select(['registrations.id', 'status', 'ticket', 'price', 'discountCode', 'answers'])
-    .select(['registeredAt', 'checkedInAt', 'email', 'stage', 'userId'])
+    .select(['registeredAt', 'checkedInAt', 'isCredited', 'email', 'stage', 'userId'])
     .where('eventId', '=', event.id);
   if (only === 'checked_in') query = query.where('checkedInAt', 'is not', null);
   else query = only ? query.where('status', '=', only) : query.where('status', '!=', 'cancelled');
@@ -73,6 +75,7 @@ export async function listAttendees(ctx: Reader<Member>, input: Input<typeof org
       ...row,
       person: presentPerson(ctx, row),
       email: row.stage === 'guest' && row.role === 'member' && !row.userId ? row.email : null,
+      can: { declare: awaitsHours(event, row, ctx.now) },
     }),
   });
 }
