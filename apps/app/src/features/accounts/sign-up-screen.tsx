@@ -10,9 +10,9 @@ import { WhileSignedOut } from './while-signed-out';
 
 export function SignUpScreen() {
   const next = useNextPath();
-  const { name } = useLocalSearchParams<{ name?: string }>();
+  const { name, email } = useLocalSearchParams<{ name?: string; email?: string }>();
   const form = useForm(accounts.signUp, {
-    initial: { ...TOKEN_DELIVERY, name },
+    initial: { ...TOKEN_DELIVERY, name, email },
     keepDraft: false,
     onDone: beginSession,
   });

@@ -34,7 +34,7 @@ function Invitation() {
   return (
     <CoverScreen title="You are invited" cover={community}>
       <QueryView query={query} skeleton={<Skeleton blocks={[80, 44]} />}>
-        {({ name, role, obstacle }) => (
+        {({ name, email, role, obstacle }) => (
           <>
             <Card>
               <Details
@@ -47,7 +47,11 @@ function Invitation() {
             {isSignedIn ? (
               <Accept token={token} obstacle={obstacle} />
             ) : (
-              <WayIn label="Create an account" name={name} next={invitationPath(community.slug, token)} />
+              <WayIn
+                label="Create an account"
+                known={{ name, email: email ?? '' }}
+                next={invitationPath(community.slug, token)}
+              />
             )}
           </>
         )}

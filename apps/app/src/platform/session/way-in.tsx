@@ -1,9 +1,18 @@
 import { Button, Column } from '@/ui';
 import { withNext } from './next-path';
 
-/** For a public page whose next step needs an account. A `name` is filled in for a new one. */
-export function WayIn({ label, next, name }: { label: string; next: string; name?: string }) {
-  const signUp = withNext('/sign-up', next) + (name ? `&name=${encodeURIComponent(name)}` : '');
+interface WayInProps {
+  label: string;
+  next: string;
+  /** Filled in for a new account. */
+  known?: Record<'name' | 'email', string>;
+}
+
+/** For a public page whose next step needs an account. */
+export function WayIn({ label, next, known }: WayInProps) {
+  const signUp =
+    withNext('/sign-up', next) +
+    (known ? `&name=${encodeURIComponent(known.name)}&email=${encodeURIComponent(known.email)}` : '');
   return (
     <Column gap={8}>
       <Button kind="primary" label={label} href={signUp} />

@@ -32,6 +32,7 @@ test('an invitation is mailed, names its person to anyone who holds it, and atta
   expect((await invitationOf(id)).mail).toBe('sent');
   expect(await guild.visitor.call(invitations.open, link)).toEqual({
     name: 'Ada Quill',
+    email: 'ada@example.org',
     role: 'member',
     obstacle: null,
   });

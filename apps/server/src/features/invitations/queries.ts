@@ -8,7 +8,7 @@ const selectInvitations = ({ db }: Reader) =>
   db
     .selectFrom('invitations')
     .innerJoin('memberships', 'memberships.id', 'invitations.membershipId')
-    .select(['invitations.id', 'membershipId', 'expiresAt', 'mail', 'name', 'role', 'stage'])
+    .select(['invitations.id', 'membershipId', 'expiresAt', 'mail', 'name', 'email', 'role', 'stage'])
     .where('userId', 'is', null)
     .where((eb) => eb('ownersOnly', '=', eb.parens('role', '!=', 'member').$castTo<boolean>()));
 
