@@ -11,6 +11,7 @@ interface ExportProps<Op extends Operation> {
   filter: Omit<Args<Op>, 'format'>;
   /** Of the file. */
   name: string;
+  kind?: 'quiet';
 }
 
 /** Saves all that a staff table shows with its filter. */
@@ -20,7 +21,7 @@ export function ExportButton<Op extends Operation & { transfer: 'download' }>(pr
   if (!useCommunity().can(props.operation)) return null;
   return (
     <>
-      <Opener label="Export" icon={Download} onPress={() => setOpen(true)} />
+      <Opener kind={props.kind} label="Export" icon={Download} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title="Export" onClose={() => setOpen(false)}>
           <Text>

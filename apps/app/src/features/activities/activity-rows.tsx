@@ -18,7 +18,7 @@ export function ActivityRows({ courseId }: { courseId: string }) {
   }
   return (
     <QueryView
-      query={{ ...query, data: query.data?.items }}
+      query={query}
       empty={
         <EmptyState
           icon={KINDS.assignment.icon}
@@ -27,7 +27,7 @@ export function ActivityRows({ courseId }: { courseId: string }) {
         />
       }
     >
-      {(items) => (
+      {({ items }) => (
         <RowsCard>
           {items.map((activity) => (
             <ListRow

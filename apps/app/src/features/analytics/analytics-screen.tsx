@@ -14,11 +14,11 @@ import {
   namedOptions,
   PeriodChip,
   QueryView,
-  Row,
   Screen,
   Tabs,
   Text,
   useWidth,
+  Toolbar,
 } from '@/ui';
 import { FigurePanel } from './figure-panel';
 import { Tiles } from './tiles';
@@ -59,7 +59,7 @@ export function AnalyticsScreen() {
       }
     >
       {can(analytics.get) && (
-        <Row wrap gap={8}>
+        <Toolbar>
           <PeriodChip label="Period" value={query.data?.period ?? scope} onChange={change} />
           {latest?.chapters.length ? (
             <FilterChip
@@ -75,7 +75,7 @@ export function AnalyticsScreen() {
             value={scope.categoryId}
             onChange={(categoryId) => change({ categoryId })}
           />
-        </Row>
+        </Toolbar>
       )}
       <QueryView query={query}>
         {(overview) => {

@@ -4,7 +4,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { PushInvitation } from '@/features/notifications/push-invitation';
 import { useList, useLive } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
-import { Column, EmptyState, formatWhen, ListRow, PagedList, Screen, StatusPill, Text } from '@/ui';
+import { EmptyState, ListRow, PagedList, Screen, StatusPill, Text } from '@/ui';
 
 export function AnnouncementsScreen() {
   const { path } = useCommunity();
@@ -25,14 +25,8 @@ export function AnnouncementsScreen() {
           <ListRow
             title={title}
             href={path('announcements', id)}
-            trailing={
-              <Column gap={4} align="flex-end">
-                <Text variant="tiny" color="muted">
-                  {formatWhen(sentAt)}
-                </Text>
-                {!read && <StatusPill label="New" tone="accent" />}
-              </Column>
-            }
+            at={sentAt}
+            trailing={!read && <StatusPill label="New" tone="accent" />}
           >
             <Text variant="small" color="muted" numberOfLines={2}>
               {excerpt}

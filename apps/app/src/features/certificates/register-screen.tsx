@@ -13,6 +13,7 @@ import {
   Screen,
   SearchField,
   StatusPill,
+  Toolbar,
   type TableColumn,
 } from '@/ui';
 
@@ -37,7 +38,11 @@ export function RegisterScreen() {
       back={useBackTo('admin')}
       menu={<ExportButton operation={certificates.export} filter={filter} name="Certificates" />}
     >
-      <SearchField label="Search by name or code" value={filter.q} onChange={(q) => change({ q })} />
+      <Toolbar
+        search={
+          <SearchField label="Search by name or code" value={filter.q} onChange={(q) => change({ q })} />
+        }
+      />
       <DataTable
         label="Certificates"
         list={useList(certificates.list, filter)}

@@ -11,11 +11,8 @@ import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { useOutbox } from '@/platform/outbox';
 import {
-  Avatar,
   Badge,
-  Column,
   EmptyState,
-  formatWhen,
   ListRow,
   PagedList,
   Screen,
@@ -91,23 +88,18 @@ export default function ChatScreen() {
       <ListRow
         href={path('conversations', id)}
         selected={id === openId}
-        leading={<Avatar name={person.name} picture={person.photo} />}
-        title={person.name}
+        person={person}
+        at={last.createdAt}
         trailing={
-          <Column gap={4} align="flex-end">
-            <Text variant="tiny" color="muted">
-              {formatWhen(last.createdAt)}
-            </Text>
-            {state ? (
-              <StatusPill
-                {...(state === 'pending'
-                  ? { label: state, tone: 'neutral' }
-                  : { label: 'Not sent', tone: 'bad' })}
-              />
-            ) : (
-              <Badge count={unread} />
-            )}
-          </Column>
+          state ? (
+            <StatusPill
+              {...(state === 'pending'
+                ? { label: state, tone: 'neutral' }
+                : { label: 'Not sent', tone: 'bad' })}
+            />
+          ) : (
+            <Badge count={unread} />
+          )
         }
       >
         <Text

@@ -11,8 +11,7 @@ import {
   formatDayOf,
   formatTime,
   History,
-  Menu,
-  MenuButton,
+  OptionsMenu,
   QueryView,
   Text,
   withLinks,
@@ -73,11 +72,7 @@ function SentMessage({
   isRead: boolean;
 }) {
   const day = formatDayOf(createdAt);
-  const menu = (
-    <MenuButton label="Message options">
-      {(close) => <Menu title="Message" items={[reportItem('message', id)]} onClose={close} />}
-    </MenuButton>
-  );
+  const menu = <OptionsMenu label="Message options" title="Message" items={[reportItem('message', id)]} />;
   return (
     <Column>
       {day !== (earlier && formatDayOf(earlier.createdAt)) && (

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { blockItem, reportItem } from '@/features/moderation/menu-items';
 import { patchCached, useDraft, useWrite } from '@/platform/api';
 import { ConfirmWrite } from '@/platform/confirm-write';
-import { Button, Card, Field, Menu, MenuButton } from '@/ui';
+import { Card, Field, Form, Menu, MenuButton } from '@/ui';
 import { Reactions } from './reactions';
 import { asStored, asTyped } from './typing';
 import { useMentions } from './use-mentions';
@@ -71,11 +71,11 @@ function CommentEditor({ comment, close }: { comment: Comment; close: () => void
       close();
     },
   });
+  const submit = () => run({ id: comment.id, text });
   return (
-    <>
+    <Form form={{ ...state, submit, error: undefined, claimFocus: () => false }} submitLabel="Save">
       <Field label="Comment" kind="multiline" autoFocus error={error} {...control} />
       {suggestions}
-      <Button kind="primary" label="Save" {...state} onPress={() => run({ id: comment.id, text })} />
-    </>
+    </Form>
   );
 }

@@ -5,7 +5,6 @@ import { describePerson } from '@/features/members/words';
 import { refresh, useList } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import {
-  Avatar,
   Banner,
   Button,
   Column,
@@ -111,12 +110,7 @@ function About({ course: { description, faculty } }: { course: Course }) {
         <Section title="Faculty">
           <RowsCard>
             {faculty.map((person) => (
-              <ListRow
-                key={person.id}
-                leading={<Avatar name={person.name} picture={person.photo} />}
-                title={person.name}
-                subtitle={describePerson(person)}
-              />
+              <ListRow key={person.id} person={person} subtitle={describePerson(person)} />
             ))}
           </RowsCard>
         </Section>

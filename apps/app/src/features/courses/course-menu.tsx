@@ -5,7 +5,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useCommunity } from '@/platform/community';
 import { ConfirmWrite } from '@/platform/confirm-write';
 import { shareLink } from '@/platform/device/share';
-import { goBack, Menu, MenuButton, type MenuItem } from '@/ui';
+import { goBack, OptionsMenu, type MenuItem } from '@/ui';
 import { Terms } from './enrol-form';
 
 export function CourseMenu({ course: { id, title, enrolment, can } }: { course: Course }) {
@@ -30,9 +30,5 @@ export function CourseMenu({ course: { id, title, enrolment, can } }: { course: 
     { label: 'Terms of the course', icon: ScrollText, opens: () => <Terms id={id} /> },
     can.leave && { label: 'Leave the course', icon: LogOut, opens: confirm },
   ];
-  return (
-    <MenuButton label={`Options for ${title}`}>
-      {(close) => <Menu title={title} items={items} onClose={close} />}
-    </MenuButton>
-  );
+  return <OptionsMenu title={title} items={items} />;
 }

@@ -64,6 +64,7 @@ export function RenewalsScreen() {
               title="Rehearsal"
               action={
                 <ExportButton
+                  kind="quiet"
                   operation={dues.exportRehearsed}
                   filter={{ on: on ?? run.today, step }}
                   name={`${STEPS[step].label} ${on ?? run.today}`}

@@ -2,7 +2,7 @@ import type { Post } from '@rollbook/contract/feed';
 import { withNames } from '@rollbook/contract/mentions';
 import { memo } from 'react';
 import { useCommunity } from '@/platform/community';
-import { Avatar, dotted, formatCount, formatWhen, ListRow, RowsCard, type Glyph } from '@/ui';
+import { dotted, formatCount, formatWhen, ListRow, RowsCard, type Glyph } from '@/ui';
 
 /** Posts in brief, for Home and for those that are pinned. */
 export const PostRows = memo(function PostRows({ posts, icon }: { posts: Post[]; icon?: Glyph }) {
@@ -14,7 +14,7 @@ export const PostRows = memo(function PostRows({ posts, icon }: { posts: Post[];
           key={id}
           href={path('feed', id)}
           icon={icon}
-          leading={<Avatar name={author.name} picture={author.photo} />}
+          person={author}
           title={withNames(text, mentions).replace(/\s+/g, ' ') || formatCount(images.length, 'image')}
           subtitle={dotted(author.name, space.name, formatWhen(createdAt))}
         />

@@ -42,12 +42,12 @@ export function CategoriesScreen() {
       <BulkProgress />
       {mayDesign ? (
         <QueryView
-          query={{ ...query, data: query.data?.items }}
+          query={query}
           empty={
             <EmptyState icon={Tags} title="No categories yet" text="Add one, and people can apply for it." />
           }
         >
-          {(items) => (
+          {({ items }) => (
             <RowsCard>
               {items.map((category) => (
                 <CategoryRow key={category.id} {...category} />

@@ -8,7 +8,7 @@ import { blockItem, reportItem } from '@/features/moderation/menu-items';
 import { ProfileView } from '@/features/profiles/profile-view';
 import { useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { Button, Menu, MenuButton, QueryView, Row, Screen, Skeleton } from '@/ui';
+import { Button, OptionsMenu, QueryView, Row, Screen, Skeleton } from '@/ui';
 
 export function PersonScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -16,11 +16,7 @@ export function PersonScreen() {
   const query = useRead(profiles.get, { id });
   const other = query.data?.can.edit ? undefined : query.data;
   const menu = other && can(moderation.report) && (
-    <MenuButton label={`Options for ${other.name}`}>
-      {(close) => (
-        <Menu title={other.name} items={[reportItem('person', id), blockItem(other)]} onClose={close} />
-      )}
-    </MenuButton>
+    <OptionsMenu title={other.name} items={[reportItem('person', id), blockItem(other)]} />
   );
   return (
     <Screen

@@ -9,7 +9,7 @@ import { useForm, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ConfirmWrite } from '@/platform/confirm-write';
 import { shareLink } from '@/platform/device/share';
-import { Field, Form, Menu, MenuButton, namedOptions, Select, type MenuItem } from '@/ui';
+import { Field, Form, namedOptions, OptionsMenu, Select, type MenuItem } from '@/ui';
 import { Upload } from './upload';
 import { useRenewedFile } from './use-renewed-file';
 
@@ -48,11 +48,7 @@ export function DocumentMenu({ document, onRemoved }: { document: LibraryDocumen
     can(library.replaceFile) && { label: 'Replace the file', icon: FileUp, opens: replace },
     can(library.remove) && { label: 'Remove document', icon: Trash, opens: confirm },
   ];
-  return (
-    <MenuButton label={`Options for ${title}`}>
-      {(close) => <Menu title={title} items={items} onClose={close} />}
-    </MenuButton>
-  );
+  return <OptionsMenu title={title} items={items} />;
 }
 
 function DocumentForm({ document, close }: { document: LibraryDocument; close: () => void }) {

@@ -8,7 +8,7 @@ import { useForm } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ConfirmWrite } from '@/platform/confirm-write';
 import { shareLink } from '@/platform/device/share';
-import { Field, Form, formatCount, goBack, Menu, MenuButton, Text, type MenuItem } from '@/ui';
+import { Field, Form, formatCount, goBack, OptionsMenu, Text, type MenuItem } from '@/ui';
 
 export function FolderMenu({ folder }: { folder: Folder }) {
   const { id, name, documentCount } = folder;
@@ -34,11 +34,7 @@ export function FolderMenu({ folder }: { folder: Folder }) {
     },
     can(library.deleteFolder) && { label: 'Delete folder', icon: Trash, opens: confirm },
   ];
-  return (
-    <MenuButton label={`Options for ${name}`}>
-      {(close) => <Menu title={name} items={items} onClose={close} />}
-    </MenuButton>
-  );
+  return <OptionsMenu title={name} items={items} />;
 }
 
 export function FolderForm({ folder, close }: { folder?: Folder; close: () => void }) {

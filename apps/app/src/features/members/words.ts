@@ -40,6 +40,12 @@ export const formatPeople = (count: number) => formatCount(count, 'person', 'peo
 /** The line under a person's name. */
 export const describePerson = ({ category, chapter }: Person) => dotted(category, chapter);
 
+export const personOption = (person: Person) => ({
+  value: person.id,
+  label: person.name,
+  hint: describePerson(person),
+});
+
 export const expiryOf = ({ expiresAt, joinedOn }: Standing) =>
   expiresAt ? formatDay(expiresAt) : joinedOn ? 'Never' : '';
 

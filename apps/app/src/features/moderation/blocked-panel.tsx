@@ -2,7 +2,7 @@ import { moderation } from '@rollbook/contract/moderation';
 import type { Named } from '@rollbook/contract/schemas';
 import { useRead, useWrite } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { Avatar, Button, ListRow, RowsCard, Section } from '@/ui';
+import { Button, ListRow, RowsCard, Section } from '@/ui';
 
 export function BlockedPanel() {
   const people =
@@ -12,12 +12,7 @@ export function BlockedPanel() {
     <Section title="Blocked people">
       <RowsCard>
         {people.map((person) => (
-          <ListRow
-            key={person.id}
-            leading={<Avatar name={person.name} picture={person.photo} />}
-            title={person.name}
-            actions={<UnblockButton {...person} />}
-          />
+          <ListRow key={person.id} person={person} actions={<UnblockButton {...person} />} />
         ))}
       </RowsCard>
     </Section>

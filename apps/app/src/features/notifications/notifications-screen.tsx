@@ -4,18 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import { useList, useWrite } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
-import {
-  Button,
-  Column,
-  EmptyState,
-  formatWhen,
-  IconButton,
-  ListRow,
-  PagedList,
-  Screen,
-  StatusPill,
-  Text,
-} from '@/ui';
+import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, StatusPill } from '@/ui';
 import { PushInvitation } from './push-invitation';
 
 export function NotificationsScreen() {
@@ -30,14 +19,8 @@ export function NotificationsScreen() {
       subtitle={body}
       href={deepLink}
       onPress={read || marking.disabledBecause ? undefined : () => markRead({ id })}
-      trailing={
-        <Column gap={4} align="flex-end">
-          <Text variant="tiny" color="muted">
-            {formatWhen(at)}
-          </Text>
-          {!read && <StatusPill label="New" tone="accent" />}
-        </Column>
-      }
+      at={at}
+      trailing={!read && <StatusPill label="New" tone="accent" />}
     />
   );
 

@@ -4,7 +4,6 @@ import type { ComponentProps } from 'react';
 import { describePerson } from '@/features/members/words';
 import { useList, useRead } from '@/platform/api';
 import {
-  Avatar,
   Button,
   EmptyState,
   FilterChip,
@@ -62,12 +61,7 @@ export function DirectoryList({ operation, rowOf, filter, setFilter }: Directory
         list={list}
         empty={empty}
         renderItem={(person) => (
-          <ListRow
-            leading={<Avatar name={person.name} picture={person.photo} />}
-            title={person.name}
-            subtitle={person.summary}
-            {...rowOf(person)}
-          >
+          <ListRow person={person} subtitle={person.summary} {...rowOf(person)}>
             <Text variant="tiny" color="muted" numberOfLines={1}>
               {describePerson(person)}
             </Text>

@@ -1,9 +1,9 @@
 import type { Answer } from '@rollbook/contract/questions';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { Reactions } from '@/features/comments/reactions';
 import { AuthorLine, WrittenText } from '@/features/comments/writing';
 import { Attachments } from '@/features/courses/attachments';
-import { Card, CountButton, Menu, MenuButton, Row, StatusPill } from '@/ui';
+import { Card, CountButton, OptionsMenu, Row, StatusPill } from '@/ui';
 import { useWritingItems } from './menu-items';
 
 interface AnswerCardProps {
@@ -14,10 +14,8 @@ interface AnswerCardProps {
 
 export function AnswerCard({ answer, commentsHref, onRemoved }: AnswerCardProps) {
   const items = useWritingItems('answer', answer, onRemoved);
-  const menu = items.length > 0 && (
-    <MenuButton label={`Options for the answer by ${answer.author.name}`}>
-      {(close) => <Menu title="Answer" items={items} onClose={close} />}
-    </MenuButton>
+  const menu = (
+    <OptionsMenu label={`Options for the answer by ${answer.author.name}`} title="Answer" items={items} />
   );
   return (
     <Card role="article" gap={8} paddingY={12}>
@@ -34,7 +32,7 @@ export function AnswerCard({ answer, commentsHref, onRemoved }: AnswerCardProps)
         {commentsHref ? (
           <CountButton
             label="Comments"
-            icon={MessageCircle}
+            icon={MessageSquare}
             count={answer.commentCount}
             href={commentsHref}
           />

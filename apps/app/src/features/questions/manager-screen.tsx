@@ -1,23 +1,12 @@
 import { MANAGER_TOPIC, QuestionFilter, questions, type ManagedQuestion } from '@rollbook/contract/questions';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
-import { CourseChip } from '@/features/courses/overview/course-chip';
+import { CourseQueue } from '@/features/courses/overview/course-queue';
 import { PersonCell } from '@/features/members/person-cell';
 import { useList, useLive } from '@/platform/api';
-import { useBackTo, useCommunity } from '@/platform/community';
+import { useCommunity } from '@/platform/community';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
-import {
-  DataTable,
-  dotted,
-  EmptyState,
-  formatWhen,
-  labelledOptions,
-  ListRow,
-  Screen,
-  Tabs,
-  Toolbar,
-  type TableColumn,
-} from '@/ui';
+import { DataTable, dotted, EmptyState, formatWhen, ListRow, type TableColumn } from '@/ui';
 import { describeQuestion, STATUSES } from './words';
 
 const COLUMNS: TableColumn<ManagedQuestion>[] = [
@@ -34,21 +23,13 @@ export function ManagerScreen() {
   useLive(MANAGER_TOPIC, [questions.queue]);
   const hrefOf = ({ id }: ManagedQuestion) => path('admin', 'questions', id);
   return (
-    <Screen
+    <CourseQueue
       title="Q&A Manager"
-      width="full"
-      fill
-      back={useBackTo('admin')}
       menu={<ExportButton operation={questions.export} filter={filter} name="Questions" />}
+      statuses={{ ...STATUSES, open: { label: 'Unanswered' } }}
+      filter={filter}
+      onChange={change}
     >
-      <Tabs
-        tabs={labelledOptions({ ...STATUSES, open: { label: 'Unanswered' } })}
-        value={filter.status}
-        onChange={(status) => change({ status })}
-      />
-      <Toolbar>
-        <CourseChip value={filter.courseId} onChange={(courseId) => change({ courseId })} />
-      </Toolbar>
       <DataTable
         label="Questions"
         list={useList(questions.queue, filter)}
@@ -69,6 +50,6 @@ export function ManagerScreen() {
           />
         )}
       />
-    </Screen>
+    </CourseQueue>
   );
 }

@@ -14,8 +14,7 @@ import {
   Card,
   formatCount,
   goBack,
-  Menu,
-  MenuButton,
+  OptionsMenu,
   QueryView,
   Row,
   Screen,
@@ -95,11 +94,7 @@ function QuestionCard({ question, onRemoved }: { question: Question; onRemoved: 
     },
   ];
   const items = [...(can.manage ? managing : []), ...useWritingItems('question', question, onRemoved)];
-  const menu = items.length > 0 && (
-    <MenuButton label="Options for the question">
-      {(close) => <Menu title="Question" items={items} onClose={close} />}
-    </MenuButton>
-  );
+  const menu = <OptionsMenu label="Options for the question" title="Question" items={items} />;
   return (
     <Card gap={12}>
       <AuthorLine {...question} menu={menu} />

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { AccountPanel } from '@/features/invitations/account-panel';
 import { useForm, useList } from '@/platform/api';
 import {
-  Avatar,
   Button,
   Columns,
   dotted,
@@ -58,8 +57,7 @@ export function RollSearch({ onChosen }: { onChosen: (person: Named) => void }) 
             {people.map((person) => (
               <ListRow
                 key={person.id}
-                leading={<Avatar name={person.name} picture={person.photo} />}
-                title={person.name}
+                person={person}
                 subtitle={dotted(person.number, person.email)}
                 onPress={() => onChosen(person)}
               />

@@ -7,7 +7,6 @@ import { ROLES, STATUSES } from '@/features/members/words';
 import { refresh, useList, useLive } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
 import {
-  Avatar,
   Button,
   Card,
   ListRow,
@@ -89,8 +88,7 @@ function Teammates({ role, onOpen }: { role: Position['role']; onOpen: (person: 
             {people.map((person) => (
               <ListRow
                 key={person.id}
-                leading={<Avatar name={person.name} picture={person.photo} />}
-                title={person.name}
+                person={person}
                 subtitle={describeDuties(person)}
                 trailing={<Hindrance {...person} />}
                 onPress={() => onOpen(person)}

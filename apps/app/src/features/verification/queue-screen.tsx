@@ -11,7 +11,6 @@ import { useBackTo, useCommunity } from '@/platform/community';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
-  Avatar,
   Button,
   DataTable,
   dotted,
@@ -24,6 +23,7 @@ import {
   SearchField,
   SheetButton,
   Tabs,
+  Toolbar,
   type TableColumn,
 } from '@/ui';
 import { PolicyForm } from './policy-form';
@@ -71,7 +71,9 @@ export function QueueScreen() {
         value={filter.status}
         onChange={(status) => setFilter({ status })}
       />
-      <SearchField label="Search members" value={filter.q} onChange={(q) => setFilter({ q })} />
+      <Toolbar
+        search={<SearchField label="Search members" value={filter.q} onChange={(q) => setFilter({ q })} />}
+      />
       <DataTable
         label="Verifications"
         list={list}
@@ -97,8 +99,7 @@ export function QueueScreen() {
         renderItem={(entry) => (
           <ListRow
             href={hrefOf(entry)}
-            leading={<Avatar name={entry.member.name} picture={entry.member.photo} />}
-            title={entry.member.name}
+            person={entry.member}
             subtitle={dotted(entry.member.number, entry.member.chapter, formatWhen(entry.at))}
           />
         )}

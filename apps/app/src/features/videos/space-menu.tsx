@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { AudienceField } from '@/features/members/audience-field';
 import { useForm } from '@/platform/api';
 import { ConfirmWrite } from '@/platform/confirm-write';
-import { Field, Form, Menu, MenuButton, type MenuItem } from '@/ui';
+import { Field, Form, OptionsMenu, type MenuItem } from '@/ui';
 
 export function SpaceMenu({ space, onDeleted }: { space: VideoSpace; onDeleted: () => void }) {
   const { id, name } = space;
@@ -25,11 +25,7 @@ export function SpaceMenu({ space, onDeleted }: { space: VideoSpace; onDeleted: 
     { label: 'Edit space', icon: Pencil, opens: (close) => <SpaceForm space={space} close={close} /> },
     { label: 'Delete space', icon: Trash, opens: confirm },
   ];
-  return (
-    <MenuButton label={`Options for ${name}`}>
-      {(close) => <Menu title={name} items={items} onClose={close} />}
-    </MenuButton>
-  );
+  return <OptionsMenu title={name} items={items} />;
 }
 
 export function SpaceForm({ space, close }: { space?: VideoSpace; close: () => void }) {

@@ -8,7 +8,7 @@ import { useForm, useRead, type ApiForm } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ConfirmWrite } from '@/platform/confirm-write';
 import { shareLink } from '@/platform/device/share';
-import { Field, Form, goBack, Menu, MenuButton, namedOptions, Select, type MenuItem } from '@/ui';
+import { Field, Form, goBack, namedOptions, OptionsMenu, Select, type MenuItem } from '@/ui';
 
 export function VideoMenu({ video }: { video: Video }) {
   const { id, title } = video;
@@ -35,13 +35,7 @@ export function VideoMenu({ video }: { video: Video }) {
     },
     { label: 'Delete video', icon: Trash, opens: confirm },
   ];
-  return (
-    <MenuButton label={`Options for ${title}`}>
-      {(close) => (
-        <Menu title={title} items={can(videos.edit) ? [share, ...forStaff] : [share]} onClose={close} />
-      )}
-    </MenuButton>
-  );
+  return <OptionsMenu title={title} items={can(videos.edit) ? [share, ...forStaff] : [share]} />;
 }
 
 function EditForm({ video: { id, title, description, space }, close }: { video: Video; close: () => void }) {

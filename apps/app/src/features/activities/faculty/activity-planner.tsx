@@ -48,7 +48,7 @@ export function ActivityPlanner({ plan: { id: courseId, can, status } }: { plan:
         )}
       </Row>
       <QueryView
-        query={{ ...query, data: query.data?.items }}
+        query={query}
         empty={
           <EmptyState
             icon={KINDS.assignment.icon}
@@ -57,7 +57,7 @@ export function ActivityPlanner({ plan: { id: courseId, can, status } }: { plan:
           />
         }
       >
-        {(items) => (
+        {({ items }) => (
           <RowsCard>
             {items.map((activity) => (
               <ListRow

@@ -5,26 +5,13 @@ import {
   type QueuedWork,
 } from '@rollbook/contract/activities';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { CourseChip } from '@/features/courses/overview/course-chip';
+import { CourseQueue } from '@/features/courses/overview/course-queue';
 import { PersonCell } from '@/features/members/person-cell';
 import { useList, useLive } from '@/platform/api';
-import { useBackTo, useCommunity } from '@/platform/community';
+import { useCommunity } from '@/platform/community';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
-import {
-  Avatar,
-  DataTable,
-  dotted,
-  EmptyState,
-  formatWhen,
-  labelledOptions,
-  ListRow,
-  Screen,
-  StatusPill,
-  Tabs,
-  Toolbar,
-  type TableColumn,
-} from '@/ui';
+import { DataTable, dotted, EmptyState, formatWhen, ListRow, StatusPill, type TableColumn } from '@/ui';
 import { describeScore, LATE, RESULTS } from '../words';
 
 const COLUMNS: TableColumn<QueuedWork>[] = [
@@ -47,21 +34,13 @@ export function QueueScreen() {
   const hrefOf = ({ id }: QueuedWork) => path('admin', 'evaluation', id);
   const isWaiting = filter.status === 'submitted';
   return (
-    <Screen
+    <CourseQueue
       title="Evaluation"
-      width="full"
-      fill
-      back={useBackTo('admin')}
       menu={<ExportButton operation={evaluation.export} filter={filter} name="Submissions" />}
+      statuses={{ ...RESULTS, submitted: { label: 'Waiting' } }}
+      filter={filter}
+      onChange={change}
     >
-      <Tabs
-        tabs={labelledOptions({ ...RESULTS, submitted: { label: 'Waiting' } })}
-        value={filter.status}
-        onChange={(status) => change({ status })}
-      />
-      <Toolbar>
-        <CourseChip value={filter.courseId} onChange={(courseId) => change({ courseId })} />
-      </Toolbar>
       <DataTable
         label="Submissions"
         list={useList(evaluation.list, filter)}
@@ -77,13 +56,12 @@ export function QueueScreen() {
         renderItem={(work) => (
           <ListRow
             href={hrefOf(work)}
-            leading={<Avatar name={work.learner.name} picture={work.learner.photo} />}
-            title={work.learner.name}
+            person={work.learner}
             subtitle={dotted(work.activity, formatWhen(work.submittedAt), describeScore(work))}
             trailing={work.late && <StatusPill {...LATE} />}
           />
         )}
       />
-    </Screen>
+    </CourseQueue>
   );
 }

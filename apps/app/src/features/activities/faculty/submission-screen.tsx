@@ -4,7 +4,6 @@ import { DocumentViewer } from '@/features/files/document-viewer';
 import { useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import {
-  Avatar,
   Card,
   dotted,
   formatCount,
@@ -60,11 +59,7 @@ function Review({ activity, learner, attempt, attempts, entries, can }: Submissi
   return (
     <WithAside aside={aside}>
       <RowsCard>
-        <ListRow
-          leading={<Avatar name={learner.name} picture={learner.photo} />}
-          title={learner.name}
-          subtitle={dotted(activity.title, activity.course)}
-        />
+        <ListRow person={learner} subtitle={dotted(activity.title, activity.course)} />
       </RowsCard>
       <AttemptCard attempt={{ ...attempt, files: [] }} kind={activity.kind} />
       {files.map((file) => (

@@ -10,7 +10,6 @@ import { useList } from '@/platform/api';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
-  Avatar,
   Card,
   Column,
   Columns,
@@ -112,12 +111,7 @@ function Recipients(filter: { id: string; channel: Channel; state?: DeliveryStat
         <>
           <RowsCard>
             {deliveries.map(({ person, state, reason, tries }) => (
-              <ListRow
-                key={person.id}
-                leading={<Avatar name={person.name} picture={person.photo} />}
-                title={person.name}
-                trailing={<StatusPill {...RESULTS[state]} />}
-              >
+              <ListRow key={person.id} person={person} trailing={<StatusPill {...RESULTS[state]} />}>
                 <Text variant="small" color="muted">
                   {dotted(reason ?? describePerson(person), tries > 1 && `Tried ${tries} times`)}
                 </Text>

@@ -13,7 +13,6 @@ import { useBackTo, useCommunity } from '@/platform/community';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
-  Avatar,
   DataTable,
   dotted,
   EmptyState,
@@ -123,8 +122,7 @@ export function QueueScreen() {
         renderItem={(entry) => (
           <ListRow
             href={hrefOf(entry)}
-            leading={<Avatar name={entry.applicant.name} picture={entry.applicant.photo} />}
-            title={entry.applicant.name}
+            person={entry.applicant}
             subtitle={dotted(entry.category?.name, dateOf(entry))}
             trailing={<StatusPill {...statusInQueue(entry)} />}
           />

@@ -1,7 +1,7 @@
 import { applications, queueTopic } from '@rollbook/contract/applications';
 import { useLive, useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
-import { Avatar, Button, ListRow, RowsCard, Section } from '@/ui';
+import { Button, ListRow, RowsCard, Section } from '@/ui';
 import { describeStep } from '../words';
 
 /** For an approver's Home: the applications that have waited longest for them. */
@@ -20,8 +20,7 @@ export function WaitingPanel() {
           <ListRow
             key={entry.id}
             href={path('admin', 'applications', entry.id)}
-            leading={<Avatar name={entry.applicant.name} picture={entry.applicant.photo} />}
-            title={entry.applicant.name}
+            person={entry.applicant}
             subtitle={describeStep(entry)}
           />
         ))}

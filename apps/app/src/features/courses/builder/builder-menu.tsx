@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { ConfirmWrite } from '@/platform/confirm-write';
-import { Field, Form, goBack, IntegerField, Menu, MenuButton, Text, type MenuItem } from '@/ui';
+import { Field, Form, goBack, IntegerField, OptionsMenu, Text, type MenuItem } from '@/ui';
 
 export function BuilderMenu({ plan }: { plan: CoursePlan }) {
   const { id: courseId, title, can } = plan;
@@ -38,11 +38,7 @@ export function BuilderMenu({ plan }: { plan: CoursePlan }) {
     can.archive && { label: 'Archive the course', icon: Archive, opens: archive },
     can.remove && { label: 'Delete the draft', icon: Trash, opens: remove },
   ];
-  return (
-    <MenuButton label={`Options for ${title}`}>
-      {(close) => <Menu title={title} items={items} onClose={close} />}
-    </MenuButton>
-  );
+  return <OptionsMenu title={title} items={items} />;
 }
 
 function CopyForm({ plan: { id: courseId, title }, close }: { plan: CoursePlan; close: () => void }) {

@@ -2,7 +2,7 @@ import type { Person } from '@rollbook/contract/members';
 import { teaching } from '@rollbook/contract/teaching';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { describePerson } from '@/features/members/words';
+import { personOption } from '@/features/members/words';
 import { useForm, useList } from '@/platform/api';
 import {
   CheckboxGroup,
@@ -70,11 +70,7 @@ function Chooser({ courseId, close }: { courseId: string; close: () => void }) {
         <CheckboxGroup
           label="Members found"
           hideLabel
-          options={found.map((person) => ({
-            value: person.id,
-            label: person.name,
-            hint: describePerson(person),
-          }))}
+          options={found.map(personOption)}
           value={ids.value}
           onChange={choose}
         />

@@ -69,12 +69,12 @@ export function ClassGroups({ courseId }: { courseId: string }) {
 
   return (
     <QueryView
-      query={{ ...query, data: query.data?.items }}
+      query={query}
       empty={
         <EmptyState icon={Video} title="No live classes" text="They appear here as they are scheduled." />
       }
     >
-      {(classes) => (
+      {({ items: classes }) => (
         <Column gap={24}>
           {Object.entries(GROUPS).map(([phase, title]) => group(classes, phase, title))}
         </Column>

@@ -9,7 +9,6 @@ import { ConfirmWrite } from '@/platform/confirm-write';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
-  Avatar,
   DataTable,
   dotted,
   EmptyState,
@@ -17,8 +16,7 @@ import {
   formatWhen,
   labelledOptions,
   ListRow,
-  Menu,
-  MenuButton,
+  OptionsMenu,
   RemovableChip,
   Row,
   SearchField,
@@ -116,8 +114,7 @@ export function Learners({ courseId, children }: { courseId?: string; children?:
         renderItem={(learner) => (
           <ListRow
             href={hrefOf(learner)}
-            leading={<Avatar name={learner.person.name} picture={learner.person.photo} />}
-            title={learner.person.name}
+            person={learner.person}
             subtitle={dotted(
               !courseId && learner.course.title,
               describeSteps(learner.progress),
@@ -150,9 +147,5 @@ function LearnerMenu({ learner: { person, course, state, can } }: { learner: Lea
     />
   );
   const items = [{ label: 'Withdraw from the course', icon: UserMinus, opens }];
-  return (
-    <MenuButton label={`Options for ${person.name}`}>
-      {(close) => <Menu title={person.name} items={items} onClose={close} />}
-    </MenuButton>
-  );
+  return <OptionsMenu title={person.name} items={items} />;
 }

@@ -74,7 +74,7 @@ export function ClaimsScreen() {
         renderItem={(claim) => (
           <ListRow
             href={hrefOf(claim)}
-            title={claim.member.name}
+            person={claim.member}
             subtitle={dotted(claim.title, formatCount(claim.hours, 'hour'))}
           />
         )}

@@ -6,7 +6,6 @@ import { useForm, useRead } from '@/platform/api';
 import { failedWith } from '@/platform/api/http';
 import { useCommunity } from '@/platform/community';
 import {
-  Avatar,
   Button,
   Card,
   dotted,
@@ -117,8 +116,7 @@ function AddPersonForm({ choices }: { choices: RollChoices }) {
               <ListRow
                 key={person.id}
                 href={path('admin', 'members', person.id)}
-                leading={<Avatar name={person.name} picture={person.photo} />}
-                title={person.name}
+                person={person}
                 subtitle={dotted(person.number, person.chapter, person.email)}
                 trailing={<StatusPill {...statusOf(person)} />}
               />

@@ -42,7 +42,7 @@ export function DocumentsPanel({ record: { id, can } }: { record: MemberRecord }
       }
     >
       <QueryView
-        query={{ ...query, data: query.data?.items }}
+        query={query}
         skeleton={<Skeleton blocks={[56]} />}
         empty={
           <Card>
@@ -50,7 +50,7 @@ export function DocumentsPanel({ record: { id, can } }: { record: MemberRecord }
           </Card>
         }
       >
-        {(documents) => (
+        {({ items: documents }) => (
           <RowsCard>
             {documents.map((document) => (
               <DocumentRow key={document.file.id} id={id} {...document} />

@@ -44,7 +44,7 @@ export function ChaptersScreen() {
     >
       <BulkProgress />
       <QueryView
-        query={{ ...query, data: query.data?.items }}
+        query={query}
         empty={
           <EmptyState
             icon={MapPin}
@@ -53,7 +53,7 @@ export function ChaptersScreen() {
           />
         }
       >
-        {(all) => (
+        {({ items: all }) => (
           <RowsCard>
             {all.map((chapter) => (
               <ChapterRow key={chapter.id} chapter={chapter} all={all} />

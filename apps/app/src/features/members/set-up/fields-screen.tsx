@@ -69,7 +69,7 @@ function FieldList({ scope }: { scope: FieldScope }) {
         {SCOPES[scope].about}
       </Text>
       <QueryView
-        query={{ ...query, data: query.data?.items }}
+        query={query}
         skeleton={<Skeleton blocks={[56]} />}
         empty={
           <Card>
@@ -77,7 +77,7 @@ function FieldList({ scope }: { scope: FieldScope }) {
           </Card>
         }
       >
-        {(fields) => (
+        {({ items: fields }) => (
           <RowsCard>
             {fields.map((field, at) => (
               <ListRow

@@ -53,12 +53,12 @@ export function Takings({ period, onChange }: PeriodProps) {
         <ExportButton operation={books.exportMovements} filter={period} name="Receipts" />
       </Row>
       <QueryView
-        query={{ ...query, data: query.data?.items }}
+        query={query}
         empty={
           <EmptyState icon={Banknote} title="No money moved in this period" text="Choose a longer one." />
         }
       >
-        {(all) => {
+        {({ items: all }) => {
           const days = [...new Set(all.map(({ on }) => on))];
           return (
             <>

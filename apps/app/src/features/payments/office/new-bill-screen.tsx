@@ -89,11 +89,8 @@ function PersonChooser({ onChoose }: { onChoose: (payers: Payers) => void }) {
     <>
       <SearchField label="Search by name or number" autoFocus value={q} onChange={setQ} />
       {q !== '' && (
-        <QueryView
-          query={{ ...found, data: found.data?.items }}
-          empty={<Text color="muted">Nobody matches.</Text>}
-        >
-          {(people) => (
+        <QueryView query={found} empty={<Text color="muted">Nobody matches.</Text>}>
+          {({ items: people }) => (
             <RowsCard>
               {people.map((person) => (
                 <ListRow
