@@ -1,11 +1,11 @@
 import { button, checkpoint, field, fill, link, notSee, see } from '../support';
 import { NEWCOMER, OFFICE } from './cast';
-import { checkOut, confirm, navigate } from './steps';
+import { checkOut, confirm, navigate, openInHub } from './steps';
 
 export async function chaseDues(year) {
   await year.turnsTo('2031-03-17');
   const office = await year.opensTheApp(OFFICE);
-  await navigate(office, 'Admin Hub', 'Members');
+  await openInHub(office, 'Members');
   await field(office, 'Owes money').selectOption('Has an overdue bill');
   await see(office, /^2 people$/);
   await notSee(office, 'Invite: finished');

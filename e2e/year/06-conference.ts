@@ -1,11 +1,11 @@
 import { button, checkpoint, field, fill, link, see } from '../support';
 import { MEMBER, NEWCOMER, OFFICE, VOLUNTEER } from './cast';
-import { checkOut, confirm, navigate, tick, weakenSignal } from './steps';
+import { checkOut, confirm, navigate, openInHub, tick, weakenSignal } from './steps';
 
 const TITLE = 'Annual conference';
 
 async function plan(office) {
-  await navigate(office, 'Admin Hub', 'Event planning');
+  await openInHub(office, 'Event planning');
   await link(office, 'New event').click();
   await fill(office, { Title: TITLE });
   await checkpoint(office, 'year-06-plan');
@@ -26,13 +26,13 @@ async function plan(office) {
   await button(office, 'Publish').click();
   await see(office, '0 of 80');
 
-  await navigate(office, 'Team');
+  await openInHub(office, 'Team');
   await button(office, 'Add from the roll').click();
   await office.getByRole('button', { name: VOLUNTEER.name }).click();
   await tick(office, 'Door');
   await confirm(office, 'Add to the team');
 
-  await navigate(office, 'Communications');
+  await openInHub(office, 'Communications');
   await button(office, 'New announcement').click();
   await fill(office, { Subject: 'Book for the conference' });
   await confirm(office, 'Start writing');

@@ -1,11 +1,11 @@
 import { button, checkpoint, chooseFile, drawPdf, link, see } from '../support';
 import { MEMBER, OFFICE } from './cast';
-import { confirm, navigate, tick } from './steps';
+import { confirm, openInHub, tick } from './steps';
 
 export async function verifyAgain(year) {
   await year.turnsTo('2031-09-01');
   const office = await year.opensTheApp(OFFICE);
-  await navigate(office, 'Admin Hub', 'Verifications');
+  await openInHub(office, 'Verifications');
   await link(office, 'Open the member list').click();
   await tick(office, MEMBER.name);
   await button(office, 'Ask to verify').click();
@@ -23,7 +23,7 @@ export async function verifyAgain(year) {
   await button(member, 'Submit').click();
   await see(member, 'The office is reviewing your verification.');
 
-  await navigate(office, 'Verifications');
+  await openInHub(office, 'Verifications');
   await link(office, MEMBER.name).click();
   await checkpoint(office, 'year-08-review');
   await button(office, 'Verified').click();

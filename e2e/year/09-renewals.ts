@@ -1,6 +1,6 @@
 import { button, checkpoint, field, fill, link, notSee, see } from '../support';
 import { MEMBER, OFFICE, VOLUNTEER } from './cast';
-import { checkOut, confirm, navigate, weakenSignal } from './steps';
+import { checkOut, confirm, openInHub, weakenSignal } from './steps';
 
 export async function renew(year) {
   await year.turnsTo('2031-10-02');
@@ -32,7 +32,7 @@ export async function renew(year) {
   await button(office, 'Record a payment').click();
   await fill(office, { Reference: 'Statement 44' });
   await confirm(office, 'Record');
-  await navigate(office, 'Members');
+  await openInHub(office, 'Members');
   await field(office, 'Status').selectOption('Expired');
   await see(office, 'Cy Moss');
   await notSee(office, VOLUNTEER.name);

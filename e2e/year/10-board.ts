@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { textOfPdf } from '../../apps/server/test/pdf-text';
 import { button, checkpoint, expect } from '../support';
 import { OFFICE } from './cast';
-import { navigate, tab } from './steps';
+import { openInHub, tab } from './steps';
 
 /** What follows from the chapters before. */
 const FIGURES = {
@@ -42,7 +42,7 @@ const FIGURES = {
 export async function reportToTheBoard(year) {
   await year.turnsTo('2031-12-31');
   const office = await year.opensTheApp(OFFICE);
-  await navigate(office, 'Admin Hub', 'Analytics');
+  await openInHub(office, 'Analytics');
   for (const [area, figures] of Object.entries(FIGURES)) {
     await tab(office, area);
     for (const [name, value] of Object.entries(figures)) {

@@ -8,6 +8,12 @@ export async function navigate(page, ...names) {
   for (const name of names) await link(page.getByRole('navigation'), new RegExp(`^${name}`)).click();
 }
 
+/** By the hub's own list, since the sidebar may have folded the section's group. */
+export async function openInHub(page, section) {
+  await navigate(page, 'Admin Hub');
+  await link(page.getByRole('main'), new RegExp(`^${section}`)).click();
+}
+
 /** Presses the button that ends a dialog. */
 export async function confirm(page, label) {
   await button(dialog(page), label).click();
