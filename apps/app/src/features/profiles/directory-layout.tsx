@@ -3,7 +3,7 @@ import { lazy } from 'react';
 import { useCommunity } from '@/platform/community';
 import { SplitLayout } from '@/shell/split-layout';
 
-const DirectoryScreen = lazy(() => import('./directory-screen'));
+const DirectoryScreen = lazy(() => import('./directory-pane'));
 
 export function DirectoryLayout() {
   return <SplitLayout list={useCommunity().can(directory.list) && <DirectoryScreen />} />;
