@@ -1,3 +1,4 @@
+import { certificates } from '@rollbook/contract/certificates';
 import { certificateFor } from '../apps/server/test/earning';
 import {
   button,
@@ -56,7 +57,7 @@ test('a requirement is set, outside learning is claimed and approved, and a cert
   await checkpoint(page, 'credits-mine');
   expect(await downloaded(page, 'Transcript')).toMatch(/^%PDF/);
 
-  const { code } = await certificateFor(guild, member.id);
+  const { code } = await member.call(certificates.get, await certificateFor(guild, member.id));
   await page.goto('/c/guild/me');
   await link(page, 'Beams').click();
   expect(await downloaded(page, 'Download')).toMatch(/^%PDF/);
