@@ -29,7 +29,7 @@ const readBooks = prepared((db) => db.selectFrom('books').selectAll());
 const readLocked = prepared((db) => db.selectFrom('books').selectAll().forNoKeyUpdate());
 
 const withSettings = <Row extends { settings: Partial<MoneySettings> }>(row: Row) =>
-  Object.assign({}, DEFAULTS, row.settings as Partial<MoneySettings>, row);
+  Object.assign({}, DEFAULTS, row.settings, row);
 
 export async function getBooks(ctx: Reader) {
   const [row = UNOPENED] = await readBooks(ctx, {});

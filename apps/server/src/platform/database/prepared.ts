@@ -37,7 +37,7 @@ export function prepared<Args extends Arguments, Row>(build: (db: Db, args: Args
   return async ({ db }: Pick<Reader, 'db'>, args: Args): Promise<Row[]> => {
     let shapes = scopes.get(db.scopeKey);
     if (!shapes || shapes.size > MAX_SHAPES) scopes.set(db.scopeKey, (shapes = new Map<string, Statement>()));
-    let shape = String(args.limit ?? '');
+    let shape = typeof args.limit === 'number' ? String(args.limit) : '';
     for (const value of Object.values(args)) if (Array.isArray(value)) shape += ` ${value.length}`;
     let query = shapes.get(shape);
     if (!query) {
