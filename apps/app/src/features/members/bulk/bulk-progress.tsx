@@ -17,7 +17,6 @@ export function BulkProgress() {
 function Running({ id, title, total, done, skipped, problem }: BulkRun) {
   const { run: stop, ...stopping } = useWrite(roll.stopRun);
   useRead(roll.runs, {}, { save: false, refetchInterval: POLL_MS });
-  useEffect(() => () => void refresh(), []);
   return (
     <Column gap={4}>
       <Banner
@@ -36,6 +35,8 @@ function Running({ id, title, total, done, skipped, problem }: BulkRun) {
 
 function Ended({ id, title, state, done, skipped, problem }: BulkRun) {
   const { run: dismiss } = useWrite(roll.dismissRun, { refreshes: [roll.runs] });
+  // A short run is never seen running, and may have ended just after the screen fetched what it changed.
+  useEffect(() => void refresh(), []);
   return (
     <Banner
       tone={state === 'finished' ? 'good' : 'warn'}
