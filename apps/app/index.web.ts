@@ -6,6 +6,7 @@ import './app/_layout';
 import './app/(signed-in)/_layout';
 import './app/(signed-in)/index';
 import './app/c/_layout';
+import './app/c/_layout';
 import './app/c/[slug]/_layout';
 import './app/c/[slug]/index';
 import './app/c/[slug]/conversations/_layout';
