@@ -4,21 +4,12 @@ import { join } from 'node:path';
 import { accounts } from '@rollbook/contract/accounts';
 import { backups } from '@rollbook/contract/backups';
 import pg from 'pg';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { clientOf, onPostgres, PASSWORD } from '#test';
 import { contentsAt, flipByte, PASSPHRASE, restoreInto } from '../../test/backing-up';
-import { installationForCommands } from '../../test/processes';
+import { testSites } from '../../test/sites';
 
-const sites = [];
-afterAll(async () => {
-  for (const site of sites) await site.close();
-});
-
-async function newSite() {
-  const site = await installationForCommands();
-  sites.push(site);
-  return { ...site, run: (words, options) => site.rollbook(words.split(' '), options).ended };
-}
+const newSite = testSites();
 
 const done = (words) => ({ code: 0, stdout: expect.stringContaining(words), stderr: '' });
 const refused = (words) => ({ code: 1, stdout: '', stderr: expect.stringContaining(words) });

@@ -2,7 +2,7 @@ import { open, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { operator } from '@rollbook/contract/setup';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { takeCopies } from '#features/backups';
 import { testServer } from '#test';
 import { listenOnLoopback } from '../../dev/stand-ins/loopback';
@@ -14,18 +14,14 @@ import {
   keptReleases,
   unpackRelease,
 } from '../../test/backing-up';
-import { installationForCommands } from '../../test/processes';
+import { testSites } from '../../test/sites';
 import { openDatabase } from '../platform/database/database';
 
 const [healthy, ailing] = [await testServer({ mail: false }), await testServer()];
-const sites = [];
-afterAll(async () => {
-  for (const site of sites) await site.close();
-});
+const emptySite = testSites();
 
 async function newSite() {
-  const site = await installationForCommands();
-  sites.push(site);
+  const site = await emptySite();
   async function doctor(env) {
     const { code, stdout } = await site.rollbook(['doctor'], { env }).ended;
     return { code, lines: stdout.trim().replace(/ +/g, ' ').split('\n') };

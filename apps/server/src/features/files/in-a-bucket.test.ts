@@ -1,5 +1,4 @@
 import { spawnSync } from 'node:child_process';
-import { request } from 'node:http';
 import { videoFiles } from '@rollbook/contract/video-files';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { Refusal } from '#platform';
@@ -7,6 +6,7 @@ import { onPostgres, testServer } from '#test';
 import { readClip } from '../../../dev/clips';
 import { sendVideo, uploadVideo } from '../../../test/learning';
 import { hasS3, startS3 } from '../../../test/storage';
+import { stallUpload } from '../../../test/uploading';
 
 const clip = readClip();
 const hasFfmpeg = spawnSync('ffmpeg', ['-version']).status === 0;
@@ -21,16 +21,7 @@ describe.runIf(hasS3)('a video in a bucket', () => {
     const teacher = await newTeacher();
     const { id, uploadUrl } = await teacher.call(videoFiles.begin, { name: 'a.mp4', sizeBytes: clip.length });
     const headers = { authorization: `Bearer ${teacher.token()}`, 'tus-resumable': '1.0.0' };
-    const stalled = request(server.url + uploadUrl, {
-      method: 'PATCH',
-      headers: {
-        ...headers,
-        'content-type': 'application/offset+octet-stream',
-        'content-length': clip.length,
-        'upload-offset': 0,
-      },
-    }).on('error', () => {});
-    stalled.write(clip.subarray(0, 9000));
+    const stalled = stallUpload(server.url + uploadUrl, headers, clip, 9000);
     const locks = server.runtime.context().dbAcrossCommunities.selectFrom('uploadLocks').select('id');
     await expect.poll(() => locks.execute()).toEqual([{ id }]);
 

@@ -1,5 +1,4 @@
 import { spawnSync } from 'node:child_process';
-import { request } from 'node:http';
 import { join } from 'node:path';
 import { videoFiles } from '@rollbook/contract/video-files';
 import { glob } from 'tinyglobby';
@@ -7,6 +6,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { drawPdf, testServer } from '#test';
 import { readClip } from '../../../../dev/clips';
 import { sendVideo, uploadVideo } from '../../../../test/learning';
+import { stallUpload } from '../../../../test/uploading';
 
 const server = await testServer();
 const clip = readClip();
@@ -33,16 +33,7 @@ describe('an upload', () => {
       sizeBytes: clip.length,
     });
     const headers = { authorization: `Bearer ${teacher.token()}`, 'tus-resumable': '1.0.0' };
-    const sending = request(server.url + uploadUrl, {
-      method: 'PATCH',
-      headers: {
-        ...headers,
-        'content-type': 'application/offset+octet-stream',
-        'content-length': clip.length,
-        'upload-offset': 0,
-      },
-    }).on('error', () => {});
-    sending.write(clip.subarray(0, 9000));
+    const sending = stallUpload(server.url + uploadUrl, headers, clip, 9000);
     await vi.waitFor(
       async () => expect((await teacher.call(videoFiles.progress, { id })).receivedBytes).toBe(9000),
       5000,
