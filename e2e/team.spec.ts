@@ -48,9 +48,9 @@ test.describe('with no mail server', () => {
 
     const tom = await open(invitation);
     await see(tom, 'Tom Lindqvist');
+    await see(tom, 't•••@e•••.org');
     await link(tom, 'Create an account').click();
     await expect(field(tom, 'Full name')).toHaveValue('Tom Lindqvist');
-    await expect(field(tom, 'E-mail address')).toHaveValue('tom@example.org');
     await signUp(tom, { name: 'Tom', email: 'tom@example.org' });
     await see(tom, 'You are signed in as tom@example.org');
     await checkpoint(tom, 'invitation');

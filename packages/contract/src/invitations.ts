@@ -67,7 +67,7 @@ export const invitations = operations('invitations', {
     summary: 'Whom an invitation is for, and whether I can accept it',
     output: z.object({
       name: z.string(),
-      email: z.string().nullable().describe('To fill in for a new account. It proves nothing.'),
+      maskedEmail: z.string().nullable().describe('Such as `a•••@e•••.org`, since a link can be passed on.'),
       role: Role,
       obstacle: z.string().nullable().describe('Why this account cannot accept it.'),
     }),

@@ -10,9 +10,9 @@ import { WhileSignedOut } from './while-signed-out';
 
 export function SignUpScreen() {
   const next = useNextPath();
-  const { name, email } = useLocalSearchParams<{ name?: string; email?: string }>();
+  const { name } = useLocalSearchParams<{ name?: string }>();
   const form = useForm(accounts.signUp, {
-    initial: { ...TOKEN_DELIVERY, name, email },
+    initial: { ...TOKEN_DELIVERY, name },
     keepDraft: false,
     onDone: beginSession,
   });

@@ -34,24 +34,21 @@ function Invitation() {
   return (
     <CoverScreen title="You are invited" cover={community}>
       <QueryView query={query} skeleton={<Skeleton blocks={[80, 44]} />}>
-        {({ name, email, role, obstacle }) => (
+        {({ name, maskedEmail, role, obstacle }) => (
           <>
             <Card>
               <Details
                 items={[
                   { label: 'For', value: name },
                   { label: 'As', value: ROLES[role].label },
+                  { label: 'E-mail on record', value: maskedEmail },
                 ]}
               />
             </Card>
             {isSignedIn ? (
               <Accept token={token} obstacle={obstacle} />
             ) : (
-              <WayIn
-                label="Create an account"
-                known={{ name, email: email ?? '' }}
-                next={invitationPath(community.slug, token)}
-              />
+              <WayIn label="Create an account" name={name} next={invitationPath(community.slug, token)} />
             )}
           </>
         )}

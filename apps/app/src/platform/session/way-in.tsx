@@ -5,14 +5,12 @@ interface WayInProps {
   label: string;
   next: string;
   /** Filled in for a new account. */
-  known?: Record<'name' | 'email', string>;
+  name?: string;
 }
 
 /** For a public page whose next step needs an account. */
-export function WayIn({ label, next, known }: WayInProps) {
-  const signUp =
-    withNext('/sign-up', next) +
-    (known ? `&name=${encodeURIComponent(known.name)}&email=${encodeURIComponent(known.email)}` : '');
+export function WayIn({ label, next, name }: WayInProps) {
+  const signUp = withNext('/sign-up', next) + (name ? `&name=${encodeURIComponent(name)}` : '');
   return (
     <Column gap={8}>
       <Button kind="primary" label={label} href={signUp} />

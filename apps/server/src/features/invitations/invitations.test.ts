@@ -24,7 +24,7 @@ async function invited(details) {
   return { id, link: await linkOf(id) };
 }
 
-test('an invitation is mailed, names its person to anyone who holds it, and attaches their record', async () => {
+test('an invitation is mailed, names its person but not their address to anyone who holds it, and attaches their record', async () => {
   const { id, link } = await invited({ name: 'Ada Quill', email: 'ada@example.org' });
   expect((await invitationOf(id)).mail).toBe('queued');
   const [mail] = await server.mailTo('ada@example.org');
@@ -32,7 +32,7 @@ test('an invitation is mailed, names its person to anyone who holds it, and atta
   expect((await invitationOf(id)).mail).toBe('sent');
   expect(await guild.visitor.call(invitations.open, link)).toEqual({
     name: 'Ada Quill',
-    email: 'ada@example.org',
+    maskedEmail: 'a•••@e•••.org',
     role: 'member',
     obstacle: null,
   });

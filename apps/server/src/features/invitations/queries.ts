@@ -35,6 +35,14 @@ export async function openInvitation(ctx: Reader, { token }: { token: string }) 
   return { ...invitation, obstacle: obstacleToAccepting(ctx.actor, invitation) };
 }
 
+/** Enough for its owner to know it by, and no use to anyone else. */
+const masked = (email: string) => email.replace(/^(.).*@(.).*?(\.[^.]+)?$/u, '$1•••@$2•••$3');
+
+export async function describeInvitation(ctx: Reader, link: { token: string }) {
+  const { name, email, role, obstacle } = await openInvitation(ctx, link);
+  return { name, maskedEmail: email && masked(email), role, obstacle };
+}
+
 export async function getClaim(ctx: Reader<Member>, { id }: { id: string }) {
   const person = await getMember(ctx, { id });
   const account = await ctx.db

@@ -7,7 +7,7 @@ import { inviteMember, withdrawInvitation } from './commands/invite';
 import { inviteMany } from './commands/invite-many';
 import { countAsking, findRecord } from './commands/find-record';
 import { exportLinks } from './export-links';
-import { getClaim, openInvitation } from './queries';
+import { describeInvitation, getClaim } from './queries';
 
 export const routes = [
   read(invitations.claim, keepsTheRoll, getClaim),
@@ -17,6 +17,6 @@ export const routes = [
   read(invitations.exportLinks, keepsTheRoll, exportLinks),
   write(invitations.findRecord, anyone, { prepare: countAsking, run: findRecord }),
   write(invitations.withdraw, keepsTheRoll, withdrawInvitation),
-  read(invitations.open, anyone, openInvitation),
+  read(invitations.open, anyone, describeInvitation),
   write(invitations.accept, signedIn, acceptInvitation),
 ];
