@@ -17,7 +17,8 @@ export const EventSummary = z.object({
   isOnline: z.boolean(),
   location: z.string(),
   capacity: z.number().nullable(),
-  registeredCount: z.number().describe('Seats taken or held. Speakers take none.'),
+  registeredCount: z.number().nullable().describe('Seats taken or held. Null where there is a public page.'),
+  isFull: z.boolean(),
   myStatus: RegistrationStatus.nullable(),
 });
 export type EventSummary = z.infer<typeof EventSummary>;

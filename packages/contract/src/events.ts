@@ -28,7 +28,6 @@ export const EventDetail = EventSummary.omit({ myStatus: true }).extend({
   closesAt: Instant,
   earlyUntil: Instant.nullable(),
   refundUntil: Instant,
-  isFull: z.boolean(),
   tickets: z
     .array(z.object({ id: Id, name: z.string(), price: z.number(), isEarly: z.boolean() }))
     .describe('Those open to the caller, at today’s prices.'),
@@ -40,7 +39,7 @@ export const EventDetail = EventSummary.omit({ myStatus: true }).extend({
   registration: z
     .object({
       status: RegistrationStatus,
-      place: z.number().nullable().describe('On the waitlist, from 1.'),
+      place: z.number().nullable().describe('On the waitlist, from 1. A guest is not told.'),
       ticket: z.string(),
       answers: Answers,
       code: z.string().nullable().describe('What the ticket’s QR code holds.'),
@@ -118,7 +117,7 @@ export const guests = operations('guests', {
   register: {
     method: 'POST',
     path: '/c/:slug/public-events/:id/registration',
-    summary: 'Register as a guest. The answer does not say whether they had registered before',
+    summary: 'Register as a guest. A repeat has its ticket mailed again or, with no mail server, is refused',
     input: Request.extend({ name: line(), email: Email }),
     output: z.object({
       id: Id.nullable(),

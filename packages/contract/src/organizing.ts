@@ -88,8 +88,9 @@ export const EventPlan = z.object({
 });
 export type EventPlan = z.infer<typeof EventPlan>;
 
-export const OfficeEvent = EventSummary.omit({ myStatus: true }).extend({
+export const OfficeEvent = EventSummary.omit({ myStatus: true, isFull: true }).extend({
   status: EventStatus,
+  registeredCount: z.number().describe('Seats taken or held. Speakers take none.'),
   waitingCount: z.number(),
   speakerCount: z.number(),
   checkedInCount: z.number(),

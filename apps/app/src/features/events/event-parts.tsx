@@ -61,7 +61,10 @@ export function Offer({ event, children }: Props) {
     return <Banner tone={event.status === 'cancelled' ? 'bad' : 'neutral'} text={closedBecause} />;
   const notes = [
     isFull && 'Every seat is taken. Freed ones go to the waitlist, in order.',
-    !isFull && capacity !== null && `${formatCount(capacity - registeredCount, 'seat')} left.`,
+    !isFull &&
+      capacity !== null &&
+      registeredCount !== null &&
+      `${formatCount(capacity - registeredCount, 'seat')} left.`,
     earlyUntil &&
       tickets.some(({ isEarly }) => isEarly) &&
       `The early price ends ${formatInstant(earlyUntil)}.`,

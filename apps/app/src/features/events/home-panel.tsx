@@ -43,11 +43,11 @@ export function DateTile({ instant }: { instant: string }) {
 }
 
 export function EventRow({ event, isPast }: { event: EventSummary; isPast?: boolean }) {
-  const { id, title, startsAt, myStatus, capacity, registeredCount } = event;
+  const { id, title, startsAt, myStatus } = event;
   const when = isPast
     ? formatInstant(startsAt)
     : DateTime.fromISO(startsAt).toLocaleString({ weekday: 'short', ...DateTime.TIME_SIMPLE });
-  const isFull = !isPast && capacity !== null && registeredCount >= capacity;
+  const isFull = !isPast && event.isFull;
   return (
     <ListRow
       leading={<DateTile instant={startsAt} />}

@@ -11,7 +11,8 @@ import { statusOf } from './words';
 import { liveRegistration } from './event-parts';
 
 function adviceFor({ status, place, heldUntil, checkedInAt }: NonNullable<EventDetail['registration']>) {
-  if (place) return `You are number ${place} on the waitlist. We will tell you if a seat becomes free.`;
+  if (status === 'waitlisted')
+    return `You are ${place ? `number ${place} ` : ''}on the waitlist. We will tell you if a seat becomes free.`;
   if (heldUntil && status === 'offered') return `A seat is yours if you pay by ${formatInstant(heldUntil)}.`;
   if (heldUntil)
     return `Your seat is held until ${formatInstant(heldUntil)}. After that it can go to someone else.`;

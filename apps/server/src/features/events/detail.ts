@@ -20,11 +20,11 @@ import {
   awaitsHours,
   declaresHours,
   IS_SUSPENDED,
-  isFull,
   isLive,
   OWING,
   refundDeadline,
   SEATED,
+  seatsShown,
   ticketsFor,
   whyClosed,
   whyNotCancel,
@@ -55,9 +55,10 @@ const countAhead = prepared((db, { eventId, position }: Pick<RegistrationRow, 'e
 const joinUrlFor = (event: EventRow, own?: RegistrationRow) =>
   event.isOnline && event.status === 'published' && own?.status === 'registered' ? event.joinUrl : null;
 
-async function presentOwn(ctx: Reader, own: RegistrationRow) {
+async function presentOwn(ctx: Reader, own: RegistrationRow, buyer: Buyer) {
   const { eventId, position, status, ticket, answers, billId, heldUntil, checkedInAt } = own;
-  const [queue] = status === 'waitlisted' ? await countAhead(ctx, { eventId, position }) : [];
+  // A guest could count the registrations between two of their own.
+  const [queue] = buyer && status === 'waitlisted' ? await countAhead(ctx, { eventId, position }) : [];
   const code = SEATED.includes(status) ? codeOf(ctx, own) : null;
   return {
     status,
@@ -81,13 +82,13 @@ async function present(ctx: Reader, event: EventRow, viewer: Viewer): Promise<Ev
     calendarUrl: viewer.calendarUrl,
     closesAt: event.closesAt ?? event.startsAt,
     refundUntil: refundDeadline(event),
-    isFull: isFull(event),
+    ...seatsShown(event),
     tickets: ticketsFor(event, buyer, now),
     takesCodes: event.codes.length > 0,
     credits: await nameAwards(ctx, event.credits),
     declaresHours: declaresHours(event),
     closedBecause,
-    registration: own ? await presentOwn(ctx, own) : null,
+    registration: own ? await presentOwn(ctx, own, buyer) : null,
     can: {
       register: !closedBecause && !isLive(own),
       cancel: event.status === 'published' && !whyNotCancel(event, own, now),

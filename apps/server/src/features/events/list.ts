@@ -1,14 +1,16 @@
+import type { EventSummary } from '@rollbook/contract/event-summary';
 import type { events } from '@rollbook/contract/events';
 import type { Input } from '@rollbook/contract/operation';
 import { sql, type SqlBool } from 'kysely';
 import { takesPart } from '#features/members';
 import { decodeCursor, encodeCursor, prepared, rowLimit, type Db, type Member, type Reader } from '#platform';
+import { seatsShown } from './rules';
 import { earliestStartOfCurrent } from './times';
 
 const ON_HOME = 3;
 const SUMMARY = [
   ...['events.id', 'title', 'startsAt', 'endsAt', 'timeZone', 'isOnline', 'location'],
-  ...['capacity', 'registeredCount', 'registrations.status as myStatus'],
+  ...['capacity', 'registeredCount', 'waitingCount', 'isPublic', 'registrations.status as myStatus'],
 ] as const;
 
 type View = Record<'membershipId' | 'startsAt' | 'id' | 'now', string> &
@@ -84,7 +86,8 @@ export async function listEvents(ctx: Reader<Member>, { tab, limit, after }: Inp
     limit: limit + 1,
   });
   const last = rows.length > limit && rows[limit - 1];
-  return { items: rows.slice(0, limit), next: last ? encodeCursor([last.startsAt, last.id]) : null };
+  const items = rows.slice(0, limit).map((row): EventSummary => Object.assign(row, seatsShown(row)));
+  return { items, next: last ? encodeCursor([last.startsAt, last.id]) : null };
 }
 
 export const upcomingEvents = async (ctx: Reader<Member>) =>

@@ -18,10 +18,19 @@ export const isLive = (registration?: RegistrationRow) =>
   registration !== undefined && registration.status !== 'cancelled';
 
 export const isPriced = ({ tickets }: Pick<EventRow, 'tickets'>) => tickets.some(({ price }) => price > 0);
-export const hasSeat = ({ capacity, registeredCount }: EventRow) =>
+
+type Seats = Pick<EventRow, 'capacity' | 'registeredCount' | 'waitingCount' | 'isPublic'>;
+
+export const hasSeat = ({ capacity, registeredCount }: Seats) =>
   capacity === null || registeredCount < capacity;
 /** To a newcomer, who never passes the waitlist. */
-export const isFull = (event: EventRow) => !hasSeat(event) || event.waitingCount > 0;
+export const isFull = (event: Seats) => !hasSeat(event) || event.waitingCount > 0;
+/** Anyone can type any guest into a public page. A count that then stood still would show that they are coming. */
+export const seatsShown = (event: Seats) => ({
+  isFull: isFull(event),
+  registeredCount: event.isPublic ? null : event.registeredCount,
+});
+
 export const refundDeadline = ({ refundUntil, startsAt }: EventRow) => refundUntil ?? startsAt;
 
 export const hasDoorClosed = ({ endsAt }: EventRow, now: string) => endsAt < hoursAfter(now, -DOOR_HOURS);

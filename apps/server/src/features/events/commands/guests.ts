@@ -1,7 +1,7 @@
 import type { guests } from '@rollbook/contract/events';
 import type { Input } from '@rollbook/contract/operation';
 import { createMembership } from '#features/members';
-import { fold, throttle, type RequestContext, type Tx } from '#platform';
+import { conflict, fold, throttle, type RequestContext, type Tx } from '#platform';
 import { allowed, isOnPublicPage } from '../access';
 import { lockEvent, registrationOf } from '../open';
 import { isLive } from '../rules';
@@ -49,17 +49,20 @@ const acknowledge = (tx: Tx, event: EventRow, guest: RegistrationRow) =>
   });
 
 /**
- * Anyone can type any name, so a repeat is answered like a first request. Its ticket is mailed again or, where nothing
- * can be mailed, it counts as someone new.
+ * Anyone can type any name, so a repeat is answered like a first request, and its ticket is mailed again. Where nothing
+ * can be mailed it is refused: the first ticket may be someone else's, and a second would take a seat.
  */
 export async function registerGuest(tx: Tx, request: GuestRequest) {
-  const { name, email } = request;
   const event = allowed(tx.actor, isOnPublicPage, await lockEvent(tx, request.id));
-  const order = { ...(await checkRequest(tx, event, null, request)), guestName: name };
+  const order = { ...(await checkRequest(tx, event, null, request)), guestName: request.name };
   const isMailed = await tx.mail.isSetUp(tx);
   const membershipId = await recordOf(tx, request);
   const earlier = await registrationOf(tx, event, membershipId);
-  if (earlier && isLive(earlier) && isMailed) {
+  if (earlier && isLive(earlier)) {
+    if (!isMailed)
+      throw conflict(
+        'This name and address are on the list already. If you have lost your ticket, give your name at the door, or ask the office.',
+      );
     await tell(tx, event, [earlier], {
       type: 'event.received',
       title: `Your ticket for ${event.title}`,
@@ -68,12 +71,7 @@ export async function registerGuest(tx: Tx, request: GuestRequest) {
     return MAILED;
   }
 
-  const guest = isLive(earlier)
-    ? await book(tx, event, undefined, {
-        ...order,
-        membershipId: await createMembership(tx, { name, email }),
-      })
-    : await book(tx, event, earlier, { ...order, membershipId });
+  const guest = await book(tx, event, earlier, { ...order, membershipId });
   if (guest.status !== 'registered') await acknowledge(tx, event, guest);
   return isMailed ? MAILED : keyOf(tx, guest);
 }
