@@ -21,5 +21,5 @@ await withApp(
     await stop();
   },
   process.env,
-  { gatewayOrigins: { stripe: gateway, razorpay: gateway } },
+  { gatewayOrigins: { stripe: gateway, razorpay: `${gateway}/razorpay` } },
 ).catch(reportFailure);

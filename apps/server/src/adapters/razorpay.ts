@@ -19,6 +19,15 @@ interface Refund {
   status: keyof typeof OUTCOMES;
 }
 
+interface Dispute {
+  id: string;
+  payment_id: string;
+  amount: number;
+  /** Nothing until it is lost. */
+  amount_deducted: number;
+  status: keyof typeof DISPUTE_OUTCOMES;
+}
+
 interface Webhook {
   payload?: Partial<Record<'payment_link' | 'payment', { entity: { id: string } }>>;
 }
@@ -31,6 +40,31 @@ const STATES = {
   cancelled: 'ended',
 } as const;
 const OUTCOMES = { pending: 'pending', processed: 'succeeded', failed: 'failed' } as const;
+/** As the payer sees it. Where a refund has closed a dispute, that refund is reported by itself. */
+const DISPUTE_OUTCOMES = {
+  open: 'pending',
+  under_review: 'pending',
+  lost: 'succeeded',
+  won: 'failed',
+  closed: 'failed',
+} as const;
+const LARGEST_PAGE = 100;
+
+const reportOfRefund = ({ id, receipt, amount, status }: Refund): RefundReport => ({
+  ref: id,
+  id: receipt ?? undefined,
+  amount,
+  state: OUTCOMES[status],
+  isDispute: false,
+});
+
+const reportOfDispute = ({ id, amount, amount_deducted: deducted, status }: Dispute): RefundReport => ({
+  ref: id,
+  id: undefined,
+  amount: Math.min(amount, deducted || amount),
+  state: DISPUTE_OUTCOMES[status],
+  isDispute: true,
+});
 
 export function connect(keys: GatewayKeys, origin = 'https://api.razorpay.com'): PaymentGateway {
   const authorization = `Basic ${Buffer.from(`${keys.keyId}:${keys.secretKey}`).toString('base64')}`;
@@ -48,6 +82,16 @@ export function connect(keys: GatewayKeys, origin = 'https://api.razorpay.com'):
     if (response.status === 401) throw new FinalFailure('Razorpay does not accept this key id and secret.');
     const message = answer.error?.description ?? `Razorpay answered ${response.status}.`;
     throw [400, 403, 404].includes(response.status) ? new FinalFailure(message) : new Error(message);
+  }
+
+  /** Each once, though one that is added meanwhile pushes another on to the next page. */
+  async function listAll<Item extends { id: string }>(path: string) {
+    const all = new Map<string, Item>();
+    for (let skip = 0; ; skip += LARGEST_PAGE) {
+      const { items } = await call<{ items: Item[] }>(`${path}?count=${LARGEST_PAGE}&skip=${skip}`);
+      for (const item of items) all.set(item.id, item);
+      if (items.length < LARGEST_PAGE) return [...all.values()];
+    }
   }
 
   return {
@@ -90,14 +134,15 @@ export function connect(keys: GatewayKeys, origin = 'https://api.razorpay.com'):
     },
 
     async refundsOf(paymentRef) {
-      const { items } = await call<{ items: Refund[] }>(`/payments/${paymentRef}/refunds?count=100`);
-      return items.map(({ id, receipt, amount, status }): RefundReport => ({
-        ref: id,
-        id: receipt ?? undefined,
-        amount,
-        state: OUTCOMES[status],
-        isDispute: false,
-      }));
+      // Disputes are listed only for the whole account.
+      const [refunds, disputes] = await Promise.all([
+        listAll<Refund>(`/payments/${paymentRef}/refunds`),
+        listAll<Dispute>('/disputes'),
+      ]);
+      return [
+        ...refunds.map(reportOfRefund),
+        ...disputes.filter((dispute) => dispute.payment_id === paymentRef).map(reportOfDispute),
+      ];
     },
 
     readWebhook(body, headers) {

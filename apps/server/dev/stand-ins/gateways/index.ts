@@ -30,7 +30,8 @@ export async function startGateways(clock = Date.now) {
     return OUTAGE;
   });
   serveStripe(server, till);
-  serveRazorpay(server, till);
+  // Both have a /v1/disputes.
+  await server.register((scope) => serveRazorpay(scope, till), { prefix: '/razorpay' });
 
   server.all<{ Params: { id: string }; Body?: { card: string } }>(
     '/checkout/:id',
@@ -46,5 +47,8 @@ export async function startGateways(clock = Date.now) {
   );
 
   const url = await server.listen({ port: 0, host: '127.0.0.1' });
-  return Object.assign(till, { origins: { stripe: url, razorpay: url }, close: () => server.close() });
+  return Object.assign(till, {
+    origins: { stripe: url, razorpay: `${url}/razorpay` },
+    close: () => server.close(),
+  });
 }

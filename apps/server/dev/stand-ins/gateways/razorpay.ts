@@ -42,12 +42,27 @@ const refundOf = ({ id, checkout, theirId = '', amount, state }: Refund) => ({
   status: state === 'succeeded' ? 'processed' : state,
 });
 
+const disputeOf = ({ id, checkout, amount, state }: Refund) => ({
+  id,
+  amount,
+  amount_deducted: state === 'succeeded' ? amount : 0,
+  payment_id: checkout.paymentId,
+  status: { pending: 'open', succeeded: 'lost', failed: 'won' }[state],
+});
+
+function describe(subject: Checkout | Refund) {
+  if (!('checkout' in subject))
+    return { kind: 'payment_link', family: 'payment_link', entity: linkOf(subject) };
+  return subject.isDispute
+    ? { kind: 'dispute', family: 'payment.dispute', entity: disputeOf(subject) }
+    : { kind: 'refund', family: 'refund', entity: refundOf(subject) };
+}
+
 export const razorpayVoice: Voice = {
   eventsFor(subject) {
-    const isRefund = 'checkout' in subject;
-    const [kind, entity] = isRefund ? ['refund', refundOf(subject)] : ['payment_link', linkOf(subject)];
-    const payment = { entity: { id: (isRefund ? subject.checkout : subject).paymentId } };
-    const event = `${kind}.${entity.status === 'pending' ? 'created' : entity.status}`;
+    const { kind, family, entity } = describe(subject);
+    const payment = { entity: { id: ('checkout' in subject ? subject.checkout : subject).paymentId } };
+    const event = `${family}.${subject.state === 'pending' ? 'created' : entity.status}`;
     return entity.status === 'created'
       ? []
       : [{ entity: 'event', event, payload: { [kind]: { entity }, payment } }];
@@ -125,6 +140,15 @@ export function serveRazorpay(server: FastifyInstance, till: Till) {
       refundsByKey.set(key, (refund = till.addRefund(checkout, amount, { theirId: receipt })));
       void till.change(refund, refund.state);
       return refundOf(refund);
+    }),
+  );
+
+  server.get(
+    '/v1/disputes',
+    answering((account, _, { query }) => {
+      const { skip = 0, count = 10 } = query as Record<string, string | undefined>;
+      const disputes = till.refunds.filter((one) => one.isDispute && one.checkout.account === account);
+      return collection(disputes.reverse().splice(Number(skip), Number(count)).map(disputeOf));
     }),
   );
 

@@ -17,7 +17,7 @@ import {
 
 const GATEWAYS = {
   stripe: { label: 'Stripe', events: 'checkout.session, refund and charge.dispute' },
-  razorpay: { label: 'Razorpay', events: 'payment_link and refund' },
+  razorpay: { label: 'Razorpay', events: 'payment_link, refund and payment.dispute' },
 };
 
 export function Gateway({ settings }: { settings: BookSettings }) {

@@ -29,7 +29,7 @@ export async function applyRefundReports(tx: Tx, checkout: CheckoutRow, reports:
       .insertInto('cardRefunds')
       .values({ id, checkoutId: checkout.id, amount, state, reason, actorId, at: tx.now })
       .onConflict((row) =>
-        row.columns(['communityId', 'checkoutId', 'id']).doUpdateSet({ state, at: tx.now }),
+        row.columns(['communityId', 'checkoutId', 'id']).doUpdateSet({ state, amount, at: tx.now }),
       )
       .execute();
 
