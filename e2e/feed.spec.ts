@@ -178,6 +178,28 @@ test('a queued post that is refused stays to be edited, and signing out warns of
   await notSee(page, 'Not sent');
 });
 
+test('a post with a banned word comes back to its author, who rewords it', async ({ guild, open }) => {
+  await aSpace(guild);
+  const office = await open('/c/guild/admin/reports', await guild.staff('moderation'));
+  await button(office, 'Banned words').click();
+  await fill(office, { 'Words and phrases': 'snake oil\nscam*' });
+  await checkpoint(office, 'banned-words');
+  await button(office, 'Save').click();
+  await see(office, 'The banned words are saved.');
+
+  const page = await open('/c/guild/feed/write', await guild.member());
+  await fill(page, { [SAY]: 'They are scammers' });
+  await button(page, 'Post').click();
+  await see(page, '“scam…” is not allowed here.');
+  await checkpoint(page, 'banned-word-refused');
+  await button(page, 'Edit').click();
+  await expect(field(page, SAY)).toHaveValue('They are scammers');
+  await fill(page, { [SAY]: 'They never delivered' });
+  await button(page, 'Post').click();
+  await see(page, '· General');
+  await notSee(page, 'Not sent');
+});
+
 test('a post is reported and removed, and its author is told and muted', async ({ guild, open }) => {
   const troll = await guild.member({ name: 'Terry Roll' });
   await troll.call(feed.post, { spaceId: await aSpace(guild), text: 'Buy my watches' });

@@ -30,6 +30,10 @@ export const Report = z.object({
 });
 export type Report = z.infer<typeof Report>;
 
+const BannedWords = z.object({
+  words: prose(20_000).describe('One word or phrase a line. A final `*` takes in longer words.'),
+});
+
 export const ReportFilter = z.object({ status: z.enum(['open', 'decided']).default('open') });
 export const reportsTopic = 'reports';
 
@@ -69,4 +73,16 @@ export const moderation = operations('moderation', {
     input: Decision,
   },
   unmute: { method: 'DELETE', path: '/c/:slug/mutes/:id', summary: "End a person's mute early" },
+  bannedWords: {
+    method: 'GET',
+    path: '/c/:slug/banned-words',
+    summary: 'The words that nobody may post',
+    output: BannedWords,
+  },
+  banWords: {
+    method: 'PUT',
+    path: '/c/:slug/banned-words',
+    summary: 'Replace the words that nobody may post. What is posted already stays',
+    input: BannedWords,
+  },
 });

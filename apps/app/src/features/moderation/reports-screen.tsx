@@ -1,7 +1,7 @@
 import { moderation, ReportFilter, reportsTopic, type Report } from '@rollbook/contract/moderation';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useList, useLive, useWrite } from '@/platform/api';
-import { useBackTo } from '@/platform/community';
+import { useBackTo, useCommunity } from '@/platform/community';
 import { useAddressState } from '@/platform/use-address-state';
 import {
   Avatar,
@@ -22,6 +22,7 @@ import {
   Tabs,
   Text,
 } from '@/ui';
+import { BannedWordsButton } from './banned-words';
 import { DecisionForm } from './decision-form';
 
 const TABS = [
@@ -30,11 +31,17 @@ const TABS = [
 ] as const;
 
 export function ReportsScreen() {
+  const { can } = useCommunity();
   const [filter, setFilter] = useAddressState(ReportFilter);
   const list = useList(moderation.queue, filter, { save: false });
   useLive(reportsTopic, [moderation.queue]);
   return (
-    <Screen title="Moderation" fill back={useBackTo('admin')}>
+    <Screen
+      title="Moderation"
+      fill
+      back={useBackTo('admin')}
+      actions={can(moderation.banWords) && <BannedWordsButton />}
+    >
       <Tabs tabs={TABS} value={filter.status} onChange={(status) => setFilter({ status })} />
       <CardList
         list={list}

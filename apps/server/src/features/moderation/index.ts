@@ -1,16 +1,18 @@
 import type { Feature } from '#platform';
 import createModeration from './migrations/0080-moderation';
+import createBannedWords from './migrations/0280-banned-words';
 import { moderationData } from './personal-data';
 import { reportablePerson } from './reportable';
 import { routes, topics } from './routes';
 
 export const moderationFeature: Feature = {
-  migrations: [createModeration],
+  migrations: [createModeration, createBannedWords],
   routes,
   topics,
   provides: [reportablePerson, moderationData],
 };
 
+export { refuseBannedWords } from './banned-words';
 export { hasNotBlocked } from './blocks';
 export { requireVoice } from './mutes';
 export { reportable } from './reportable';

@@ -124,6 +124,19 @@ test("a block hides that person's posts, comments, mentions and name from the bl
   expect(await countsFor(ada)).toEqual([2, 1, 1]);
 });
 
+test('a banned word is refused wherever it stands in a post or a comment, but not in chat, until it is taken off', async () => {
+  const comment = await troll.call(comments.add, { ...target, text: 'Fine' });
+  await moderator.call(moderation.banWords, { words: 'more\nscam*' });
+  expect(await statuses()).toEqual([400, 400, 400, 200]);
+  const poll = { options: ['Honest', 'Scammer'], closesAt: '2099-01-01T00:00:00.000Z' };
+  expect((await troll.refusal(feed.post, { spaceId, text: 'Which?', poll })).fields).toEqual({
+    'poll.options': '“scam…” is not allowed here. Put it another way.',
+  });
+  expect((await troll.refusal(comments.edit, { ...comment, text: 'Scam' })).fields).toHaveProperty('text');
+  await moderator.call(moderation.banWords, { words: '' });
+  expect((await statuses()).slice(0, 3)).toEqual([200, 200, 200]);
+});
+
 test('someone who owes a verification can read, but not post, comment or chat', async () => {
   await guild.owner.call(verification.ask, { id: troll.id });
   expect(await statuses()).toEqual([403, 403, 403, 403]);

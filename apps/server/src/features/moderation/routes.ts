@@ -1,6 +1,7 @@
 import { moderation, reportsTopic } from '@rollbook/contract/moderation';
 import { takesPart } from '#features/members';
-import { hasDuty, read, topic, write } from '#platform';
+import { hasDuty, hasDutyEverywhere, read, topic, write } from '#platform';
+import { banWords, getBannedWords } from './banned-words';
 import { block, blockedBy, findPeople, unblock } from './blocks';
 import { decideReport } from './commands/decide-report';
 import { fileReport } from './commands/file-report';
@@ -8,6 +9,7 @@ import { unmute } from './mutes';
 import { listReports } from './queries';
 
 const moderates = hasDuty('moderation');
+const moderatesEverywhere = hasDutyEverywhere('moderation');
 
 export const routes = [
   read(moderation.people, takesPart, findPeople),
@@ -18,6 +20,8 @@ export const routes = [
   read(moderation.queue, moderates, listReports),
   write(moderation.decide, moderates, decideReport),
   write(moderation.unmute, moderates, unmute),
+  read(moderation.bannedWords, moderatesEverywhere, getBannedWords),
+  write(moderation.banWords, moderatesEverywhere, banWords),
 ];
 
 export const topics = [topic(reportsTopic, moderates)];

@@ -4,6 +4,8 @@ import type { CommunityRow, Json } from '#platform';
 declare module '#platform' {
   interface Tables {
     blocks: CommunityRow & { blockerId: string; blockedId: string };
+    /** As the moderators typed them. */
+    bannedWords: CommunityRow & { words: string };
     mutes: CommunityRow & { mutedId: string; mutedUntil: string };
     reports: CommunityRow & {
       id: string;

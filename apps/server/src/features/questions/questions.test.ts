@@ -7,7 +7,7 @@ import { questions } from '@rollbook/contract/questions';
 import { teaching } from '@rollbook/contract/teaching';
 import { expect, test } from 'vitest';
 import { testServer, times } from '#test';
-import { attach, publishCourse } from '../../../test/learning';
+import { attach, finishLessons, publishCourse } from '../../../test/learning';
 
 const server = await testServer();
 const guild = await server.community();
@@ -23,6 +23,21 @@ async function setUp() {
 }
 const newsOf = async (person) => (await person.call(notifications.list)).items.map(({ title }) => title);
 const textsOf = async (listing) => (await listing).items.map(({ text }) => text);
+
+test('no question, answer or review takes a banned word', async () => {
+  const { learners, course, ask } = await setUp();
+  const [ada] = learners;
+  const question = await ask('Why scour?');
+  await finishLessons(ada, course);
+  await guild.owner.call(moderation.banWords, { words: 'twaddle' });
+  for (const [operation, args] of [
+    [questions.ask, course],
+    [questions.edit, question],
+    [questions.answer, question],
+    [courses.rate, { ...course, stars: 1, comment: 'Twaddle' }],
+  ])
+    expect((await ada.refusal(operation, { ...args, text: 'Twaddle' })).message).toMatch(/not allowed/);
+});
 
 test('only a faculty answer marks a question answered, and followers who are still in the course are told', async () => {
   const { leila, learners, course, ask } = await setUp();

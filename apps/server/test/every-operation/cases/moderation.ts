@@ -31,6 +31,8 @@ export const cases = [
   { operation: moderation.queue, allowed: [...MODERATORS, 'officer'] },
   { operation: moderation.decide, allowed: MODERATORS, input: aReport },
   { operation: moderation.unmute, allowed: MODERATORS, input: someone },
+  { operation: moderation.bannedWords, allowed: MODERATORS },
+  { operation: moderation.banWords, allowed: MODERATORS, input: () => ({ words: 'snake oil' }) },
 ];
 
 export const seed = async (world) =>

@@ -2,7 +2,7 @@ import { feedTopics, type feed, type PostContent } from '@rollbook/contract/feed
 import type { Input } from '@rollbook/contract/operation';
 import { tellMentioned } from '#features/comments';
 import { deleteFiles, idsOnlyIn, keepLoose, takeLoose, type StoredFile } from '#features/files';
-import { requireVoice } from '#features/moderation';
+import { refuseBannedWords, requireVoice } from '#features/moderation';
 import { forbidden, found, newId, type Member, type Tx } from '#platform';
 import { mayPostIn } from '../access';
 import { revisePoll } from '../polls';
@@ -16,8 +16,17 @@ export async function keepImage(tx: Tx<Member>, file: StoredFile) {
   return keepLoose(tx, file);
 }
 
-export async function publishPost(tx: Tx<Member>, { spaceId, text, images, poll }: Input<typeof feed.post>) {
+async function checkMaySay(tx: Tx<Member>, { text, images, poll }: PostContent) {
   await requireVoice(tx);
+  await refuseBannedWords(tx, {
+    text,
+    images: images.map(({ alt }) => alt),
+    'poll.options': poll?.options ?? [],
+  });
+}
+
+export async function publishPost(tx: Tx<Member>, { spaceId, text, images, poll }: Input<typeof feed.post>) {
+  await checkMaySay(tx, { text, images, poll });
   const space = await openSpace(tx, spaceId);
   if (!mayPostIn(tx.actor, space)) throw forbidden(`Only staff post in ${space.name}.`);
 
@@ -41,7 +50,7 @@ export async function publishPost(tx: Tx<Member>, { spaceId, text, images, poll 
 }
 
 export async function editPost(tx: Tx<Member>, { id, text, images, poll }: Input<typeof feed.edit>) {
-  await requireVoice(tx);
+  await checkMaySay(tx, { text, images, poll });
   const { post, space } = await lockOwnPost(tx, id);
   await swapImages(tx, post.images, images);
   await tx.db

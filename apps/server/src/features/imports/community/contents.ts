@@ -55,6 +55,7 @@ export const CONTENTS: { [Name in CommunityTable]: Rule<Selectable<Tables[Name]>
   libraryFolders: 'whole',
   libraryDocuments: 'whole',
   mutes: 'whole',
+  bannedWords: 'whole',
   tallies: 'working',
   postWords: 'working',
   unfiledWords: 'working',

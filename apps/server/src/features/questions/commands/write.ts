@@ -5,7 +5,7 @@ import { tellReaders } from '#features/comments';
 import { checkNotArchived, openToRead, teachersOf } from '#features/courses';
 import { attachFiles, deleteFiles, idsOnlyIn, type Attachment } from '#features/files';
 import { nameOf } from '#features/members';
-import { requireVoice } from '#features/moderation';
+import { refuseBannedWords, requireVoice } from '#features/moderation';
 import { notify } from '#features/notifications';
 import {
   asJson,
@@ -28,6 +28,7 @@ type Words = Pick<Input<typeof questions.ask>, 'text' | 'files'>;
 
 async function saidNow(tx: Tx<Member>, { text, files }: Words) {
   await requireVoice(tx);
+  await refuseBannedWords(tx, { text });
   const authorId = tx.actor.membership.id;
   return {
     id: newId(),
@@ -134,6 +135,7 @@ async function rewrite(
   words: Words,
 ) {
   await requireVoice(tx);
+  await refuseBannedWords(tx, { text: words.text });
   const files = await attachFiles(tx, words.files, before.files);
   await tx.db
     .updateTable(table)
