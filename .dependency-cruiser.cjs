@@ -9,7 +9,7 @@ const FLOORS = [
   ['dues', 'events', 'courses', 'chat', 'comments'],
   ['applications', 'imports', 'feed', 'videos', 'questions', 'activities', 'certificates'],
   ['analytics'],
-  ['backups'],
+  ['backups', 'secret'],
   ['setup', 'home'],
 ];
 

@@ -12,7 +12,7 @@ import { backupFolderOf, conflict } from '#platform';
 import { findInstallation } from '../app';
 import { PASSPHRASE_LENGTH } from '../platform/backup-settings';
 import { readSettings } from '../platform/settings';
-import { readPassword } from './read-password';
+import { readNewPassword } from './read-password';
 import { keepHeapSmall } from './serve';
 
 interface Options {
@@ -63,10 +63,8 @@ async function toShelves(installation: Installation, { nightly }: Options) {
 }
 
 async function readNewPassphrase() {
-  const passphrase = await readPassword('passphrase');
+  const passphrase = await readNewPassword('passphrase');
   if (passphrase.length < PASSPHRASE_LENGTH)
     throw conflict(`Use a passphrase of at least ${PASSPHRASE_LENGTH} characters.`);
-  if (process.stdin.isTTY && (await readPassword('passphrase again')) !== passphrase)
-    throw conflict('The two passphrases differ.');
   return passphrase;
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { accounts } from '@rollbook/contract/accounts';
@@ -91,6 +91,44 @@ describe.concurrent('the command line', () => {
       site.rollbook(['reset-password', 'who@example.org'], { input: PASSWORD }).ended,
       'No account has the address',
     );
+  });
+});
+
+describe.concurrent('rotate-secret', () => {
+  const opens = async (site, env) => (await site.rollbook(['jobs', 'failed'], { env }).ended).code === 0;
+
+  test.skipIf(onPostgres)(
+    'replaces the secret in the data folder, and a kill on either side of its commit does no harm',
+    async ({ site }) => {
+      const [present, next] = ['secret', 'secret.next'].map((name) => join(site.folder, name));
+      await expectRefusal(site.rollbook(['rotate-secret']).ended, 'There is no community here');
+      await setUp(site);
+      const old = await readFile(present, 'utf8');
+      await writeFile(next, 'never committed');
+      expect((await site.rollbook(['rotate-secret']).ended).stdout).toContain('It ends every sign-in');
+      const fresh = await readFile(present, 'utf8');
+      expect(await opens(site, { ROLLBOOK_SECRET: old })).toBe(false);
+
+      await Promise.all([writeFile(present, old), writeFile(next, fresh)]);
+      expect(await opens(site)).toBe(true);
+      expect(await readFile(present, 'utf8')).toBe(fresh);
+    },
+  );
+
+  test('takes the next ROLLBOOK_SECRET from standard input, can be repeated, and refuses while a server runs', async ({
+    site,
+  }) => {
+    site.environment.ROLLBOOK_SECRET ??= 'o'.repeat(32);
+    const ROLLBOOK_SECRET = 'n'.repeat(32);
+    const rotate = (input = `${ROLLBOOK_SECRET}\r\n`) => site.rollbook(['rotate-secret'], { input }).ended;
+    await setUp(site);
+    await expectRefusal(rotate('short'), 'at least 32');
+    const server = await running(site.rollbook(['serve']));
+    await expectRefusal(rotate(), 'Stop it first');
+    server.signal('SIGTERM');
+    await server.ended;
+    expect([(await rotate()).code, (await rotate()).code]).toEqual([0, 0]);
+    expect([await opens(site), await opens(site, { ROLLBOOK_SECRET })]).toEqual([false, true]);
   });
 });
 

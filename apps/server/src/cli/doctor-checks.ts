@@ -16,8 +16,8 @@ import {
 import { NAMED_FILES } from '#features/files';
 import { reachOfLinks } from '#features/setup';
 import { backupFolderOf, HOLD, Refusal, textsIn, withDeadline, withSnapshot, type Snapshot } from '#platform';
-import { Keys } from '../platform/keys';
 import { MAIL_SERVER, unsealMailServer } from '../platform/mail';
+import { keysFrom } from '../platform/secret';
 import { ON_HOLD, spellInstant } from './confirm-restore';
 
 const PATIENCE_SECONDS = 10;
@@ -81,14 +81,16 @@ const attempt = (check: Promise<Finding[]>, advice: string) =>
 
 async function readFacts({ settings }: Patient, snapshot: Snapshot) {
   const values = new Map((await textsIn(snapshot, 'server_values', ['name', 'value'])) as [string, string][]);
-  if (values.size > 0) await secretOf(settings, snapshot);
+  const secret = values.size > 0 && (await secretOf(settings, snapshot));
+  const sealed = values.get(MAIL_SERVER);
+  const mailServer = secret && sealed && unsealMailServer(keysFrom(settings, secret), sealed);
   const origin = await originIn(snapshot);
   const someFiles: string[][] = [];
   if (origin)
     for await (const part of snapshot.read(`${NAMED_FILES} order by key desc limit 5`, ['key']))
       someFiles.push(...(JSON.parse(part) as string[][]));
   const [applied, sizeBytes] = [await migrationsIn(snapshot), await snapshot.sizeBytes()];
-  return { values, origin, applied, sizeBytes, someFiles: someFiles.flat() };
+  return { values, mailServer, origin, applied, sizeBytes, someFiles: someFiles.flat() };
 }
 
 function checkAddress({ settings }: Patient) {
@@ -137,8 +139,7 @@ function checkDatabase(patient: Patient, { applied, values, sizeBytes }: NonNull
 
 async function checkMail({ settings, adapters }: Patient, facts: Facts) {
   const { SMTP_URL: url, MAIL_FROM: from } = settings;
-  const sealed = facts?.values.get(MAIL_SERVER);
-  const server = url && from ? { url, from } : sealed && unsealMailServer(new Keys(settings), sealed);
+  const server = url && from ? { url, from } : facts?.mailServer;
   if (!server)
     return facts ? [warn('Nothing is e-mailed. Connect a mail server under Account → Server.')] : UNCHECKED;
   await adapters.connectMail(server).check();

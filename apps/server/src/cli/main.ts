@@ -10,6 +10,7 @@ import { addJobs } from './jobs';
 import { addResetPassword } from './reset-password';
 import { addResetTwoStep } from './reset-two-step';
 import { addRestore } from './restore';
+import { addRotateSecret } from './rotate-secret';
 import { addServe } from './serve';
 import { addSetup } from './setup';
 import { reportFailure } from './with-app';
@@ -31,5 +32,6 @@ addConfirmRestore(program);
 addDoctor(program);
 addResetPassword(program);
 addResetTwoStep(program);
+addRotateSecret(program);
 
 await program.parseAsync().catch(reportFailure);

@@ -12,3 +12,11 @@ export async function readPassword(what = 'password'): Promise<string> {
   // PowerShell and Notepad put a byte order mark before their text.
   return first.value.replace(/^\uFEFF/, '');
 }
+
+/** For one that a typing mistake would put beyond reach: at a terminal it is asked for twice. */
+export async function readNewPassword(what: string) {
+  const typed = await readPassword(what);
+  if (process.stdin.isTTY && (await readPassword(`${what} again`)) !== typed)
+    throw new Refusal('invalid', `The two ${what}s differ.`);
+  return typed;
+}

@@ -6,9 +6,7 @@ import {
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { conflict } from './refusal';
+import { secretIn } from './secret-file';
 import type { Settings } from './settings';
 
 const CIPHER = 'aes-256-gcm';
@@ -16,6 +14,7 @@ const IV_BYTES = 12;
 const TAG_BYTES = 16;
 /** 132 bits of base64url: beyond guessing, and short enough for a QR code. */
 const SIGNATURE_LENGTH = 22;
+const BEQUEST = 'bequest';
 
 /** Signs and encrypts. Each purpose has a key of its own, so nothing made for one passes for another. */
 export class Keys {
@@ -67,30 +66,15 @@ export class Keys {
       decipher.final(),
     ]).toString();
   }
-}
 
-/** The server value by which a database knows its secret. */
-export const secretCheck = (keys: Keys) => ({ name: 'secret check', mark: keys.sign('secret check', '') });
-
-export const wrongSecret = () =>
-  conflict(
-    'ROLLBOOK_SECRET (or the file "secret" in the data folder) is not the one this database was made with.',
-  );
-
-/** The secret, which must fit a database with these server values. It never makes one. */
-export function existingSecret(settings: Settings, serverValues: string[][]) {
-  const { ROLLBOOK_SECRET, ROLLBOOK_DATA } = settings;
-  if (!ROLLBOOK_SECRET && !existsSync(join(ROLLBOOK_DATA, 'secret'))) throw wrongSecret();
-  const check = secretCheck(new Keys(settings));
-  if (!serverValues.some(([name, value]) => name === check.name && value === check.mark)) throw wrongSecret();
-  return ROLLBOOK_SECRET ?? secretIn(ROLLBOOK_DATA);
-}
-
-function secretIn(folder: string): string {
-  const path = join(folder, 'secret');
-  if (!existsSync(path)) {
-    mkdirSync(folder, { recursive: true, mode: 0o700 });
-    writeFileSync(path, randomBytes(32).toString('base64url'), { mode: 0o600, flag: 'wx', flush: true });
+  /** Seals the keys of some purposes for the next secret, under which they then stay as they are. */
+  bequeath(purposes: string[], heir: Keys): string {
+    const keys = purposes.map((purpose) => [purpose, this.keyFor(purpose).toString('hex')]);
+    return heir.encrypt(BEQUEST, JSON.stringify(keys));
   }
-  return readFileSync(path, 'utf8').trim();
+
+  inherit(bequest: string) {
+    for (const [purpose, key] of JSON.parse(this.decrypt(BEQUEST, bequest)) as [string, string][])
+      this.#derived.set(purpose, Buffer.from(key, 'hex'));
+  }
 }

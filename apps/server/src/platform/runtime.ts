@@ -11,13 +11,13 @@ import { forgetOldKeys } from './http/idempotency';
 import type { Route } from './http/route';
 import type { AnyJob, Lane } from './jobs/job';
 import { forgetFailedJobs } from './jobs/failed';
-import { Keys, secretCheck, wrongSecret } from './keys';
+import type { Keys } from './keys';
 import { Hub } from './live/hub';
 import type { Topic } from './live/topic';
 import { Mail } from './mail';
 import platformTables from './migrations/0001-platform';
 import noteFailures from './migrations/0231-failed-jobs';
-import { claimServerValue, readServerValue } from './server-values';
+import { openKeys } from './secret';
 import type { Settings } from './settings';
 import type { Provision } from './slots';
 import { forgetOldThrottles } from './throttle';
@@ -65,8 +65,11 @@ export const migrationsOf = (features: Feature[]) =>
 
 export async function openRuntime(wiring: Wiring): Promise<Runtime> {
   const features = [platform, ...wiring.features];
-  const keys = new Keys(wiring.settings);
   const database = await openDatabase(wiring.settings, migrationsOf(wiring.features), wiring.log);
+  const keys = await openKeys(wiring.settings, database).catch(async (error: unknown) => {
+    await database.engine.close();
+    throw error;
+  });
 
   const runtime: Runtime = {
     ...wiring,
@@ -87,15 +90,5 @@ export async function openRuntime(wiring: Wiring): Promise<Runtime> {
       await database.engine.close();
     },
   };
-
-  if (await secretFits(runtime.context())) return runtime;
-  await runtime.close();
-  throw wrongSecret();
-}
-
-function secretFits(ctx: Context) {
-  const { name, mark } = secretCheck(ctx.keys);
-  return ctx.transaction(
-    async (tx) => (await claimServerValue(tx, name, mark)) || (await readServerValue(tx, name)) === mark,
-  );
+  return runtime;
 }

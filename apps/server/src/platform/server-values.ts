@@ -2,7 +2,7 @@ import type { Reader, Tx } from './context';
 
 // Single facts about the installation, such as its mail server.
 
-export async function readServerValue({ db }: Reader, name: string): Promise<string | undefined> {
+export async function readServerValue({ db }: Pick<Reader, 'db'>, name: string): Promise<string | undefined> {
   return (await db.selectFrom('serverValues').select('value').where('name', '=', name).executeTakeFirst())
     ?.value;
 }
@@ -16,7 +16,11 @@ export async function writeServerValue({ db }: Tx, name: string, value: string) 
 }
 
 /** Sets a value that has never been set. Of two callers at once, one gets `true`. */
-export async function claimServerValue({ db }: Tx, name: string, value: string): Promise<boolean> {
+export async function claimServerValue(
+  { db }: Pick<Tx, 'db'>,
+  name: string,
+  value: string,
+): Promise<boolean> {
   const inserted = await db
     .insertInto('serverValues')
     .values({ name, value })

@@ -17,7 +17,7 @@ export { freeBytesAt, nearestExisting, spellSize } from './disk';
 export { ageOfData, migrationsIn, originIn, placesIn, type Installation, type Release } from './installation';
 export { confirmRestore, describeRestore } from './restore/confirm';
 export { headerOf, openBackupFile, openCopy } from './restore/open';
-export { checkBackup, restore } from './restore/restore';
+export { checkBackup, restore, withoutServers } from './restore/restore';
 export { listCopies } from './shelf/copies';
 export { secretOf } from './source';
 export { riskInSettings, spellMissing, surveyBackups } from './status';

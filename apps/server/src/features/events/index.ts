@@ -19,3 +19,4 @@ export const eventsFeature: Feature = {
 
 export { attendanceUndone, attended } from './facts';
 export { upcomingEvents } from './list';
+export { mailTicketsAgain } from './tell';

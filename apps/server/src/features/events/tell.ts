@@ -26,6 +26,30 @@ export async function tell(tx: Tx, event: EventRow, people: RegistrationRow[], n
   );
 }
 
+/** For when their links have stopped working: a guest has no other way to their ticket. */
+export async function mailTicketsAgain(tx: Tx) {
+  const tickets = await tx.db
+    .selectFrom('events')
+    .innerJoin('registrations', 'eventId', 'events.id')
+    .innerJoin('memberships', 'memberships.id', 'membershipId')
+    .select(['registrations.id', 'title'])
+    .where('endsAt', '>', tx.now)
+    .where('events.status', '=', 'published')
+    .where('registrations.status', '!=', 'cancelled')
+    .where('userId', 'is', null)
+    .execute();
+  const body = 'Its link and its code have changed, so use this one from now on. Nothing else is different.';
+  await mailGuest.enqueueAll(
+    tx,
+    tickets.map(({ id, title }) => ({
+      id,
+      type: 'event.received',
+      title: `Your new ticket for ${title}`,
+      body,
+    })),
+  );
+}
+
 export const mailGuest = job(
   'mail an event’s guest',
   { needs: 'mail' },

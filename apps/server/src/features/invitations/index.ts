@@ -21,4 +21,4 @@ export const invitationsFeature: Feature = {
   ],
 };
 
-export { dropInvitation, invite } from './commands/invite';
+export { dropInvitation, expireInvitations, invite } from './commands/invite';

@@ -55,13 +55,15 @@ export async function restore(
     if (!settings.DATABASE_URL) neededBytes += header.databaseBytes;
     if (neededBytes > 0) await checkRoom(settings.ROLLBOOK_DATA, neededBytes);
 
-    await withoutServers(settings, async () => {
-      if (!replace) await refuseIfInhabited(settings);
-      for await (const piece of backup())
-        if (piece.kind === 'file' && wanted.has(piece.key))
-          await adapters.fileStore.put(piece.key, toStream(piece.bytes));
-      await replaceDatabase(installation, backup, header);
-    });
+    await withoutServers(settings, () =>
+      withBackupLock(settings, async () => {
+        if (!replace) await refuseIfInhabited(settings);
+        for await (const piece of backup())
+          if (piece.kind === 'file' && wanted.has(piece.key))
+            await adapters.fileStore.put(piece.key, toStream(piece.bytes));
+        await replaceDatabase(installation, backup, header);
+      }),
+    );
     return header;
   } finally {
     wanted.close();
@@ -76,11 +78,11 @@ async function refuseIfInhabited(settings: Settings) {
   }
 }
 
-async function withoutServers(settings: Settings, work: () => Promise<void>) {
+export async function withoutServers(settings: Settings, work: () => Promise<void>) {
   const claim = await (await wholeDatabase(settings)).tryClaim();
   if (!claim) throw conflict('A Rollbook server or command is running on this data. Stop it first.');
   try {
-    await withBackupLock(settings, work);
+    await work();
   } finally {
     await claim.release();
   }

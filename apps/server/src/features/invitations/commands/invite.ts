@@ -64,6 +64,11 @@ export async function dropInvitation(tx: Tx, membershipId: string) {
   return dropped.length > 0;
 }
 
+/** For when their links have stopped working, so that the office is told so and can invite again. */
+export async function expireInvitations({ db, now }: Tx) {
+  await db.updateTable('invitations').set({ expiresAt: now }).where('expiresAt', '>', now).execute();
+}
+
 export async function inviteMember(tx: Tx<Member>, { id }: { id: string }) {
   await invite(tx, [await lockInvitee(tx, id)]);
 }
