@@ -8,13 +8,14 @@ import createVideoFiles from './migrations/0140-video-files';
 import createUploadLocks from './migrations/0230-upload-locks';
 import createArrivingFiles from './migrations/0232-arriving-files';
 import { clearOrphans } from './orphans';
-import { dropIfLoose, prepareVideo } from './video/jobs';
+import { prepareVideo } from './video/jobs';
 import { videoRoutes } from './video/routes';
+import { clearScratch } from './video/scratch';
 
 export const filesFeature: Feature = {
   migrations: [createFiles, createVideoFiles, createUploadLocks, createArrivingFiles],
   routes: [read(files.download, anyone, downloadFile), ...videoRoutes],
-  jobs: [removeStoredFiles, dropIfUnattached, prepareVideo, dropIfLoose, clearOrphans],
+  jobs: [removeStoredFiles, dropIfUnattached, prepareVideo, clearScratch, clearOrphans],
 };
 
 export { deleteFiles, disownFiles, recordFile } from './commands';

@@ -43,6 +43,8 @@ export async function takeLoose(
     .set({ isLoose: false })
     .where('id', 'in', ids)
     .where((eb) => eb.and({ isLoose: true, ownerId: actor.user.id }))
+    // Only `claimVideo` gives a video the rule by which it is watched.
+    .where('mime', 'not like', 'video/%')
     .returning(['id', 'name', 'mime', 'sizeBytes'])
     .execute();
   if (taken.length < ids.length)

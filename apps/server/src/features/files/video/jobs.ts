@@ -1,11 +1,12 @@
 import { createReadStream, openAsBlob } from 'node:fs';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
-import { dirname, isAbsolute, join } from 'node:path';
+import { writeFile } from 'node:fs/promises';
+import { isAbsolute, join } from 'node:path';
 import { job, later, unlessOutage, type Context, type VideoConverter } from '#platform';
-import { deleteFiles, removeStoredFiles } from '../commands';
+import { removeStoredFiles } from '../commands';
 import { releasePlace, removeBytes, reservePlace, thumbPath } from '../store';
 import { findVideo } from './access';
 import { playableSeconds } from './inspect';
+import { withScratch } from './scratch';
 
 /** A conversion can take an hour, so a server does one at a time and keeps its other hands for other jobs. */
 let isConverting = false;
@@ -25,7 +26,7 @@ async function convertAndIllustrate(ctx: Context, { id }: { id: string }): Promi
     try {
       isConverting = true;
       if (!converter) throw new Error('ffmpeg is no longer installed');
-      await convert(ctx, converter, video);
+      await withScratch(ctx, id, (folder) => convert(ctx, converter, video, folder));
     } catch (error) {
       if (ctx.stopping.aborted) return await tryLater();
       unlessOutage(error);
@@ -44,44 +45,35 @@ async function convert(
   ctx: Context,
   converter: VideoConverter,
   original: { id: string; storagePath: string },
+  folder: string,
 ) {
   const { id } = original;
   const { fileStore } = ctx.adapters;
-  const scratch = join(ctx.settings.ROLLBOOK_DATA, 'converting', id);
-  await mkdir(dirname(scratch), { recursive: true, mode: 0o700 });
-  const fetched = `${scratch}.original`;
-  try {
-    const place = await fileStore.locate(original.storagePath);
-    // ffmpeg would take a lost connection for the end of the video.
-    if (!isAbsolute(place))
-      await writeFile(fetched, await fileStore.read(original.storagePath), { signal: ctx.stopping });
-    await converter.convert(isAbsolute(place) ? place : fetched, scratch, ctx.stopping);
-    const converted = await openAsBlob(scratch);
-    const durationSec = await playableSeconds(converted);
-    if (!durationSec) throw new Error('The converted video does not play');
+  const [fetched, scratch] = [join(folder, 'original'), join(folder, 'converted')];
+  const place = await fileStore.locate(original.storagePath);
+  // ffmpeg would take a lost connection for the end of the video.
+  if (!isAbsolute(place))
+    await writeFile(fetched, await fileStore.read(original.storagePath), { signal: ctx.stopping });
+  await converter.convert(isAbsolute(place) ? place : fetched, scratch, ctx.stopping);
+  const converted = await openAsBlob(scratch);
+  const durationSec = await playableSeconds(converted);
+  if (!durationSec) throw new Error('The converted video does not play');
 
-    const { storagePath } = await reservePlace(ctx);
-    await fileStore.put(storagePath, createReadStream(scratch));
-    await ctx.transaction(async (tx) => {
-      const stillWanted = await tx.db
-        .updateTable('files')
-        .set({ storagePath, sizeBytes: converted.size })
-        .where('id', '=', id)
-        .returning('id')
-        .executeTakeFirst();
-      await tx.db
-        .updateTable('videoFiles')
-        .set({ state: 'ready', durationSec })
-        .where('id', '=', id)
-        .execute();
-      await releasePlace(tx, storagePath);
-      await removeStoredFiles.enqueue(tx, {
-        storagePaths: [stillWanted ? original.storagePath : storagePath],
-      });
+  const { storagePath } = await reservePlace(ctx);
+  await fileStore.put(storagePath, createReadStream(scratch));
+  await ctx.transaction(async (tx) => {
+    const stillWanted = await tx.db
+      .updateTable('files')
+      .set({ storagePath, sizeBytes: converted.size })
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst();
+    await tx.db.updateTable('videoFiles').set({ state: 'ready', durationSec }).where('id', '=', id).execute();
+    await releasePlace(tx, storagePath);
+    await removeStoredFiles.enqueue(tx, {
+      storagePaths: [stillWanted ? original.storagePath : storagePath],
     });
-  } finally {
-    await Promise.all([scratch, fetched].map((path) => rm(path, { force: true })));
-  }
+  });
 }
 
 async function makePoster(ctx: Context, converter: VideoConverter, id: string) {
@@ -104,10 +96,3 @@ async function makePoster(ctx: Context, converter: VideoConverter, id: string) {
   );
   if (!stillWanted) await removeBytes(ctx, video.storagePath);
 }
-
-export const dropIfLoose = job('drop a video that was never used', {}, (ctx, { id }: { id: string }) =>
-  ctx.transaction(async (tx) => {
-    await tx.db.selectFrom('files').select('id').where('id', '=', id).forUpdate().execute();
-    if ((await findVideo(tx, id))?.usedAs === null) await deleteFiles(tx, [id]);
-  }),
-);

@@ -4,7 +4,6 @@ import { toRequest } from '@rollbook/contract/request';
 import { VIDEO_LIMITS, VIDEO_TOO_LARGE, videoFiles } from '@rollbook/contract/video-files';
 import {
   conflict,
-  later,
   Refusal,
   unlessOutage,
   type Context,
@@ -12,11 +11,12 @@ import {
   type RequestContext,
   type Tx,
 } from '#platform';
-import { deleteFiles, recordFile } from '../commands';
+import { deleteFiles } from '../commands';
+import { keepLoose } from '../loose';
 import { removeBytes, reservePlace, tidyName, type StoredFile } from '../store';
 import { openOwnUpload } from './access';
 import { judgeVideo } from './inspect';
-import { dropIfLoose, prepareVideo } from './jobs';
+import { prepareVideo } from './jobs';
 import { uploadLock } from './lock';
 
 export async function makeRoom(ctx: RequestContext, { name, sizeBytes }: Input<typeof videoFiles.begin>) {
@@ -29,12 +29,11 @@ export async function makeRoom(ctx: RequestContext, { name, sizeBytes }: Input<t
 }
 
 export async function recordUpload(tx: Tx, file: StoredFile) {
-  const id = await recordFile(tx, file);
+  const { id } = await keepLoose(tx, file);
   await tx.db
     .insertInto('videoFiles')
     .values({ id, state: 'uploading', durationSec: 0, hasPoster: false, hasCaptions: false })
     .execute();
-  await dropIfLoose.enqueue(tx, { id }, later(tx.now, { days: 7 }));
   return { id };
 }
 
@@ -108,6 +107,6 @@ export async function claimVideo(tx: Tx<Member>, id: string, usedAs: string) {
   if ((await openOwnUpload(tx, id)).state === 'uploading')
     throw conflict('This video is still being uploaded.');
   await tx.db.updateTable('videoFiles').set({ usedAs }).where('id', '=', id).execute();
-  await tx.db.updateTable('files').set({ ownerId: null }).where('id', '=', id).execute();
+  await tx.db.updateTable('files').set({ ownerId: null, isLoose: false }).where('id', '=', id).execute();
   return id;
 }

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { videoFiles } from '@rollbook/contract/video-files';
 import { glob } from 'tinyglobby';
@@ -7,6 +8,7 @@ import { drawPdf, testServer } from '#test';
 import { readClip } from '../../../../dev/clips';
 import { sendVideo, uploadVideo } from '../../../../test/learning';
 import { stallUpload } from '../../../../test/uploading';
+import { clearScratch } from './scratch';
 
 const server = await testServer();
 const clip = readClip();
@@ -97,6 +99,20 @@ describe('an upload', () => {
     server.clock.advance({ days: 7 });
     expect(await onDisk()).toEqual([]);
   });
+});
+
+test('what a crash left of a conversion is cleared, unless its video is still being converted', async () => {
+  const { guild, teacher } = await openStudio();
+  const id = await uploadVideo(teacher);
+  await server.runJobs();
+  await guild.transaction(({ db }) => db.updateTable('videoFiles').set({ state: 'converting' }).execute());
+  const cwd = join(server.environment.ROLLBOOK_DATA, 'converting');
+  for (const name of [id, 'deleted']) {
+    await mkdir(join(cwd, name), { recursive: true });
+    await writeFile(join(cwd, name, 'converted'), 'half');
+  }
+  await clearScratch.run(server.runtime.context());
+  expect(await glob('**', { cwd })).toEqual([`${id}/converted`]);
 });
 
 describe('a stream', async () => {
