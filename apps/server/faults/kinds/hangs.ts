@@ -13,7 +13,7 @@ import { drawPdf } from '../../dev/pictures';
 import { pollCheckouts } from '../../src/features/payments/cards/jobs';
 import { startRelay } from '../rig/relay';
 import { setUp, type Rig } from '../rig/rig';
-import { fromTests, type Answer, type Guild, type Person } from '../rig/test-support';
+import { fromTests, type Answer, type Guild, type Person } from '../../dev/test-support';
 import { secondsSince, times, within, type Trial } from '../trial';
 
 const { takeCards, billFor, payByCard } = await fromTests<{

@@ -17,7 +17,7 @@ import { drawPdf } from '../../dev/pictures';
 import { audit } from '../rig/audit';
 import { canMeasure, CANNOT_MEASURE, openDescriptors, peakMegabytes } from '../rig/memory';
 import { setUp, type Rig } from '../rig/rig';
-import type { Listener, Person } from '../rig/test-support';
+import type { Listener, Person } from '../../dev/test-support';
 import { prepareWrites } from '../rig/writes';
 import { times, type Trial } from '../trial';
 

@@ -5,7 +5,7 @@ import { feed } from '@rollbook/contract/feed';
 import { library } from '@rollbook/contract/library';
 import { drawPdf } from '../../dev/pictures';
 import { setUp } from '../rig/rig';
-import { fromTests, type Person } from '../rig/test-support';
+import { fromTests, type Person } from '../../dev/test-support';
 import { prepareWrites } from '../rig/writes';
 import { within, type Trial } from '../trial';
 

@@ -20,7 +20,7 @@ import { recordFile } from '#features/files';
 import { newId, toZip } from '#platform';
 import { drawPdf } from '../../dev/pictures';
 import type { Rig } from '../rig/rig';
-import type { Answer, Person, Upload } from '../rig/test-support';
+import type { Answer, Person, Upload } from '../../dev/test-support';
 import type { Writes } from '../rig/writes';
 import { times, within } from '../trial';
 

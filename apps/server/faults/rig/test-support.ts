@@ -1,52 +1,7 @@
-import type { ServerFrame } from '@rollbook/contract/live';
-import type { Args, Operation, Output } from '@rollbook/contract/operation';
-import type { WebSocket } from 'ws';
-import type { Community, Context } from '#platform';
+import { fromTests, type Guild, type Person } from '../../dev/test-support';
 import type { Runtime } from '../../src/platform/runtime';
 
-// The tests' support has no types. These describe as much of it as is used here.
-
-export const fromTests = <Exports>(path: string) => import(`../../test/${path}.ts`) as Promise<Exports>;
-
-export interface Upload {
-  name: string;
-  bytes: Buffer | Blob | string;
-}
-export type Call<Op extends Operation> = Args<Op> & { file?: Upload };
-
-export interface Answer {
-  status: number;
-  body: unknown;
-}
-
-export interface Listener {
-  socket: WebSocket;
-  frames: ServerFrame[];
-  closed: Promise<number>;
-  hints: () => ServerFrame[];
-}
-
-export interface Person {
-  id: string;
-  userId: string;
-  slug: string;
-  email: string;
-  /** A visitor has neither. */
-  signInId?: string;
-  token?: () => string;
-  on(server: { url: string }): Person;
-  send<Op extends Operation>(op: Op, args?: Call<Op>, options?: { idempotencyKey: string }): Promise<Answer>;
-  call<Op extends Operation>(op: Op, args?: Call<Op>): Promise<Output<Op>>;
-  download(address: string): Promise<{ status: number; bytes: Buffer }>;
-  listen(...topics: string[]): Promise<Listener>;
-}
-
-export interface Guild extends Community {
-  owner: Person;
-  context(): Context;
-  member(): Promise<Person>;
-  applicant(): Promise<Person>;
-}
+export { fromTests };
 
 export const { buildersFor } = await fromTests<{
   buildersFor: (

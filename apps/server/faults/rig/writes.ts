@@ -12,7 +12,7 @@ import { payments } from '@rollbook/contract/payments';
 import { seededRandom } from '../../dev/large/random';
 import { drawPdf, drawPortrait } from '../../dev/pictures';
 import { times, type Trial } from '../trial';
-import type { Guild, Call, Person } from './test-support';
+import type { Guild, Call, Person } from '../../dev/test-support';
 
 export const MONEY = { price: 5000, refund: 1500 };
 const PATIENCE_MS = 300_000;

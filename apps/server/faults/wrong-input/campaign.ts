@@ -2,12 +2,12 @@ import { PATH_PARAMETER, type Operation } from '@rollbook/contract/operation';
 import { groupBy } from '#platform';
 import type { Random } from '../../dev/large/random';
 import { admits } from '../../src/platform/http/route';
-import { fromTests } from '../rig/test-support';
+import { fromTests, personIn, type Case, type World } from '../../dev/test-support';
 import { times } from '../trial';
 import { changeArguments, schemaOf } from './change-arguments';
 import { changeWire, wrongForm } from './change-wire';
 import type { Judge } from './judge';
-import { personIn, rowsOf, type Case, type Row, type Stage, type Values, type World } from './stage';
+import { rowsOf, type Row, type Stage, type Values } from './stage';
 import { Generator, type Schema } from './values';
 import { toWire, type Payload, type Wire } from './wire';
 

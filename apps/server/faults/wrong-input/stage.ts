@@ -1,24 +1,10 @@
-import type { Operation } from '@rollbook/contract/operation';
 import { startIdentityProvider } from '../../dev/stand-ins/identity-provider';
 import { setUp, type Rig } from '../rig/rig';
-import { fromTests, type Guild, type Person } from '../rig/test-support';
+import { fromTests, loadCases, type World } from '../../dev/test-support';
 import type { Trial } from '../trial';
 
 export type Stage = Awaited<ReturnType<typeof openStage>>;
 export type Values = Record<string, unknown>;
-
-export interface Case {
-  operation: Operation;
-  allowed: string[];
-  damages?: boolean;
-}
-
-export interface World {
-  guild: Guild;
-  secrets: { text: string; seenBy: string[] }[];
-}
-
-export const personIn = (world: World, persona: string) => Reflect.get(world, persona) as Person;
 
 export interface Row {
   table: string;
@@ -27,11 +13,7 @@ export interface Row {
 
 /** A server in its own process, dressed as the one that `test/every-operation` builds its worlds on. */
 export async function openStage(trial: Trial) {
-  const { cases, buildWorld, inputFor } = await fromTests<{
-    cases: Case[];
-    buildWorld: (server: object) => Promise<World>;
-    inputFor: (entry: Case, world: World, persona: string) => Promise<Values>;
-  }>('every-operation/world');
+  const { cases, buildWorld, inputFor } = await loadCases();
   const { EVERYONE } = await fromTests<{ EVERYONE: string[] }>('every-operation/personas');
 
   const rig = await setUp(trial, {
