@@ -5,7 +5,9 @@ import { notifications } from '@rollbook/contract/notifications';
 import { numbering } from '@rollbook/contract/numbering';
 import { records } from '@rollbook/contract/records';
 import { expect, test } from 'vitest';
+import { createMemberships } from '#features/members';
 import { notify } from '#features/notifications';
+import { newId } from '#platform';
 import { drawPdf, testServer, times } from '#test';
 import { designCategory, draftApplication, ownApplication, sendApplication } from '../../../../test/applying';
 import { activityOf, addField, edit } from '../../../../test/roll';
@@ -253,4 +255,21 @@ test("an application's documents join the record once it is sent, and stay when 
   await server.runJobs();
   expect(await documents()).toMatchObject([{ source: 'Application: Degree', can: { remove: false } }]);
   expect((await ownApplication(applicant)).category.name).toBe('Full Member');
+});
+
+test('until a pattern is saved, numbers go on from the highest, however long ago it was given', async () => {
+  const guild = await server.community();
+  const numbers = [
+    'B_2019-90000',
+    'BX2019-99999',
+    'B_2019-99999a',
+    ...(await times(1001, (n) => `B_2026-${1000 + n}`)),
+  ];
+  await guild.transaction((tx) =>
+    createMemberships(
+      tx,
+      numbers.map((number) => ({ id: newId(), name: 'Someone', number })),
+    ),
+  );
+  expect(await guild.owner.call(numbering.get)).toEqual({ prefix: 'B_{year}-', digits: 4, next: 90001 });
 });

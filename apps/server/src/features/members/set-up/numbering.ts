@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { YEAR_MARK, type NumberPattern } from '@rollbook/contract/numbering';
 import { found, invalid, type Member, type Reader, type Tx } from '#platform';
 import { withinReach } from '../access';
-import { patternOf } from './pattern-of';
+import { patternOfRoll } from './pattern-of';
 
 const AT_FIRST = { prefix: '', digits: 5, last: 0 };
 const MAX_TRIED_AT_ONCE = 5000;
@@ -14,11 +14,8 @@ const toPattern = ({ prefix, digits, last }: typeof AT_FIRST): NumberPattern => 
 });
 
 /** Until a pattern is chosen or used, numbers go on from those that an import or the office has brought. */
-async function inForce({ db }: Reader, stored: NumberPattern, arriving: (string | null)[] = []) {
-  if (!isDeepStrictEqual(stored, toPattern(AT_FIRST))) return stored;
-  const held = await db.selectFrom('memberships').select('number').where('number', 'is not', null).execute();
-  return patternOf(held.map(({ number }) => number).concat(arriving)) ?? stored;
-}
+const inForce = async (ctx: Reader, stored: NumberPattern, arriving: (string | null)[] = []) =>
+  (isDeepStrictEqual(stored, toPattern(AT_FIRST)) && (await patternOfRoll(ctx, arriving))) || stored;
 
 export const getPattern = async (ctx: Reader) =>
   inForce(ctx, toPattern((await ctx.db.selectFrom('numbering').selectAll().executeTakeFirst()) ?? AT_FIRST));
