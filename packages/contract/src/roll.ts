@@ -35,6 +35,9 @@ export const BulkRun = z.object({
 });
 export type BulkRun = z.infer<typeof BulkRun>;
 
+/** One person's runs. It is told of each step. */
+export const runsTopic = (membershipId: string) => `runs:${membershipId}`;
+
 export const roll = operations('roll', {
   choices: {
     method: 'GET',

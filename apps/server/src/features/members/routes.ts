@@ -12,4 +12,5 @@ export const routes = [...listRoutes, ...recordRoutes, ...bulkRoutes, ...fieldRo
 export const topics = [
   topic(memberTopics.roll, keepsTheRoll),
   topic('member', onRecord, ({ actor }, id) => id === actor.membership.id),
+  topic('runs', onRecord, ({ actor }, id) => id === actor.membership.id),
 ];

@@ -1,14 +1,18 @@
-import { roll, type BulkRun } from '@rollbook/contract/roll';
+import { roll, runsTopic, type BulkRun } from '@rollbook/contract/roll';
 import { useEffect } from 'react';
-import { refresh, useRead, useWrite } from '@/platform/api';
+import { refresh, useLive, useRead, useWrite } from '@/platform/api';
+import { useCommunity } from '@/platform/community';
 import { Banner, Button, Column, dotted, Progress } from '@/ui';
 import { formatPeople } from '../words';
 
-const POLL_MS = 700;
+/** The runs whose changes have been fetched. */
+const caughtUpWith = new Set<string>();
 
 /** The user's bulk actions. They run on the server, so this finds them again after a reload. */
 export function BulkProgress() {
+  const me = useCommunity().membership;
   const runs = useRead(roll.runs, {}, { save: false }).data?.items ?? [];
+  useLive(me && runsTopic(me.id), [roll.runs]);
   return runs.map((run) =>
     run.state === 'running' ? <Running key={run.id} {...run} /> : <Ended key={run.id} {...run} />,
   );
@@ -16,7 +20,6 @@ export function BulkProgress() {
 
 function Running({ id, title, total, done, skipped, problem }: BulkRun) {
   const { run: stop, ...stopping } = useWrite(roll.stopRun);
-  useRead(roll.runs, {}, { save: false, refetchInterval: POLL_MS });
   return (
     <Column gap={4}>
       <Banner
@@ -35,8 +38,10 @@ function Running({ id, title, total, done, skipped, problem }: BulkRun) {
 
 function Ended({ id, title, state, done, skipped, problem }: BulkRun) {
   const { run: dismiss } = useWrite(roll.dismissRun, { refreshes: [roll.runs] });
-  // A short run is never seen running, and may have ended just after the screen fetched what it changed.
-  useEffect(() => void refresh(), []);
+  useEffect(() => {
+    if (!caughtUpWith.has(id)) void refresh();
+    caughtUpWith.add(id);
+  }, [id]);
   return (
     <Banner
       tone={state === 'finished' ? 'good' : 'warn'}

@@ -48,7 +48,7 @@ export function bulkAction<Params extends object>(name: string, { duty, apply, f
       const outcome = isFinal
         ? ({ state: 'stopped', problem: error.message } as const)
         : { problem: 'The server met a fault. If this does not move on, stop it and start it again.' };
-      await ctx.transaction((tx) => updateRunning(tx, batch.runId).set(outcome).execute());
+      await ctx.transaction((tx) => updateRunning(tx, batch.runId, outcome));
       if (!isFinal) throw error;
     }
   });
@@ -80,7 +80,7 @@ export function bulkAction<Params extends object>(name: string, { duty, apply, f
       if (!(await selectRunning(tx, runId, afterId).forUpdate().executeTakeFirst())) return;
       if (!reachedId) {
         await finish?.(tx, params);
-        await updateRunning(tx, runId).set({ state: 'finished', problem: null }).execute();
+        await updateRunning(tx, runId, { state: 'finished', problem: null });
         return;
       }
       const people = await tx.db
@@ -91,9 +91,12 @@ export function bulkAction<Params extends object>(name: string, { duty, apply, f
         .forNoKeyUpdate()
         .execute();
       const done = people.length > 0 ? await apply(tx, people, params) : 0;
-      await updateRunning(tx, runId)
-        .set({ reachedId, done: run.done + done, skipped: run.skipped + ids.length - done, problem: null })
-        .execute();
+      await updateRunning(tx, runId, {
+        reachedId,
+        done: run.done + done,
+        skipped: run.skipped + ids.length - done,
+        problem: null,
+      });
       await batches.enqueue(tx, { ...batch, afterId: reachedId });
     });
   }

@@ -3,13 +3,27 @@ import { chapters } from '@rollbook/contract/chapters';
 import { invitations } from '@rollbook/contract/invitations';
 import { members } from '@rollbook/contract/members';
 import { records } from '@rollbook/contract/records';
-import { roll } from '@rollbook/contract/roll';
+import { roll, runsTopic } from '@rollbook/contract/roll';
 import { expect, test } from 'vitest';
 import { testServer, times } from '#test';
 import { activityOf, countOf, edit, lastRun } from '../../../../test/roll';
 import { claimJob, runJob } from '../../../platform/jobs/queue';
 
 const server = await testServer();
+
+test('whoever started a run hears of its steps, and nobody else can listen', async () => {
+  const guild = await server.community();
+  const { owner } = guild;
+  const topic = runsTopic(owner.id);
+  const [own, other] = [await owner.listen(topic), await (await guild.staff('owner')).listen(topic)];
+  await owner.call(roll.assignChapter, {
+    selection: { ids: [await guild.record()] },
+    chapterId: await guild.chapter(),
+  });
+  await server.runJobs();
+  await expect.poll(own.hints).not.toEqual([]);
+  expect(other.hints()).toEqual([]);
+});
 
 test('a run goes in batches that are safe to repeat, can be stopped, and leaves out who came later', async () => {
   const guild = await server.community();

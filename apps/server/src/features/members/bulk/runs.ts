@@ -1,4 +1,6 @@
-import { conflict, found, later, wholeList, type Member, type Reader, type Tx } from '#platform';
+import { runsTopic } from '@rollbook/contract/roll';
+import type { Updateable } from 'kysely';
+import { conflict, found, later, wholeList, type Member, type Reader, type Tables, type Tx } from '#platform';
 
 export const selectRunning = ({ db }: Reader, id: string, reachedId: string) =>
   db
@@ -6,8 +8,15 @@ export const selectRunning = ({ db }: Reader, id: string, reachedId: string) =>
     .selectAll()
     .where((eb) => eb.and({ id, reachedId, state: 'running' }));
 
-export const updateRunning = ({ db }: Tx, id: string) =>
-  db.updateTable('bulkRuns').where('id', '=', id).where('state', '=', 'running');
+export async function updateRunning(tx: Tx, id: string, changes: Updateable<Tables['bulkRuns']>) {
+  const run = await tx.db
+    .updateTable('bulkRuns')
+    .set(changes)
+    .where((eb) => eb.and({ id, state: 'running' }))
+    .returning('membershipId')
+    .executeTakeFirst();
+  if (run) tx.hint(runsTopic(run.membershipId));
+}
 
 const selectOwn = ({ db, actor }: Reader<Member>) =>
   db.selectFrom('bulkRuns').selectAll().where('membershipId', '=', actor.membership.id);
@@ -24,7 +33,7 @@ export async function listRuns(ctx: Reader<Member>) {
 
 export async function stopRun(tx: Tx<Member>, { id }: { id: string }) {
   await findOwn(tx, id);
-  await updateRunning(tx, id).set({ state: 'stopped', problem: null }).execute();
+  await updateRunning(tx, id, { state: 'stopped', problem: null });
 }
 
 export async function dismissRun(tx: Tx<Member>, { id }: { id: string }) {
