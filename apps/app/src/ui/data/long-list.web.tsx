@@ -1,7 +1,8 @@
 import {
   memo,
   startTransition,
-  useLayoutEffect,
+  useDeferredValue,
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -23,13 +24,15 @@ export function LongList<Item>({
   ref,
   data = [],
   keyExtractor,
-  renderItem,
   rowsInView = 14,
   ...props
 }: LongListProps<Item>) {
+  // It is new each time that the screen is drawn, and would otherwise draw every row again in that same task.
+  const renderItem = useDeferredValue(props.renderItem);
   const scroller = useRef<ScrollView>(null);
   const rows = useRef<HTMLDivElement>(null);
   const comingToRest = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const followingSoon = useRef<ReturnType<typeof setTimeout>>(undefined);
   const asked = useRef('');
   const heights = useRef<(number | undefined)[]>([]);
   const [drawn, setDrawn] = useState({ first: 0, end: rowsInView, above: 0, below: 0 });
@@ -38,7 +41,10 @@ export function LongList<Item>({
     scrollToOffset: ({ offset, animated }) => scroller.current?.scrollTo({ y: offset, animated }),
   }));
 
+  /** Measuring lays the rows out, so it gets a task of its own, apart from a commit and from a frame. */
   function follow() {
+    clearTimeout(followingSoon.current);
+    followingSoon.current = undefined;
     const view = scroller.current?.getScrollableNode() as HTMLElement | undefined;
     if (!view?.clientHeight || !rows.current || data.length === 0) return;
     // With gaps, the array would become a dictionary, and adding it up would take many times as long.
@@ -63,13 +69,13 @@ export function LongList<Item>({
     asked.current = JSON.stringify(next);
     if (heightOf(0, data.length) < screensDown(1 + props.onEndReachedThreshold)) props.onEndReached();
   }
-  useLayoutEffect(follow);
+  useEffect(follow);
 
   function onScroll() {
     if (!isMoving) startTransition(() => setMoving(true));
     clearTimeout(comingToRest.current);
     comingToRest.current = setTimeout(() => startTransition(() => setMoving(false)), AT_REST_AFTER_MS);
-    follow();
+    followingSoon.current ??= setTimeout(follow);
   }
 
   return (
