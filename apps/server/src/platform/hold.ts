@@ -1,17 +1,15 @@
 import type { Reader } from './context';
 import type { Db } from './database/database';
-import { prepared } from './database/prepared';
 import { conflict } from './refusal';
+import { readServerValue } from './server-values';
 
 // A restored server has forgotten what it sent and billed after its backup, and the original may still be running. So
 // it is on hold until its operator confirms it: no job runs, and whatever would send or bill at once is refused.
 
 export const HOLD = 'restored from';
 
-const readHold = prepared((db) => db.selectFrom('serverValues').select('value').where('name', '=', HOLD));
-
 /** While the server is on hold, the instant of the backup that it was restored from. */
-export const restoredFrom = async (ctx: Pick<Reader, 'db'>) => (await readHold(ctx, {}))[0]?.value ?? null;
+export const restoredFrom = async (ctx: Pick<Reader, 'db'>) => (await readServerValue(ctx, HOLD)) ?? null;
 
 /** `paused` begins the refusal, as in "Payments are". */
 export async function refuseOnHold(ctx: Reader, paused: string) {

@@ -128,10 +128,10 @@ async function markWhoTookPart(ctx: Context) {
       ctx,
       page.map(({ id }) => id),
     );
-    const marks = new Map<string, string[]>();
+    const marks = new Map<string, string>();
     for (const { id, tookPartOn } of page) {
       const day = lastDays.get(id);
-      if (day && day !== tookPartOn) marks.set(id, [day]);
+      if (day && day !== tookPartOn) marks.set(id, day);
     }
     if (marks.size > 0) await ctx.transaction((tx) => setMarks(tx, MARK, marks));
   }

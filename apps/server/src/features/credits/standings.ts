@@ -7,11 +7,10 @@ import { requirementsOf } from './kinds';
 // Each person is marked with their share of every category's requirement, so a change of category or a new cycle needs
 // no work: someone with no mark for this cycle has earned nothing in it.
 
-const MARK = 'credits';
 const PEOPLE_A_JOB = 200;
 
-const valueOf = (categoryId: string, { startsOn }: Cycle, share: number) =>
-  `${categoryId} ${startsOn} ${String(share).padStart(4, '0')}`;
+const markOf = (categoryId: string) => `credits ${categoryId}`;
+const valueOf = ({ startsOn }: Cycle, share: number) => `${startsOn} ${String(share).padStart(4, '0')}`;
 
 const lockPeople = prepared((db, { ids }: { ids: string[] }) =>
   db.selectFrom('memberships').select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate(),
@@ -30,12 +29,13 @@ export async function markStandings(tx: Tx, ids: string[]) {
   // Of two grants at once, the second waits here, and then counts both.
   await lockPeople(tx, { ids });
   const earned = groupBy(await readCredits(tx, { ids }), ({ membershipId }) => membershipId);
-  const valuesOf = (id: string) =>
-    requirements.flatMap(({ categoryId, needs, cycle }) => {
+  for (const { categoryId, needs, cycle } of requirements) {
+    const standingOf = (id: string) => {
       const { share } = measure(needs, cycle, earned.get(id) ?? []);
-      return share > 0 ? valueOf(categoryId, cycle, share) : [];
-    });
-  await setMarks(tx, MARK, new Map(ids.map((id) => [id, valuesOf(id)])));
+      return share > 0 ? valueOf(cycle, share) : '';
+    };
+    await setMarks(tx, markOf(categoryId), new Map(ids.map((id) => [id, standingOf(id)])));
+  }
 }
 
 export const markingEveryone = job(
@@ -43,14 +43,8 @@ export const markingEveryone = job(
   {},
   (ctx, { afterId }: { afterId: string }): Promise<void> =>
     ctx.transaction(async (tx) => {
-      const holders = tx.db
-        .selectFrom('credits')
-        .select('membershipId')
-        .distinct()
-        .where('membershipId', '>', afterId);
-      const ids = (await holders.orderBy('membershipId').limit(rowLimit(PEOPLE_A_JOB)).execute()).map(
-        ({ membershipId }) => membershipId,
-      );
+      const people = tx.db.selectFrom('memberships').select('id').where('id', '>', afterId).orderBy('id');
+      const ids = (await people.limit(rowLimit(PEOPLE_A_JOB)).execute()).map(({ id }) => id);
       await markStandings(tx, ids);
       const lastId = ids[PEOPLE_A_JOB - 1];
       if (lastId) await markingEveryone.enqueue(tx, { afterId: lastId });
@@ -65,7 +59,7 @@ export async function standingCriteria(ctx: Reader, { credits: wanted }: MemberF
   for (const { categoryId, ...requirement } of await requirementsOf(ctx)) {
     const cycle = cycleOn(ctx.today, requirement);
     const reaches = (share: number) =>
-      share > 0 ? hasMark(MARK, valueOf(categoryId, cycle, share), valueOf(categoryId, cycle, WHOLE)) : all();
+      share > 0 ? hasMark(markOf(categoryId), valueOf(cycle, share), valueOf(cycle, WHOLE)) : all();
     const standings = {
       met: reaches(WHOLE),
       on_track: all(reaches(cycle.expected), not(reaches(WHOLE))),

@@ -35,6 +35,8 @@ declare module '#platform' {
       creditRule: EventPlan['creditRule'];
       /** Goes up when it is moved or cancelled. Calendars then replace their copy, and earlier timers do nothing. */
       sequence: number;
+      /** When a job next looks at its seats. */
+      reviewAt: string | null;
       /** These follow from the registrations. `saveRegistration` keeps them, under the event's lock. */
       registeredCount: number;
       waitingCount: number;

@@ -7,6 +7,8 @@ interface Entry {
   membershipId: string;
   detail?: string;
   changes?: Change[];
+  /** Left out, whoever is acting. */
+  actorId?: string | null;
 }
 
 /** `action` is shown as it is, so it is a short phrase in the past tense: "Suspended", "Card scanned". */
@@ -18,15 +20,17 @@ export const logActivity = (
 ) => logActivities(tx, action, [{ membershipId, ...more }]);
 
 export async function logActivities({ db, actor, now }: Tx, action: string, entries: Entry[]) {
-  const rows = entries.map(({ membershipId, detail, changes = [] }) => ({
-    id: newId(),
-    membershipId,
-    actorId: actor.membership?.id ?? null,
-    action,
-    detail: detail || null,
-    changes,
-    at: now,
-  }));
+  const rows = entries.map(
+    ({ membershipId, detail, changes = [], actorId = actor.membership?.id ?? null }) => ({
+      id: newId(),
+      membershipId,
+      actorId,
+      action,
+      detail: detail || null,
+      changes,
+      at: now,
+    }),
+  );
   await insertAll(db, 'activityLog', rows);
 }
 

@@ -1,5 +1,7 @@
 import { formatMoney } from '@rollbook/contract/money';
+import { remembered } from '#platform';
 
 /** What the server writes is in English, whatever machine it runs on. */
-export const spellMoney = (amount: number, { currency }: { currency: string }) =>
-  formatMoney(amount, currency, 'en');
+const inEnglish = remembered((amount: number, currency: string) => formatMoney(amount, currency, 'en'));
+
+export const spellMoney = (amount: number, { currency }: { currency: string }) => inEnglish(amount, currency);

@@ -38,7 +38,7 @@ export function prepared<Args extends Arguments, Row>(build: (db: Db, args: Args
     let shapes = scopes.get(db.scopeKey);
     if (!shapes || shapes.size > MAX_SHAPES) scopes.set(db.scopeKey, (shapes = new Map<string, Statement>()));
     let shape = typeof args.limit === 'number' ? String(args.limit) : '';
-    for (const value of Object.values(args)) if (Array.isArray(value)) shape += ` ${value.length}`;
+    for (const name in args) if (Array.isArray(args[name])) shape += ` ${args[name].length}`;
     let query = shapes.get(shape);
     if (!query) {
       const standIns = Object.fromEntries(Object.entries(args).map(standInFor)) as Args;

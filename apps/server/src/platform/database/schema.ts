@@ -29,11 +29,18 @@ export class Schema {
     columns: Record<Name, Column>,
     options: TableOptions<NoInfer<Name>> = {},
   ) {
+    // A row that must point at another of the community's needs no second check that the community exists.
+    const hasParent = Object.entries<string | undefined>({
+      ...options.references,
+      ...options.belongsTo,
+    }).some(
+      ([column, target = '']) => this.communityTables.has(target) && !columns[column as Name].endsWith('?'),
+    );
     this.communityTables.add(name);
     await this.#create(
       name,
       { communityId: 'text', ...columns },
-      { ...options, references: { ...options.references, communityId: 'communities' } },
+      hasParent ? options : { ...options, references: { ...options.references, communityId: 'communities' } },
     );
   }
 
@@ -45,17 +52,21 @@ export class Schema {
     await this.#create(name, columns, options);
   }
 
-  /** `purpose` names the index: `memberships` and `byName` give `memberships_by_name`. */
+  /**
+   * `purpose` names the index: `memberships` and `byName` give `memberships_by_name`. A `sparse` one leaves out the rows
+   * whose first column is null.
+   */
   async index(
     table: string,
     purpose: string,
     columns: string[],
-    { unique = false, acrossCommunities = false } = {},
+    { unique = false, acrossCommunities = false, sparse = false } = {},
   ) {
-    const index = this.db.schema
+    let index = this.db.schema
       .createIndex(`${table}_${purpose}`)
       .on(table)
       .columns(acrossCommunities ? columns : this.#keyIn(table, columns));
+    if (sparse) index = index.where(sql.ref(columns[0] ?? ''), 'is not', null);
     await (unique ? index.unique() : index).execute();
   }
 

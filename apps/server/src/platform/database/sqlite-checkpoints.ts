@@ -65,6 +65,8 @@ export class Checkpoints {
   async #run() {
     clearTimeout(this.#idle);
     try {
+      // The second round is short, since it has only what came during the first.
+      await this.#copy();
       await this.#copy();
       // The log starts over only once all of it is copied, so writes wait for the little that came meanwhile.
       await this.writer.paused(() => this.#copy());

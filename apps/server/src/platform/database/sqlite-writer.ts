@@ -2,6 +2,8 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 
 const BATCH_MS = 25;
+/** While transactions keep arriving, a batch waits this long at most for more. */
+const GATHER_MS = 4;
 const LOCK_WAIT_MS = 10_000;
 
 interface Waiting {
@@ -23,10 +25,11 @@ export class SqliteWriter {
   readonly #queue: Waiting[] = [];
   #draining: Promise<void> | undefined;
   #latestTurn: Promise<unknown> = Promise.resolve();
+  isWriting = false;
 
   constructor(
     connection: Sqlite.Database,
-    private readonly onCommit: () => void,
+    private readonly hooks: Record<'beforeBegin' | 'afterCommit', () => void>,
   ) {
     this.#connection = connection;
     this.#savepoint = {
@@ -55,7 +58,7 @@ export class SqliteWriter {
 
   async #drain() {
     while (this.#queue.length > 0) {
-      await setImmediate();
+      await this.#gather();
       await this.paused(() =>
         this.#begin().then(
           () => this.#commitBatch(),
@@ -68,12 +71,21 @@ export class SqliteWriter {
     this.#draining = undefined;
   }
 
+  async #gather() {
+    const deadline = performance.now() + GATHER_MS;
+    await setImmediate();
+    for (let waiting = 1; this.#queue.length > waiting && performance.now() < deadline; await setImmediate())
+      waiting = this.#queue.length;
+  }
+
   /** The command line may hold the lock. SQLite's own waiting would block the event loop. */
   async #begin() {
     const deadline = performance.now() + LOCK_WAIT_MS;
-    while (!this.#connection.inTransaction) {
+    while (!this.isWriting) {
       try {
+        this.hooks.beforeBegin();
         this.#connection.exec('begin immediate');
+        this.isWriting = true;
       } catch (error) {
         if (!isBusy(error) || performance.now() > deadline) throw error;
         await setTimeout(2);
@@ -92,10 +104,12 @@ export class SqliteWriter {
       }
       this.#connection.exec('commit');
       for (const announce of announcements) announce();
-      this.onCommit();
+      this.hooks.afterCommit();
     } catch (error) {
       for (const waiting of batch) waiting.reject(error);
       if (this.#connection.inTransaction) this.#connection.exec('rollback');
+    } finally {
+      this.isWriting = false;
     }
   }
 

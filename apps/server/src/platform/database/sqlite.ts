@@ -12,7 +12,7 @@ import { Checkpoints } from './sqlite-checkpoints';
 import { fixStatistics } from './sqlite-statistics';
 import { isBusy, SqliteWriter } from './sqlite-writer';
 
-const CACHE_KB = { reading: 40_000, writing: 32_000 };
+const CACHE_KB = { writing: 48_000, spare: 2000 };
 
 // Strict tables allow few type names, but enough to tell the four kinds apart when rows are read.
 const columnTypes = { text: 'TEXT', integer: 'INTEGER', boolean: 'INT', json: 'ANY' };
@@ -41,13 +41,17 @@ export function openSqlite(folder: string, log: Logger): Engine {
   ]) {
     writing.pragma(pragma);
   }
-  const reading = new Sqlite(path, { readonly: true });
+  const spare = new Sqlite(path, { readonly: true });
   writing.exec(`pragma cache_size = -${CACHE_KB.writing}; pragma temp_store = memory`);
-  reading.exec(`pragma cache_size = -${CACHE_KB.reading}; pragma temp_store = memory`);
-  const snapshot = sharedSnapshot(reading);
-  const writer = new SqliteWriter(writing, () => {
-    snapshot.end();
-    checkpoints.afterCommit();
+  spare.exec(`pragma cache_size = -${CACHE_KB.spare}; pragma temp_store = memory`);
+  // A commit empties the cache of every other connection, so reads use the writing one whenever it is free.
+  const snapshots = { between: sharedSnapshot(writing), during: sharedSnapshot(spare) };
+  const writer = new SqliteWriter(writing, {
+    beforeBegin: snapshots.between.end,
+    afterCommit() {
+      snapshots.during.end();
+      checkpoints.afterCommit();
+    },
   });
   const checkpoints = new Checkpoints(writing, writer, log);
   const write = runnerFor(writing);
@@ -64,14 +68,14 @@ export function openSqlite(folder: string, log: Logger): Engine {
     logChangesSql: sqliteTriggers,
     migrationLockSql: 'select 1',
     afterMigrating: () => fixStatistics(writing),
-    read: snapshot.read,
+    read: (sql, parameters) => snapshots[writer.isWriting ? 'during' : 'between'].read(sql, parameters),
     transaction: (work) => writer.transaction(() => work(write)),
     broadcast: () => Promise.resolve(),
     listen: () => Promise.resolve(),
     async close() {
       await writer.idle();
       await checkpoints.close();
-      reading.close();
+      spare.close();
       writing.close();
     },
   };
@@ -93,13 +97,16 @@ export function claimFolder(folder: string): { release: () => void } {
 
 /** Reads in one turn of the event loop share a snapshot, since taking one costs more than most reads. A commit ends it. */
 function sharedSnapshot(connection: Sqlite.Database) {
-  const run = runnerFor(connection);
+  const run = runnerFor(connection, { mayWrite: false });
+  let isTaken = false;
   function end() {
-    if (connection.inTransaction) connection.exec('commit');
+    if (isTaken && connection.inTransaction) connection.exec('commit');
+    isTaken = false;
   }
   const read: Run = (sql, parameters) => {
-    if (connection.open && !connection.inTransaction) {
+    if (!isTaken && connection.open) {
       connection.exec('begin');
+      isTaken = true;
       setImmediate(end);
     }
     return run(sql, parameters);
@@ -109,18 +116,23 @@ function sharedSnapshot(connection: Sqlite.Database) {
 
 const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
 
-function runnerFor(connection: Sqlite.Database): Run {
+function runnerFor(connection: Sqlite.Database, { mayWrite = true } = {}): Run {
   const statements = new LRUCache<string, ReturnType<typeof prepare>>({ max: 1000 });
   return (sql, parameters) =>
     new Promise((resolve) => {
       let statement = statements.get(sql);
-      if (!statement) statements.set(sql, (statement = prepare(connection, sql)));
+      if (!statement) statements.set(sql, (statement = prepare(connection, sql, mayWrite)));
       resolve(statement(parameters.map(encode)));
     });
 }
 
-function prepare(connection: Sqlite.Database, sql: string): (parameters: unknown[]) => QueryResult<unknown> {
+function prepare(
+  connection: Sqlite.Database,
+  sql: string,
+  mayWrite: boolean,
+): (parameters: unknown[]) => QueryResult<unknown> {
   const statement = connection.prepare<unknown[], unknown[]>(sql);
+  if (!mayWrite && !statement.readonly) throw new Error(`A read-only handle cannot run: ${sql}`);
   if (!statement.reader) {
     return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) });
   }

@@ -8,6 +8,28 @@ import type { RequestContext } from './route';
 const MAX_KEY_LENGTH = 200;
 const KEPT_DAYS = 7;
 
+type Identity = Record<'userId' | 'key', string>;
+
+const readKey = prepared((db, identity: Identity) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'result'])
+    .where((eb) => eb.and(identity)),
+);
+const claimKey = prepared((db, row: Identity & { fingerprint: string; keptUntil: string | null }) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values({ ...row, result: {} })
+    .onConflict((existing) => existing.doNothing())
+    .returning('key'),
+);
+const keepResult = prepared((db, { result, ...identity }: Identity & { result: object }) =>
+  db
+    .updateTable('idempotencyKeys')
+    .set({ result })
+    .where((eb) => eb.and(identity)),
+);
+
 /** The request's `Idempotency-Key`, bound to its user, operation and input. */
 export function idempotencyOf<Result>(
   { http, actor, keys }: RequestContext,
@@ -21,12 +43,8 @@ export function idempotencyOf<Result>(
   const identity = { userId: actor.user.id, key };
   const fingerprint = keys.sign('idempotency', JSON.stringify([operation.id, http.request.params, input]));
 
-  async function earlierResult({ db }: Reader): Promise<Result | undefined> {
-    const earlier = await db
-      .selectFrom('idempotencyKeys')
-      .select(['fingerprint', 'result'])
-      .where((eb) => eb.and(identity))
-      .executeTakeFirst();
+  async function earlierResult(ctx: Reader): Promise<Result | undefined> {
+    const [earlier] = await readKey(ctx, identity);
     if (earlier && earlier.fingerprint !== fingerprint) {
       throw new Refusal('key_reused', 'This Idempotency-Key was already used for a different request.');
     }
@@ -38,27 +56,12 @@ export function idempotencyOf<Result>(
 
     /** Takes the key, or waits for the request that holds it and gives that one's result. */
     async claim(tx: Tx) {
-      const claimed = await tx.db
-        .insertInto('idempotencyKeys')
-        .values({
-          ...identity,
-          fingerprint,
-          result: {},
-          keptUntil: operation.queued ? null : later(tx.now, { days: KEPT_DAYS }),
-        })
-        .onConflict((existing) => existing.doNothing())
-        .returning('key')
-        .executeTakeFirst();
+      const keptUntil = operation.queued ? null : later(tx.now, { days: KEPT_DAYS });
+      const [claimed] = await claimKey(tx, { fingerprint, keptUntil, ...identity });
       return claimed ? undefined : earlierResult(tx);
     },
 
-    async remember({ db }: Tx, result: object) {
-      await db
-        .updateTable('idempotencyKeys')
-        .set({ result })
-        .where((eb) => eb.and(identity))
-        .execute();
-    },
+    remember: (tx: Tx, result: object) => keepResult(tx, { result, ...identity }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { DEFAULT_BRAND_COLOR, type CommunitySettings } from '@rollbook/contract/communities';
 import { LIMITS } from '@rollbook/contract/limits';
-import { fold, invalid, newId, type Community, type Tx } from '#platform';
+import { fold, invalid, newCommunityId, newId, type Community, type Tx } from '#platform';
 import { checkCurrency } from './update-community';
 
 const DEFAULTS = {
@@ -25,7 +25,7 @@ export async function createCommunity(
     .values({
       ...DEFAULTS,
       ...settings,
-      id: newId(),
+      id: newCommunityId(),
       revision: newId(),
       sortName: fold(settings.name),
       createdAt: now,

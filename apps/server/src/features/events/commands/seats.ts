@@ -1,7 +1,7 @@
 import { cancelBill, findBill, getBooks, isBeingPaid, raiseBill } from '#features/payments';
 import { job, later, prepared, rowLimit, todayIn, type Tx } from '#platform';
 import { lockEvent } from '../open';
-import { hasSeat } from '../rules';
+import { hasSeat, OWING } from '../rules';
 import type { EventRow, RegistrationRow } from '../tables';
 import { tell, whenAndWhere } from '../tell';
 import { hoursAfter, spellTime } from '../times';
@@ -33,11 +33,28 @@ const readOverdue = prepared(
       .orderBy('position'),
 );
 
+const readNextEnd = prepared((db, { eventId, now }: Record<'eventId' | 'now', string>) =>
+  db
+    .selectFrom('registrations')
+    .select(({ fn }) => fn.min('heldUntil').as('end'))
+    .where('eventId', '=', eventId)
+    .where('status', 'in', OWING)
+    .where('heldUntil', '>', now),
+);
+
+/** An event needs one timer, for the first of its holds to end. Each review sets the next. */
+export async function reviewBy(tx: Tx, event: EventRow, reviewAt: string) {
+  if (event.reviewAt && tx.now < event.reviewAt && event.reviewAt <= reviewAt) return;
+  event.reviewAt = reviewAt;
+  await tx.db.updateTable('events').set({ reviewAt }).where('id', '=', event.id).execute();
+  await reviewingSeats.enqueue(tx, { id: event.id }, reviewAt);
+}
+
 /** Gives the instant at which a hold ends, and looks at the seats again then. */
 export async function holdFor(tx: Tx, event: EventRow, hours: number) {
   const wanted = hoursAfter(tx.now, hours);
   const heldUntil = wanted < event.startsAt ? wanted : event.startsAt;
-  await reviewingSeats.enqueue(tx, { id: event.id }, heldUntil);
+  await reviewBy(tx, event, heldUntil);
   return heldUntil;
 }
 
@@ -90,7 +107,7 @@ async function releaseOverdue(tx: Tx, event: EventRow, status: 'unpaid' | 'offer
     if (holder.billId && (await isBeingPaid(tx, holder.billId))) {
       const heldUntil = later(tx.now, { minutes: 5 });
       await saveRegistration(tx, event, holder, { heldUntil });
-      await reviewingSeats.enqueue(tx, { id: event.id }, heldUntil);
+      await reviewBy(tx, event, heldUntil);
       continue;
     }
     await release(tx, event, holder, 'Not paid in time');
@@ -138,5 +155,10 @@ export const reviewingSeats = job(
   'review an event’s seats',
   {},
   (ctx, { id }: { id: string }): Promise<void> =>
-    ctx.transaction(async (tx) => reviewSeats(tx, await lockEvent(tx, id))),
+    ctx.transaction(async (tx) => {
+      const event = await lockEvent(tx, id);
+      await reviewSeats(tx, event);
+      const [next] = await readNextEnd(tx, { eventId: id, now: tx.now });
+      if (next?.end) await reviewBy(tx, event, next.end);
+    }),
 );

@@ -19,6 +19,7 @@ export default migration('0170-events', async (schema) => {
     checkedInCount: 'integer',
     lastPosition: 'integer',
     sequence: 'integer',
+    reviewAt: 'text?',
     opensAt: 'text?',
     closesAt: 'text?',
     earlyUntil: 'text?',

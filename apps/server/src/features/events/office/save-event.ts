@@ -6,7 +6,7 @@ import { checkAwards } from '#features/credits';
 import { logActivity } from '#features/members';
 import { conflict, invalid, newId, type Member, type Reader, type Tx } from '#platform';
 import { mayManage } from '../access';
-import { reviewingSeats, reviewSeats } from '../commands/seats';
+import { reviewBy, reviewSeats } from '../commands/seats';
 import { lockToManage, openToManage } from '../open';
 import { callingOff, setTimers, tellingOfMove } from '../rounds';
 import { IS_CANCELLED } from '../rules';
@@ -99,14 +99,15 @@ export async function updateEvent(tx: Tx<Member>, { id, ...plan }: Input<typeof 
   await reviewSeats(tx, event);
 }
 
-async function endHoldsByStart(tx: Tx, { id, startsAt }: EventRow) {
+async function endHoldsByStart(tx: Tx, event: EventRow) {
+  const { id, startsAt } = event;
   await tx.db
     .updateTable('registrations')
     .set({ heldUntil: startsAt })
     .where('eventId', '=', id)
     .where('heldUntil', '>', startsAt)
     .execute();
-  await reviewingSeats.enqueue(tx, { id }, startsAt);
+  await reviewBy(tx, event, startsAt);
 }
 
 export async function publishEvent(tx: Tx<Member>, { id }: Key) {

@@ -46,7 +46,7 @@ export default migration('0200-imports', async (schema) => {
 
   // An undo deletes people, and for each the database looks through every column that may point at them.
   for (const table of ['activityLog', 'applicationLog', 'entries', 'cardRefunds'])
-    await schema.index(table, 'byActor', ['actorId']);
+    await schema.index(table, 'byActor', ['actorId'], { sparse: true });
   for (const table of ['notes', 'reports', 'videos']) await schema.index(table, 'byAuthor', ['authorId']);
   for (const table of ['savedLists', 'bulkRuns', 'imports'])
     await schema.index(table, 'byPerson', ['membershipId']);

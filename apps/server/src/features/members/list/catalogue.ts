@@ -63,7 +63,7 @@ export const rollCatalogue = catalogue({
       .where('membershipId', 'in', ids);
     for (const { membershipId, mark, value } of await marks.execute()) {
       const entry = entries.get(membershipId);
-      if (entry) ((entry[mark] ??= []) as string[]).push(value);
+      if (entry) entry[mark] = value;
     }
     return [...entries.values()];
   },

@@ -1,6 +1,6 @@
 import type { MemberFilter } from '@rollbook/contract/members';
 import { expressionBuilder } from 'kysely';
-import { insertAll, match, prepared, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
+import { match, prepared, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
 import { matchingsOf, type FilterCriterion } from './criteria';
 
 // How a feature on a higher floor adds to the member filter: it marks people, and says which marks a filter asks for.
@@ -15,16 +15,25 @@ const eb = expressionBuilder<Tables, 'memberships'>();
 const deleteMarks = prepared((db, { ids, mark }: { ids: string[]; mark: string }) =>
   db.deleteFrom('memberMarks').where('membershipId', 'in', ids).where('mark', '=', mark),
 );
+const writeMarks = prepared((db, { ids, mark, values }: { ids: string[]; mark: string; values: string[] }) =>
+  db
+    .insertInto('memberMarks')
+    .values(ids.map((membershipId, at) => ({ membershipId, mark, value: values[at] ?? '' })))
+    .onConflict((earlier) =>
+      earlier
+        .columns(['communityId', 'membershipId', 'mark'])
+        .doUpdateSet((marks) => ({ value: marks.ref('excluded.value') }))
+        .whereRef('memberMarks.value', '!=', 'excluded.value'),
+    ),
+);
 
-/** Replaces the values that each of these people has under a mark. */
-export async function setMarks({ db }: Tx, mark: string, people: Map<string, string[]>) {
-  if (people.size === 0) return;
-  await deleteMarks({ db }, { ids: [...people.keys()], mark });
-  await insertAll(
-    db,
-    'memberMarks',
-    [...people].flatMap(([membershipId, values]) => values.map((value) => ({ membershipId, mark, value }))),
-  );
+/** Sets the value that each of these people has under a mark. An empty one takes the mark away. */
+export async function setMarks(tx: Tx, mark: string, people: Map<string, string>) {
+  const marked = [...people.keys()].filter((id) => people.get(id));
+  const unmarked = [...people.keys()].filter((id) => !people.get(id));
+  if (unmarked.length > 0) await deleteMarks(tx, { ids: unmarked, mark });
+  if (marked.length > 0)
+    await writeMarks(tx, { ids: marked, mark, values: [...people.values()].filter(Boolean) });
 }
 
 export const criterion = {

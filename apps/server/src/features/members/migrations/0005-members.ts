@@ -54,11 +54,12 @@ export default migration('0005-members', async (schema) => {
   await schema.index('memberships', 'byUser', ['userId', 'communityId'], {
     unique: true,
     acrossCommunities: true,
+    sparse: true,
   });
   await schema.index('memberships', 'byEmail', ['email', 'communityId'], { acrossCommunities: true });
   await schema.index('memberships', 'byNumber', ['number'], { unique: true });
-  await schema.index('memberships', 'byPhoto', ['photoId']);
-  await schema.index('memberships', 'byRole', ['role', 'sortName', 'id']);
+  await schema.index('memberships', 'byPhoto', ['photoId'], { sparse: true });
+  await schema.index('memberships', 'byRole', ['role']);
   await schema.index('memberships', 'byCategory', ['categoryId', 'id']);
   await schema.index('memberships', 'byChapter', ['chapterId', 'id']);
   await schema.index('memberships', 'byName', ['sortName', 'id']);

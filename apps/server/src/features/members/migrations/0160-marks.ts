@@ -4,7 +4,7 @@ export default migration('0160-marks', async (schema) => {
   await schema.communityTable(
     'memberMarks',
     { membershipId: 'text', mark: 'text', value: 'text' },
-    { key: ['membershipId', 'mark', 'value'], belongsTo: { membershipId: 'memberships' } },
+    { key: ['membershipId', 'mark'], belongsTo: { membershipId: 'memberships' } },
   );
   await schema.logChanges('memberMarks', 'membershipId');
 });

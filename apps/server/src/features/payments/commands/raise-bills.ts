@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { addToDay } from '@rollbook/contract/calendar';
 import { sumOf, withTax, type Tax } from '@rollbook/contract/money';
 import type { Purpose } from '@rollbook/contract/payments';
@@ -26,6 +27,10 @@ export interface BillDraft {
   covers?: { startsOn: string; endsOn: string | null };
 }
 
+/** Nobody raises the bill for what members order for themselves. */
+const raiserOf = ({ actor: { membership } }: Tx, { membershipId }: Pick<BillRow, 'membershipId'>) =>
+  !membership || (membership.id === membershipId && membership.role === 'member') ? null : membership.id;
+
 export const raiseBill = async (tx: Tx, draft: BillDraft) => found((await raiseBills(tx, [draft]))[0]);
 
 /** Numbers, stores and sends up to a few hundred bills, and gives them in the order of their drafts. */
@@ -36,6 +41,7 @@ export async function raiseBills(tx: Tx, drafts: BillDraft[], mailAt = tx.now) {
     'Billed',
     bills.map((bill) => ({
       membershipId: bill.membershipId,
+      actorId: raiserOf(tx, bill),
       detail: `Bill ${bill.number}, ${spellMoney(bill.total, bill)}`,
     })),
   );
@@ -93,13 +99,20 @@ export async function storeBills(tx: Tx, drafts: BillDraft[]): Promise<BillRow[]
 
   await setLastBill(tx, { lastBill: books.lastBill + bills.length });
   await insertAll(db, 'bills', bills);
-  const opening = { kind: 'bill', on: today, actorId: tx.actor.membership?.id ?? null } as const;
   await insertAll(
     db,
     'entries',
-    bills.map(({ id, total, tax }) => ({ id, billId: id, amount: total, tax, ...opening })),
+    bills.map((bill) => ({
+      id: bill.id,
+      billId: bill.id,
+      kind: 'bill' as const,
+      amount: bill.total,
+      tax: bill.tax,
+      on: today,
+      actorId: raiserOf(tx, bill),
+    })),
   );
-  const rows = bills.map((bill) => ({ communityId: community.id, ...bill }));
+  const rows = bills.map((bill) => Object.assign(bill, { communityId: community.id }));
   hintAboutBills(tx, rows);
   return rows;
 }
@@ -113,7 +126,7 @@ const addLetterhead = prepared((db, row: { id: string; details: Letterhead }) =>
 
 async function keepLetterhead(tx: Tx, { address, taxName, taxNumber }: Omit<Letterhead, 'name'>) {
   const details = { name: tx.community.name, address, taxName, taxNumber };
-  const id = tx.keys.sign('letterhead', JSON.stringify(details));
+  const id = hash('sha256', JSON.stringify(details), 'base64url').slice(0, 22);
   await addLetterhead(tx, { id, details });
   return id;
 }
