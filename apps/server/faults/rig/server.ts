@@ -1,5 +1,4 @@
-import { keepHeapSmall } from '../../src/cli/serve';
-import { reportFailure, untilStopped, withApp } from '../../src/cli/with-app';
+import { keepHeapSmall, reportFailure, untilStopped, withApp } from '../../src/cli/with-app';
 import { serve } from '../../src/platform/serve';
 
 // `rollbook serve`, but with a stand-in for the gateways, which no setting can name.

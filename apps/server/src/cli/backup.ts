@@ -13,7 +13,7 @@ import { findInstallation } from '../app';
 import { PASSPHRASE_LENGTH } from '../platform/backup-settings';
 import { readSettings } from '../platform/settings';
 import { readNewPassword } from './read-password';
-import { keepHeapSmall } from './serve';
+import { keepHeapSmall } from './with-app';
 
 interface Options {
   encrypt?: boolean;

@@ -1,6 +1,7 @@
 import type { FailedJobs } from '@rollbook/contract/jobs';
 import type { Command } from 'commander';
 import { listFailedJobs, notFound, retryFailedJobs } from '#platform';
+import { performForServer } from '../platform/jobs/queue';
 import { withApp } from './with-app';
 
 const inWords = ({ name, count, failedAt, cause, retriesByItself }: FailedJobs) =>
@@ -29,4 +30,8 @@ export function addJobs(program: Command) {
         console.log(`${count === 1 ? '1 job' : `${count} jobs`} will be tried again.`);
       }),
     );
+  jobs
+    .command('perform', { hidden: true })
+    .argument('<id>')
+    .action((id: string) => withApp((runtime) => performForServer(runtime, id)));
 }

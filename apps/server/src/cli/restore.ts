@@ -15,8 +15,8 @@ import { diskFileStore } from '../adapters/disk';
 import { findInstallation } from '../app';
 import { readSettings } from '../platform/settings';
 import { ON_HOLD, spellInstant } from './confirm-restore';
+import { keepHeapSmall } from './with-app';
 import { readPassword } from './read-password';
-import { keepHeapSmall } from './serve';
 
 type Options = Partial<Record<'offSite' | 'replace' | 'list' | 'check' | 'showSecret', boolean>> & {
   copy?: string;

@@ -35,6 +35,8 @@ export interface Context<A extends Actor = Actor> extends Reader<A> {
   readonly adapters: Adapters;
   /** Aborts when the server is told to stop. A stop waits for the jobs in hand, so a long one watches this. */
   readonly stopping: AbortSignal;
+  /** Whether this process answers requests, which wait while it works. */
+  readonly isServing: boolean;
   /** `work` may run again after a deadlock, so it changes nothing but the database. */
   transaction<T>(work: (tx: Tx<A>) => Promise<T>): Promise<T>;
   within(community: Community): Context;

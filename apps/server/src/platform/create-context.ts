@@ -87,6 +87,9 @@ class OpenContext extends BaseContext implements Context {
   get stopping() {
     return this.moment.runtime.stopping.signal;
   }
+  get isServing() {
+    return this.moment.runtime.isServing;
+  }
 
   protected handle(scope: Scope) {
     const { database } = this.moment.runtime;

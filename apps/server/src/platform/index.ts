@@ -36,7 +36,7 @@ export type { IdentityProvider } from './identity-providers';
 export * from './ids';
 export { listFailedJobs, retryFailedJobs } from './jobs/failed';
 export { forgetJobsHolding } from './jobs/forget';
-export { giveWayToRequests, giveWayToUrgentJobs } from './jobs/give-way';
+export { giveWay } from './jobs/give-way';
 export { FinalFailure, job, recurringJob, retryDelay } from './jobs/job';
 export { letter } from './letter';
 export { topic } from './live/topic';

@@ -12,7 +12,8 @@ import type { Route } from './http/route';
 import type { AnyJob, Lane } from './jobs/job';
 import { forgetFailedJobs } from './jobs/failed';
 import type { Keys } from './keys';
-import { Hub } from './live/hub';
+import type { Hub } from './live/hub';
+import { relayedHub } from './live/relay';
 import type { Topic } from './live/topic';
 import { Mail } from './mail';
 import platformTables from './migrations/0001-platform';
@@ -50,6 +51,7 @@ export interface Runtime extends Wiring {
   provisions: Provision[];
   events: EventEmitter<{ jobDue: [lane?: Lane] }>;
   stopping: AbortController;
+  isServing: boolean;
   context(actor?: Actor, community?: Community | null): Context;
   close(): Promise<void>;
 }
@@ -71,18 +73,20 @@ export async function openRuntime(wiring: Wiring): Promise<Runtime> {
     throw error;
   });
 
+  const { hub, relaying } = relayedHub({ database, log: wiring.log }, () => runtime);
   const runtime: Runtime = {
     ...wiring,
     database,
     keys,
     mail: new Mail(wiring.adapters.connectMail),
-    hub: new Hub(database.engine, wiring.log),
+    hub,
     routes: features.flatMap(({ routes = [], section }) => routes.map((route) => ({ ...route, section }))),
-    jobs: features.flatMap(({ jobs = [] }) => jobs),
+    jobs: [relaying, ...features.flatMap(({ jobs = [] }) => jobs)],
     topics: features.flatMap(({ topics = [] }) => topics),
     provisions: features.flatMap(({ provides = [] }) => provides),
     events: new EventEmitter(),
     stopping: new AbortController(),
+    isServing: false,
     context: (actor = NOBODY, community = null) => createContext(runtime, actor, community),
     async close() {
       await runtime.hub.flush();

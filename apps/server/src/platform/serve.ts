@@ -41,7 +41,8 @@ export async function serve(runtime: Runtime, webRoot: string) {
   }
 
   try {
-    await runtime.hub.listenToOtherServers();
+    runtime.isServing = true;
+    await runtime.hub.listenToOtherServers(runtime.database.engine);
     await listen(http, PORT, HOST);
     if (monitor && METRICS_PORT) await listen(monitor, METRICS_PORT, METRICS_HOST, 'METRICS_');
   } catch (error) {

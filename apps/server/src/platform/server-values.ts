@@ -19,7 +19,11 @@ export async function writeServerValue({ db }: Tx, name: string, value: string) 
 }
 
 /** Sets a value that has never been set. Of two callers at once, one gets `true`. */
-export async function claimServerValue({ db }: Tx, name: string, value: string): Promise<boolean> {
+export async function claimServerValue(
+  { db }: Pick<Tx, 'db'>,
+  name: string,
+  value: string,
+): Promise<boolean> {
   const inserted = await db
     .insertInto('serverValues')
     .values({ name, value })

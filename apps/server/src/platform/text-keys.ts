@@ -22,11 +22,13 @@ const ASCII_WORD = /[a-z0-9]{1,40}/g;
 
 /** Text without case or accents. Both engines compare it as bytes, and so agree on order and on matches. */
 export const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(OPTIONAL_MARKS, '')
-    .replace(SPECIAL_LETTERS, (letter) => PLAIN_FORMS[letter] ?? letter);
+  IS_ASCII.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(OPTIONAL_MARKS, '')
+        .replace(SPECIAL_LETTERS, (letter) => PLAIN_FORMS[letter] ?? letter);
 
 /** The distinct words that text is found by. Chinese has no spaces, so each character is a word. */
 export const searchWords = (text: string) => [

@@ -115,6 +115,17 @@ test('a freed paid seat is offered for 48 hours, and a lapsed offer cannot be re
   ]);
 });
 
+test('holds that end at different times each free their seat at their own time', async () => {
+  const { id } = await publishEvent(guild, { capacity: 2, tickets: [ticketAt(5000)] });
+  await ada.call(events.register, { id });
+  await pass({ hours: 3 });
+  for (const one of [ben, cy, dee]) await one.call(events.register, { id });
+  await pass({ hours: 45 });
+  expect(await statuses(id)).toEqual(['cancelled', 'unpaid', 'offered', 'waitlisted']);
+  await pass({ hours: 3 });
+  expect(await statuses(id)).toEqual(['cancelled', 'cancelled', 'offered', 'offered']);
+});
+
 test('an offer ends when the event begins, none is made after, and at the end nobody is left waiting', async () => {
   const { id, plan } = await publishEvent(guild, { inHours: 5, capacity: 1, tickets: [ticketAt(5000)] });
   for (const one of [ada, ben, cy]) await one.call(events.register, { id });

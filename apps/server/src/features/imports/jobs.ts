@@ -1,17 +1,29 @@
 import { DAYS_TO_UNDO } from '@rollbook/contract/imports';
 import { deleteFiles } from '#features/files';
-import { job, later, newId, recurringJob, rowLimit, type Tx } from '#platform';
+import { job, later, newId, recurringJob, rowLimit, type Reader, type Tx } from '#platform';
 import { carryOn, importerOf } from './apply/advance';
 import { importKept } from './facts';
 import { rehearse } from './plan/rehearse';
 import type { ImportRow } from './tables';
 
 const ROWS_DROPPED_AT_ONCE = 2000;
+/** Below this, starting a process takes longer than the work. */
+const HEAVY = { people: 5000, bytes: 500_000 };
 
 export const UNDER_WAY = ['applying', 'undoing'] as const;
 export const UNAPPLIED = ['rehearsing', 'blocked', 'ready'] as const;
 
-export const rehearsing = job('rehearse an import', {}, async (ctx, { id }: { id: string }) => {
+async function isHeavy({ db }: Reader, { id }: { id: string }) {
+  const row = await db
+    .selectFrom('imports')
+    .leftJoin('files', 'files.id', 'fileId')
+    .select(['total', 'sizeBytes'])
+    .where('imports.id', '=', id)
+    .executeTakeFirst();
+  return row !== undefined && (row.total > HEAVY.people || (row.sizeBytes ?? 0) > HEAVY.bytes);
+}
+
+export const rehearsing = job('rehearse an import', { isHeavy }, async (ctx, { id }: { id: string }) => {
   // Each try is a round of its own, so one that follows a crash starts clean.
   const row = await ctx.transaction(async (tx) => {
     const waiting = tx.db
@@ -39,7 +51,7 @@ export const rehearsing = job('rehearse an import', {}, async (ctx, { id }: { id
   await rehearse(ctx.as(await importerOf(ctx, row.membershipId)), row, bytes);
 });
 
-export const carryingOn = job('apply or undo an import', {}, (ctx, { id }: { id: string }) =>
+export const carryingOn = job('apply or undo an import', { isHeavy }, (ctx, { id }: { id: string }) =>
   carryOn(ctx, id),
 );
 

@@ -1,6 +1,6 @@
 import { readValues } from '#features/members';
 import { CARRIED_OVER } from '#features/payments';
-import { groupBy, unindexed, type Reader } from '#platform';
+import { groupBy, prepared, unindexed, type Reader } from '#platform';
 import type { Surroundings } from './surroundings';
 
 type Around = Pick<Surroundings, 'fields' | 'categories' | 'chapters'>;
@@ -8,35 +8,41 @@ type Around = Pick<Surroundings, 'fields' | 'categories' | 'chapters'>;
 export type Listed = Awaited<ReturnType<typeof readListed>>[number];
 export type Known = Awaited<ReturnType<typeof readKnown>>[number];
 
-const byPerson = async <Row extends { membershipId: string }>(query: { execute: () => Promise<Row[]> }) => {
-  const rows = groupBy(await query.execute(), ({ membershipId }) => membershipId);
+const byPerson = async <Row extends { membershipId: string }>(reading: Promise<Row[]>) => {
+  const rows = groupBy(await reading, ({ membershipId }) => membershipId);
   return (id: string): Row[] => rows.get(id) ?? [];
 };
 
+type People = Record<'ids', string[]>;
+
+const readPeople = prepared((db, { ids }: People) =>
+  db
+    .selectFrom('memberships')
+    .select(['id', 'stage', 'suspended', 'departure', 'number', 'name', 'email'])
+    .select(['phone', 'address', 'categoryId', 'chapterId', 'joinedOn', 'expiresOn'])
+    .where('id', 'in', ids),
+);
+const readNotes = prepared((db, { ids }: People) =>
+  db
+    .selectFrom('notes')
+    .select(['membershipId', 'text'])
+    .where('membershipId', 'in', ids)
+    .orderBy('membershipId')
+    .orderBy('id'),
+);
+const readOptOuts = prepared((db, { ids }: People) =>
+  db
+    .selectFrom('optOuts')
+    .select(['membershipId', 'kind'])
+    .where('membershipId', 'in', ids)
+    .where('channel', '=', 'email'),
+);
+
 /** All that an export says of these people, of whom there is at least one. */
 export async function readListed(ctx: Reader, { fields, categories, chapters }: Around, ids: string[]) {
-  const { db } = ctx;
-  const people = await db
-    .selectFrom('memberships')
-    .select(['id', 'userId', 'role', 'stage', 'suspended', 'departure', 'erased', 'number', 'name', 'email'])
-    .select(['phone', 'address', 'categoryId', 'chapterId', 'joinedOn', 'expiresOn'])
-    .where('id', 'in', ids)
-    .execute();
-  const notesOf = await byPerson(
-    db
-      .selectFrom('notes')
-      .select(['membershipId', 'text'])
-      .where('membershipId', 'in', ids)
-      .orderBy('membershipId')
-      .orderBy('id'),
-  );
-  const optOutsOf = await byPerson(
-    db
-      .selectFrom('optOuts')
-      .select(['membershipId', 'kind'])
-      .where('membershipId', 'in', ids)
-      .where('channel', '=', 'email'),
-  );
+  const people = await readPeople(ctx, { ids });
+  const notesOf = await byPerson(readNotes(ctx, { ids }));
+  const optOutsOf = await byPerson(readOptOuts(ctx, { ids }));
   const valuesOf = await readValues(ctx, fields, ids);
   const names = new Map<string | null, string>(
     [...categories, ...chapters].map(({ id, name }) => [id, name]),
@@ -56,32 +62,47 @@ export async function readListed(ctx: Reader, { fields, categories, chapters }: 
 export async function readKnown(ctx: Reader, around: Around, ids: string[]) {
   if (ids.length === 0) return [];
   const { db } = ctx;
+  const accountsOf = await byPerson(
+    db
+      .selectFrom('memberships')
+      .select(['id as membershipId', 'userId', 'role', 'erased'])
+      .where('id', 'in', ids)
+      .execute(),
+  );
   const termsOf = await byPerson(
     db
       .selectFrom('terms')
       .select(['id', 'membershipId', 'categoryId', 'startsOn', 'endsOn', 'graceEndsOn'])
       .where('membershipId', 'in', ids)
-      .orderBy('startsOn'),
+      .orderBy('startsOn')
+      .execute(),
   );
   const billsOf = await byPerson(
     db
       .selectFrom('bills')
       .select(['membershipId', 'subjectId'])
       .where('membershipId', 'in', ids)
-      .where((eb) => eb('subjectId', '=', CARRIED_OVER).or(unindexed('state'), '=', 'open')),
+      .where((eb) => eb('subjectId', '=', CARRIED_OVER).or(unindexed('state'), '=', 'open'))
+      .execute(),
   );
   const creditsOf = await byPerson(
     db
       .selectFrom('credits')
       .select('membershipId')
       .where('membershipId', 'in', ids)
-      .where('sourceId', '=', CARRIED_OVER),
+      .where('sourceId', '=', CARRIED_OVER)
+      .execute(),
   );
-  return (await readListed(ctx, around, ids)).map((person) => ({
-    ...person,
-    hasCarriedCredits: creditsOf(person.id).length > 0,
-    terms: termsOf(person.id),
-    isBilled: billsOf(person.id).length > 0,
-    hasCarriedBalance: billsOf(person.id).some(({ subjectId }) => subjectId === CARRIED_OVER),
-  }));
+  return (await readListed(ctx, around, ids)).flatMap((person) =>
+    accountsOf(person.id).map(({ userId, role, erased }) => ({
+      ...person,
+      userId,
+      role,
+      erased,
+      hasCarriedCredits: creditsOf(person.id).length > 0,
+      terms: termsOf(person.id),
+      isBilled: billsOf(person.id).length > 0,
+      hasCarriedBalance: billsOf(person.id).some(({ subjectId }) => subjectId === CARRIED_OVER),
+    })),
+  );
 }

@@ -15,7 +15,7 @@ import {
 } from '#platform';
 import { logActivity } from './activity-log';
 
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 250;
 const FORMATS = {
   csv: { write: toCsv, mime: 'text/csv; charset=utf-8' },
   xlsx: { write: toXlsx, mime: XLSX_MIME },

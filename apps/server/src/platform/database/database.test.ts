@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { testServer, times } from '#test';
+import { onPostgres, testServer, times } from '#test';
 import { features } from '../../app';
 import { openRuntime } from '../runtime';
 import { migration } from './migrate';
@@ -75,6 +75,10 @@ test('transactions that run together fail alone, and a read sees only what is co
   );
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(await namesIn(community)).toEqual(['a', 'c']);
+});
+
+test.skipIf(onPostgres)('nothing is written outside a transaction', async () => {
+  await expect(addChapter(guild.context(), 'stray')).rejects.toThrow('read-only');
 });
 
 describe('migrations', () => {

@@ -25,10 +25,12 @@ export interface Engine {
   afterMigrating?: () => void;
   read: Run;
   transaction<T>(work: (run: Run) => Promise<T>): Promise<T>;
-  /** Passes small messages to the other servers on this database. */
-  broadcast(messages: readonly unknown[]): Promise<void>;
-  /** `onGap` is called when messages may have been missed. */
-  listen(onMessages: (messages: unknown[]) => void, onGap: () => void): Promise<void>;
+  /** Passes small messages to the other processes on this database, where the database can. */
+  channel?: {
+    broadcast: (messages: readonly unknown[]) => Promise<void>;
+    /** `onGap` is called when messages may have been missed. */
+    listen: (onMessages: (messages: unknown[]) => void, onGap: () => void) => Promise<void>;
+  };
   close(): Promise<void>;
 }
 

@@ -4,7 +4,7 @@ import type { Db } from './database';
 import { prepared } from './prepared';
 
 /** Few enough for any table to stay under the limit on parameters, and few sizes, so that few statements are built. */
-const ROWS_A_STATEMENT = [50, 10, 1];
+const ROWS_A_STATEMENT = [500, 50, 10, 1];
 
 function inserterFor(table: keyof Tables, columns: string[]) {
   return prepared((db, { cells }: { cells: string[] }) => {

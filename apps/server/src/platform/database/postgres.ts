@@ -74,8 +74,10 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     migrationLockSql: `select pg_advisory_xact_lock(hashtext('rollbook migrations'))`,
     read: runnerFor(pool),
     transaction,
-    broadcast: (messages) => channel.broadcast(messages),
-    listen: (onMessages, onGap) => channel.listen(onMessages, onGap),
+    channel: {
+      broadcast: (messages) => channel.broadcast(messages),
+      listen: (onMessages, onGap) => channel.listen(onMessages, onGap),
+    },
     async close() {
       await channel.close();
       await pool.end();

@@ -70,8 +70,6 @@ export function openSqlite(folder: string, log: Logger): Engine {
     afterMigrating: () => fixStatistics(writing),
     read: (sql, parameters) => snapshots[writer.isWriting ? 'during' : 'between'].read(sql, parameters),
     transaction: (work) => writer.transaction(() => work(write)),
-    broadcast: () => Promise.resolve(),
-    listen: () => Promise.resolve(),
     async close() {
       await writer.idle();
       await checkpoints.close();

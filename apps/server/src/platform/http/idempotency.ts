@@ -1,6 +1,7 @@
 import type { Operation } from '@rollbook/contract/operation';
 import { later } from '../clock';
 import type { Reader, Tx } from '../context';
+import { prepared } from '../database/prepared';
 import { recurringJob } from '../jobs/job';
 import { Refusal } from '../refusal';
 import type { RequestContext } from './route';

@@ -19,10 +19,11 @@ export interface AnyJob {
   name: string;
   everyMinutes?: number;
   insistent?: boolean;
+  isHeavy?(ctx: Context, payload: object): Promise<boolean>;
   run(ctx: Context, payload: object): Promise<void>;
 }
 
-interface JobOptions {
+interface JobOptions<Payload> {
   /** Someone is waiting for it. It has a lane of its own, so no bulk work delays it. */
   urgent?: boolean;
   /** It waits on an outside service for long. It has a lane of its own, so it delays nothing else. */
@@ -33,12 +34,14 @@ interface JobOptions {
   global?: boolean;
   /** It keeps a promise, such as an erasure, so once out of tries it is tried daily and never forgotten. */
   insistent?: boolean;
+  /** It would keep the server busy for many seconds, so it runs in a process of its own. */
+  isHeavy?: (ctx: Context, payload: Payload) => Promise<boolean>;
 }
 
 /** Work for after the transaction. It is tried up to four times, and must be safe to run twice. */
 export function job<Payload extends object>(
   name: string,
-  options: JobOptions,
+  options: JobOptions<Payload>,
   run: (ctx: Context, payload: Payload) => Promise<void>,
 ) {
   async function enqueueAll(tx: Tx, payloads: Payload[], runAt = tx.now) {
@@ -53,7 +56,7 @@ export function job<Payload extends object>(
     if (runAt <= tx.now) tx.wakeWorker(lane);
   }
   const enqueue = (tx: Tx, payload: Payload, runAt?: string) => enqueueAll(tx, [payload], runAt);
-  return { name, insistent: options.insistent, run, enqueue, enqueueAll };
+  return { name, insistent: options.insistent, isHeavy: options.isHeavy, run, enqueue, enqueueAll };
 }
 
 /** Runs on one server at a time, outside any community. */

@@ -32,6 +32,20 @@ test('a job exists only if its transaction commits, and runs once, in its commun
   expect(runs.sort()).toEqual(await times(10, (n) => [guild.id, n]));
 });
 
+test('a heavy job is handed to another process, and is tried again if that dies', async () => {
+  const [here, handed] = [[], []];
+  const isHeavy = async (_, { rows }) => rows > 10;
+  const sort = register('sort', { isHeavy }, async (_, { rows }) => void here.push(rows));
+  server.runtime.adapters.runOwnCommand = async (words) => {
+    if (words[0] === 'jobs' && handed.push(words) === 1) throw new Error('Killed');
+  };
+  await guild.transaction((tx) => sort.enqueueAll(tx, [{ rows: 1 }, { rows: 99 }]));
+  await runForADay();
+  server.runtime.adapters.runOwnCommand = undefined;
+  expect(here).toEqual([1]);
+  expect(handed).toEqual([['jobs', 'perform', expect.any(String)], handed[0]]);
+});
+
 test('a job that keeps failing gets one try and three retries', async () => {
   let tries = 0;
   const doomed = register('doomed', {}, () => Promise.reject(new Error(`Try ${++tries}`)));

@@ -63,6 +63,23 @@ export async function claimJob(runtime: Runtime, lane: Lane): Promise<JobRow | u
   );
 }
 
+async function perform(runtime: Runtime, { id, name, forCommunity, payload }: JobRow) {
+  const job = runtime.jobs.find((known) => known.name === name);
+  if (!job) throw new FinalFailure('No such job');
+  const community = forCommunity ? await runtime.loadCommunity(runtime.context(), 'id', forCommunity) : null;
+  const ctx = runtime.context(undefined, community);
+  const { runOwnCommand } = ctx.adapters;
+  if (runOwnCommand && ctx.isServing && (await job.isHeavy?.(ctx, payload)))
+    await runOwnCommand(['jobs', 'perform', id], ctx.stopping);
+  else await job.run(ctx, payload);
+}
+
+/** Does a heavy job for the server, which keeps its lease and notes how it ended. */
+export async function performForServer(runtime: Runtime, id: string) {
+  const claimed = runtime.context().db.selectFrom('jobs').selectAll().where('id', '=', id);
+  await perform(runtime, await claimed.executeTakeFirstOrThrow());
+}
+
 export async function runJob(runtime: Runtime, row: JobRow) {
   const job = runtime.jobs.find(({ name }) => name === row.name);
   const nextRound = job?.everyMinutes ? job.everyMinutes * 60 : undefined;
@@ -78,13 +95,9 @@ export async function runJob(runtime: Runtime, row: JobRow) {
 
   try {
     try {
-      if (!job) throw new FinalFailure('No such job');
       if (row.attempts > MOST_CLAIMS && !nextRound)
         throw new FinalFailure('Its server stopped each time that it ran');
-      const community = row.forCommunity
-        ? await runtime.loadCommunity(runtime.context(), 'id', row.forCommunity)
-        : null;
-      await job.run(runtime.context(undefined, community), row.payload);
+      await perform(runtime, row);
     } finally {
       clearInterval(lease);
       await renewing;

@@ -20,7 +20,7 @@ interface Hint {
   topic: string;
   ids: string[];
 }
-type Signal = Hint | { disconnect: string };
+export type Signal = Hint | { disconnect: string };
 
 /** Sockets in named groups. */
 class Groups {
@@ -53,15 +53,15 @@ export class Hub {
   #timer: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly engine: Engine,
+    private readonly broadcast: (signals: Signal[]) => Promise<void>,
     private readonly log: Logger,
   ) {}
 
-  listenToOtherServers() {
-    return this.engine.listen(
-      (signals) => this.#deliver(signals as Signal[]),
+  async listenToOtherServers({ channel }: Engine) {
+    await channel?.listen(
+      (signals) => this.deliver(signals as Signal[]),
       // An app that reconnects fetches again, which makes up for whatever was missed.
-      () => this.#deliver(this.byUser.names().map((disconnect) => ({ disconnect }))),
+      () => this.deliver(this.byUser.names().map((disconnect) => ({ disconnect }))),
     );
   }
 
@@ -74,7 +74,7 @@ export class Hub {
   }
 
   disconnect(userId: string) {
-    this.#deliver([{ disconnect: userId }]);
+    this.deliver([{ disconnect: userId }]);
     this.#disconnects.add(userId);
     this.#flushSoon();
   }
@@ -87,17 +87,17 @@ export class Hub {
     this.#hints.clear();
     this.#disconnects.clear();
     if (signals.length === 0) return;
-    this.#deliver(hints);
-    await this.engine
-      .broadcast(signals)
-      .catch((error: unknown) => this.log.warn({ err: error }, 'Hints did not reach the other servers'));
+    this.deliver(hints);
+    await this.broadcast(signals).catch((error: unknown) =>
+      this.log.warn({ err: error }, 'Hints did not reach the other servers'),
+    );
   }
 
   #flushSoon() {
     this.#timer ??= setTimeout(() => void this.flush(), COALESCE_MS);
   }
 
-  #deliver(signals: Signal[]) {
+  deliver(signals: Signal[]) {
     for (const signal of signals) {
       if ('disconnect' in signal) {
         for (const socket of this.byUser.get(signal.disconnect)) socket.close(CLOSE_TO_RECONNECT);

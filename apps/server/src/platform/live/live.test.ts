@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { members, memberTopics } from '@rollbook/contract/members';
 import { expect, test } from 'vitest';
 import { onPostgres, testServer, times } from '#test';
+import { openApp } from '../../app';
 
 const server = await testServer();
 const twin = onPostgres && (await testServer({ environment: server.environment }));
@@ -16,6 +17,16 @@ test("a hint goes out after commit, to its own community's listeners, and bursts
   await rival.transaction(async (tx) => tx.hint('roll', 'theirs'));
   await guild.transaction(async (tx) => ['a', 'b', 'a'].forEach((id) => tx.hint('roll', id)));
   await expect.poll(hints).toEqual([{ type: 'hint', topic: 'roll', ids: ['a', 'b'] }]);
+});
+
+test('a command that ends someone’s access closes their socket on the server', async () => {
+  const clerk = await guild.staff('membership');
+  const { closed } = await clerk.listen('roll');
+  const command = await openApp(server.runtime.settings, { clock: server.clock.read });
+  await command.context().transaction(async (tx) => tx.disconnect(clerk.userId));
+  await command.close();
+  await server.runJobs();
+  expect(await closed).toBe(1012);
 });
 
 test('each topic has its access rule', async () => {

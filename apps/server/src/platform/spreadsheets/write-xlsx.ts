@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { remembered } from '../remembered';
 import { toZip } from '../zip';
 import type { Batches, Cell } from './cells';
 
@@ -54,26 +55,30 @@ const escape = (text: string) =>
 
 const NEEDS_CARE = /[^ -\ufffd]|[\x7f-\x9f&<>_]|^\s|\s$/;
 
-const textXml = (text: string) =>
-  NEEDS_CARE.test(text) ? `<t xml:space="preserve">${escape(text)}</t>` : `<t>${text}</t>`;
+const textCell = (style: number) => {
+  const start = `<c s="${style}" t="inlineStr"><is><t`;
+  const [plain, careful] = [`${start}>`, `${start} xml:space="preserve">`];
+  return (text: string) => (NEEDS_CARE.test(text) ? careful + escape(text) : plain + text) + '</t></is></c>';
+};
+const [headerXml, textXml] = [textCell(AS_HEADER), textCell(AS_TEXT)];
 
-const columnName = (index: number): string =>
-  (index >= 26 ? columnName(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+const dayXml = remembered((day: string) =>
+  day < FIRST_DAY
+    ? textXml(day)
+    : `<c s="${AS_DATE}"><v>${DAY_OF_1970 + Date.parse(day) / 86_400_000}</v></c>`,
+);
 
-function cellXml(cell: Cell, column: number, line: number) {
-  if (!cell) return '';
-  const start = `<c r="${columnName(column)}${line}"`;
-  if (typeof cell !== 'string' && 'decimal' in cell) return `${start}><v>${cell.decimal}</v></c>`;
-  if (typeof cell !== 'string' && cell.day >= FIRST_DAY)
-    return `${start} s="${AS_DATE}"><v>${DAY_OF_1970 + Date.parse(cell.day) / 86_400_000}</v></c>`;
-  const text = textXml(typeof cell === 'string' ? cell : cell.day);
-  return `${start} s="${line === 1 ? AS_HEADER : AS_TEXT}" t="inlineStr"><is>${text}</is></c>`;
+/** A cell with no address follows the one before it. */
+function cellXml(cell: Cell, line: number) {
+  if (!cell) return '<c/>';
+  if (typeof cell === 'string') return line === 1 ? headerXml(cell) : textXml(cell);
+  return 'day' in cell ? dayXml(cell.day) : `<c><v>${cell.decimal}</v></c>`;
 }
 
 async function* sheetXml(batches: Batches) {
   let line = 0;
   const rowXml = (row: Cell[]) =>
-    `<row r="${++line}">${row.map((cell, column) => cellXml(cell, column, line)).join('')}</row>`;
+    `<row r="${++line}">${row.map((cell) => cellXml(cell, line)).join('')}</row>`;
   yield SHEET_START;
   for await (const rows of batches) yield rows.map(rowXml).join('');
   yield '</sheetData></worksheet>';

@@ -3,16 +3,7 @@ import { EVERY_INBOX } from '@rollbook/contract/notifications';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { loadMember } from '#features/members';
 import { listForEach, obstacleTo } from '#features/notifications';
-import {
-  forbidden,
-  giveWayToUrgentJobs,
-  hasDuty,
-  job,
-  Refusal,
-  rowLimit,
-  type Reader,
-  type Tx,
-} from '#platform';
+import { forbidden, giveWay, hasDuty, job, Refusal, rowLimit, type Reader, type Tx } from '#platform';
 import { isTargeted, stretchAfter } from '../audience';
 import { updateAnnouncement } from '../commands/update-announcement';
 import { mergeEachName } from '../merge';
@@ -100,7 +91,7 @@ export const queueRecipients = job('queue announcement', {}, async (ctx, { id }:
   if (!target || reachedId === null) return;
   try {
     const targeted = await isTargeted(ctx.as(await senderOf(ctx, authorId, target)), target);
-    for (let next: string | null = reachedId; next !== null; await giveWayToUrgentJobs(ctx)) {
+    for (let next: string | null = reachedId; next !== null; await giveWay(ctx)) {
       const afterId: string = next;
       next = await ctx.transaction((tx) => queueStretch(tx, id, afterId, targeted));
     }

@@ -1,11 +1,11 @@
 import { loadMember } from '#features/members';
-import { brokeConstraint, found, giveWayToRequests, type Context, type Member, type Reader } from '#platform';
-import { applyRows } from './apply';
+import { brokeConstraint, found, giveWay, type Context, type Member, type Reader } from '#platform';
+import { applyRows, STEP } from './apply';
 import { keep, KEPT, undoRows } from './undo';
 
-/** A batch is sized to take about this long before its commit. */
-const BATCH_MS = 70;
-const BATCH_ROWS = { least: 100, most: 1000 };
+/** A batch is sized to take about this long before its commit. In the server, reads wait for it too. */
+const BATCH_MS = { inServer: 70, apart: 400 };
+const BATCH_ROWS = { least: 100, most: 2000 };
 
 /** Whoever started an import, as if they still could: once begun, it finishes even if they lose their duty. */
 export async function importerOf(ctx: Reader, id: string): Promise<Member> {
@@ -28,7 +28,7 @@ function advance(ctx: Context<Member>, id: string, size: number, { skip = false 
     const done = Math.min(total, row.done + size);
     // An undo goes backward, so that the bills it removes are always the newest.
     const [from, to] = state === 'applying' ? [row.done, done] : [total - done, total - row.done];
-    const staged = tx.db.selectFrom('importRows').selectAll().where('round', '=', row.round);
+    const staged = tx.db.selectFrom('importRows').select(STEP).where('round', '=', row.round);
     const rows = await staged
       .where('position', '>=', from)
       .where('position', '<', to)
@@ -45,7 +45,8 @@ function advance(ctx: Context<Member>, id: string, size: number, { skip = false 
       .set({ done, kept, state: done < total ? state : ended })
       .where('id', '=', id)
       .execute();
-    const fitting = Math.ceil((size * BATCH_MS) / (performance.now() - startedAt) / 50) * 50;
+    const allowedMs = ctx.isServing ? BATCH_MS.inServer : BATCH_MS.apart;
+    const fitting = Math.ceil((size * allowedMs) / (performance.now() - startedAt) / 50) * 50;
     return done < total ? Math.min(BATCH_ROWS.most, size * 2, Math.max(BATCH_ROWS.least, fitting)) : 0;
   });
 }
@@ -59,7 +60,7 @@ export async function carryOn(outside: Context, id: string) {
     .executeTakeFirst();
   if (!row) return;
   const ctx = outside.as(await importerOf(outside, row.membershipId));
-  for (let size = BATCH_ROWS.least; size > 0; await giveWayToRequests()) {
+  for (let size = BATCH_ROWS.least; size > 0; await giveWay(ctx)) {
     try {
       size = await advance(ctx, id, size);
     } catch (error) {

@@ -5,6 +5,10 @@ import { surroundingsOf } from '../surroundings';
 import type { ImportRow, StagedRow } from '../tables';
 import { writePeople, type Before } from './write-people';
 
+/** What applying and undoing need of a staged row. */
+export const STEP = ['round', 'position', 'outcome', 'membershipId', 'person', 'before'] as const;
+export type Step = Pick<StagedRow, (typeof STEP)[number]>;
+
 const keepBefore = prepared((db, { before, ...key }: { round: string; position: number; before: Before }) =>
   db
     .updateTable('importRows')
@@ -13,7 +17,7 @@ const keepBefore = prepared((db, { before, ...key }: { round: string; position: 
     .where('position', '=', key.position),
 );
 
-export async function lockPeople({ db }: Tx, rows: StagedRow[]) {
+export async function lockPeople({ db }: Tx, rows: Step[]) {
   const ids = rows.flatMap(({ membershipId }) => membershipId ?? []);
   if (ids.length > 0)
     await db
@@ -27,7 +31,7 @@ export async function lockPeople({ db }: Tx, rows: StagedRow[]) {
 }
 
 /** Each plan is made again from the record as it is now, so whatever has happened since the rehearsal is kept. */
-export async function applyRows(tx: Tx<Member>, { settings, round }: ImportRow, rows: StagedRow[]) {
+export async function applyRows(tx: Tx<Member>, { settings, round }: ImportRow, rows: Step[]) {
   const around = await surroundingsOf(tx, tx.actor);
   const matchedIds = await lockPeople(
     tx,

@@ -2,11 +2,10 @@ import { takeBackCredits } from '#features/credits';
 import { withdrawCarriedBills } from '#features/dues';
 import { CARRIED_OVER } from '#features/payments';
 import { deleteMemberships, followTerms, logActivity, saveValues, updateMembership } from '#features/members';
-import { insertAll, type Member, type Tx } from '#platform';
+import { groupBy, insertAll, type Member, type Tx } from '#platform';
 import { readKnown, type Known } from '../records';
 import { surroundingsOf, type Surroundings } from '../surroundings';
-import type { StagedRow } from '../tables';
-import { lockPeople } from './apply';
+import { lockPeople, type Step } from './apply';
 import { IMPORTED, type Before, type Stored } from './write-people';
 
 export const KEPT = {
@@ -19,7 +18,7 @@ export const KEPT = {
 };
 const HARMLESS = ['Invited', 'Invitation withdrawn', 'Import undone'];
 
-export const keep = ({ db }: Tx, { round, position }: StagedRow, keptBecause: string) =>
+export const keep = ({ db }: Tx, { round, position }: Step, keptBecause: string) =>
   db
     .updateTable('importRows')
     .set({ keptBecause })
@@ -27,7 +26,7 @@ export const keep = ({ db }: Tx, { round, position }: StagedRow, keptBecause: st
     .execute();
 
 /** Takes back what these rows did, and says how many people it left, wholly or in part. */
-export async function undoRows(tx: Tx<Member>, all: StagedRow[]) {
+export async function undoRows(tx: Tx<Member>, all: Step[]) {
   const rows = all.filter(({ outcome, before }) => outcome === 'created' || before);
   const around = await surroundingsOf(tx, tx.actor);
   const records = new Map(
@@ -69,7 +68,7 @@ export async function undoRows(tx: Tx<Member>, all: StagedRow[]) {
   return reasons.size;
 }
 
-async function reasonsToKeep({ db }: Tx, people: { row: StagedRow; known: Known }[]) {
+async function reasonsToKeep({ db }: Tx, people: { row: Step; known: Known }[]) {
   const reasons = new Map<string, string>();
   if (people.length === 0) return reasons;
   const ids = people.map(({ known }) => known.id);
@@ -78,8 +77,9 @@ async function reasonsToKeep({ db }: Tx, people: { row: StagedRow; known: Known 
     .select(['membershipId', 'action'])
     .where('membershipId', 'in', ids)
     .execute();
+  const logs = groupBy(log, ({ membershipId }) => membershipId);
   for (const { row, known } of people) {
-    const actions = log.filter(({ membershipId }) => membershipId === known.id).map(({ action }) => action);
+    const actions = logs.get(known.id)?.map(({ action }) => action) ?? [];
     const count = (wanted: string) => actions.filter((action) => action === wanted).length;
     const isEdited =
       actions.some((action) => action !== IMPORTED && !HARMLESS.includes(action)) ||

@@ -11,7 +11,7 @@ import type { Updateable } from 'kysely';
 import { fold, insertAll, newId, Refusal, type Context, type Member, type Tables, type Tx } from '#platform';
 import { Fault, merge, type Person } from '../read/person';
 import { readList } from '../read/read-list';
-import type { KeptRow } from '../read/rows-by-person';
+import { cellsOf, type KeptRow } from '../read/rows-by-person';
 import { readKnown } from '../records';
 import { surroundingsOf, type Surroundings } from '../surroundings';
 import type { ImportRow, StagedRow } from '../tables';
@@ -19,7 +19,7 @@ import { changesOf } from './describe';
 import { matcher } from './match';
 import { NOBODY, obstacleTo, planFor, type Plan } from './plan';
 
-const PEOPLE_AT_ONCE = 250;
+const PEOPLE_AT_ONCE = 500;
 
 type List = Awaited<ReturnType<typeof readList>>;
 type Verdict = Omit<StagedRow, 'communityId' | 'round' | 'position' | 'before' | 'keptBecause'>;
@@ -81,7 +81,6 @@ async function stage(ctx: Context, row: ImportRow, list: List, around: Surroundi
 
 function judging(ctx: Context, list: List, settings: ImportSettings, around: Surroundings, tally: Tally) {
   const match = matcher(ctx, list.people.hasNumber);
-  const cellsOf = ({ json }: KeptRow) => JSON.parse(json) as string[];
 
   return async (groups: KeptRow[][]) => {
     const verdicts: Verdict[] = [];

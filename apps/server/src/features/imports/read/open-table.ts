@@ -8,6 +8,7 @@ const ROWS_ABOVE_A_HEADER = 50;
 const COUNT_AHEAD_AT = 110_000;
 const SECRET = /(^|[^a-z])(pass(word|wd|wort)?|pwd)($|[^a-z])/i;
 const MEANS_NOTHING = /^(-+|—|–|#?[Nn]\/[Aa]|NULL|\\N|0000-00-00( 00:00:00)?)$/;
+const IS_TIDY = /^[!-~]([\n -~]*[!-~])?$/;
 const SAVE_AGAIN = 'Save the list as .xlsx or CSV.';
 const UNREADABLE: Record<string, string> = {
   pdf: 'This is a PDF.',
@@ -24,6 +25,7 @@ const tooMany = (what: 'rows' | 'columns') =>
   invalid({ file: `Too many ${what} (max ${IMPORT_LIMITS[what].toLocaleString('en')})` });
 
 function tidy(cell: string) {
+  if (IS_TIDY.test(cell)) return MEANS_NOTHING.test(cell) ? '' : cell;
   const text = cell
     .replace(/\r\n?/g, '\n')
     .replace(/[\0\u200b]/g, '')

@@ -46,7 +46,7 @@ const SUMS_UP = /^(grand |sub-?)?totals?( members)?[:\d ]*$/i;
 const NO_ADDRESS = /^[-–—?.\s(]*(0|n\/?a|none|nil|null|unknown|no( e-?mail)?( address)?)?[.)]*$/i;
 const LONGEST_NOTE = 20_000;
 
-const oneLine = (text: string | undefined) => text?.replace(/\s+/g, ' ');
+const oneLine = (text: string | undefined) => text?.replace(/\s\s+|[^\S ]/g, ' ');
 const addressIn = (text = '') =>
   NO_ADDRESS.test(text) ? undefined : text.replace(/^mailto:|^[^<]*<|>$|[;,.]$/gi, '').toLowerCase();
 const quoted = (text: string) => `"${text.length > 60 ? `${text.slice(0, 60).toWellFormed()}…` : text}"`;

@@ -8,10 +8,15 @@ type Identity = Pick<Person, 'name' | 'email' | 'number' | 'phone' | 'address'>;
 /** Cells are kept as one string a row, which takes a fraction of the memory. */
 export interface KeptRow {
   line: number;
-  json: string;
+  text: string;
   /** The earlier row whose number it has, if that is someone else's. */
   clashesWith?: number;
 }
+
+/** No cell holds it. */
+const BETWEEN_CELLS = '\0';
+
+export const cellsOf = ({ text }: KeptRow) => text.split(BETWEEN_CELLS);
 
 interface Group {
   number: string | undefined;
@@ -32,7 +37,7 @@ export class RowsByPerson {
     rowKey?: string,
   ) {
     const name = fold(who.name ?? '');
-    const row: KeptRow = { line, json: JSON.stringify(cells) };
+    const row: KeptRow = { line, text: cells.join(BETWEEN_CELLS) };
     // With no address to tell namesakes apart, anything else that does is used.
     let key = number
       ? `#${number}`
