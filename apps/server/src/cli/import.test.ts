@@ -82,13 +82,13 @@ test('the server has a long list imported by a process of its own, and open scre
     password: PASSWORD,
   });
   const owner = clientOf(site.url, { token: () => accessToken, slug: 'guild' });
-  const { hints } = await owner.listen(memberTopics.roll);
 
   const rows = Array.from({ length: 5100 }, (_, index) => `Member ${index},2999-01-01,${'x'.repeat(100)}`);
   const file = { name: 'long.csv', bytes: ['Name,Expires,Notes', ...rows].join('\n') };
   const { id } = await owner.call(imports.upload, { file });
   const state = async () => (await owner.call(imports.get, { id })).state;
   await expect.poll(state, PATIENTLY).toBe('ready');
+  const { hints } = await owner.listen(memberTopics.roll);
   await owner.call(imports.apply, { id });
   await expect.poll(state, PATIENTLY).toBe('applied');
   expect(await owner.call(roll.count, { q: 'member' })).toEqual({ count: 5100 });

@@ -2,10 +2,11 @@ import { PostgresAdapter, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { Refusal } from '../refusal';
+import { remembered } from '../remembered';
 import { postgresTriggers } from './change-log';
 import { DatabaseOutage, encodeJson, UnknownOutcome, type Engine, type Run } from './engine';
-import { toCamelCase } from './names';
 import { PostgresChannel } from './postgres-channel';
+import { rowMaker } from './rows';
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
@@ -93,6 +94,7 @@ function explain(error: unknown, Outage = DatabaseOutage): never {
 }
 
 const statementNames = new Map<string, string>();
+const makerFor = remembered((columns: string) => rowMaker(columns.split('\0').map((name) => ({ name }))));
 
 export function runnerFor(client: pg.Pool | pg.ClientBase): Run {
   return async (text, parameters) => {
@@ -107,9 +109,7 @@ export function runnerFor(client: pg.Pool | pg.ClientBase): Run {
       })
       .catch(explain);
     return {
-      rows: rows.map((row) =>
-        Object.fromEntries(fields.map(({ name }, index) => [toCamelCase(name), row[index]])),
-      ),
+      rows: rows.length > 0 ? rows.map(makerFor(fields.map(({ name }) => name).join('\0'))) : [],
       numAffectedRows: BigInt(rowCount ?? 0),
     };
   };

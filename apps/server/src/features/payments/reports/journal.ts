@@ -5,9 +5,9 @@ import type { Input } from '@rollbook/contract/operation';
 import { ENTRY_NAMES } from '@rollbook/contract/payments';
 import { sendTable } from '#features/members';
 import {
-  everyPage,
-  readPage,
+  everyBatch,
   remembered,
+  unindexed,
   type Cell,
   type Member,
   type Reader,
@@ -67,16 +67,11 @@ async function* rowsOf(ctx: Reader, { from, to, format }: Request, settings: Mon
     .innerJoin('bills', 'bills.id', 'entries.billId')
     .select(['entries.id', 'kind', 'amount', 'entries.tax', 'on', 'method'])
     .select(['number', 'payerName', 'purpose', 'title', 'currency', 'coversFrom', 'coversTo'])
-    .where('on', '<=', to);
-  const pageAfter = (after: string | undefined) =>
-    readPage(
-      after ? entries : entries.where('on', '>=', from),
-      { limit: 500, after },
-      { order: ['on', 'entries.id'] },
-    );
+    .where((eb) => eb.between('on', from, to))
+    .$if(settings.basis === 'cash', (all) => all.where(unindexed('method'), 'is not', null));
 
   yield [[...header, 'Service From', 'Service To']];
-  for await (const page of everyPage(pageAfter))
+  for await (const page of everyBatch(entries, ['on', 'entries.id']))
     yield page.flatMap((entry) =>
       postingsOf(entry, settings.basis)
         .filter(([, amount]) => amount !== 0)
