@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { reportFailure, untilStopped, withApp } from '../../src/cli/with-app';
 import { serve } from '../../src/platform/serve';
 import { PASSWORD } from '../builders';
@@ -17,7 +16,7 @@ const inbox = await startInboxPage(smtp.received, channels);
 const gateways = await startGateways();
 let publicUrl = '';
 // Links to a provider are kept by its address, so it takes the same port each time if it can.
-const identityProvider = await startIdentityProvider(() => publicUrl, await getPort({ port: 3917 }));
+const identityProvider = await startIdentityProvider(() => publicUrl, 3917);
 const environment = {
   ROLLBOOK_DATA: 'data-demo',
   ...identityProvider.environment,

@@ -22,7 +22,7 @@ const SIGN_IN = page(`<p>This stand-in believes any address that you give it.</p
 <button>Continue</button><button name="cancel" value="yes" formnovalidate>Cancel</button></form>`);
 
 /** A real OpenID Connect provider on loopback. It is made at the first request, when Rollbook's address is known. */
-export async function startIdentityProvider(rollbookUrl: () => string, port = 0) {
+export async function startIdentityProvider(rollbookUrl: () => string, preferredPort = 0) {
   /** What it says of a login, in place of what follows from the address typed. */
   const claims = new Map<string, object>();
   let provider: Promise<Provider> | undefined;
@@ -32,7 +32,8 @@ export async function startIdentityProvider(rollbookUrl: () => string, port = 0)
       .then((ready) => answer(ready, request, response))
       .catch(() => response.writeHead(400).end('This sign-in has ended. Start again.'));
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  const listen = (port: number) => once(server.listen(port, '127.0.0.1'), 'listening');
+  await listen(preferredPort).catch(() => listen(0));
   const issuer = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   return {
