@@ -18,7 +18,7 @@ import { countAwaitingRun } from '#features/dues';
 import { withinReach } from '#features/members';
 import { selectReports } from '#features/moderation';
 import { handledBy } from '#features/payments';
-import { later, wholeList, type Member, type Reader } from '#platform';
+import { hasDutyEverywhere, later, wholeList, type Member, type Reader } from '#platform';
 
 const DAYS_A_FAILURE_SHOWS = 7;
 const COUNT = sql<number>`count(*)`.as('count');
@@ -45,10 +45,13 @@ const QUEUES: Record<Queue, Counter> = {
     count: ({ db, actor }) =>
       db
         .selectFrom('verifications')
-        .innerJoin('memberships', 'memberships.id', 'membershipId')
         .where('status', '=', 'submitted')
         .where('membershipId', '!=', actor.membership.id)
-        .where(withinReach(actor, 'membership'))
+        .$if(!hasDutyEverywhere('membership')(actor), (all) =>
+          all
+            .innerJoin('memberships', 'memberships.id', 'membershipId')
+            .where(withinReach(actor, 'membership')),
+        )
         .select(COUNT),
   },
   submissions: {

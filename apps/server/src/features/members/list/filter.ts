@@ -24,8 +24,9 @@ export async function criteriaOf(ctx: Reader, filter: MemberFilter) {
   const { expiresFrom, expiresTo } = expiryRangeOf(ctx, filter);
   const criteria: FilterCriterion[] = [];
   if (status) criteria.push({ condition: hasStatusOn(ctx.today, status), matching: withStatus(ctx, status) });
-  if (categoryId) criteria.push(between('categoryId', categoryId));
-  if (chapterId) criteria.push(chapterId === NO_CHAPTER ? IN_NO_CHAPTER : between('chapterId', chapterId));
+  if (categoryId) criteria.push(belongsTo(ctx, 'categoryId', categoryId));
+  if (chapterId)
+    criteria.push(chapterId === NO_CHAPTER ? IN_NO_CHAPTER : belongsTo(ctx, 'chapterId', chapterId));
   if (expiresFrom ?? expiresTo)
     criteria.push(between('expiresOn', expiresFrom ?? REAL_DAYS.first, expiresTo ?? REAL_DAYS.last));
   if (filter.account) criteria.push(hasAccount(filter.account));
@@ -51,6 +52,12 @@ const between = (
 ): FilterCriterion => ({
   condition: eb.between(unindexed(`memberships.${column}`), from, to),
   matching: match.between(column, from, to),
+});
+
+const belongsTo = ({ db }: Reader, column: 'categoryId' | 'chapterId', id: string): FilterCriterion => ({
+  ...between(column, id),
+  candidates: db.selectFrom('memberships').select('id').where(column, '=', id),
+  isExact: true,
 });
 
 const hasAccount = (account: NonNullable<MemberFilter['account']>): FilterCriterion => ({
