@@ -41,6 +41,7 @@ export { FinalFailure, job, recurringJob, retryDelay } from './jobs/job';
 export { letter } from './letter';
 export { topic } from './live/topic';
 export { takeMailTurn } from './mail-pace';
+export { refuseNamesake } from './namesakes';
 export { page } from './page';
 export type * from './payment-gateway';
 export { renderPdf } from './pdf/render';

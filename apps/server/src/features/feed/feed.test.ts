@@ -103,6 +103,12 @@ describe('spaces', () => {
     }
   });
 
+  test('of several made at once with one name, one is kept', async () => {
+    const answers = await times(4, () => guild.owner.send(feed.createSpace, { name: 'Café' }));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
+    await expect(addSpace({ name: 'CAFE' })).rejects.toThrow('already a space called Café');
+  });
+
   test('where only staff post, members still comment', async () => {
     const news = await addSpace({ name: 'News', staffPostsOnly: true });
     await expect(post(ada, { spaceId: news })).rejects.toThrow('Only staff post in News.');

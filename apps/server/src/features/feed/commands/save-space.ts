@@ -1,7 +1,7 @@
 import { feedTopics, type feed } from '@rollbook/contract/feed';
 import type { Input } from '@rollbook/contract/operation';
 import { revise } from '#features/communities';
-import { conflict, fold, invalid, newId, rowLimit, type Member, type Tx } from '#platform';
+import { conflict, newId, refuseNamesake, rowLimit, type Member, type Tx } from '#platform';
 import { emptySpace } from '../jobs';
 import { allSpaces, openSpace } from '../spaces';
 
@@ -10,22 +10,22 @@ const MAX_SPACES = 150;
 
 export async function createSpace(tx: Tx, input: Input<typeof feed.createSpace>) {
   const space = { ...input, id: newId(), deleted: false };
-  if ((await othersThan(tx, space)).length >= MAX_SPACES)
-    throw conflict(`A community has at most ${MAX_SPACES} spaces.`);
+  const spaces = await lockSpaces(tx);
+  if (spaces.length >= MAX_SPACES) throw conflict(`A community has at most ${MAX_SPACES} spaces.`);
+  refuseNamesake('space', space, spaces);
   await tx.db.insertInto('spaces').values(space).execute();
-  await announceChange(tx);
   return { id: space.id };
 }
 
 export async function updateSpace(tx: Tx<Member>, { id, ...changes }: Input<typeof feed.updateSpace>) {
   await openSpace(tx, id);
-  await othersThan(tx, { id, ...changes });
+  refuseNamesake('space', { id, ...changes }, await lockSpaces(tx));
   await tx.db.updateTable('spaces').set(changes).where('id', '=', id).execute();
-  await announceChange(tx);
 }
 
 export async function deleteSpace(tx: Tx<Member>, { id, withPosts }: Input<typeof feed.deleteSpace>) {
   const { name } = await openSpace(tx, id);
+  await lockSpaces(tx);
   const hasPosts = await tx.db
     .selectFrom('posts')
     .select('id')
@@ -36,18 +36,11 @@ export async function deleteSpace(tx: Tx<Member>, { id, withPosts }: Input<typeo
     throw conflict(`${name} has posts. Close it to all but staff, or delete it with its posts.`);
   await tx.db.updateTable('spaces').set({ deleted: true }).where('id', '=', id).execute();
   await emptySpace.enqueue(tx, { id });
-  await announceChange(tx);
 }
 
-/** Refuses a name that one of them has. */
-async function othersThan(tx: Tx, { id, name }: { id: string; name: string }) {
-  const others = (await allSpaces(tx, {})).filter((space) => space.id !== id);
-  if (others.some((space) => fold(space.name) === fold(name)))
-    throw invalid({ name: `There is already a space called ${name}.` });
-  return others;
-}
-
-async function announceChange(tx: Tx) {
+/** Revising makes changes take turns, and has each server read the spaces again. */
+async function lockSpaces(tx: Tx) {
   await revise(tx);
   tx.hint(feedTopics.spaces);
+  return allSpaces(tx, {});
 }

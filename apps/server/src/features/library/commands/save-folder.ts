@@ -1,8 +1,7 @@
 import { libraryTopics, type library } from '@rollbook/contract/library';
 import type { Input } from '@rollbook/contract/operation';
-import type { Named } from '@rollbook/contract/schemas';
 import { deleteFiles } from '#features/files';
-import { conflict, fold, found, invalid, newId, type Tx } from '#platform';
+import { conflict, found, newId, refuseNamesake, type Tx } from '#platform';
 import { sortKey } from '../sort-key';
 import { lockLibrary } from './lock-library';
 
@@ -14,14 +13,14 @@ export async function createFolder(tx: Tx, input: Input<typeof library.createFol
   const folder = { ...input, id: newId(), sortName: sortKey(input.name) };
   const folders = await lockLibrary(tx);
   if (folders.length >= MAX_FOLDERS) throw conflict(`A library has at most ${MAX_FOLDERS} folders.`);
-  checkNameIsFree(folder, folders);
+  refuseNamesake('folder', folder, folders);
   await tx.db.insertInto('libraryFolders').values(folder).execute();
   tx.hint(libraryTopics.folders);
   return { id: folder.id };
 }
 
 export async function updateFolder(tx: Tx, { id, name, audience }: Input<typeof library.updateFolder>) {
-  checkNameIsFree({ id, name }, await lockLibrary(tx, id));
+  refuseNamesake('folder', { id, name }, await lockLibrary(tx, id));
   await tx.db
     .updateTable('libraryFolders')
     .set({ name, audience, sortName: sortKey(name) })
@@ -43,9 +42,4 @@ export async function deleteFolder(tx: Tx, { id, withDocuments }: Input<typeof l
   while (fileIds.length > 0) await deleteFiles(tx, fileIds.splice(0, FILES_A_STATEMENT));
   await tx.db.deleteFrom('libraryFolders').where('id', '=', id).execute();
   tx.hint(libraryTopics.folders);
-}
-
-function checkNameIsFree({ id, name }: Named, folders: Named[]) {
-  const namesake = folders.find((other) => other.id !== id && fold(other.name) === fold(name));
-  if (namesake) throw invalid({ name: `There is already a folder called ${namesake.name}.` });
 }

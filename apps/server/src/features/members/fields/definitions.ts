@@ -26,7 +26,7 @@ export async function createField(tx: Tx, field: MemberField) {
   if (fields.some(({ id }) => id === field.id)) throw invalid({ id: 'Another field has this id.' });
   if (fields.filter(({ scope }) => scope === field.scope).length >= MAX_FIELDS)
     throw conflict(`There can be at most ${MAX_FIELDS} ${field.scope} fields. Delete one first.`);
-  refuseNamesake(fields, field);
+  refuseSameLabel(fields, field);
   const position = Math.max(0, ...fields.map((other) => other.position + 1));
   await tx.db
     .insertInto('fields')
@@ -38,7 +38,7 @@ export async function updateField(tx: Tx, { id, ...settings }: Input<typeof memb
   const fields = await lockFields(tx);
   const before = found(fields.find((field) => field.id === id));
   const after = { ...before, ...settings };
-  refuseNamesake(fields, after);
+  refuseSameLabel(fields, after);
   await changingField.publish(tx, { before, after });
   await tx.db.updateTable('fields').set(settings).where('id', '=', id).execute();
 }
@@ -60,7 +60,7 @@ async function lockFields(tx: Tx) {
   return selectFields(tx.db).select('position').forUpdate().execute();
 }
 
-function refuseNamesake(fields: MemberField[], { id, scope, label }: MemberField) {
+function refuseSameLabel(fields: MemberField[], { id, scope, label }: MemberField) {
   const builtIn = BUILT_IN_FIELDS.find((other) => other.id === id || fold(other.label) === fold(label));
   if (builtIn && scope === 'profile') throw invalid({ label: `Every profile already has ${builtIn.label}.` });
   if (fields.some((other) => other.id !== id && other.scope === scope && fold(other.label) === fold(label)))

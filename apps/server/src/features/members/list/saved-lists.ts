@@ -4,9 +4,9 @@ import {
   conflict,
   fold,
   found,
-  invalid,
   newId,
   reachOf,
+  refuseNamesake,
   wholeList,
   type Member,
   type Reader,
@@ -36,13 +36,11 @@ export async function saveList(tx: Tx<Member>, { name, view, replacesId }: Input
   await lockCommunity(tx);
   const { items } = await listSavedLists(tx);
   const id = replacesId ? found(items.find((list) => list.id === replacesId)).id : newId();
-  const others = items.filter((list) => list.id !== id);
-  const list = { name, sortName: fold(name), view };
-  if (others.some(({ sortName }) => sortName === list.sortName))
-    throw invalid({ name: `There is already a list called ${name}.` });
-  if (others.length >= MAX_LISTS)
+  refuseNamesake('list', { id, name }, items);
+  if (!replacesId && items.length >= MAX_LISTS)
     throw conflict(`There can be at most ${MAX_LISTS} lists. Delete one first.`);
 
+  const list = { name, sortName: fold(name), view };
   await tx.db
     .insertInto('savedLists')
     .values({ ...list, id, membershipId: tx.actor.membership.id })

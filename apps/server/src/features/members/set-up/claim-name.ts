@@ -1,4 +1,4 @@
-import { fold, invalid, type Tx } from '#platform';
+import { fold, refuseNamesake, type Tx } from '#platform';
 import { lockCommunity } from '../commands/lock-community';
 
 const NOUNS = { categories: 'category', chapters: 'chapter' };
@@ -6,11 +6,10 @@ const NOUNS = { categories: 'category', chapters: 'chapter' };
 /** Refuses a name that another of its kind has, and keeps it free until the transaction ends. */
 export async function claimName(tx: Tx, table: keyof typeof NOUNS, id: string, name: string) {
   await lockCommunity(tx);
-  const namesake = await tx.db
+  const alike = await tx.db
     .selectFrom(table)
-    .select('name')
+    .select(['id', 'name'])
     .where('sortName', '=', fold(name))
-    .where('id', '!=', id)
-    .executeTakeFirst();
-  if (namesake) throw invalid({ name: `There is already a ${NOUNS[table]} called ${namesake.name}.` });
+    .execute();
+  refuseNamesake(NOUNS[table], { id, name }, alike);
 }

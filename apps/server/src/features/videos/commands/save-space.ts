@@ -1,8 +1,7 @@
 import type { Input } from '@rollbook/contract/operation';
-import type { Named } from '@rollbook/contract/schemas';
 import { videoTopics, type videos } from '@rollbook/contract/videos';
 import { revise } from '#features/communities';
-import { conflict, fold, found, invalid, newId, rowLimit, type Tx } from '#platform';
+import { conflict, found, newId, refuseNamesake, rowLimit, type Tx } from '#platform';
 import { allSpaces } from '../spaces';
 
 const MAX_SPACES = 150;
@@ -11,14 +10,14 @@ export async function createVideoSpace(tx: Tx, input: Input<typeof videos.create
   const space = { ...input, id: newId() };
   const spaces = await lockSpaces(tx);
   if (spaces.length >= MAX_SPACES) throw conflict(`A community has at most ${MAX_SPACES} video spaces.`);
-  checkNameIsFree(space, spaces);
+  refuseNamesake('video space', space, spaces);
   await tx.db.insertInto('videoSpaces').values(space).execute();
   return { id: space.id };
 }
 
 export async function updateSpace(tx: Tx, { id, ...changes }: Input<typeof videos.updateSpace>) {
   const spaces = await lockSpaces(tx);
-  checkNameIsFree({ ...found(spaces.find((space) => space.id === id)), ...changes }, spaces);
+  refuseNamesake('video space', { ...found(spaces.find((space) => space.id === id)), ...changes }, spaces);
   await tx.db.updateTable('videoSpaces').set(changes).where('id', '=', id).execute();
 }
 
@@ -41,9 +40,4 @@ async function lockSpaces(tx: Tx) {
   await revise(tx);
   tx.hint(videoTopics.spaces);
   return allSpaces(tx);
-}
-
-function checkNameIsFree({ id, name }: Named, spaces: Named[]) {
-  if (spaces.some((other) => other.id !== id && fold(other.name) === fold(name)))
-    throw invalid({ name: `There is already a video space called ${name}.` });
 }
