@@ -1,6 +1,7 @@
 import { cards } from '@rollbook/contract/cards';
 import { communities } from '@rollbook/contract/communities';
 import { members } from '@rollbook/contract/members';
+import { numbering } from '@rollbook/contract/numbering';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { drawPortrait, testServer } from '#test';
@@ -82,6 +83,16 @@ describe('a scan', () => {
     const holders = { 742: padded, ' 00 742 ': padded, '７４２': padded, 'fl-9': lettered, 743: bare };
     for (const [number, id] of Object.entries(holders))
       expect((await door.call(cards.scan, { number })).member?.id, number).toBe(id);
+  });
+
+  test('takes a number without the prefix that the roll came with, or that has this year in it', async () => {
+    const { owner, record } = await server.community();
+    const [imported, , , dated] = await Promise.all(
+      ['GS-0071', 'GS-0072', 'GS-0073', '2027/005'].map((number) => record({ number })),
+    );
+    expect((await owner.call(cards.scan, { number: '71' })).member?.id).toBe(imported);
+    await owner.call(numbering.save, { prefix: '{year}/', digits: 3, next: 6 });
+    expect((await owner.call(cards.scan, { number: '5' })).member?.id).toBe(dated);
   });
 
   test('needs a code or a number, and not both', async () => {

@@ -54,7 +54,7 @@ export { lockCommunity } from './commands/lock-community';
 export { criteriaOf } from './list/filter';
 export { pageOfRoll } from './list/list-members';
 export { criterion, filterCriteria, setMarks } from './list/marks';
-export { settleNumbers } from './set-up/numbering';
+export { getPattern, settleNumbers, spellNumber } from './set-up/numbering';
 export { createField, fieldsOf } from './fields/definitions';
 export { readValues, saveValues, valueRowsOf } from './fields/values';
 export { lastDayOfGrace } from './grace';

@@ -1,6 +1,6 @@
 import type { cards } from '@rollbook/contract/cards';
 import type { Input } from '@rollbook/contract/operation';
-import { logActivity, statusOn, withinReach } from '#features/members';
+import { getPattern, logActivity, spellNumber, statusOn, withinReach } from '#features/members';
 import { newId, prepared, type Db, type Member, type Reader, type Tx } from '#platform';
 import { checksCardsEverywhere, SCANNING_DUTIES } from '../access';
 import { readCode } from '../code';
@@ -57,8 +57,7 @@ async function judgeNumber(ctx: Reader<Member>, typed: string): Promise<Judgemen
 }
 
 /** The most literal first. At a door, people leave out capitals, the prefix and leading zeros. */
-async function spellingsOf({ db }: Reader, typed: string) {
-  const { prefix = '', digits = 0 } = (await db.selectFrom('numbering').selectAll().executeTakeFirst()) ?? {};
+async function spellingsOf(ctx: Reader, typed: string) {
   const plain = typed.normalize('NFKC').replace(/\s/g, '').toUpperCase();
-  return [typed, plain, prefix + plain.padStart(digits, '0')];
+  return [typed, plain, spellNumber(ctx, await getPattern(ctx), plain)];
 }

@@ -20,6 +20,12 @@ const inForce = async (ctx: Reader, stored: NumberPattern, arriving: (string | n
 export const getPattern = async (ctx: Reader) =>
   inForce(ctx, toPattern((await ctx.db.selectFrom('numbering').selectAll().executeTakeFirst()) ?? AT_FIRST));
 
+export const spellNumber = (
+  { today }: Reader,
+  { prefix, digits }: Omit<NumberPattern, 'next'>,
+  serial: string | number,
+) => prefix.replaceAll(YEAR_MARK, today.slice(0, 4)) + String(serial).padStart(digits, '0');
+
 /** Whoever gives out a number holds this lock, so no two people get the same one. */
 async function lockPattern({ db }: Tx) {
   return toPattern(
@@ -50,18 +56,17 @@ async function takenOf({ db }: Reader, numbers: string[]) {
 /** Numbers given by hand or by an import are passed over, in longer and longer strides. */
 async function firstFree(
   ctx: Reader,
-  { prefix, digits, next }: NumberPattern,
+  { next, ...pattern }: NumberPattern,
   count: number,
   spoken = new Set<unknown>(),
 ) {
-  const start = prefix.replaceAll(YEAR_MARK, ctx.today.slice(0, 4));
   const free = [];
   for (
     let length = count;
     free.length < count;
     next += length, length = Math.min(length * 10, MAX_TRIED_AT_ONCE)
   ) {
-    const numbers = Array.from({ length }, (_, index) => start + String(next + index).padStart(digits, '0'));
+    const numbers = Array.from({ length }, (_, index) => spellNumber(ctx, pattern, next + index));
     const taken = await takenOf(ctx, numbers);
     for (const [index, number] of numbers.entries())
       if (!taken.has(number) && !spoken.has(number)) free.push({ number, serial: next + index });
