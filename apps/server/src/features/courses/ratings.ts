@@ -1,7 +1,7 @@
 import type { courses } from '@rollbook/contract/courses';
 import type { Input } from '@rollbook/contract/operation';
 import { presentPerson, selectPeople } from '#features/members';
-import { refuseBannedWords } from '#features/moderation';
+import { checkMaySay } from '#features/moderation';
 import {
   forbidden,
   found,
@@ -50,7 +50,7 @@ export async function listReviews(ctx: Reader<Member>, { courseId, ...page }: In
 export async function rateCourse(tx: Tx<Member>, { id: courseId, ...rating }: Input<typeof courses.rate>) {
   if (!(await openToLearn(tx, courseId)).can.rate)
     throw forbidden('You can rate a course once you have completed it.');
-  await refuseBannedWords(tx, { comment: rating.comment });
+  if (rating.comment) await checkMaySay(tx, { comment: rating.comment });
   const membershipId = tx.actor.membership.id;
   await lockEnrolment(tx, { courseId, membershipId });
   const before = await ratingBy(tx, courseId, membershipId);

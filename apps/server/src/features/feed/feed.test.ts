@@ -12,6 +12,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { later } from '#platform';
 import { drawPortrait, PASSWORD, tablesHolding, testServer, times } from '#test';
+import { attach } from '../../../test/learning';
 import { fileWords } from './search';
 
 const server = await testServer();
@@ -198,6 +199,10 @@ describe('posts', () => {
     ).metadata();
     expect([width, height, exif, alt]).toEqual([200, 400, undefined, 'The site']);
     await expect(post(ada, { images: [image] })).rejects.toThrow('no longer on the server');
+  });
+
+  test('a document uploaded for a course is no image', async () => {
+    await expect(post(ada, { images: [await attach(ada)] })).rejects.toThrow('only images');
   });
 
   test('a queued post is never published twice, however late it is sent again', async () => {

@@ -1,6 +1,7 @@
 import { perRevision, revise } from '#features/communities';
 import { logActivity } from '#features/members';
 import { invalid, type Member, type Reader, type Tx } from '#platform';
+import { requireVoice } from './mutes';
 import { wordFilter } from './word-filter';
 
 export const getBannedWords = async ({ db }: Reader) =>
@@ -18,8 +19,9 @@ export async function banWords(tx: Tx<Member>, { words }: { words: string }) {
 
 const currentFilter = perRevision(async (ctx) => wordFilter((await getBannedWords(ctx)).words));
 
-/** For what other members will read. Takes each text under the field where a refusal is shown. */
-export async function refuseBannedWords(ctx: Reader, texts: Record<string, string | string[]>) {
+/** For what other members will read. Takes each text under the field where a banned word is refused. */
+export async function checkMaySay(ctx: Reader<Member>, texts: Record<string, string | string[]>) {
+  await requireVoice(ctx);
   const findIn = await currentFilter(ctx);
   for (const [field, text] of Object.entries(texts)) {
     const entry = [text].flat().map(findIn).find(Boolean);

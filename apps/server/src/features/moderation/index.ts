@@ -12,7 +12,7 @@ export const moderationFeature: Feature = {
   provides: [reportablePerson, moderationData],
 };
 
-export { refuseBannedWords } from './banned-words';
+export { checkMaySay } from './banned-words';
 export { hasNotBlocked } from './blocks';
 export { requireVoice } from './mutes';
 export { reportable } from './reportable';

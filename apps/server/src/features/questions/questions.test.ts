@@ -5,6 +5,7 @@ import { moderation } from '@rollbook/contract/moderation';
 import { notifications } from '@rollbook/contract/notifications';
 import { questions } from '@rollbook/contract/questions';
 import { teaching } from '@rollbook/contract/teaching';
+import { verification } from '@rollbook/contract/verification';
 import { expect, test } from 'vitest';
 import { testServer, times } from '#test';
 import { attach, finishLessons, publishCourse } from '../../../test/learning';
@@ -37,6 +38,15 @@ test('no question, answer or review takes a banned word', async () => {
     [courses.rate, { ...course, stars: 1, comment: 'Twaddle' }],
   ])
     expect((await ada.refusal(operation, { ...args, text: 'Twaddle' })).message).toMatch(/not allowed/);
+});
+
+test('someone who may not post can give a course stars, but no words', async () => {
+  const { learners, course } = await setUp();
+  const [ada] = learners;
+  await finishLessons(ada, course);
+  await guild.owner.call(verification.ask, { id: ada.id });
+  await ada.call(courses.rate, { ...course, stars: 1 });
+  expect((await ada.refusal(courses.rate, { ...course, stars: 1, comment: 'Dull' })).status).toBe(403);
 });
 
 test('only a faculty answer marks a question answered, and followers who are still in the course are told', async () => {

@@ -1,6 +1,6 @@
 import { threadTopic, type comments } from '@rollbook/contract/comments';
 import type { Input } from '@rollbook/contract/operation';
-import { refuseBannedWords, requireVoice } from '#features/moderation';
+import { checkMaySay } from '#features/moderation';
 import { conflict, forbidden, newId, type Member, type Tx } from '#platform';
 import { addToTally } from '../tallies';
 import { tellMentioned, tellReaders } from '../tell-readers';
@@ -8,8 +8,7 @@ import { openComment, openThread } from '../threads';
 import { dropComment } from './drop-comments';
 
 export async function addComment(tx: Tx<Member>, { text, ...target }: Input<typeof comments.add>) {
-  await requireVoice(tx);
-  await refuseBannedWords(tx, { text });
+  await checkMaySay(tx, { text });
   const thread = await openThread(tx, target);
   if (thread.closedBecause) throw conflict(thread.closedBecause);
   const id = newId();
@@ -41,8 +40,7 @@ export async function addComment(tx: Tx<Member>, { text, ...target }: Input<type
 }
 
 export async function editComment(tx: Tx<Member>, { id, text }: Input<typeof comments.edit>) {
-  await requireVoice(tx);
-  await refuseBannedWords(tx, { text });
+  await checkMaySay(tx, { text });
   const { comment, target, thread } = await openOwnComment(tx, id);
   await tx.db.updateTable('comments').set({ text, edited: true }).where('id', '=', id).execute();
   tx.hint(threadTopic(target), id);

@@ -2,8 +2,8 @@ import { feedTopics, type feed, type PostContent } from '@rollbook/contract/feed
 import type { Input } from '@rollbook/contract/operation';
 import { tellMentioned } from '#features/comments';
 import { deleteFiles, idsOnlyIn, keepLoose, takeLoose, type StoredFile } from '#features/files';
-import { refuseBannedWords, requireVoice } from '#features/moderation';
-import { forbidden, found, newId, type Member, type Tx } from '#platform';
+import { checkMaySay, requireVoice } from '#features/moderation';
+import { forbidden, found, invalid, newId, type Member, type Tx } from '#platform';
 import { mayPostIn } from '../access';
 import { revisePoll } from '../polls';
 import { threadOf } from '../queries';
@@ -16,17 +16,14 @@ export async function keepImage(tx: Tx<Member>, file: StoredFile) {
   return keepLoose(tx, file);
 }
 
-async function checkMaySay(tx: Tx<Member>, { text, images, poll }: PostContent) {
-  await requireVoice(tx);
-  await refuseBannedWords(tx, {
-    text,
-    images: images.map(({ alt }) => alt),
-    'poll.options': poll?.options ?? [],
-  });
-}
+const textsOf = ({ text, images, poll }: PostContent) => ({
+  text,
+  images: images.map(({ alt }) => alt),
+  'poll.options': poll?.options ?? [],
+});
 
 export async function publishPost(tx: Tx<Member>, { spaceId, text, images, poll }: Input<typeof feed.post>) {
-  await checkMaySay(tx, { text, images, poll });
+  await checkMaySay(tx, textsOf({ text, images, poll }));
   const space = await openSpace(tx, spaceId);
   if (!mayPostIn(tx.actor, space)) throw forbidden(`Only staff post in ${space.name}.`);
 
@@ -50,7 +47,7 @@ export async function publishPost(tx: Tx<Member>, { spaceId, text, images, poll 
 }
 
 export async function editPost(tx: Tx<Member>, { id, text, images, poll }: Input<typeof feed.edit>) {
-  await checkMaySay(tx, { text, images, poll });
+  await checkMaySay(tx, textsOf({ text, images, poll }));
   const { post, space } = await lockOwnPost(tx, id);
   await swapImages(tx, post.images, images);
   await tx.db
@@ -92,5 +89,7 @@ async function lockOwnPost(tx: Tx<Member>, id: string) {
 /** A post can take only images that its author uploaded and no other post has. */
 async function swapImages(tx: Tx<Member>, before: PostContent['images'], after: PostContent['images']) {
   await deleteFiles(tx, idsOnlyIn(before, after));
-  await takeLoose(tx, idsOnlyIn(after, before), 'images');
+  const taken = await takeLoose(tx, idsOnlyIn(after, before), 'images');
+  if (taken.some(({ mime }) => !mime.startsWith('image/')))
+    throw invalid({ images: 'A post takes only images.' });
 }

@@ -5,7 +5,7 @@ import { tellReaders } from '#features/comments';
 import { checkNotArchived, openToRead, teachersOf } from '#features/courses';
 import { attachFiles, deleteFiles, idsOnlyIn, type Attachment } from '#features/files';
 import { nameOf } from '#features/members';
-import { refuseBannedWords, requireVoice } from '#features/moderation';
+import { checkMaySay } from '#features/moderation';
 import { notify } from '#features/notifications';
 import {
   asJson,
@@ -27,8 +27,7 @@ import { announce, lockQuestion, placeOf, takeStock } from './manage';
 type Words = Pick<Input<typeof questions.ask>, 'text' | 'files'>;
 
 async function saidNow(tx: Tx<Member>, { text, files }: Words) {
-  await requireVoice(tx);
-  await refuseBannedWords(tx, { text });
+  await checkMaySay(tx, { text });
   const authorId = tx.actor.membership.id;
   return {
     id: newId(),
@@ -134,8 +133,7 @@ async function rewrite(
   before: { id: string; files: Attachment[] },
   words: Words,
 ) {
-  await requireVoice(tx);
-  await refuseBannedWords(tx, { text: words.text });
+  await checkMaySay(tx, { text: words.text });
   const files = await attachFiles(tx, words.files, before.files);
   await tx.db
     .updateTable(table)
