@@ -29,7 +29,9 @@ export const recallNotices = ({ db }: Tx, { courseId, id: classId }: PartOfCours
     .execute();
 
 export const sendNotice = job('tell the learners of a course', {}, async (ctx, notice: PartOfCourse) => {
-  while (await ctx.transaction((tx) => tellSome(tx, notice)));
+  await ctx.transaction(async (tx) => {
+    if (await tellSome(tx, notice)) await sendNotice.enqueue(tx, notice);
+  });
 });
 
 /** Says whether there is more to do. */

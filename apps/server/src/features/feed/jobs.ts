@@ -21,5 +21,7 @@ async function deleteSome(tx: Tx, spaceId: string) {
 }
 
 export const emptySpace = job('empty a deleted space', {}, async (ctx, { id }: { id: string }) => {
-  while (await ctx.transaction((tx) => deleteSome(tx, id)));
+  await ctx.transaction(async (tx) => {
+    if (await deleteSome(tx, id)) await emptySpace.enqueue(tx, { id });
+  });
 });
