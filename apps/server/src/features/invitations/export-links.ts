@@ -1,7 +1,7 @@
 import type { invitations } from '@rollbook/contract/invitations';
 import type { Input } from '@rollbook/contract/operation';
 import type { PageInput } from '@rollbook/contract/schemas';
-import { isSelected, sendTable, tableOf } from '#features/members';
+import { dayCell, isSelected, sendTable, tableOf } from '#features/members';
 import { readPage, type Member, type RequestContext } from '#platform';
 import { invite } from './commands/invite';
 import { mayBeInvited } from './commands/invite-many';
@@ -59,7 +59,7 @@ export async function exportLinks(
         'E-mail': ({ email }) => email,
         Address: ({ address }) => address,
         Link: ({ invitation }) => invitation && linkTo(ctx, invitation.id),
-        'Works until': ({ invitation }) => invitation && { day: invitation.expiresAt.slice(0, 10) },
+        'Works until': ({ invitation }) => invitation && dayCell(ctx, invitation.expiresAt),
       },
       list,
     ),
