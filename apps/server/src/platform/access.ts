@@ -36,3 +36,7 @@ export function reachOf(membership: Membership, duty: Duty): 'everywhere' | stri
   const chapterIds = grantsOf(membership, duty).map(({ chapterId }) => chapterId);
   return chapterIds.every((id) => id !== null) ? chapterIds : 'everywhere';
 }
+
+/** What belongs to no chapter lies only within a reach that is everywhere. */
+export const covers = (reach: ReturnType<typeof reachOf>, chapterId: string | null) =>
+  reach === 'everywhere' || (chapterId !== null && reach.includes(chapterId));

@@ -1,5 +1,5 @@
 import { addToDay, dayIn } from '@rollbook/contract/calendar';
-import { Duration, type DurationLikeObject } from 'luxon';
+import { DateTime, Duration, type DurationLikeObject } from 'luxon';
 import { remembered } from './remembered';
 
 /** Milliseconds since 1970. Everywhere else an instant is an ISO string in UTC, which sorts as text. */
@@ -26,3 +26,7 @@ export const todayIn = (timeZone: string, now: string) =>
   dayAtMinute(timeZone, now.slice(0, 'YYYY-MM-DDTHH:MM'.length));
 
 export const dayAfter = remembered((day: string) => addToDay(day, { days: 1 }));
+
+export const spellTimeIn = remembered((zone: string, instant: string) =>
+  DateTime.fromISO(instant, { zone, locale: 'en-GB' }).toFormat("cccc d MMMM 'at' HH:mm ZZZZ"),
+);

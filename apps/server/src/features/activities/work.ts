@@ -1,3 +1,4 @@
+import { sumOf } from '@rollbook/contract/money';
 import type { Selectable } from 'kysely';
 import { presentDocument } from '#features/files';
 import { namesOf } from '#features/members';
@@ -23,8 +24,7 @@ export const entriesOf = prepared((db, key: WorkKey) =>
     .orderBy('id', 'desc'),
 );
 
-export const hoursIn = (entries: StoredEntry[]) =>
-  entries.reduce((sum, { quarters }) => sum + quarters, 0) / 4;
+export const hoursIn = (entries: StoredEntry[]) => sumOf(entries, 'quarters') / 4;
 
 interface Opened {
   activity: ActivityRow;

@@ -3,7 +3,7 @@ import { addToDay } from '@rollbook/contract/calendar';
 import { FIGURES, type FigureId } from '@rollbook/contract/figures';
 import { NO_CHAPTER } from '@rollbook/contract/members';
 import { FOR_LIFE, NO_DAY } from '#features/members';
-import { remembered, type Member } from '#platform';
+import { covers, remembered, type Member } from '#platform';
 import { reachFor } from './access';
 import { dayAsNumber, type History } from './history/history';
 import type { Ledger } from './history/ledger';
@@ -35,9 +35,7 @@ export class Measure {
     const reach = reachFor(actor, id);
     if (chapterId ?? reach !== 'everywhere')
       this.#inChapters = history.chapters.texts.map(
-        (each) =>
-          (reach === 'everywhere' || reach.includes(each)) &&
-          (!chapterId || chapterId === (each || NO_CHAPTER)),
+        (each) => covers(reach, each) && (!chapterId || chapterId === (each || NO_CHAPTER)),
       );
     if (categoryId) this.#inCategories = history.categories.texts.map((each) => each === categoryId);
   }

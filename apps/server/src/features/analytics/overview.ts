@@ -4,6 +4,7 @@ import { FigureId, FIGURES } from '@rollbook/contract/figures';
 import { NO_CHAPTER } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
 import type { Context, Member } from '#platform';
+import { covers } from '#platform';
 import { mayList, maySee, reachFor } from './access';
 import type { History } from './history/history';
 import { historyAtHand, isStale } from './history/keep';
@@ -75,9 +76,7 @@ export async function overviewFrom(
     asOf: history?.asOf ?? ctx.now,
     isUpdating: !history || isStale(ctx, history),
     areas: [...new Set(visible.map((id) => FIGURES[id].area))],
-    chapters: chapters.filter(({ id }) =>
-      reaches.some((reach) => reach === 'everywhere' || reach.includes(id)),
-    ),
+    chapters: chapters.filter(({ id }) => reaches.some((reach) => covers(reach, id))),
     categories,
     figures,
   };

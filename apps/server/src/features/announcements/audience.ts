@@ -2,11 +2,12 @@ import { setImmediate } from 'node:timers/promises';
 import type { AnnouncementAudience, Reach } from '@rollbook/contract/announcements';
 import { Channel } from '@rollbook/contract/channels';
 import { MemberFilter } from '@rollbook/contract/members';
+import { sumOf } from '@rollbook/contract/money';
 import type { Named } from '@rollbook/contract/schemas';
 import { expressionBuilder, sql } from 'kysely';
 import { getsMessages, isSelected, listCategories, listChapters, listSavedLists } from '#features/members';
 import { channelsSetUp, obstacleTo } from '#features/notifications';
-import { invalid, reachOf, rowLimit, type Member, type Reader, type Tables } from '#platform';
+import { covers, invalid, reachOf, rowLimit, type Member, type Reader, type Tables } from '#platform';
 import type { Target } from './tables';
 
 const COUNTED_AT_ONCE = 5000;
@@ -23,9 +24,7 @@ const STATUS_NAMES = {
 export async function audienceChoices(ctx: Reader<Member>) {
   const reach = reachOf(ctx.actor.membership, 'communications');
   return {
-    chapters: (await listChapters(ctx)).items.filter(
-      ({ id }) => reach === 'everywhere' || reach.includes(id),
-    ),
+    chapters: (await listChapters(ctx)).items.filter(({ id }) => covers(reach, id)),
     categories: (await listCategories(ctx)).items,
     lists: (await listSavedLists(ctx)).items,
   };
@@ -111,11 +110,14 @@ export async function countReach(
     afterId = stretch.lastId;
   }
 
-  const sumOf = (some: typeof tallies) => some.reduce((sum, { count }) => sum + count, 0);
   return {
-    people: sumOf(tallies),
+    people: sumOf(tallies, 'count'),
     channels: channels.map((channel) => {
-      const countOf = (reason: string | null) => sumOf(tallies.filter((tally) => tally[channel] === reason));
+      const countOf = (reason: string | null) =>
+        sumOf(
+          tallies.filter((tally) => tally[channel] === reason),
+          'count',
+        );
       const reasons = [...new Set(tallies.flatMap((tally) => tally[channel] ?? []))].sort();
       return {
         channel,

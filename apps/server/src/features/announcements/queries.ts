@@ -5,6 +5,7 @@ import {
   type DeliveryCounts,
 } from '@rollbook/contract/announcements';
 import { Channel } from '@rollbook/contract/channels';
+import { sumOf } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import { sql, type NotNull } from 'kysely';
 import { presentDocument } from '#features/files';
@@ -49,15 +50,13 @@ export async function channelsOf({ db }: Reader, ...ids: string[]) {
   return rows.sort((a, b) => Channel.options.indexOf(a.channel) - Channel.options.indexOf(b.channel));
 }
 
-const sumOf = (tallies: DeliveryCounts[]) =>
-  Object.fromEntries(
-    DeliveryState.options.map((state) => [state, tallies.reduce((sum, tally) => sum + tally[state], 0)]),
-  ) as DeliveryCounts;
+const totalOf = (tallies: DeliveryCounts[]) =>
+  Object.fromEntries(DeliveryState.options.map((state) => [state, sumOf(tallies, state)])) as DeliveryCounts;
 
 export function statusOf({ box, cancelled, reachedId }: Heading, tallies: DeliveryCounts[]) {
   if (box !== 'sent') return box;
   if (cancelled) return 'cancelled';
-  return reachedId !== null || sumOf(tallies).queued > 0 ? 'sending' : 'sent';
+  return reachedId !== null || totalOf(tallies).queued > 0 ? 'sending' : 'sent';
 }
 
 async function present(ctx: Reader, rows: Heading[]): Promise<Communication[]> {
@@ -71,8 +70,8 @@ async function present(ctx: Reader, rows: Heading[]): Promise<Communication[]> {
       author: authors.get(row.authorId) ?? '',
       audienceName: row.target?.name ?? null,
       channels: own.map(({ channel }) => channel),
-      deliveryCounts: sumOf(own),
-      byChannel: own.map((tally) => ({ channel: tally.channel, counts: sumOf([tally]) })),
+      deliveryCounts: totalOf(own),
+      byChannel: own.map((tally) => ({ channel: tally.channel, counts: totalOf([tally]) })),
     };
   });
 }

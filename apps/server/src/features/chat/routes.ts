@@ -1,6 +1,6 @@
 import { chat } from '@rollbook/contract/chat';
 import { takesPart } from '#features/members';
-import { read, topic, write } from '#platform';
+import { ownTopic, read, write } from '#platform';
 import { acceptRequest, declineRequest } from './commands/answer-request';
 import { markRead } from './commands/mark-read';
 import { sendMessage } from './commands/send-message';
@@ -17,4 +17,4 @@ export const routes = [
   write(chat.decline, takesPart, declineRequest),
 ];
 
-export const topics = [topic('chat', takesPart, ({ actor }, id) => id === actor.membership.id)];
+export const topics = [ownTopic('chat', takesPart)];

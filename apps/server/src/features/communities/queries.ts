@@ -1,15 +1,6 @@
 import type { communities } from '@rollbook/contract/communities';
 import type { Input } from '@rollbook/contract/operation';
-import {
-  found,
-  prepared,
-  readPage,
-  readTogether,
-  searchWords,
-  type Community,
-  type Context,
-  type Reader,
-} from '#platform';
+import { found, prepared, readPage, readTogether, searchWords, type Community, type Reader } from '#platform';
 import { presentCommunity } from './present';
 
 const communityBy = (column: 'id' | 'slug') =>
@@ -30,10 +21,10 @@ export async function loadCommunity(
 }
 
 /** For a job that has read rows across communities: works on each in its own. */
-export async function inEachCommunity<Row extends { communityId: string }>(
-  outside: Context,
+export async function inEachCommunity<Within, Row extends { communityId: string }>(
+  outside: Reader & { within(community: Community): Within },
   rows: Row[],
-  work: (ctx: Context, row: Row) => Promise<void>,
+  work: (within: Within, row: Row) => Promise<void>,
 ) {
   const loaded = new Map<string, Community>();
   for (const row of rows) {

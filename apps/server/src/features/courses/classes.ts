@@ -43,7 +43,7 @@ export async function downloadCalendar(ctx: RequestContext<Member>, which: PartO
   const liveClass = await findClass(ctx, which);
   const page =
     ctx.settings.PUBLIC_URL + communityPath(ctx.community.slug, 'courses', course.id, 'classes', which.id);
-  describeDownload(ctx, { name: `${liveClass.title.replace(/[/\\]/g, '-')}.ics`, mime: CALENDAR_MIME });
+  describeDownload(ctx, { name: `${liveClass.title}.ics`, mime: CALENDAR_MIME });
   return toICalendar(ctx, [
     { ...liveClass, location: liveClass.joinUrl, description: `${course.title}\n${page}` },
   ]);

@@ -1,5 +1,5 @@
 import type { Lesson } from '@rollbook/contract/courses';
-import { presentDocument, videosById } from '#features/files';
+import { documentWith, videosById } from '#features/files';
 import { found, notFound, prepared, toRichText, type Member, type Reader } from '#platform';
 import { openToRead } from './open';
 import { isLocked } from './progress';
@@ -21,8 +21,7 @@ export const findLesson = async (ctx: Reader, { courseId, id }: PartOfCourse) =>
 export async function attachmentsOf(ctx: Reader<Member>, { type, fileId }: LessonRow) {
   if (!fileId) return { file: null, video: null };
   if (type === 'video') return { file: null, video: found((await videosById(ctx, [fileId])).get(fileId)) };
-  const file = await ctx.db.selectFrom('files').selectAll().where('id', '=', fileId).executeTakeFirst();
-  return { file: presentDocument(ctx, found(file)), video: null };
+  return { file: await documentWith(ctx, fileId), video: null };
 }
 
 /** It is locked for those who teach it too, so that they see what a learner sees. Their editor shows its content. */

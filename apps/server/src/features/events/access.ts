@@ -1,6 +1,6 @@
 import type { Duty } from '@rollbook/contract/roles';
 import { takesPart } from '#features/members';
-import { either, hasDuty, notFound, reachOf, type Actor } from '#platform';
+import { covers, either, hasDuty, notFound, reachOf, type Actor } from '#platform';
 import type { EventRow } from './tables';
 
 export const DOOR_DUTIES = ['door', 'events'] as const;
@@ -11,14 +11,12 @@ export const keepsDoors = either(...DOOR_DUTIES.map(hasDuty));
 type Placed = Pick<EventRow, 'chapterId'>;
 
 /** A duty that is limited to a chapter covers that chapter's events alone. */
-function covers({ membership }: Actor, duty: Duty, { chapterId }: Placed) {
-  const reach = membership ? reachOf(membership, duty) : [];
-  return reach === 'everywhere' || (chapterId !== null && reach.includes(chapterId));
-}
+const holdsOver = ({ membership }: Actor, duty: Duty, { chapterId }: Placed) =>
+  membership !== null && covers(reachOf(membership, duty), chapterId);
 
-export const mayManage = (actor: Actor, event: Placed) => covers(actor, 'events', event);
+export const mayManage = (actor: Actor, event: Placed) => holdsOver(actor, 'events', event);
 export const mayKeepDoor = (actor: Actor, event: Placed) =>
-  DOOR_DUTIES.some((duty) => covers(actor, duty, event));
+  DOOR_DUTIES.some((duty) => holdsOver(actor, duty, event));
 
 /** One of the members whom the event is for. Anyone else comes as a guest, if at all. */
 export const isInvited = (actor: Actor, { chapterId }: Placed) =>

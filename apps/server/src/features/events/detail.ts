@@ -131,7 +131,7 @@ function sendCalendar(
   own: RegistrationRow | undefined,
   pageUrl: string,
 ) {
-  describeDownload(ctx, { name: `${event.title.replace(/[/\\]/g, '-')}.ics`, mime: CALENDAR_MIME });
+  describeDownload(ctx, { name: `${event.title}.ics`, mime: CALENDAR_MIME });
   const location = joinUrlFor(event, own) ?? (event.location || 'Online');
   return toICalendar(ctx, [
     { ...event, location, description: pageUrl, cancelled: event.status === 'cancelled' },

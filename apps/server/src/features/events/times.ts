@@ -1,6 +1,6 @@
 import { EVENT_LIMITS, type EventPlan } from '@rollbook/contract/organizing';
 import { DateTime } from 'luxon';
-import { invalid, remembered } from '#platform';
+import { invalid, spellTimeIn } from '#platform';
 import type { EventRow } from './tables';
 
 const TIMES = ['startsAt', 'endsAt', 'opensAt', 'closesAt', 'earlyUntil', 'refundUntil'] as const;
@@ -15,12 +15,8 @@ export const hoursAfter = (instant: string, hours: number) =>
 /** No event that began before this is still on, which lets the index of starts find those that are. */
 export const earliestStartOfCurrent = (now: string) => hoursAfter(now, -24 * EVENT_LIMITS.days);
 
-const spellIn = remembered((zone: string, instant: string) =>
-  DateTime.fromISO(instant, { zone, locale: 'en-GB' }).toFormat("cccc d MMMM 'at' HH:mm ZZZZ"),
-);
-
 export const spellTime = ({ timeZone }: Pick<EventRow, 'timeZone'>, instant: string) =>
-  spellIn(timeZone, instant);
+  spellTimeIn(timeZone, instant);
 
 const mapTimes = (times: Times, change: (time: string, name: string) => string) =>
   Object.fromEntries(TIMES.map((name) => [name, times[name] && change(times[name], name)])) as Times;

@@ -27,7 +27,12 @@ export async function downloadFile(ctx: RequestContext, input: Input<typeof file
 }
 
 /** Sets the headers of a download. */
-export function describeDownload({ http }: RequestContext, { name, mime }: { name: string; mime: string }) {
+export function describeDownload(
+  { http }: RequestContext,
+  { name: given, mime }: { name: string; mime: string },
+) {
+  // Whatever stood before a slash would be taken for a folder, and dropped.
+  const name = given.replace(/[/\\]/g, '-');
   http.reply.headers({
     'content-type': mime,
     'content-disposition': contentDisposition(name, {

@@ -22,7 +22,7 @@ export { deleteFiles, disownFiles, recordFile } from './commands';
 export { describeDownload } from './download';
 export { attachFiles, idsOnlyIn, keepLoose, takeLoose, type Attachment } from './loose';
 export { dropUnfinishedUploads, NAMED_FILES } from './named';
-export { presentDocument, presentPicture, presentPublicPicture } from './present';
+export { documentWith, presentDocument, presentPicture, presentPublicPicture } from './present';
 export { receiveFile, receiveStaffFile, receiveUnreadFile } from './receive';
 export { storeFile, type StoredFile } from './store';
 export { videoUses } from './video/access';

@@ -48,3 +48,8 @@ export function presentDocument(ctx: Reader, { id, name, mime, sizeBytes }: Omit
     url: `${pathOf(ctx.community.slug, id)}/document${signedQuery(ctx, id)}`,
   };
 }
+
+export async function documentWith(ctx: Reader, id: string | null | undefined) {
+  const file = id && (await ctx.db.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirst());
+  return file ? presentDocument(ctx, file) : null;
+}

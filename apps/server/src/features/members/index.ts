@@ -56,7 +56,7 @@ export { pageOfRoll } from './list/list-members';
 export { criterion, filterCriteria, setMarks } from './list/marks';
 export { getPattern, settleNumbers, spellNumber } from './set-up/numbering';
 export { createField, fieldsOf } from './fields/definitions';
-export { readValues, saveValues, valueRowsOf } from './fields/values';
+export { acceptValues, readValues, saveValues, valueRowsOf } from './fields/values';
 export { lastDayOfGrace } from './grace';
 export { isWithinReach, personFields } from './list/catalogue';
 export { firstTerms } from './list/choices';

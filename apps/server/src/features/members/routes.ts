@@ -1,5 +1,5 @@
 import { memberTopics } from '@rollbook/contract/members';
-import { onRecord, topic } from '#platform';
+import { onRecord, ownTopic, topic } from '#platform';
 import { keepsTheRoll } from './access';
 import { bulkRoutes } from './bulk/routes';
 import { fieldRoutes } from './fields/routes';
@@ -11,6 +11,6 @@ export const routes = [...listRoutes, ...recordRoutes, ...bulkRoutes, ...fieldRo
 
 export const topics = [
   topic(memberTopics.roll, keepsTheRoll),
-  topic('member', onRecord, ({ actor }, id) => id === actor.membership.id),
-  topic('runs', onRecord, ({ actor }, id) => id === actor.membership.id),
+  ownTopic('member', onRecord),
+  ownTopic('runs', onRecord),
 ];

@@ -1,5 +1,5 @@
 import { expressionBuilder } from 'kysely';
-import { hasDuty, hasDutyEverywhere, later, reachOf, type Member, type Tables } from '#platform';
+import { covers, hasDuty, hasDutyEverywhere, later, reachOf, type Member, type Tables } from '#platform';
 import { creditable } from './position';
 import type { BillRow } from './tables';
 
@@ -7,10 +7,8 @@ export const handlesBills = hasDuty('finance');
 /** Settings, closing and reports hold for the whole community. */
 export const keepsTheBooks = hasDutyEverywhere('finance');
 
-export function handles({ membership }: Member, { chapterId }: { chapterId: string | null }) {
-  const reach = reachOf(membership, 'finance');
-  return reach === 'everywhere' || reach.includes(chapterId ?? '');
-}
+export const handles = ({ membership }: Member, { chapterId }: { chapterId: string | null }) =>
+  covers(reachOf(membership, 'finance'), chapterId);
 
 /** `handles` as a condition on `bills`. */
 export function handledBy({ membership }: Member) {

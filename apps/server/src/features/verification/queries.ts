@@ -1,5 +1,5 @@
 import type { OwnVerification } from '@rollbook/contract/verification';
-import { presentDocument } from '#features/files';
+import { documentWith } from '#features/files';
 import { prepared, type Member, type Reader } from '#platform';
 import { isDue } from './moves';
 
@@ -8,11 +8,6 @@ const readVerification = prepared((db, { id }: { id: string }) =>
 );
 
 export const verificationOf = async (ctx: Reader, id: string) => (await readVerification(ctx, { id }))[0];
-
-export async function documentWith(ctx: Reader, id: string | null | undefined) {
-  const file = id && (await ctx.db.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirst());
-  return file ? presentDocument(ctx, file) : null;
-}
 
 export async function getPolicy({ db }: Reader) {
   const policy = await db.selectFrom('verificationPolicy').selectAll().executeTakeFirst();

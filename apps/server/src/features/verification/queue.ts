@@ -1,5 +1,6 @@
 import type { Input } from '@rollbook/contract/operation';
 import type { verification, VerificationReview } from '@rollbook/contract/verification';
+import { documentWith } from '#features/files';
 import {
   dayCell,
   exportTable,
@@ -11,7 +12,7 @@ import {
 import { found, match, prefixesIn, prepared, type Context, type Member, type Reader } from '#platform';
 import { permissions } from './access';
 import { rounds } from './catalogue';
-import { documentWith, verificationOf } from './queries';
+import { verificationOf } from './queries';
 
 export const listVerifications = (ctx: Context<Member>, input: Input<typeof verification.list>) =>
   rounds.page(ctx, input, {

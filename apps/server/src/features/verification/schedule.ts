@@ -1,6 +1,7 @@
 import { addToDay } from '@rollbook/contract/calendar';
 import type { VerificationPolicy } from '@rollbook/contract/verification';
 import { DateTime } from 'luxon';
+import { inEachCommunity } from '#features/communities';
 import { job, match, recurringJob, type Context, type Reader, type Tx } from '#platform';
 import { applyToAll } from './commands/ask-many';
 import { rounds } from './catalogue';
@@ -60,12 +61,11 @@ export const askOverdue = job(
 
 export const startRounds = recurringJob('start rounds of verification', { everyMinutes: 24 * 60 }, (ctx) =>
   ctx.transaction(async (tx) => {
-    const communities = await tx.dbAcrossCommunities
+    const withRounds = await tx.dbAcrossCommunities
       .selectFrom('verificationPolicy')
-      .innerJoin('communities', 'communities.id', 'verificationPolicy.communityId')
-      .selectAll('communities')
+      .select('communityId')
       .where('everyMonths', 'is not', null)
       .execute();
-    for (const community of communities) await askOverdue.enqueue(tx.within(community), {});
+    await inEachCommunity(tx, withRounds, (within) => askOverdue.enqueue(within, {}));
   }),
 );

@@ -1,5 +1,5 @@
 import type { Rule } from '../access';
-import type { Actor } from '../actor';
+import type { Actor, Member } from '../actor';
 import type { Reader } from '../context';
 import { Refusal } from '../refusal';
 
@@ -24,3 +24,7 @@ export const topic = <A extends Actor>(
     }
   },
 });
+
+/** `name:ID`, which only the member with that id may listen to. */
+export const ownTopic = (name: string, rule: Rule<Member>) =>
+  topic(name, rule, ({ actor }, id) => id === actor.membership.id);

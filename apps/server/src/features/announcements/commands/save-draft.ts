@@ -1,6 +1,7 @@
 import { COMMUNICATIONS_TOPIC, MAX_ATTACHMENTS, type communications } from '@rollbook/contract/announcements';
 import type { Channel } from '@rollbook/contract/channels';
 import { LIMITS } from '@rollbook/contract/limits';
+import { sumOf } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import { deleteFiles, recordFile, type StoredFile } from '#features/files';
 import { conflict, found, newId, Refusal, toRichText, type Member, type Tx } from '#platform';
@@ -68,7 +69,7 @@ export async function attach(tx: Tx<Member>, { id }: { id: string }, file: Store
   if (files.length > MAX_ATTACHMENTS)
     throw conflict(`An announcement takes at most ${MAX_ATTACHMENTS} files.`);
   // Mail servers refuse much more than this.
-  if (files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > LIMITS.uploadBytes)
+  if (sumOf(files, 'sizeBytes') > LIMITS.uploadBytes)
     throw new Refusal(
       'too_large',
       'The files are too large together (max 10 MB). Link to one in the library.',

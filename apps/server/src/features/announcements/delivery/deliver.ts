@@ -6,6 +6,7 @@ import {
   later,
   retryDelay,
   rowLimit,
+  sideBySide,
   takeMailTurn,
   withoutAddresses,
   type Context,
@@ -62,10 +63,7 @@ async function sendDue(ctx: Context, row: AnnouncementRow, stream: Stream, round
       if ((await ctx.transaction((tx) => settle(tx, key, from, result))) === 'skipped') waiting.length = 0;
     }
   }
-  // Every hand must have stopped before a failure lets this job run again.
-  const hands = Array.from({ length: IN_FLIGHT[stream.channel] }, lendAHand);
-  await Promise.allSettled(hands);
-  await Promise.all(hands);
+  await sideBySide(IN_FLIGHT[stream.channel], lendAHand);
 }
 
 async function passTurn(tx: Tx, { turn, round, ...stream }: Turn, notBefore: string) {

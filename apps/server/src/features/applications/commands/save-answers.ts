@@ -1,6 +1,7 @@
 import { FORM_STEP, type applications } from '@rollbook/contract/applications';
-import { checkValues, type FieldDefinition, type FieldValues } from '@rollbook/contract/fields';
+import type { FieldDefinition, FieldValues } from '@rollbook/contract/fields';
 import type { Input } from '@rollbook/contract/operation';
+import { acceptValues } from '#features/members';
 import { invalid, type Member, type Tx } from '#platform';
 import { formOfCategory } from '../forms';
 import { lockOwnApplication, updateApplication } from './save-application';
@@ -30,8 +31,5 @@ export async function saveAnswers(
   await updateApplication(tx, application, { categoryId, answers: Object.fromEntries(typed) });
 }
 
-function checked(questions: FieldDefinition[], answers: FieldValues) {
-  const { values, problems } = checkValues(questions, answers);
-  if (problems.length === 0) return values;
-  throw invalid(Object.fromEntries(problems.map(([{ id }, message]) => [`answers.${id}`, message])));
-}
+const checked = (questions: FieldDefinition[], answers: FieldValues) =>
+  acceptValues(questions, answers, (id) => `answers.${id}`);

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 import type { BackupPlace, BackupReason } from '@rollbook/contract/backups';
-import { backupFolderOf, openDiskSet, type DiskSet, type FileStore } from '#platform';
+import { backupFolderOf, openDiskSet, sideBySide, type DiskSet, type FileStore } from '#platform';
 import { checkRoom, unlessMissing } from '../disk';
 import { readArchive, writeArchive } from '../format/archive';
 import { Damaged } from '../format/damaged';
@@ -99,8 +99,6 @@ async function fillPool({ adapters, now }: Installation, shelf: Shelf, files: Di
       else await store.put(poolOf(shelf) + key, seal(bytes, cipher)).then(() => readBack(key));
     }
   }
-  const hands = Array.from({ length: FILES_AT_ONCE }, work);
-  await Promise.allSettled(hands);
-  await Promise.all(hands);
+  await sideBySide(FILES_AT_ONCE, work);
   return missing;
 }

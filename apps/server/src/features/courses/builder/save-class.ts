@@ -1,8 +1,7 @@
 import type { Input } from '@rollbook/contract/operation';
 import { COURSE_LIMITS, type teaching } from '@rollbook/contract/teaching';
-import { DateTime } from 'luxon';
 import { claimVideo } from '#features/files';
-import { conflict, later, newId, type Member, type Reader, type Tx } from '#platform';
+import { conflict, later, newId, spellTimeIn, type Member, type Reader, type Tx } from '#platform';
 import { classesOf, findClass } from '../classes';
 import type { PartOfCourse } from '../lessons';
 import { recallNotices, tellLearners } from '../notices';
@@ -13,10 +12,7 @@ type Class = NewClass & PartOfCourse;
 
 const pathOf = ({ courseId, id }: PartOfCourse) => ['courses', courseId, 'classes', id];
 
-const startOf = ({ community }: Reader, { startsAt }: NewClass) =>
-  DateTime.fromISO(startsAt, { zone: community.timeZone, locale: 'en-GB' }).toFormat(
-    "cccc d MMMM 'at' HH:mm ZZZZ",
-  );
+const startOf = ({ community }: Reader, { startsAt }: NewClass) => spellTimeIn(community.timeZone, startsAt);
 
 function remindOf(tx: Tx, liveClass: Class) {
   const { title, startsAt, endsAt } = liveClass;

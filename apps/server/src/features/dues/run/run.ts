@@ -1,3 +1,4 @@
+import { inEachCommunity } from '#features/communities';
 import { cancelBill, isBeingPaid, lockBooks, sendReminders } from '#features/payments';
 import { everyPage, job, later, readPage, recurringJob, type Context, type Reader, type Tx } from '#platform';
 import { nextReminder } from '../calendar';
@@ -140,11 +141,11 @@ export const runRenewals = job('run renewals', {}, async (ctx) => {
 
 export const startRenewalRuns = recurringJob('start renewal runs', { everyMinutes: 60 }, (ctx) =>
   ctx.transaction(async (tx) => {
-    const withPlans = tx.dbAcrossCommunities.selectFrom('plans').select('communityId');
-    const communities = tx.dbAcrossCommunities
-      .selectFrom('communities')
-      .selectAll()
-      .where('id', 'in', withPlans);
-    for (const community of await communities.execute()) await runRenewals.enqueue(tx.within(community), {});
+    const withPlans = await tx.dbAcrossCommunities
+      .selectFrom('plans')
+      .select('communityId')
+      .distinct()
+      .execute();
+    await inEachCommunity(tx, withPlans, (within) => runRenewals.enqueue(within, {}));
   }),
 );

@@ -1,5 +1,5 @@
 import type { Named, Page } from '@rollbook/contract/schemas';
-import { invalid, reachOf, type Member, type Reader, type Tx } from '#platform';
+import { covers, invalid, reachOf, type Member, type Reader, type Tx } from '#platform';
 import { logActivities } from '../activity-log';
 import { listCategories, listChapters } from '../queries';
 import type { MembershipRow } from '../tables';
@@ -11,8 +11,7 @@ export async function chooseChapter(ctx: Reader<Member>, id: string | null, inpu
   const nameOf = namesIn(await listChapters(ctx));
   const reach = reachOf(ctx.actor.membership, 'membership');
   if (id && !nameOf(id)) throw invalid({ [input]: 'That chapter no longer exists.' });
-  if (reach !== 'everywhere' && !reach.includes(id ?? ''))
-    throw invalid({ [input]: 'Choose a chapter that your duty covers.' });
+  if (!covers(reach, id)) throw invalid({ [input]: 'Choose a chapter that your duty covers.' });
   return nameOf;
 }
 

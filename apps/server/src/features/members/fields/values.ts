@@ -5,11 +5,9 @@ import {
   type FieldValue,
   type FieldValues,
 } from '@rollbook/contract/fields';
-import { conflict, invalid, prepared, type Reader, type Tx } from '#platform';
+import { conflict, insertAll, invalid, prepared, type Reader, type Tx } from '#platform';
 import { changeOf, spellDay } from '../words';
 import { keyOf } from './keys';
-
-const ROWS_A_STATEMENT = 1000;
 
 const readRows = prepared((db, { ids }: { ids: string[] }) =>
   db.selectFrom('recordValues').select(['membershipId', 'field', 'value']).where('membershipId', 'in', ids),
@@ -48,19 +46,27 @@ interface Checked {
   values: FieldValues;
 }
 
-/** Checks the fields that `given` names. `placeOf` says beside which input a problem is shown. */
+/** The values as they are kept, or a refusal. `placeOf` says beside which input a problem is shown. */
+export function acceptValues(
+  fields: FieldDefinition[],
+  given: FieldValues,
+  placeOf = (id: string) => `values.${id}`,
+) {
+  const { values, problems } = checkValues(fields, given);
+  if (problems.length === 0) return values;
+  throw invalid(Object.fromEntries(problems.map(([{ id }, message]) => [placeOf(id), message])));
+}
+
+/** Checks the fields that `given` names. */
 export function checkGiven(
   all: FieldDefinition[],
   given: FieldValues,
-  placeOf = (id: string) => `values.${id}`,
+  placeOf?: (id: string) => string,
 ): Checked {
   const fields = all.filter(({ id }) => Object.hasOwn(given, id));
   if (fields.length < Object.keys(given).length)
     throw conflict('One of these record fields no longer exists.');
-  const { values, problems } = checkValues(fields, given);
-  if (problems.length > 0)
-    throw invalid(Object.fromEntries(problems.map(([{ id }, message]) => [placeOf(id), message])));
-  return { fields, values };
+  return { fields, values: acceptValues(fields, given, placeOf) };
 }
 
 /** Gives locked records these values, and says what that changed for each. */
@@ -89,7 +95,6 @@ export async function saveValues(tx: Tx, membershipIds: string[], { fields, valu
     .execute();
   const filled = fields.filter(({ id }) => Object.hasOwn(values, id));
   const rows = ids.flatMap((id) => filled.flatMap((field) => valueRowsOf(id, field, values[field.id])));
-  while (rows.length > 0)
-    await tx.db.insertInto('recordValues').values(rows.splice(0, ROWS_A_STATEMENT)).execute();
+  await insertAll(tx.db, 'recordValues', rows);
   return changed;
 }

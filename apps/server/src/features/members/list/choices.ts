@@ -1,6 +1,6 @@
 import type { TermDates } from '@rollbook/contract/dues';
 import type { RollChoices } from '@rollbook/contract/roll';
-import { found, reachOf, slot, type Member, type Reader, type Tx } from '#platform';
+import { covers, found, reachOf, slot, type Member, type Reader, type Tx } from '#platform';
 import { fieldsOf } from '../fields/definitions';
 import { listCategories, listChapters } from '../queries';
 
@@ -23,9 +23,7 @@ export async function getChoices(ctx: Reader<Member>): Promise<RollChoices> {
     categories: categories.items.flatMap((category) =>
       terms.filter(({ categoryId }) => categoryId === category.id).map((term) => ({ ...category, term })),
     ),
-    chapters: (await listChapters(ctx)).items.filter(
-      ({ id }) => reach === 'everywhere' || reach.includes(id),
-    ),
+    chapters: (await listChapters(ctx)).items.filter(({ id }) => covers(reach, id)),
     fields: await fieldsOf(ctx, 'record'),
     columns: remembered?.columns ?? null,
     can: { chooseNoChapter: reach === 'everywhere' },

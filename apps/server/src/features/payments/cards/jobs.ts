@@ -1,3 +1,4 @@
+import { inEachCommunity } from '#features/communities';
 import { job, later, recurringJob } from '#platform';
 import { findCheckout, reconcile } from './reconcile';
 
@@ -24,14 +25,6 @@ export const pollCheckouts = recurringJob('poll checkouts', { everyMinutes: 1 },
       .where('checkAt', '<=', tx.now)
       .returning(['id', 'communityId'])
       .execute();
-    if (due.length === 0) return;
-    const ids = [...new Set(due.map(({ communityId }) => communityId))];
-    for (const community of await tx.db
-      .selectFrom('communities')
-      .selectAll()
-      .where('id', 'in', ids)
-      .execute())
-      for (const { id } of due.filter(({ communityId }) => communityId === community.id))
-        await followCheckout.enqueue(tx.within(community), { id });
+    await inEachCommunity(tx, due, (within, { id }) => followCheckout.enqueue(within, { id }));
   }),
 );

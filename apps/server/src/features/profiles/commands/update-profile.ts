@@ -1,9 +1,8 @@
-import { checkValues } from '@rollbook/contract/fields';
 import { memberTopics } from '@rollbook/contract/members';
 import type { Input } from '@rollbook/contract/operation';
 import type { profiles } from '@rollbook/contract/profiles';
-import { lockMembership } from '#features/members';
-import { invalid, type Tx } from '#platform';
+import { acceptValues, lockMembership } from '#features/members';
+import type { Tx } from '#platform';
 import { saveListing } from '../directory/listing';
 import { entryRowsOf } from '../entries';
 import { loadSubject } from '../queries';
@@ -17,16 +16,8 @@ export async function updateProfile(
   await lockMembership(tx, id);
   const before = await loadSubject(tx, id);
   const given = before.entries.map(({ field }) => field).filter((field) => Object.hasOwn(values, field.id));
-  const checked = checkValues(given, values);
-  if (checked.problems.length > 0)
-    throw invalid(
-      Object.fromEntries(checked.problems.map(([field, message]) => [`values.${field.id}`, message])),
-    );
-
-  const [newValues, newVisibility] = [
-    new Map(Object.entries(checked.values)),
-    new Map(Object.entries(visibility)),
-  ];
+  const newValues = new Map(Object.entries(acceptValues(given, values)));
+  const newVisibility = new Map(Object.entries(visibility));
   const entries = before.entries.map(({ field, ...old }) => ({
     field,
     value: given.includes(field) ? newValues.get(field.id) : old.value,
