@@ -6,7 +6,7 @@ import { Person } from './members';
 import { operations } from './operation';
 import { markdown, RichText } from './rich-text';
 import { MemberStatus } from './roles';
-import { Created, Id, Instant, line, Named, pageOf, PageInput } from './schemas';
+import { Created, Id, Instant, line, Moment, Named, PageInput, pageOf, Search } from './schemas';
 
 /** Stands for the reader's name, in the title and the body. */
 export const NAME_MARK = '{name}';
@@ -94,7 +94,7 @@ export type Delivery = z.infer<typeof Delivery>;
 export const DeliveryFilter = z.object({
   channel: Channel.default('email'),
   state: DeliveryState.optional(),
-  q: z.string().max(200).optional(),
+  q: Search.optional(),
 });
 
 export const COMMUNICATIONS_TOPIC = 'communications';
@@ -196,7 +196,7 @@ export const communications = operations('communications', {
     method: 'POST',
     path: '/c/:slug/communications/:id/send',
     summary: 'Send a draft now, or at `sendAt`',
-    input: z.object({ sendAt: Instant.optional() }),
+    input: z.object({ sendAt: Moment.optional() }),
   },
   cancel: {
     method: 'POST',

@@ -5,7 +5,7 @@ import { Document } from './files';
 import { Person } from './members';
 import { operations } from './operation';
 import { Role } from './roles';
-import { Id, Instant, line, Named, optionalLine, pageOf, PageInput, prose } from './schemas';
+import { Id, Instant, line, Named, optionalLine, PageInput, pageOf, prose, Search } from './schemas';
 
 export const INCOMPLETE_AFTER_DAYS = 7;
 
@@ -113,7 +113,7 @@ export type Review = z.infer<typeof Review>;
 const Flag = z.enum(['true', 'false']).optional();
 
 export const QueueFilter = z.object({
-  q: z.string().max(200).optional(),
+  q: Search.optional(),
   status: ApplicationStatus.optional(),
   step: StepNumber.optional(),
   categoryId: Id.optional(),

@@ -3,7 +3,7 @@ import { NamedAwards } from './credits';
 import { exportOf } from './exports';
 import { Document } from './files';
 import { operations } from './operation';
-import { CalendarDate, Id, line, pageOf, PageInput } from './schemas';
+import { CalendarDate, Id, line, PageInput, pageOf, Search } from './schemas';
 
 export const Certificate = z.object({
   id: Id,
@@ -18,7 +18,7 @@ export const Certificate = z.object({
 export type Certificate = z.infer<typeof Certificate>;
 
 export const CertificateFilter = z.object({
-  q: z.string().max(200).optional().describe('A name or a code.'),
+  q: Search.optional().describe('A name or a code.'),
 });
 
 export const certificates = operations('certificates', {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Picture } from './files';
 import { LIMITS } from './limits';
 import { operations } from './operation';
-import { Id, line, pageOf, PageInput, prose } from './schemas';
+import { Id, line, PageInput, pageOf, prose, Search } from './schemas';
 import { Section } from './sections';
 
 export const DEFAULT_BRAND_COLOR = '#1f4e79';
@@ -67,7 +67,7 @@ export const communities = operations('communities', {
     method: 'GET',
     path: '/communities',
     summary: 'Find communities that chose to be listed',
-    input: PageInput.extend({ q: z.string().max(200).default('') }),
+    input: PageInput.extend({ q: Search.default('') }),
     output: pageOf(Community),
   },
   update: {

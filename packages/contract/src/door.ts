@@ -4,7 +4,7 @@ import { RegistrationStatus } from './event-summary';
 import { Person } from './members';
 import { operations } from './operation';
 import { Newcomer, OfficeEvent } from './organizing';
-import { Id, Instant, pageOf, PageInput } from './schemas';
+import { Id, Instant, PageInput, pageOf, Search } from './schemas';
 
 /** Every change to an event's registrations, for its staff. */
 export const doorTopic = (eventId: string) => `door:${eventId}`;
@@ -53,7 +53,7 @@ export const door = operations('door', {
     method: 'GET',
     path: '/c/:slug/doors/:id/people',
     summary: 'Find an attendee or a current member by name',
-    input: PageInput.extend({ q: z.string().max(200) }),
+    input: PageInput.extend({ q: Search }),
     output: pageOf(Arrival),
   },
   check: {

@@ -4,7 +4,18 @@ import { Writing } from './comments';
 import { Picture } from './files';
 import { textWithMentions } from './mentions';
 import { operations } from './operation';
-import { Created, Id, Instant, line, Named, optionalLine, pageOf, PageInput } from './schemas';
+import {
+  Created,
+  Id,
+  Instant,
+  line,
+  Moment,
+  Named,
+  optionalLine,
+  PageInput,
+  pageOf,
+  Search,
+} from './schemas';
 
 export const POST_LIMITS = { characters: 10_000, images: 10, fewestOptions: 2, mostOptions: 6 };
 
@@ -29,9 +40,7 @@ const PollInput = z.object({
     .min(POST_LIMITS.fewestOptions)
     .max(POST_LIMITS.mostOptions)
     .refine((options) => new Set(options).size === options.length, 'Make each option different.'),
-  closesAt: z.iso
-    .datetime({ offset: true, error: 'Choose when the poll closes.' })
-    .transform((instant) => new Date(instant).toISOString()),
+  closesAt: Moment,
 });
 
 const PostContent = z
@@ -68,7 +77,7 @@ export type Post = z.infer<typeof Post>;
 
 export const feedTopics = { spaces: 'spaces', space: (id: string) => `space:${id}` };
 
-export const FeedFilter = z.object({ spaceId: Id.optional(), q: z.string().max(200).optional() });
+export const FeedFilter = z.object({ spaceId: Id.optional(), q: Search.optional() });
 
 export const feed = operations('feed', {
   spaces: {

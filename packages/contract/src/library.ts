@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Audience, EVERYONE } from './audience';
 import { Document } from './files';
 import { operations } from './operation';
-import { Created, Id, Instant, line, Named, pageOf, PageInput, prose } from './schemas';
+import { Created, Id, Instant, line, Named, PageInput, pageOf, prose, Search } from './schemas';
 
 const FolderInput = z.object({ name: line(80), audience: Audience });
 
@@ -19,7 +19,7 @@ export const LibraryDocument = z.object({
 });
 export type LibraryDocument = z.infer<typeof LibraryDocument>;
 
-export const LibrarySearch = z.object({ q: z.string().max(200).optional() });
+export const LibrarySearch = z.object({ q: Search.optional() });
 
 export const libraryTopics = { folders: 'folders', folder: (id: string) => `folder:${id}` };
 

@@ -4,7 +4,7 @@ import { Picture } from './files';
 import { FieldConditions } from './member-fields';
 import { operations } from './operation';
 import { MemberStatus, Role } from './roles';
-import { CalendarDate, Created, Id, Instant, Named, pageOf, PageInput, prose } from './schemas';
+import { CalendarDate, Created, Id, Instant, Named, PageInput, pageOf, prose, Search } from './schemas';
 
 /** How a person appears to others: an author line, an approver, a name in a list. */
 export const Person = z.object({
@@ -61,7 +61,7 @@ export const NO_CHAPTER = 'none';
 
 /** A feature that adds a key here judges it through the server's `filterCriteria` slot. */
 export const MemberFilter = z.object({
-  q: z.string().max(200).optional(),
+  q: Search.optional(),
   status: MemberStatus.optional(),
   categoryId: Id.optional(),
   chapterId: Id.optional().describe(`\`${NO_CHAPTER}\` finds those in no chapter.`),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Picture } from './files';
 import { Person } from './members';
 import { operations } from './operation';
-import { Id, Instant, pageOf, PageInput, prose } from './schemas';
+import { Id, Instant, PageInput, pageOf, prose, Search } from './schemas';
 
 export const ReportKind = z.enum(['post', 'comment', 'question', 'answer', 'message', 'person']);
 export type ReportKind = z.infer<typeof ReportKind>;
@@ -42,7 +42,7 @@ export const moderation = operations('moderation', {
     method: 'GET',
     path: '/c/:slug/people',
     summary: 'People whom I can mention or write to, by name',
-    input: PageInput.extend({ q: z.string().max(200).default('') }),
+    input: PageInput.extend({ q: Search.default('') }),
     output: pageOf(Person),
   },
   blocked: {

@@ -9,7 +9,7 @@ import { exportOf } from './exports';
 import { Person } from './members';
 import { Amount } from './money';
 import { operations } from './operation';
-import { Created, Email, Id, Instant, line, optionalLine, pageOf, PageInput, prose } from './schemas';
+import { Created, Email, Id, Instant, line, optionalLine, PageInput, pageOf, prose, Search } from './schemas';
 
 export const EVENT_LIMITS = { days: 31, tickets: 20, codes: 50, questions: 20, badgesInAFile: 400 };
 /** A longer event has its hours declared, unless its organizer chooses otherwise. */
@@ -123,7 +123,7 @@ export type Attendee = z.infer<typeof Attendee>;
 
 export const OfficeFilter = z.object({ when: z.enum(['upcoming', 'past']).default('upcoming') });
 export const AttendeeFilter = z.object({
-  q: z.string().max(200).optional(),
+  q: Search.optional(),
   only: z.enum([...RegistrationStatus.options, 'checked_in']).optional(),
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { exportOf } from './exports';
-import { Selection } from './members';
+import { MAX_SELECTED, Selection } from './members';
 import { NO_TAX, PositiveAmount, Tax } from './money';
 import { operations } from './operation';
 import {
@@ -11,9 +11,10 @@ import {
   line,
   Named,
   optionalLine,
-  pageOf,
   PageInput,
+  pageOf,
   PlausibleDay,
+  Search,
 } from './schemas';
 
 export const Purpose = z.enum(['dues', 'course', 'event', 'other']);
@@ -122,7 +123,7 @@ export const BillDetail = Bill.extend({
 export type BillDetail = z.infer<typeof BillDetail>;
 
 export const BillFilter = z.object({
-  q: z.string().max(200).optional().describe('A name, or the number of a bill or a member.'),
+  q: Search.optional().describe('A name, or the number of a bill or a member.'),
   status: z.enum([...BillStatus.options, 'unpaid', 'to_refund']).optional(),
   purpose: Purpose.optional(),
   chapterId: Id.optional(),
@@ -133,8 +134,11 @@ export const BillFilter = z.object({
 export type BillFilter = z.infer<typeof BillFilter>;
 
 export const BillSelection = z.union([
-  z.strictObject({ ids: z.array(Id).min(1).max(5000) }),
-  z.strictObject({ filter: z.strictObject(BillFilter.shape), except: z.array(Id).max(5000).optional() }),
+  z.strictObject({ ids: z.array(Id).min(1).max(MAX_SELECTED) }),
+  z.strictObject({
+    filter: z.strictObject(BillFilter.shape),
+    except: z.array(Id).max(MAX_SELECTED).optional(),
+  }),
 ]);
 export type BillSelection = z.infer<typeof BillSelection>;
 
@@ -200,7 +204,7 @@ export const payments = operations('payments', {
     method: 'GET',
     path: '/c/:slug/payments/payers',
     summary: 'Find someone to bill, by name or number',
-    input: z.object({ q: z.string().max(200) }),
+    input: z.object({ q: Search }),
     output: pageOf(Named.extend({ number: z.string().nullable() })),
   },
   countPayers: {

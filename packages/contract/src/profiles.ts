@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { builtInField, FieldValues, FormattedField, Key } from './fields';
 import { Person } from './members';
 import { operations } from './operation';
-import { Id, Named, pageOf, PageInput } from './schemas';
+import { Id, Named, PageInput, pageOf, Search } from './schemas';
 
 export const Visibility = z.enum(['public', 'members', 'hidden']);
 export type Visibility = z.infer<typeof Visibility>;
@@ -82,7 +82,7 @@ const Choice = z
   .regex(/^\w+:.+$/s, 'Write it as field:option.');
 
 export const DirectoryFilter = z.object({
-  q: z.string().max(200).optional(),
+  q: Search.optional(),
   chapterId: Id.optional(),
   categoryId: Id.optional(),
   choices: z

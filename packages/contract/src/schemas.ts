@@ -50,6 +50,9 @@ export const optionalLine = (max = 200) =>
 /** Free text, which may be empty. */
 export const prose = (max = 5000) => z.string().trim().max(max);
 
+/** What is typed in a search box. */
+export const Search = z.string().max(200);
+
 export const Created = z.object({ id: Id });
 export const Named = z.object({ id: Id, name: z.string() });
 export type Named = z.infer<typeof Named>;

@@ -6,7 +6,19 @@ import { Person } from './members';
 import { Amount } from './money';
 import { operations } from './operation';
 import { markdown } from './rich-text';
-import { Created, Id, Instant, line, Moment, Named, optionalLine, pageOf, PageInput, prose } from './schemas';
+import {
+  Created,
+  Id,
+  Instant,
+  line,
+  Moment,
+  Named,
+  optionalLine,
+  PageInput,
+  pageOf,
+  prose,
+  Search,
+} from './schemas';
 
 export const COURSE_LIMITS = { lessons: 300, classes: 200, faculty: 50, enrolledAtOnce: 200 };
 export const STUCK_AFTER_DAYS = 14;
@@ -93,7 +105,7 @@ export type Learner = z.infer<typeof Learner>;
 export const LearnerFilter = z.object({
   courseId: Id.optional(),
   membershipId: Id.optional(),
-  q: z.string().max(200).optional(),
+  q: Search.optional(),
   only: z
     .enum([...EnrolmentState.options, 'enrolled', 'stuck', 'waiting'])
     .optional()
@@ -136,7 +148,7 @@ export const teaching = operations('teaching', {
     method: 'GET',
     path: '/c/:slug/teaching/candidates',
     summary: 'Members who can be enrolled by hand, by name',
-    input: PageInput.extend({ q: z.string().max(200).default('') }),
+    input: PageInput.extend({ q: Search.default('') }),
     output: pageOf(Person),
   },
   create: {

@@ -3,7 +3,7 @@ import { exportOf } from './exports';
 import { Document } from './files';
 import { Selection, Standing } from './members';
 import { operations } from './operation';
-import { Created, Id, Instant, pageOf, PageInput, prose } from './schemas';
+import { Created, Id, Instant, PageInput, pageOf, prose, Search } from './schemas';
 
 export const VerificationStatus = z.enum(['pending', 'submitted', 'verified', 'failed', 'withdrawn']);
 export type VerificationStatus = z.infer<typeof VerificationStatus>;
@@ -39,7 +39,7 @@ export type VerificationReview = z.infer<typeof VerificationReview>;
 
 export const VerificationFilter = z.object({
   status: VerificationStatus.default('submitted'),
-  q: z.string().max(200).optional(),
+  q: Search.optional(),
 });
 
 const Months = z.coerce.number<number>('Enter a number of months.').int().min(1).max(120);
