@@ -31,10 +31,11 @@ const reason = 'As agreed';
 
 async function learnOfNewBills() {
   const { db, today } = guild.context();
-  for (const bill of await db.selectFrom('bills').selectAll().where('number', '>', model.size).execute()) {
+  const raised = db.selectFrom('bills').selectAll().where('number', '>', model.size).orderBy('number');
+  for (const bill of await raised.execute()) {
     const isFirst = ![...model.values()].some(({ membershipId }) => membershipId === bill.membershipId);
     const graceEnds = addToDay(bill.coversFrom, bill.coversFrom === today ? { days: 31 } : { months: 1 });
-    model.set(bill.id, { ...bill, paid: 0, forgiven: 0, cancelOn: isFirst ? '9999' : graceEnds });
+    model.set(bill.id, { ...bill, isFirst, paid: 0, forgiven: 0, cancelOn: isFirst ? '9999' : graceEnds });
   }
 }
 
@@ -57,6 +58,7 @@ async function payByCheque(bill, amount) {
 async function waive(bill) {
   await owner.call(payments.waive, { id: bill.id, reason });
   bill.forgiven += owed(bill);
+  bill.isWaived = true;
 }
 
 async function refund(bill) {
@@ -68,6 +70,13 @@ async function refund(bill) {
   await owner.call(payments.refund, { id: bill.id, entryId: receipt.id, amount, reason });
   bill.paid -= amount;
   bill.forgiven += Math.max(0, owed(bill));
+  if (bill.paid > 0 || bill.isFirst || bill.isWaived || bill.hasLapsed) return;
+  // A renewal's term goes with the money, so the next run cancels an open bill for the one after.
+  const next = [...model.values()].find(
+    ({ membershipId, number, hasLapsed }) =>
+      membershipId === bill.membershipId && number > bill.number && !hasLapsed,
+  );
+  if (next) next.cancelOn = '';
 }
 
 const WAYS = [
@@ -167,7 +176,8 @@ test(
       await server.runJobs();
       await runRenewals.run(guild.context(), {});
       for (const bill of model.values())
-        if (owed(bill) > 0 && bill.cancelOn <= guild.context().today) bill.forgiven = bill.total;
+        if (owed(bill) > 0 && bill.cancelOn <= guild.context().today)
+          Object.assign(bill, { forgiven: bill.total, hasLapsed: true });
       await learnOfNewBills();
       await checkTheBooks(today);
     }
