@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
-import getPort from 'get-port';
+import { freePort } from '../dev/free-port';
 import { emptyInstallation } from './database';
 
 /** Named, so that a developer's .env cannot point a test at real data or a real mail server. */
@@ -9,7 +9,7 @@ const UNSET = { DATABASE_URL: '', SMTP_URL: '', S3_BUCKET: '', HOST: '' };
 
 /** An empty installation to run real commands on. `close` stops whatever they left running. */
 export async function installationForCommands() {
-  const [installation, port] = await Promise.all([emptyInstallation(), getPort()]);
+  const [installation, port] = await Promise.all([emptyInstallation(), freePort()]);
   const folder = installation.environment.ROLLBOOK_DATA;
   const running = new Set();
 

@@ -6,16 +6,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { S3 } from '@aws-sdk/client-s3';
-import getPort from 'get-port';
 import { clientConfig } from '../../src/adapters/s3-client';
 import type { Bucket } from '../../src/platform/storage-settings';
+import { freePort } from '../free-port';
 
 const START_MS = 90_000;
 
 /** A real S3 server on loopback, with one empty bucket. `program` is SeaweedFS's `weed`. */
 export async function startSeaweed(program: string) {
   const folder = await mkdtemp(join(tmpdir(), 'seaweed-'));
-  const freePort = () => getPort({ host: '127.0.0.1' });
   const port = await freePort();
   const bucket = {
     endpoint: `http://127.0.0.1:${port}`,

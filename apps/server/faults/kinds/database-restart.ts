@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { accounts } from '@rollbook/contract/accounts';
 import { feed, feedTopics } from '@rollbook/contract/feed';
-import getPort from 'get-port';
+import { freePort } from '../../dev/free-port';
 import { audit } from '../rig/audit';
 import { NO_POSTGRES, startCluster } from '../rig/cluster';
 import { setUp } from '../rig/rig';
@@ -16,7 +16,7 @@ export async function restartDatabase(trial: Trial) {
   if (!cluster) return trial.skip(NO_POSTGRES);
   const rig = await setUp(trial, { postgres: cluster.url });
   const mailed = rig.smtp.envelopesOnly();
-  const servers = [await rig.start(), await rig.start({ port: await getPort() })] as const;
+  const servers = [await rig.start(), await rig.start({ port: await freePort() })] as const;
   const writes = await prepareWrites(trial, await rig.community());
   const { owner } = writes.guild;
   const listenOnTheOther = () => owner.on(servers[1]).listen(feedTopics.space(writes.spaceId));

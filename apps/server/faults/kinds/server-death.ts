@@ -1,6 +1,6 @@
 import { accounts } from '@rollbook/contract/accounts';
 import { feedTopics } from '@rollbook/contract/feed';
-import getPort from 'get-port';
+import { freePort } from '../../dev/free-port';
 import { audit } from '../rig/audit';
 import { NO_POSTGRES, startCluster } from '../rig/cluster';
 import { startRelay } from '../rig/relay';
@@ -15,7 +15,7 @@ export async function loseOneServer(trial: Trial) {
   const rig = await setUp(trial, { postgres });
   const mailed = rig.smtp.envelopesOnly();
   const doomed = await rig.start();
-  const survivor = await rig.start({ port: await getPort() });
+  const survivor = await rig.start({ port: await freePort() });
   const proxy = await startRelay(trial, doomed.url, survivor.url);
   const writes = await prepareWrites(trial, await buildersFor(rig.runtime, proxy.url).community());
   const topic = feedTopics.space(writes.spaceId);

@@ -3,8 +3,8 @@ import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import getPort from 'get-port';
 import { glob } from 'tinyglobby';
+import { freePort } from '../../dev/free-port';
 import type { Trial } from '../trial';
 
 export const NO_POSTGRES = 'PostgreSQL is not installed: there is no pg_ctl.';
@@ -16,7 +16,7 @@ export async function startCluster(trial: Trial) {
   const [program] = found.flat();
   if (!program) return undefined;
 
-  const [folder, port] = [await mkdtemp(join(tmpdir(), 'rollbook-cluster-')), await getPort()];
+  const [folder, port] = [await mkdtemp(join(tmpdir(), 'rollbook-cluster-')), await freePort()];
   // It refuses to run as root.
   const idOf = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;

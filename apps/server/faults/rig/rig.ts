@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import getPort from 'get-port';
 import { pino } from 'pino';
+import { freePort } from '../../dev/free-port';
 import { temporaryInstallation } from '../../dev/installation';
 import { startChannels } from '../../dev/stand-ins/channels';
 import { startGateways } from '../../dev/stand-ins/gateways';
@@ -49,7 +49,7 @@ export async function setUp(trial: Trial, { postgres = trial.options.postgres, p
     gateway: await startRelay(trial, gateways.origins.stripe),
   };
 
-  const port = await getPort();
+  const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
     ...channels.environment,

@@ -1,11 +1,11 @@
 import { members } from '@rollbook/contract/members';
-import getPort from 'get-port';
 import { expect, test, vi } from 'vitest';
 import { testServer } from '#test';
+import { freePort } from '../../../dev/free-port';
 import { FinalFailure, job } from '../jobs/job';
 import { readSettings } from '../settings';
 
-const port = await getPort();
+const port = await freePort();
 const server = await testServer({ environment: { METRICS_PORT: String(port), TRUST_PROXY: 'true' } });
 const ask = (path) => fetch(`http://127.0.0.1:${port}${path}`);
 const metrics = async () => (await ask('/metrics')).text();
