@@ -5,7 +5,7 @@ import { replaceSecret, type Context } from '#platform';
 import { reseal } from './reseal';
 
 /** These only recognise what is stored, or let someone stop a mailing. Every other signature ends. */
-const KEPT = ['recovery code hash', 'idempotency', 'installation', 'letterhead', 'unsubscribe'];
+const KEPT = ['recovery code hash', 'idempotency', 'installation', 'unsubscribe'];
 
 /** No server may be running. Without a `secret`, one is made in the data folder. */
 export const rotateSecret = (ctx: Context, secret?: string) =>
