@@ -145,6 +145,18 @@ test.each([
   expect(isPushAddress({ WEB_PUSH_ORIGINS: [] }, endpoint)).toBe(verdict);
 });
 
+test('several people are always told in one order, so two bursts cannot wait for each other', async () => {
+  const ids = (await times(3, () => guild.member())).map(({ id }) => id).sort();
+  const { db } = guild.context();
+  // On PostgreSQL a changed row moves to the end of its table.
+  await guild.transaction((tx) =>
+    tx.db.updateTable('memberships').set({ sortName: 'z' }).where('id', '=', ids[0]).execute(),
+  );
+  await tell({ id: ids.toReversed() }, { burst: 'in order' });
+  const told = db.selectFrom('notifications').select('membershipId').where('burst', '=', 'in order');
+  expect((await told.orderBy('id').execute()).map(({ membershipId }) => membershipId)).toEqual(ids);
+});
+
 test('a burst of comments is one notification, and two pushes of which the second replaces the first', async () => {
   const [author, reader] = await times(2, () => guild.member());
   const iPhone = await giveDevice(author, apns);

@@ -30,7 +30,9 @@ const readReachable = prepared((db, { ids }: { ids: string[] }) =>
     .selectFrom('memberships')
     .select((eb) => ['id', eb.exists(devicesOfMember).as('hasDevice')])
     .where('id', 'in', ids)
-    .where(getsMessages),
+    .where(getsMessages)
+    // Two bursts to the same people must lock their rows in the same order.
+    .orderBy('id'),
 );
 
 type Rows = Record<'ids' | 'membershipIds', string[]> &
