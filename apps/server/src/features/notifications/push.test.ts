@@ -7,7 +7,7 @@ import { notifications } from '@rollbook/contract/notifications';
 import { privacy } from '@rollbook/contract/privacy';
 import { expect, onTestFinished, test } from 'vitest';
 import { isPushAddress } from '#platform';
-import { clientOf, PASSWORD, tablesHolding, testServer, times } from '#test';
+import { clientOf, onPostgres, PASSWORD, tablesHolding, testServer, times } from '#test';
 import { serveJson } from '../../../dev/stand-ins/loopback';
 import { giveDevice } from '../../../test/reaching';
 import { startServer } from '../../../test/start-server';
@@ -145,17 +145,27 @@ test.each([
   expect(isPushAddress({ WEB_PUSH_ORIGINS: [] }, endpoint)).toBe(verdict);
 });
 
-test('several people are always told in one order, so two bursts cannot wait for each other', async () => {
-  const ids = (await times(3, () => guild.member())).map(({ id }) => id).sort();
-  const { db } = guild.context();
-  // On PostgreSQL a changed row moves to the end of its table.
-  await guild.transaction((tx) =>
-    tx.db.updateTable('memberships').set({ sortName: 'z' }).where('id', '=', ids[0]).execute(),
-  );
-  await tell({ id: ids.toReversed() }, { burst: 'in order' });
-  const told = db.selectFrom('notifications').select('membershipId').where('burst', '=', 'in order');
-  expect((await told.orderBy('id').execute()).map(({ membershipId }) => membershipId)).toEqual(ids);
-});
+test.runIf(onPostgres)(
+  'several people are always told in one order, so two bursts cannot wait for each other',
+  async () => {
+    const ids = (await times(3, () => guild.member())).map(({ id }) => id).sort();
+    const { db } = guild.context();
+    await guild.transaction(async (tx) => {
+      // A changed row moves to the end of its table, which shows when the planner reads that whole.
+      await tx.db.updateTable('memberships').set({ sortName: 'z' }).where('id', '=', ids[0]).execute();
+      for (const scan of ['indexscan', 'bitmapscan']) await tx.db.run(`set local enable_${scan} = off`, []);
+      await notify(tx, ids, {
+        type: 'question.waiting',
+        title: 'Asked',
+        body: '',
+        path: [],
+        burst: 'in order',
+      });
+    });
+    const told = db.selectFrom('notifications').select('membershipId').where('burst', '=', 'in order');
+    expect((await told.orderBy('id').execute()).map(({ membershipId }) => membershipId)).toEqual(ids);
+  },
+);
 
 test('a burst of comments is one notification, and two pushes of which the second replaces the first', async () => {
   const [author, reader] = await times(2, () => guild.member());
