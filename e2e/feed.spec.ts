@@ -202,7 +202,8 @@ test('a post with a banned word comes back to its author, who rewords it', async
 
 test('a post is reported and removed, and its author is told and muted', async ({ guild, open }) => {
   const troll = await guild.member({ name: 'Terry Roll' });
-  await troll.call(feed.post, { spaceId: await aSpace(guild), text: 'Buy my watches' });
+  const spaceId = await aSpace(guild);
+  await troll.call(feed.post, { spaceId, text: 'Buy my watches' });
   const office = await open('/c/guild/admin/reports', await guild.staff('moderation'));
   const ada = await open('/c/guild/feed', await guild.member());
   await choose(ada, 'Options for the post', 'Report this post');
@@ -220,7 +221,15 @@ test('a post is reported and removed, and its author is told and muted', async (
   const author = await open('/c/guild/notifications', troll);
   await see(author, 'A moderator removed your post');
   await see(author, 'You cannot post, comment or chat until');
+  const notice = await guild.owner.call(feed.post, { spaceId, text: 'The rules of the house' });
+  for (const screen of ['feed/write', `conversations/${guild.owner.id}`, `feed/${notice.id}`]) {
+    await author.goto(`/c/guild/${screen}`);
+    await see(author, 'A moderator has muted you until');
+    await expect(author.getByRole('textbox')).toHaveCount(0);
+  }
+  await checkpoint(author, 'muted');
   await office.getByRole('tab', { name: 'Decided' }).click();
   await button(office, 'Lift the mute').click();
   await see(office, 'Terry Roll can write again.');
+  await expect(field(author, 'Add a comment')).toBeVisible();
 });

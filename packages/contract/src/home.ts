@@ -8,6 +8,7 @@ import { Post } from './feed';
 import { Standing } from './members';
 import { LearningNews } from './next-step';
 import { operations } from './operation';
+import { Instant } from './schemas';
 import { VerificationStatus } from './verification';
 
 export const home = operations('home', {
@@ -29,6 +30,7 @@ export const home = operations('home', {
       community: Community,
       membership: Standing.nullable(),
       verification: VerificationStatus.nullable(),
+      mutedUntil: Instant.nullable().describe('Until then I may not post, comment or chat.'),
       needsTwoStep: z.boolean().describe('My duties are on hold until I set up two-step sign-in.'),
       can: z.array(z.string()).describe('The ids of the operations whose access rule admits the caller.'),
     }),

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { describePerson } from '@/features/members/words';
 import { UnblockButton } from '@/features/moderation/blocked-panel';
 import { blockItem, reportItem } from '@/features/moderation/menu-items';
+import { useSilence } from '@/features/moderation/use-silence';
 import { call, refresh, useDraft, useList, useLive, useRead, useWrite, type LiveList } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsInFront, useIsOnline } from '@/platform/connection';
@@ -65,7 +66,9 @@ function useReadMark(id: string, position: number | undefined) {
 }
 
 function Exchange({ conversation, messages }: { conversation: Conversation; messages: LiveList<Message> }) {
-  const { id, person, cannotWrite, blocked, can } = conversation;
+  const { id, person, blocked, can } = conversation;
+  const silence = useSilence();
+  const cannotWrite = conversation.cannotWrite ?? silence;
   const outbox = useOutbox<UnsentNote>(chat.send, messages);
   const [text, setText] = useDraft(`message to ${id}`, '');
   const [error, setError] = useState<string>();

@@ -1,10 +1,11 @@
 import { comments, threadTopic, type Comment, type Target } from '@rollbook/contract/comments';
 import { useState, type ReactElement } from 'react';
+import { useSilence } from '@/features/moderation/use-silence';
 import { patchCached, useDraft, useInstantWrite, useList, useLive } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { randomId } from '@/platform/random-id';
-import { CardList, MessageBar, Text } from '@/ui';
+import { Banner, CardList, MessageBar, Text } from '@/ui';
 import { CommentCard, problemWith } from './comment-card';
 import { asStored, NOTHING_TYPED } from './typing';
 import { useMentions } from './use-mentions';
@@ -19,6 +20,7 @@ const UNTOUCHED = {
 /** The thing that is commented on, and its comments beneath it. It fills a `Screen` that has `fill`. */
 export function Thread({ target, children }: { target: Target; children: ReactElement }) {
   const list = useList(comments.list, target);
+  const silence = useSilence();
   useLive(threadTopic(target), () => void list.catchUp());
   return (
     <CardList
@@ -26,7 +28,11 @@ export function Thread({ target, children }: { target: Target; children: ReactEl
       header={
         <>
           {children}
-          <CommentBox target={target} onWritten={list.prepend} onSaved={list.catchUp} />
+          {silence ? (
+            <Banner tone="neutral" text={silence} />
+          ) : (
+            <CommentBox target={target} onWritten={list.prepend} onSaved={list.catchUp} />
+          )}
         </>
       }
       renderItem={(comment) => <CommentCard comment={comment} />}

@@ -2,11 +2,12 @@ import { POST_LIMITS, type Space } from '@rollbook/contract/feed';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { useRef, useState } from 'react';
 import { useMentions } from '@/features/comments/use-mentions';
+import { useSilence } from '@/features/moderation/use-silence';
 import { ApiError, NEEDS_CONNECTION, useDraft } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { useIsOnline } from '@/platform/connection';
 import { useLeaveWarning } from '@/platform/device/leave-warning';
-import { Button, Form, goBack, GrowingField, namedOptions, Row, Select } from '@/ui';
+import { Banner, Button, Form, goBack, GrowingField, namedOptions, Row, Select } from '@/ui';
 import { problemsWith, type PostDraft } from './draft';
 import { AddImageButton, ImagesEditor } from './images-editor';
 import { newPoll, PollEditor } from './poll-editor';
@@ -24,6 +25,7 @@ interface ComposerProps {
 export function Composer({ name, initial, spaces, pollIsFrozen, onSubmit }: ComposerProps) {
   const { path } = useCommunity();
   const isOnline = useIsOnline();
+  const silence = useSilence();
   const [draft, setDraft] = useDraft(`post ${name}`, initial);
   const [problems, setProblems] = useState<Record<string, string>>({});
   const [busy, setBusy] = useState(false);
@@ -52,6 +54,7 @@ export function Composer({ name, initial, spaces, pollIsFrozen, onSubmit }: Comp
     setBusy((isSubmitting.current = false));
   }
 
+  if (silence) return <Banner tone="neutral" text={silence} />;
   const form = {
     busy,
     submit: () => void submit(),

@@ -5,6 +5,7 @@ import { learningNews } from '#features/courses';
 import { upcomingEvents } from '#features/events';
 import { listPosts } from '#features/feed';
 import { ownMemberships, standingOf } from '#features/members';
+import { endOfMute } from '#features/moderation';
 import { verificationOf } from '#features/verification';
 import { restoredFrom, type Context, type Member, type Reader, type SignedIn } from '#platform';
 
@@ -20,6 +21,7 @@ export async function visitCommunity(ctx: Reader) {
     community: presentCommunity(ctx.community),
     membership: membership && (await standingOf(ctx, membership.id)),
     verification: membership && ((await verificationOf(ctx, membership.id))?.status ?? null),
+    mutedUntil: membership && (await endOfMute(ctx, membership.id)),
     needsTwoStep: membership?.needsTwoStep ?? false,
     can: ctx.permittedOperations(),
   };

@@ -14,6 +14,6 @@ export const moderationFeature: Feature = {
 
 export { checkMaySay } from './banned-words';
 export { hasNotBlocked } from './blocks';
-export { requireVoice } from './mutes';
+export { endOfMute, requireVoice } from './mutes';
 export { reportable } from './reportable';
 export { selectReports } from './queries';

@@ -12,11 +12,16 @@ const readMute = prepared((db, { id, now }: { id: string; now: string }) =>
 const inWords = ({ community }: Reader, instant: string) =>
   DateTime.fromISO(instant, { zone: community.timeZone, locale: 'en' }).toFormat('d LLLL yyyy, HH:mm');
 
+export async function endOfMute(ctx: Reader, id: string) {
+  const [mute] = await readMute(ctx, { id, now: ctx.now });
+  return mute?.mutedUntil ?? null;
+}
+
 /** Refuses someone who may read, but for now may not post, comment or chat. */
 export async function requireVoice(ctx: Reader<Member>) {
   await requireVerified(ctx);
-  const [mute] = await readMute(ctx, { id: ctx.actor.membership.id, now: ctx.now });
-  if (mute) throw forbidden(`A moderator has muted you until ${inWords(ctx, mute.mutedUntil)}.`);
+  const until = await endOfMute(ctx, ctx.actor.membership.id);
+  if (until) throw forbidden(`A moderator has muted you until ${inWords(ctx, until)}.`);
 }
 
 /** Never shortens a mute. Gives its end, in words. */
