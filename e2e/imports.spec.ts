@@ -88,3 +88,23 @@ test('a list is read, rehearsed, applied, exported and undone, and a member clai
   await button(dialog(page), 'Undo').click();
   await see(page, 'Kept, since they have signed in.');
 });
+
+test('those with no address are not counted among those to invite, and can be listed', async ({
+  guild,
+  open,
+}) => {
+  const page = await open('/c/guild/admin/imports', guild.owner);
+  const bytes = Buffer.from('Name,Email,Expires\nBo Lind,bo@example.org,2099-01-01\nCy Moss,,2099-01-01');
+  await chooseFile(button(page, 'Choose a file'), { name: 'roll.csv', bytes });
+  await button(page, 'Apply').click();
+  await button(dialog(page), 'Apply').click();
+  await button(page, 'Invite 1 active member').click();
+  await button(page, 'Send invitations').click();
+  await see(page, 'Invite: finished');
+  await notSee(page, 'Invite 1 active member');
+  await see(page, '1 active member has no e-mail address');
+  await checkpoint(page, 'imports-no-address');
+  await link(page, 'See who').click();
+  await see(page, 'Cy Moss');
+  await notSee(page, 'Bo Lind');
+});

@@ -6,7 +6,7 @@ export async function chaseDues(year) {
   await year.turnsTo('2031-03-17');
   const office = await year.opensTheApp(OFFICE);
   await openInHub(office, 'Members');
-  await field(office, 'Owes money').selectOption('Has an overdue bill');
+  await field(office, 'Bills').selectOption('Overdue');
   await see(office, /^2 people$/);
   await notSee(office, 'Invite: finished');
   await checkpoint(office, 'year-04-debtors');

@@ -75,6 +75,7 @@ export const MemberFilter = z.object({
     .optional()
     .describe('Between today and this many days on or, below zero, back.'),
   account: z.enum(['not_invited', 'invited', 'signed_in']).optional(),
+  address: z.enum(['known', 'missing']).optional().describe('Whether the record has an e-mail address.'),
   credits: z
     .enum(['met', 'on_track', 'short'])
     .optional()

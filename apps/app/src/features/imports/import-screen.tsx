@@ -134,7 +134,7 @@ function DiscardButton({ id }: { id: string }) {
 function Ready({ id, summary }: { id: string; summary: Summary }) {
   const { run, ...state } = useWrite(imports.apply);
   const { created, updated, refused } = summary.counts;
-  const effect = `It adds ${formatPeople(created)} and changes ${updated.toLocaleString()}.${refused > 0 ? ` It leaves out ${formatCount(refused, 'refused row')}.` : ''}`;
+  const effect = `It adds ${formatPeople(created)} and changes ${updated > 0 ? updated.toLocaleString() : 'nobody'}.${refused > 0 ? ` It leaves out ${formatCount(refused, 'refused row')}.` : ''}`;
   return (
     <Banner
       title="Rehearsed. Nothing has changed yet"
@@ -157,16 +157,30 @@ function Ready({ id, summary }: { id: string; summary: Summary }) {
   );
 }
 
-const UNINVITED = { status: 'active', account: 'not_invited' } as const;
+const UNINVITED = { status: 'active', account: 'not_invited', address: 'known' } as const;
+const OUT_OF_REACH = { ...UNINVITED, address: 'missing' } as const;
 
 function Applied({ id, summary }: { id: string; summary: Summary }) {
   const { path, can } = useCommunity();
   const { run, ...state } = useWrite(imports.undo);
   const count = useRead(roll.count, UNINVITED).data?.count ?? 0;
+  const outOfReach = useRead(roll.count, OUT_OF_REACH).data?.count ?? 0;
   return (
     <>
       <Banner tone="good" title="The import is applied" text={describeCounts(summary)} />
       <BulkProgress />
+      {outOfReach > 0 && (
+        <Banner
+          tone="neutral"
+          text={`${formatCount(outOfReach, 'active member has', 'active members have')} no e-mail address for an invitation.`}
+        >
+          <Button
+            kind="quiet"
+            label="See who"
+            href={`${path('admin', 'members')}?${new URLSearchParams(OUT_OF_REACH).toString()}`}
+          />
+        </Banner>
+      )}
       <Row wrap gap={8}>
         {count > 0 && (
           <SheetButton kind="primary" label={`Invite ${formatCount(count, 'active member')}`}>

@@ -53,7 +53,10 @@ export function ImportsScreen() {
                       key={id}
                       href={path('admin', 'imports', id)}
                       title={fileName}
-                      subtitle={dotted(formatInstant(at), summary && describeCounts(summary))}
+                      subtitle={dotted(
+                        formatInstant(at),
+                        state === 'applied' && summary && describeCounts(summary),
+                      )}
                       trailing={<StatusPill {...STATES[state]} />}
                     />
                   ))}

@@ -13,7 +13,8 @@ const ACCOUNTS = {
   invited: { label: 'Invited' },
   signed_in: { label: 'Signed in' },
 };
-const DEBTS = { unpaid: { label: 'Has an unpaid bill' }, overdue: { label: 'Has an overdue bill' } };
+const ADDRESSES = { known: 'Has an e-mail address', missing: 'No e-mail address' };
+const DEBTS = { unpaid: { label: 'Unpaid' }, overdue: { label: 'Overdue' } };
 const EXPIRIES = [30, 90, -30, -90];
 
 export function Filters({ view, change, choices }: ViewState & { choices: RollChoices | undefined }) {
@@ -50,7 +51,7 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
         onChange={(account) => change({ account })}
       />
       <FilterChip
-        label="Owes money"
+        label="Bills"
         options={labelledOptions(DEBTS)}
         value={view.owes}
         onChange={(owes) => change({ owes })}
@@ -65,6 +66,9 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
       )}
       {view.eventId ? (
         <RemovableChip label="Attends the event" onRemove={() => change({ eventId: undefined })} />
+      ) : null}
+      {view.address ? (
+        <RemovableChip label={ADDRESSES[view.address]} onRemove={() => change({ address: undefined })} />
       ) : null}
       {view.risk ? <RemovableChip label="May leave" onRemove={() => change({ risk: undefined })} /> : null}
       <FilterChip
@@ -98,7 +102,7 @@ export function Filters({ view, change, choices }: ViewState & { choices: RollCh
             }
           />
         ))}
-      <SheetButton kind="quiet" icon={Plus} label="Add a filter">
+      <SheetButton kind="quiet" icon={Plus} label="More" aria-label="More filters" title="Add a filter">
         {(close) => (
           <ConditionForm
             fields={conditions.length < MAX_CONDITIONS ? fields : []}

@@ -49,6 +49,7 @@ export const rollCatalogue = catalogue({
         expiresOn,
         statusInTerm,
         account,
+        address: row.email === null ? 'missing' : 'known',
         ...personFields(row),
       });
     }

@@ -30,6 +30,7 @@ export async function criteriaOf(ctx: Reader, filter: MemberFilter) {
   if (expiresFrom ?? expiresTo)
     criteria.push(between('expiresOn', expiresFrom ?? REAL_DAYS.first, expiresTo ?? REAL_DAYS.last));
   if (filter.account) criteria.push(hasAccount(filter.account));
+  if (filter.address) criteria.push(hasAddress(filter.address));
   if (fields) criteria.push(...(await fieldCriteria(ctx, fields)));
   for (const judge of ctx.provided(filterCriteria)) criteria.push(...(await judge(ctx, filter)));
   return criteria;
@@ -70,6 +71,11 @@ const hasAccount = (account: NonNullable<MemberFilter['account']>): FilterCriter
           account === 'invited',
         ),
   matching: match.is('account', account),
+});
+
+const hasAddress = (address: NonNullable<MemberFilter['address']>): FilterCriterion => ({
+  condition: eb(unindexed('memberships.email'), address === 'known' ? 'is not' : 'is', null),
+  matching: match.is('address', address),
 });
 
 function withStatus({ today }: Reader, status: MemberStatus): Match {
