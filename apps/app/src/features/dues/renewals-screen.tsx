@@ -1,4 +1,5 @@
 import { dues, RunStep } from '@rollbook/contract/dues';
+import type { Output } from '@rollbook/contract/operation';
 import { BILLS_TOPIC } from '@rollbook/contract/payments';
 import { CalendarDate } from '@rollbook/contract/schemas';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { refresh, useList, useLive, useRead, useWrite } from '@/platform/api';
 import { useBackTo, useCommunity } from '@/platform/community';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
+import { useToday } from '@/platform/use-today';
 import {
   Banner,
   Button,
@@ -27,6 +29,7 @@ import {
   ShowMore,
   Tabs,
   Text,
+  type LoadedList,
 } from '@/ui';
 import { PlanRow } from './plan-panel';
 
@@ -42,12 +45,17 @@ const WHAT_IT_DOES =
   'It bills 30 days before a term ends, and reminds 7 days before, on the day and 14 days after.';
 
 export function RenewalsScreen() {
-  const [{ on, step }, change] = useAddressState(View);
+  const [{ step, ...view }, change] = useAddressState(View);
+  const query = useRead(dues.run, {});
+  const today = useToday(query.data);
+  const on = view.on ?? today;
+  const totals = useRead(dues.rehearse, { on }, { save: false }).data;
+  const people = useList(dues.rehearsed, { on, step }, { save: false });
   const plans = useRead(dues.plans, {}).data?.items ?? [];
   useLive(BILLS_TOPIC, [dues.run, dues.rehearse, dues.rehearsed]);
   return (
     <Screen title="Renewals" width="page" back={useBackTo('admin')} onRefresh={refresh}>
-      <QueryView query={useRead(dues.run, {})}>
+      <QueryView query={query}>
         {(run) => (
           <>
             <RunSwitch {...run} />
@@ -66,21 +74,17 @@ export function RenewalsScreen() {
                 <ExportButton
                   kind="quiet"
                   operation={dues.exportRehearsed}
-                  filter={{ on: on ?? run.today, step }}
-                  name={`${STEPS[step].label} ${on ?? run.today}`}
+                  filter={{ on, step }}
+                  name={`${STEPS[step].label} ${on}`}
                 />
               }
             >
               <Card>
-                <DayChip
-                  label="If it next ran on"
-                  value={on ?? run.today}
-                  onChange={(day) => change({ on: day })}
-                />
-                <Totals on={on ?? run.today} />
+                <DayChip label="If it next ran on" value={on} onChange={(day) => change({ on: day })} />
+                <Totals totals={totals} />
               </Card>
               <Tabs tabs={labelledOptions(STEPS)} value={step} onChange={(next) => change({ step: next })} />
-              <People on={on ?? run.today} step={step} />
+              <People list={people} step={step} />
             </Section>
           </>
         )}
@@ -123,9 +127,8 @@ function RunSwitch({ isOn, finishedAt, today }: { isOn: boolean; finishedAt: str
   );
 }
 
-function Totals({ on }: { on: string }) {
+function Totals({ totals }: { totals: Output<typeof dues.rehearse> | undefined }) {
   const { money } = useCommunity();
-  const totals = useRead(dues.rehearse, { on }, { save: false }).data;
   return (
     <Columns minWidth={90}>
       {RunStep.options.map((step) => (
@@ -140,9 +143,10 @@ function Totals({ on }: { on: string }) {
   );
 }
 
-function People({ on, step }: { on: string; step: RunStep }) {
+type Rehearsed = Output<typeof dues.rehearsed>['items'][number];
+
+function People({ list, step }: { list: LoadedList<Rehearsed>; step: RunStep }) {
   const { money, path, can } = useCommunity();
-  const list = useList(dues.rehearsed, { on, step }, { save: false });
   return (
     <>
       <QueryView

@@ -28,29 +28,32 @@ import {
 import { ColorWithPreview, LogoField, PlaceFields } from './community-fields';
 
 export function SettingsScreen() {
-  const { logo, ...settings } = useCommunity().community;
+  const { community, can } = useCommunity();
+  const { logo, ...settings } = community;
   return (
     <Screen title="Settings" back={useBackTo('admin')}>
-      <QueryView query={useRead(setup.progress, {})} skeleton={<Skeleton blocks={[120, 320]} />}>
+      <QueryView query={useRead(setup.progress, {})} skeleton={<Skeleton blocks={[120]} />}>
         {({ joinUrl, reach }) => (
-          <>
-            <Section title="Join link">
-              <Card gap={12}>
-                <Text variant="small" color="muted">
-                  Put it on your website. Anyone who opens it can apply.
-                </Text>
-                <CopyLink url={joinUrl} />
-                <ReachBanner reach={reach} />
-              </Card>
-            </Section>
-            <SettingsForm settings={settings} logo={logo} />
-            <ChannelsPanel />
-            <PublicPagePanel />
-            <RetentionPanel />
-            <DownloadPanel />
-          </>
+          <Section title="Join link">
+            <Card gap={12}>
+              <Text variant="small" color="muted">
+                Put it on your website. Anyone who opens it can apply.
+              </Text>
+              <CopyLink url={joinUrl} />
+              <ReachBanner reach={reach} />
+            </Card>
+          </Section>
         )}
       </QueryView>
+      {can(communities.update) && (
+        <>
+          <SettingsForm settings={settings} logo={logo} />
+          <ChannelsPanel />
+          <PublicPagePanel />
+          <RetentionPanel />
+          <DownloadPanel />
+        </>
+      )}
     </Screen>
   );
 }

@@ -28,7 +28,8 @@ const BANDS = [
   }),
 ];
 
-const describeAge = (days: number) => (days > 0 ? formatCount(days, 'day') : 'Not yet due');
+const describeAge = (days: number, ending = '') =>
+  days > 0 ? formatCount(days, 'day') + ending : 'Not yet due';
 
 export function Debts({ on, onChange }: { on: string; onChange: (day: string) => void }) {
   const { path, money } = useCommunity();
@@ -52,7 +53,7 @@ export function Debts({ on, onChange }: { on: string; onChange: (day: string) =>
         {useWidth() === 'narrow' ? (
           figures.map((figure, index) => <FigureRow key={index} {...figure} isTotal={index === 0} />)
         ) : (
-          <Columns minWidth={110}>
+          <Columns minWidth={100}>
             {figures.map((figure, index) => (
               <Figure key={index} {...figure} />
             ))}
@@ -81,7 +82,7 @@ export function Debts({ on, onChange }: { on: string; onChange: (day: string) =>
           <ListRow
             href={hrefOf(debt)}
             title={debt.payer.name}
-            subtitle={dotted(money(debt.owed), describeAge(debt.daysOverdue))}
+            subtitle={dotted(money(debt.owed), describeAge(debt.daysOverdue, ' overdue'))}
           />
         )}
       />
