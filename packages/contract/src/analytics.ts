@@ -4,6 +4,7 @@ import { Area, FigureId } from './figures';
 import { MemberFilter } from './members';
 import { operations } from './operation';
 import { CalendarDate, Id, Instant, Named, pageOf, PageInput, PlausibleDay } from './schemas';
+import { waitingWork } from './todays-work';
 
 export const MAX_YEARS = 20;
 
@@ -77,27 +78,8 @@ const AtRisk = Named.extend({
 });
 export type AtRisk = z.infer<typeof AtRisk>;
 
-export const Queue = z.enum([
-  'applications',
-  'verifications',
-  'submissions',
-  'questions',
-  'reports',
-  'claims',
-  'bills',
-  'overpayments',
-  'renewals',
-  'deliveries',
-]);
-export type Queue = z.infer<typeof Queue>;
-
 export const analytics = operations('analytics', {
-  work: {
-    method: 'GET',
-    path: '/c/:slug/work',
-    summary: 'How much waits in each queue that my duties cover',
-    output: pageOf(z.object({ id: Queue, count: z.number() })),
-  },
+  work: waitingWork,
   get: {
     method: 'GET',
     path: '/c/:slug/analytics',

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { MAX_QR_LENGTH } from './cards';
-import { RegistrationStatus } from './event-summary';
+import { RegistrationStatus, WalkInTicket } from './event-summary';
 import { Person } from './members';
 import { operations } from './operation';
-import { Newcomer, OfficeEvent } from './organizing';
+import { Newcomer } from './organizing';
 import { Id, Instant, PageInput, pageOf, Search } from './schemas';
+import { openDoors } from './todays-work';
 
 /** Every change to an event's registrations, for its staff. */
 export const doorTopic = (eventId: string) => `door:${eventId}`;
@@ -29,12 +30,6 @@ export const Arrival = Person.extend({
 });
 export type Arrival = z.infer<typeof Arrival>;
 
-const WalkInTicket = z.object({ name: z.string(), price: z.number() });
-export type WalkInTicket = z.infer<typeof WalkInTicket>;
-
-export const DoorEvent = OfficeEvent.extend({ guestTicket: WalkInTicket });
-export type DoorEvent = z.infer<typeof DoorEvent>;
-
 export const DoorAnswer = z.object({
   finding: DoorFinding,
   person: Arrival.nullable(),
@@ -43,12 +38,7 @@ export const DoorAnswer = z.object({
 export type DoorAnswer = z.infer<typeof DoorAnswer>;
 
 export const door = operations('door', {
-  events: {
-    method: 'GET',
-    path: '/c/:slug/doors',
-    summary: 'The events within a day of now whose door I may keep, with their counts',
-    output: pageOf(DoorEvent),
-  },
+  events: openDoors,
   find: {
     method: 'GET',
     path: '/c/:slug/doors/:id/people',

@@ -3,6 +3,9 @@ import { Id, Instant } from './schemas';
 
 // Apart from `events`, so that Home loads no more than this.
 
+export const EventStatus = z.enum(['draft', 'published', 'cancelled']);
+export type EventStatus = z.infer<typeof EventStatus>;
+
 export const RegistrationStatus = z
   .enum(['registered', 'unpaid', 'offered', 'waitlisted', 'cancelled'])
   .describe('`unpaid` and `offered` hold a seat while its bill is open.');
@@ -22,3 +25,18 @@ export const EventSummary = z.object({
   myStatus: RegistrationStatus.nullable(),
 });
 export type EventSummary = z.infer<typeof EventSummary>;
+
+export const OfficeEvent = EventSummary.omit({ myStatus: true, isFull: true }).extend({
+  status: EventStatus,
+  registeredCount: z.number().describe('Seats taken or held. Speakers take none.'),
+  waitingCount: z.number(),
+  speakerCount: z.number(),
+  checkedInCount: z.number(),
+});
+export type OfficeEvent = z.infer<typeof OfficeEvent>;
+
+export const WalkInTicket = z.object({ name: z.string(), price: z.number() });
+export type WalkInTicket = z.infer<typeof WalkInTicket>;
+
+export const DoorEvent = OfficeEvent.extend({ guestTicket: WalkInTicket });
+export type DoorEvent = z.infer<typeof DoorEvent>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Awards } from './credits';
-import { EventSummary, RegistrationStatus } from './event-summary';
+import { EventStatus, EventSummary, RegistrationStatus } from './event-summary';
 import { operations } from './operation';
 import { Email, Id, Instant, line, optionalLine, pageOf, PageInput, prose } from './schemas';
 
@@ -9,8 +9,7 @@ export const publicEventPath = (slug: string, id: string) => `/event/${slug}/${i
 export const ticketPath = (slug: string, { id, key }: { id: string; key: string }) =>
   `/ticket/${slug}/${id}?key=${key}`;
 
-export const EventStatus = z.enum(['draft', 'published', 'cancelled']);
-export type EventStatus = z.infer<typeof EventStatus>;
+export { EventStatus };
 export const EventTab = z.enum(['upcoming', 'mine', 'past']);
 
 /** Names a ticket kind or a question within its event. Whoever writes the event makes it up. */

@@ -3,8 +3,8 @@ import { Composition } from './announcements';
 import { Channel } from './channels';
 import { CommunitySettings } from './communities';
 import { Awards } from './credits';
-import { EventSummary, RegistrationStatus } from './event-summary';
-import { Answers, Declaration, EventDetail, EventStatus, PartId, Question } from './events';
+import { OfficeEvent, RegistrationStatus } from './event-summary';
+import { Answers, Declaration, EventDetail, PartId, Question } from './events';
 import { exportOf } from './exports';
 import { Person } from './members';
 import { Amount } from './money';
@@ -87,15 +87,6 @@ export const EventPlan = z.object({
     .describe(`\`by_length\` is \`declared\` for an event of over ${HOURS_GRANTED_AT_THE_DOOR} hours.`),
 });
 export type EventPlan = z.infer<typeof EventPlan>;
-
-export const OfficeEvent = EventSummary.omit({ myStatus: true, isFull: true }).extend({
-  status: EventStatus,
-  registeredCount: z.number().describe('Seats taken or held. Speakers take none.'),
-  waitingCount: z.number(),
-  speakerCount: z.number(),
-  checkedInCount: z.number(),
-});
-export type OfficeEvent = z.infer<typeof OfficeEvent>;
 
 export const ManagedEvent = OfficeEvent.extend({
   plan: EventPlan,

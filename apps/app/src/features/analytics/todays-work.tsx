@@ -1,7 +1,7 @@
-import { analytics, type Queue } from '@rollbook/contract/analytics';
-import { door } from '@rollbook/contract/door';
+import { openDoors, waitingWork, type Queue } from '@rollbook/contract/todays-work';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
 import { useRead } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
 import { formatInstant, Icon, ListRow, QueryView, Row, RowsCard, Section, Text, type Loaded } from '@/ui';
@@ -55,8 +55,8 @@ interface Task {
 /** The doors that are open, and then each queue in which something waits. */
 export function useTasks(): Loaded<Task[]> {
   const { path, can } = useCommunity();
-  const work = useRead(analytics.work, {}, { refetchInterval: EVERY_MINUTE });
-  const events = useRead(door.events, {}, { enabled: can(door.events) }).data?.items ?? [];
+  const work = useRead(waitingWork, {}, { refetchInterval: EVERY_MINUTE });
+  const events = useRead(openDoors, {}, { enabled: can(openDoors) }).data?.items ?? [];
   const doors = events.map(({ id, title, startsAt }) => ({
     id,
     title: `Open the door: ${title}`,
@@ -78,9 +78,9 @@ export function useTasks(): Loaded<Task[]> {
   return { ...work, data: queues && [...doors, ...queues] };
 }
 
-export function TodaysWork({ tasks }: { tasks: Loaded<Task[]> }) {
+export function TodaysWork({ tasks, action }: { tasks: Loaded<Task[]>; action?: ReactNode }) {
   return (
-    <Section title="Today’s work">
+    <Section title="Today’s work" action={action}>
       <QueryView
         query={tasks}
         empty={

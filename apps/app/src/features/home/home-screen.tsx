@@ -1,6 +1,6 @@
 import { applications } from '@rollbook/contract/applications';
 import { home } from '@rollbook/contract/home';
-import { lazy, Suspense } from 'react';
+import { waitingWork } from '@rollbook/contract/todays-work';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { ApplicationBanner } from '@/features/applications/application-banner';
 import { InvitationToApply } from '@/features/applications/invitation-to-apply';
@@ -17,9 +17,7 @@ import { useDestinations } from '@/shell/destinations';
 import { Button, ListRow, QueryView, RowsCard, Screen, Section, Skeleton, useWidth } from '@/ui';
 import { SetupPanel } from './setup-panel';
 import { StandingCard } from './standing-card';
-
-/** Loaded for staff and faculty, and not with everyone's Home. */
-const WorkPanel = lazy(() => import('./work-panel'));
+import { WorkPanel } from './work-panel';
 
 export function HomeScreen() {
   const { path, ...visit } = useCommunity();
@@ -45,7 +43,7 @@ export function HomeScreen() {
               <ShowCardButton />
             </StandingCard>
             {visit.can(applications.list) && <WaitingPanel />}
-            <Suspense>{visit.can({ id: 'analytics.work' }) && <WorkPanel />}</Suspense>
+            {visit.can(waitingWork) && <WorkPanel />}
             <SetupPanel />
             <LearningPanels {...learning} />
             <EventsPanel events={events} />

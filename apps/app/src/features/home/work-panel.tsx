@@ -1,8 +1,11 @@
 import { TodaysWork, useTasks } from '@/features/analytics/todays-work';
+import { useCommunity } from '@/platform/community';
+import { Button } from '@/ui';
 
 /** Home lists applications by name, and says nothing while there is no other work. */
-export default function WorkPanel() {
+export function WorkPanel() {
   const tasks = useTasks();
   const others = tasks.data?.filter(({ id }) => id !== 'applications');
-  return others?.length ? <TodaysWork tasks={{ ...tasks, data: others }} /> : null;
+  const hub = <Button kind="quiet" label="Admin Hub" href={useCommunity().path('admin')} />;
+  return others?.length ? <TodaysWork tasks={{ ...tasks, data: others }} action={hub} /> : null;
 }

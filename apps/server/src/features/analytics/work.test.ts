@@ -1,5 +1,6 @@
 import { activities } from '@rollbook/contract/activities';
-import { analytics, Queue } from '@rollbook/contract/analytics';
+import { analytics } from '@rollbook/contract/analytics';
+import { Queue } from '@rollbook/contract/todays-work';
 import { communications } from '@rollbook/contract/announcements';
 import { credits } from '@rollbook/contract/credits';
 import { dues } from '@rollbook/contract/dues';

@@ -1,5 +1,5 @@
 import { evaluation } from '@rollbook/contract/activities';
-import { Queue } from '@rollbook/contract/analytics';
+import { Queue } from '@rollbook/contract/todays-work';
 import { communications } from '@rollbook/contract/announcements';
 import { applications, ApproverRole } from '@rollbook/contract/applications';
 import { credits } from '@rollbook/contract/credits';

@@ -1,4 +1,5 @@
-import { door, doorTopic, type DoorAnswer, type DoorEvent } from '@rollbook/contract/door';
+import { door, doorTopic, type DoorAnswer } from '@rollbook/contract/door';
+import type { DoorEvent } from '@rollbook/contract/event-summary';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { WalkInTicket } from '@rollbook/contract/door';
+import type { WalkInTicket } from '@rollbook/contract/event-summary';
 import { describePerson } from '@/features/members/words';
 import { useCommunity } from '@/platform/community';
 import { Avatar, Banner, Button, Card, Column, dotted, formatWhen, Row, Signal, Text } from '@/ui';

@@ -1,4 +1,5 @@
-import { OfficeFilter, organizing, type OfficeEvent } from '@rollbook/contract/organizing';
+import type { OfficeEvent } from '@rollbook/contract/event-summary';
+import { OfficeFilter, organizing } from '@rollbook/contract/organizing';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useList } from '@/platform/api';
