@@ -4,15 +4,15 @@ import { publishEvent, ticketAt } from '../apps/server/test/attending';
 import { billFor } from '../apps/server/test/paying';
 import { button, checkpoint, dialog, expect, field, heading, link, PASSWORD, see, test } from './support';
 
-/** Anything further ahead tires whoever has no mouse. The way back to the sidebar passes all that came before. */
-const MOST_PRESSES = { Tab: 25, 'Shift+Tab': 40 };
+/** Anything further ahead tires whoever has no mouse. */
+const MOST_PRESSES = 25;
 
 function keysOf(page) {
   const press = (key) => page.keyboard.press(key);
   async function reach(target, key = 'Tab') {
     await expect(target).toBeVisible();
     const hasFocus = () => target.evaluate((element) => element.matches(':focus'));
-    for (let presses = 0; presses < MOST_PRESSES[key] && !(await hasFocus()); presses++) await press(key);
+    for (let presses = 0; presses < MOST_PRESSES && !(await hasFocus()); presses++) await press(key);
     await expect(target).toBeFocused();
   }
   async function activate(target, key) {
@@ -80,6 +80,11 @@ test('a day’s work by keyboard alone', async ({ guild, open }) => {
     await activate(button(page, 'Back'), 'Shift+Tab');
     await expect(link(page, 'Ben Quill')).toBeFocused();
     await checkpoint(page, 'keyboard-row');
+    await press('Escape');
+    await expect(button(page, 'Skip to navigation')).toBeFocused();
+    await checkpoint(page, 'keyboard-way-out');
+    await press('Enter');
+    await expect(link(page.getByRole('navigation'), 'Members')).toBeFocused();
   });
 
   await test.step('approve an application', async () => {

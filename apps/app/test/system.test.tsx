@@ -48,6 +48,33 @@ test('Back keeps what was typed, leads from any tab to Home, and from there out 
   expect(device.requests).toEqual(['exit']);
 });
 
+test('a tab opens again where it was left, and new posts wait above', async () => {
+  const guild = await server.community();
+  const { id: spaceId } = await guild.owner.call(feed.createSpace, { name: 'General' });
+  const post = (text) => guild.owner.call(feed.post, { spaceId, text });
+  const older = await post('The older post');
+  await post('The newer post');
+  await launch('/', await guild.member());
+  const topmost = (prop) => screen.UNSAFE_root.findAll(({ props }) => prop in props).at(-1).props;
+
+  await press('Feed', 'link');
+  await see('The older post');
+  // Nothing has a size here, so after a moment the list reports every row as in view.
+  await new Promise((resolve) => setTimeout(resolve, 1000));
+  topmost('onViewableItemsChanged').onViewableItemsChanged({ viewableItems: [{ key: older.id }] });
+  await press('Me', 'link');
+  await see('Edit profile');
+  topmost('contentOffset').onScroll({ nativeEvent: { contentOffset: { x: 0, y: 300 } } });
+  await post('The newest post');
+
+  await press('Feed', 'link');
+  await see('New posts');
+  expect(topmost('onViewableItemsChanged').initialScrollIndex).toBe(1);
+  await press('Me', 'link');
+  await see('Edit profile');
+  expect(topmost('contentOffset').contentOffset).toEqual({ x: 0, y: 300 });
+});
+
 test('a screen of another community opens in that one, above any sheet, and Back returns', async () => {
   const [guild, society] = [await server.community(), await server.community()];
   const ada = await guild.member();

@@ -4,7 +4,7 @@ import { formatMoney } from '@rollbook/contract/money';
 import type { Operation, Output } from '@rollbook/contract/operation';
 import { useLocalSearchParams } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
-import { Column, QueryView, Skeleton, StatusBarInk, Theme, useWidth } from '@/ui';
+import { Column, QueryView, ScreenSkeleton, StatusBarInk, Theme, useWidth } from '@/ui';
 import { useRead } from './api/use-read';
 import { CurrentSlug } from './api/viewpoint';
 
@@ -22,12 +22,11 @@ export function InCommunity({ children }: { children: ReactNode }) {
 
 function LoadVisit({ children }: { children: ReactNode }) {
   const visit = useRead(home.visit, {});
+  if (!visit.data && !visit.problem) return <ScreenSkeleton />;
   if (!visit.data) {
     return (
       <Column role="main" grow justify="center" background="surface">
-        <QueryView query={visit} skeleton={<Skeleton blocks={[]} />}>
-          {() => null}
-        </QueryView>
+        <QueryView query={visit}>{() => null}</QueryView>
         <StatusBarInk />
       </Column>
     );

@@ -10,12 +10,12 @@ import { VerificationBanner } from '@/features/verification/verification-banner'
 import { refresh, useLive } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
 import { rememberCommunity } from '@/platform/session/session';
-import { Column, Row, ScreenSurroundings, StatusBarInk, useWidth } from '@/ui';
+import { Column, Row, ScreenSurroundings, SkipToContent, StatusBarInk, useWidth } from '@/ui';
 import { AppBanners } from './banners';
+import { HeadStart } from './head-start';
 import { RequireSignIn } from './require-sign-in';
 import { ScreenStack } from './screen-stack';
 import { SideBar } from './side-bar';
-import { SkipLink } from './skip-link';
 import { TabBar } from './tab-bar';
 import { CommunityTopBar } from './top-bar';
 
@@ -32,6 +32,8 @@ export function CommunityLayout() {
 function Navigation() {
   const { community, membership } = useCommunity();
   const isNarrow = useWidth() === 'narrow';
+  // Someone whom the community does not know would have Home as their only tab.
+  const hasNavigation = !isNarrow || membership !== null;
   const isOwnAndShown = useIsFocused() && membership !== null;
   useLive(membership && memberTopics.member(membership.id), () => void refresh());
   useLive(membership && [inboxTopic(membership.id), EVERY_INBOX], [notifications.unread, notifications.list]);
@@ -52,19 +54,20 @@ function Navigation() {
           <VerificationBanner />
         </>
       ),
-      hasNavigation: true,
+      hasNavigation,
     }),
-    [community.name],
+    [community.name, hasNavigation],
   );
   return (
     <Row grow align="stretch">
-      {!isNarrow && <SkipLink />}
+      {!isNarrow && <SkipToContent />}
       {!isNarrow && <SideBar />}
       <Column grow>
         <ScreenSurroundings value={surroundings}>
           <ScreenStack />
         </ScreenSurroundings>
-        {isNarrow ? <TabBar /> : <StatusBarInk />}
+        {isNarrow ? hasNavigation && <TabBar /> : <StatusBarInk />}
+        <HeadStart />
       </Column>
     </Row>
   );

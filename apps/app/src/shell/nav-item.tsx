@@ -23,20 +23,21 @@ export const NavItem = memo(function NavItem({
   const width = useWidth();
   const { tones } = useColors();
   const isRow = width === 'wide';
-  const color = isCurrent ? (width === 'narrow' ? 'accent' : 'text') : 'muted';
+  const isTab = width === 'narrow';
+  const color = isCurrent ? (isTab ? 'accent' : 'text') : 'muted';
   return (
     <Touchable
       href={href}
-      navigation={width === 'narrow' && !over ? 'switch' : 'push'}
+      navigation={isTab && !over ? 'switch' : 'push'}
       onPress={over ? () => router.dismissTo(over) : undefined}
       aria-current={isCurrent ? 'page' : undefined}
       style={[
         styles.item,
         isRow ? styles.row : styles.stacked,
-        width === 'narrow' ? styles.tab : isCurrent && { backgroundColor: tones.accent.soft },
+        isTab ? styles.tab : isCurrent && { backgroundColor: tones.accent.soft },
       ]}
     >
-      <Icon icon={icon} color={color} size={isRow ? 20 : 24} />
+      <Icon icon={icon} color={color} size={isTab ? 24 : 20} />
       <Text
         variant={isRow ? 'small' : 'tiny'}
         weight={isCurrent ? 'semibold' : 'medium'}
@@ -45,7 +46,7 @@ export const NavItem = memo(function NavItem({
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
       >
-        {isRow ? label : (tab ?? label)}
+        {isTab ? tab : label}
       </Text>
       <View style={!isRow && styles.corner}>
         <Badge count={count} />
@@ -59,7 +60,7 @@ export const ROW_HEIGHT = 32;
 const styles = StyleSheet.create({
   item: { alignItems: 'center', minHeight: TAP_TARGET, borderRadius: RADIUS.small },
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 12, minHeight: ROW_HEIGHT },
-  stacked: { paddingVertical: 8 },
-  tab: { flex: 1 },
+  stacked: { paddingVertical: 4 },
+  tab: { flex: 1, paddingVertical: 8 },
   corner: { position: 'absolute', top: 4, left: '54%' },
 });

@@ -26,12 +26,10 @@ export function SideBar() {
   // Both sets together would run far below the fold, so inside the Admin Hub its sections take the members' place.
   const pathname = usePathname();
   const groups = isWide && closestTo(pathname, adminHub) ? adminGroups : [];
-  const main = [
-    ...(groups.length > 0 ? forMembers.slice(0, 1) : forMembers),
-    ...inbox,
-    ...(isWide ? adminHub : []),
-  ];
-  const foot = [...(isWide ? [] : adminHub), { label: 'Account', icon: KeyRound, href: '/account' }];
+  // A short rail scrolls, and these stay in view at its foot.
+  const pressing = [...inbox, ...adminHub];
+  const main = [...(groups.length > 0 ? forMembers.slice(0, 1) : forMembers), ...(isWide ? pressing : [])];
+  const foot = [...(isWide ? [] : pressing), { label: 'Account', icon: KeyRound, href: '/account' }];
   const padding = isWide ? 8 : 0;
   const current = closestTo(pathname, [
     ...main,

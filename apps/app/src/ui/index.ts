@@ -67,6 +67,8 @@ export { Segmented } from './forms/segmented';
 export { FilterChip, labelledOptions, namedOptions, RemovableChip, Select } from './forms/select';
 export { TickBox } from './forms/tick-box';
 
+export { SkipToContent } from './keyboard/skip-links';
+
 export { Confirm, ConfirmButton } from './overlays/confirm';
 export { FullScreen } from './overlays/full-screen';
 export { Menu, MenuButton, OptionsMenu, type MenuItem } from './overlays/menu';
@@ -74,9 +76,10 @@ export { Sheet, SheetButton } from './overlays/sheet';
 export { toast, ToastHost } from './overlays/toast';
 
 export { CoverScreen } from './screens/cover-screen';
+export { TabMemory, useKeptState } from './screens/kept-place';
 export { ListPane, SplitIndex } from './screens/panes';
 export { ClearOfSides, StatusBarInk } from './screens/safe-areas';
-export { goBack, Screen, ScreenSurroundings } from './screens/screen';
+export { goBack, Screen, ScreenSkeleton, ScreenSurroundings } from './screens/screen';
 
 export { useFontsReady } from './theme/fonts';
 export { Theme, useColors, useWidth } from './theme/theme';

@@ -7,6 +7,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useState } from 'react';
 import { patchCached, useInstantWrite } from '@/platform/api';
+import { useIsOnline } from '@/platform/connection';
 import { CountButton, IconButton, Row } from '@/ui';
 
 const REACTIONS = {
@@ -25,13 +26,10 @@ function withReaction(writing: Writing, myReaction: ReactionKind | null): Writin
 }
 
 /** Like and whichever others have been given; the rest are one tap away. */
-export function Reactions({
-  kind,
-  writing: { id, reactionCounts, myReaction },
-}: {
-  kind: string;
-  writing: Writing;
-}) {
+export function Reactions({ kind, writing }: { kind: string; writing: Writing }) {
+  const [tap, setTap] = useState<{ on: Writing; gives: Writing }>();
+  const { id, reactionCounts, myReaction } = tap?.on === writing ? tap.gives : writing;
+  const isOnline = useIsOnline();
   const [openedOn, setOpenedOn] = useState<string>();
   const write = useInstantWrite(comments.react);
   const shown = ReactionKind.options.filter(
@@ -41,7 +39,11 @@ export function Reactions({
   function react(reaction: ReactionKind | null) {
     const showing = (mine: ReactionKind | null) => () =>
       patchCached<Writing>(id, (cached) => withReaction(cached, mine));
-    write({ kind, id, reaction }, { show: showing(reaction), takeBack: showing(myReaction) });
+    const send = () =>
+      write({ kind, id, reaction }, { show: showing(reaction), takeBack: showing(myReaction) });
+    // The button is painted first, and then every list that holds the writing hears of it.
+    if (isOnline) setTap({ on: writing, gives: withReaction(writing, reaction) });
+    requestAnimationFrame(() => setTimeout(send));
   }
 
   return (

@@ -1,8 +1,8 @@
 import { feed, feedTopics, type Post } from '@rollbook/contract/feed';
 import type { Args } from '@rollbook/contract/operation';
-import { useState } from 'react';
 import { call, patchCached, useList, useLive, wasRefused } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
+import { useKeptState } from '@/ui';
 
 /** A feed whose posts change in place, and whose new posts wait until the reader asks for them. */
 export function useLiveFeed(filter: Args<typeof feed.list>, spaceIds: string[]) {
@@ -11,7 +11,7 @@ export function useLiveFeed(filter: Args<typeof feed.list>, spaceIds: string[]) 
   const loaded = list.data ?? [];
   const newestId = loaded[0]?.id ?? '';
 
-  const [seen, setSeen] = useState<{ filter: string; upTo: string }>();
+  const [seen, setSeen] = useKeptState<{ filter: string; upTo: string }>('seen');
   const spelled = JSON.stringify(filter);
   const showNew = () => setSeen({ filter: spelled, upTo: newestId });
   if (list.isFresh && seen?.filter !== spelled) showNew();

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Card } from '../display/card';
 import { ARROW_KEYS } from '../keyboard/arrow-keys';
+import { WithWayOut } from '../keyboard/skip-links';
 import { useWidth } from '../theme/theme';
 import { QueryView, type LoadedList } from './query-view';
 import { VirtualRows } from './virtual-rows';
@@ -42,7 +43,7 @@ export function ListFrame({
   return (
     <Card grow padding={0} gap={0} style={useWidth() === 'narrow' && EDGE_TO_EDGE} {...ARROW_KEYS.down}>
       {list.data?.length ? (
-        children
+        <WithWayOut>{children}</WithWayOut>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           <QueryView query={list}>{() => empty}</QueryView>

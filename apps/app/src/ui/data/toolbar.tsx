@@ -1,17 +1,33 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Column, Row } from '../basics/layout';
-import { ScreenSurroundings } from '../screens/screen';
 import { useWidth } from '../theme/theme';
 
+interface ToolbarProps {
+  search?: ReactNode;
+  /** Buttons, which stand at its far end. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+const SEARCH = { flexBasis: 300, flexGrow: 1 };
+/** Beside the field they take all the spare room. Where they do not fit there, they go beneath it together. */
+const CHIPS = { flexGrow: 1000, flexShrink: 1 };
+
 /** A search field and filter chips above a list. On a phone the chips scroll sideways beneath the field. */
-export function Toolbar({ search, children }: { search?: ReactNode; children?: ReactNode }) {
-  const { isPane } = use(ScreenSurroundings);
+export function Toolbar({ search, actions, children }: ToolbarProps) {
   if (useWidth() !== 'narrow') {
     return (
       <Row wrap gap={8}>
-        {search ? <View style={{ width: isPane ? '100%' : 300 }}>{search}</View> : null}
-        {children}
+        {search ? <View style={SEARCH}>{search}</View> : null}
+        <Row wrap gap={8} style={CHIPS}>
+          {children}
+          {actions ? (
+            <Row gap={8} style={{ marginLeft: 'auto' }}>
+              {actions}
+            </Row>
+          ) : null}
+        </Row>
       </Row>
     );
   }
@@ -27,6 +43,7 @@ export function Toolbar({ search, children }: { search?: ReactNode; children?: R
       >
         <Row gap={8} paddingX={16}>
           {children}
+          {actions}
         </Row>
       </ScrollView>
     </Column>

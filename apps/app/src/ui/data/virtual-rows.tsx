@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../basics/layout';
+import { useKeptRow } from '../screens/kept-place';
 import { LongList, type LongListHandle } from './long-list';
 import type { PagedListProps } from './paged-list';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -31,6 +32,7 @@ export function VirtualRows<Item extends { id: string }>({
   return (
     <LongList
       {...usePullToRefresh(list.refetch)}
+      {...useKeptRow(list.data)}
       ref={(handle) => void (rows.current = handle)}
       data={list.data}
       rowsInView={rowsInView}

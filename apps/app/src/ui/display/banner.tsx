@@ -13,6 +13,9 @@ import { RADIUS, type Tone } from '../theme/tokens';
 
 const ICONS = { neutral: Info, accent: Info, good: CircleCheck, warn: TriangleAlert, bad: CircleAlert };
 
+/** Lines this short leave room for a button beside them on a phone. */
+const BRIEF_LETTERS = 24;
+
 interface BannerProps {
   tone?: Tone;
   icon?: Glyph;
@@ -36,6 +39,7 @@ export function Banner({
 }: BannerProps) {
   const { strong, soft } = useColors().tones[tone];
   const frame = strip ? { borderBottomWidth: 1 } : { borderWidth: 1, borderRadius: RADIUS.small };
+  const isBrief = strip ?? [title, text].every((line) => (line?.length ?? 0) <= BRIEF_LETTERS);
   return (
     <Row
       role={tone === 'bad' ? 'alert' : 'status'}
@@ -46,7 +50,7 @@ export function Banner({
       justify="flex-end"
       style={[frame, { backgroundColor: soft, borderColor: `${strong}55` }]}
     >
-      <Row gap={12} align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: strip ? 180 : 260 }}>
+      <Row gap={12} align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: isBrief ? 180 : 260 }}>
         <Column style={{ paddingTop: title ? 2 : 0 }}>
           <Icon icon={icon} color={tone === 'neutral' ? 'muted' : tone} />
         </Column>

@@ -16,9 +16,11 @@ interface TabsProps<Value> {
 
 /** More than a phone has room for. The rest are drawn a moment later. */
 const AT_FIRST = 6;
+const FIT_A_PHONE = 4;
 
 export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>) {
-  const drawn = useDeferredValue(Infinity, useWidth() === 'narrow' ? AT_FIRST : Infinity);
+  const isNarrow = useWidth() === 'narrow';
+  const drawn = useDeferredValue(Infinity, isNarrow ? AT_FIRST : Infinity);
   const tabStop = tabStopAmong(tabs, value);
   const latest = useRef(onChange);
   useEffect(() => void (latest.current = onChange));
@@ -33,6 +35,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
               {...tab}
               selected={tab.value === value}
               isTabStop={tab.value === tabStop}
+              isTight={isNarrow && tabs.length > FIT_A_PHONE}
               choose={choose}
             />
           ))}
@@ -45,10 +48,11 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
 type TabProps = TabsProps<string>['tabs'][number] & {
   selected: boolean;
   isTabStop: boolean;
+  isTight: boolean;
   choose: (value: string) => void;
 };
 
-const Tab = memo(function Tab({ value, label, count = 0, selected, isTabStop, choose }: TabProps) {
+const Tab = memo(function Tab({ value, label, count = 0, selected, isTabStop, isTight, choose }: TabProps) {
   const colors = useColors();
   return (
     <Touchable
@@ -56,7 +60,7 @@ const Tab = memo(function Tab({ value, label, count = 0, selected, isTabStop, ch
       aria-selected={selected}
       tabIndex={isTabStop ? 0 : -1}
       onPress={() => choose(value)}
-      style={[styles.tab, selected && { borderColor: colors.accent }]}
+      style={[styles.tab, isTight && styles.tight, selected && { borderColor: colors.accent }]}
     >
       <Text variant="small" weight="semibold" color={selected ? 'accent' : 'muted'}>
         {label}
@@ -77,4 +81,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
+  tight: { paddingHorizontal: 8 },
 });

@@ -2,11 +2,15 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { Button } from '../basics/button';
+import { Icon } from '../basics/icon';
 import { Column, Columns, Row } from '../basics/layout';
 import { formatDay } from '../format';
-import { SheetButton } from '../overlays/sheet';
+import { Text } from '../basics/text';
+import { Touchable } from '../basics/touchable';
+import { Sheet } from '../overlays/sheet';
 import { DateField } from './date-field';
 import { FormButtons } from './form';
+import { useChipStyle } from './select';
 
 interface Period {
   from?: string | undefined;
@@ -34,23 +38,29 @@ function describe({ from, to }: Period) {
 /** A span of days, as a filter. */
 export function PeriodChip({ label, value, onChange }: PeriodChipProps) {
   const words = describe(value);
+  const [isOpen, setOpen] = useState(false);
   return (
-    <SheetButton
-      icon={CalendarRange}
-      title={label}
-      label={words ?? label}
-      aria-label={words && `${label}: ${words}`}
-    >
-      {(close) => (
-        <Chooser
-          value={value}
-          onChange={(period) => {
-            onChange(period);
-            close();
-          }}
-        />
+    <>
+      <Touchable solid aria-label={words && `${label}: ${words}`} onPress={() => setOpen(true)}>
+        <Row gap={8} style={useChipStyle(Boolean(words))}>
+          <Icon icon={CalendarRange} size={16} />
+          <Text variant="small" weight="medium" numberOfLines={1}>
+            {words ?? label}
+          </Text>
+        </Row>
+      </Touchable>
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Chooser
+            value={value}
+            onChange={(period) => {
+              onChange(period);
+              setOpen(false);
+            }}
+          />
+        </Sheet>
       )}
-    </SheetButton>
+    </>
   );
 }
 

@@ -53,7 +53,7 @@ export function FilterChip<Value extends string>({
       value={value ?? ''}
       onChange={(next) => onChange(next || undefined)}
     >
-      <Row gap={8} style={useChipStyle(chosen !== undefined)}>
+      <Row gap={4} style={[useChipStyle(chosen !== undefined), { paddingRight: 8 }]}>
         <Text variant="small" weight="medium" numberOfLines={1}>
           {chosen ? `${label}: ${chosen.label}` : label}
         </Text>
@@ -77,7 +77,7 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove: ()
   );
 }
 
-function useChipStyle(isSet: boolean) {
+export function useChipStyle(isSet: boolean) {
   const { border, tones } = useColors();
   return [
     useControlStyle(),

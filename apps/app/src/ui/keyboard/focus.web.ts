@@ -20,6 +20,11 @@ function startAt(element: HTMLElement | undefined) {
 
 export const skipToContent = () => startAt(headingIn(document.body));
 
+export function skipToNavigation() {
+  const links = [...document.querySelectorAll<HTMLElement>('nav a')].filter(isOnShow);
+  (links.find((link) => link.ariaCurrent) ?? links[0])?.focus();
+}
+
 function enter(screen: HTMLElement, leftFrom: HTMLElement | undefined) {
   const isTaken = screen.contains(focused()) || focused().closest(`${DIALOG}, ${FIELD}`);
   if (isTaken && isOnShow(focused())) return;

@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../basics/button';
 import { Column, Row } from '../basics/layout';
 import { Text } from '../basics/text';
+import { Skeleton } from '../data/skeleton';
 import { usePullToRefresh } from '../data/use-pull-to-refresh';
 import { Guilloche } from '../display/guilloche';
 import { Theme, useColors, useWidth } from '../theme/theme';
-import { MAX_WIDTH } from '../theme/tokens';
+import { MAX_WIDTH, TAP_TARGET } from '../theme/tokens';
+import { useKeptOffset } from './kept-place';
 import { Margins } from './margins';
 import { usePageTitle } from './page-title';
 
@@ -58,6 +60,7 @@ export function Screen({
   const isNarrow = useWidth() === 'narrow';
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
+  const keptOffset = useKeptOffset();
   usePageTitle(`${title} · ${siteName}`);
 
   const [room, setRoom] = useState(0);
@@ -68,7 +71,7 @@ export function Screen({
   const hasBar = isNarrow || !hasNavigation;
   const titleIsInBar = isNarrow && back !== undefined;
   const heading = (
-    <Row gap={4} style={{ flexGrow: 1, flexShrink: 1 }}>
+    <Row gap={4} style={{ flexGrow: 1, flexShrink: 1, minHeight: TAP_TARGET }}>
       {back ? <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(back)} /> : null}
       <Text
         variant={titleIsInBar ? 'heading' : 'title'}
@@ -119,6 +122,7 @@ export function Screen({
         content
       ) : (
         <ScrollView
+          {...keptOffset}
           tabIndex={0}
           style={{ outlineOffset: -2 }}
           keyboardShouldPersistTaps="handled"
@@ -131,10 +135,26 @@ export function Screen({
   );
 }
 
+/** Stands in for a screen of which not even the title is known yet. */
+export function ScreenSkeleton() {
+  const { hasNavigation } = use(ScreenSurroundings);
+  const isNarrow = useWidth() === 'narrow';
+  return (
+    <Column grow background="surface">
+      {(isNarrow || !hasNavigation) && <InkBar />}
+      <Column padding={isNarrow ? 16 : 24} align="center">
+        <Column style={{ width: '100%', maxWidth: MAX_WIDTH.reading }}>
+          <Skeleton blocks={[32, 160, 104]} />
+        </Column>
+      </Column>
+    </Column>
+  );
+}
+
 /** Returns to the screen before, or where there is none, to `fallback`. */
 export const goBack = (fallback: string) => (router.canGoBack() ? router.back() : router.replace(fallback));
 
-function InkBar({ children }: { children: ReactNode }) {
+function InkBar({ children }: { children?: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
     <Theme ink>

@@ -1,0 +1,2 @@
+/** A phone has every screen's code already. */
+export const HeadStart = () => null;

@@ -1,2 +1,0 @@
-/** A phone has no Tab key to spare anyone. */
-export const SkipLink = () => null;
