@@ -89,13 +89,15 @@ test('the session renews silently, and a refused renewal leads to sign-in and ba
   await expect(heading(page, 'Notifications')).toBeVisible();
 });
 
-test('signing out leaves nothing of the user in the browser', async ({ guild, open }) => {
+test('signing out leaves nothing of the user in the browser', async ({ guild, open, hasTouch }) => {
   const member = await guild.member({ name: 'Ada Quill' });
   const page = await open('/c/guild/me', member);
   const stored = async () => JSON.stringify(await page.context().storageState());
   await expect.poll(stored).toContain('Ada Quill');
 
   await link(page, 'Account').click();
+  await see(page, 'Download my data');
+  if (hasTouch) await expect(page.getByRole('button').last()).toHaveText('Sign out');
   await button(page, 'Sign out').click();
   await expect(page).toHaveURL('/sign-in');
   await expect.poll(stored).not.toMatch(/Ada Quill|rollbook_refresh/);

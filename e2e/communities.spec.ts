@@ -45,13 +45,21 @@ test('a member picks a community, switches to another, and finds a third to join
   await expect(link(page, 'Apply to join')).toHaveAttribute('href', /\/application$/);
 });
 
-test('the join page leads a visitor through sign-up to the application', async ({ guild, open }) => {
+test('the join page leads a visitor through sign-up to the application', async ({
+  guild,
+  open,
+  hasTouch,
+}) => {
   const page = await open(`/join/${guild.slug}`);
   await see(page, 'Full Member');
   await checkpoint(page, 'join');
+  await expect(page.getByRole('link')).toHaveText(['Apply to join', 'Already a member?']);
   await link(page, 'Apply to join').click();
   await signUp(page, { name: 'Nora Brandt', email: 'nora@example.org' });
   await expect(page).toHaveURL('/c/guild/application');
+  await see(page, 'Step 1 of 4');
+  // Home would be her only tab.
+  await expect(page.getByRole('navigation')).toHaveCount(hasTouch ? 0 : 1);
 });
 
 test("an owner's settings reach a member's open screen and the join page", async ({ guild, open }) => {

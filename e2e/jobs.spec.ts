@@ -16,11 +16,11 @@ test('the operator sees why mail failed, and retries it @two-servers', async ({ 
   await see(page, '2 failed');
   await see(page, /550/);
   await notSee(page, member.email);
-  await button(page, 'Retry').scrollIntoViewIfNeeded();
+  await button(page, 'Retry: mail notification').scrollIntoViewIfNeeded();
   await checkpoint(page, 'failed-jobs');
 
   server.smtp.refusals.clear();
-  await button(page, 'Retry').click();
+  await button(page, 'Retry: mail notification').click();
   await see(page, 'None failed');
   expect(await server.mailTo(member.email)).toHaveLength(2);
   await checkpoint(page, 'no-failed-jobs');

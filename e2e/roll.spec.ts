@@ -65,12 +65,12 @@ test('the office filters, sorts and saves the list, and acts on everyone who mat
   await see(page, 'Done for 2 people');
   await button(page, 'Dismiss').click();
 
-  await button(page, 'Add a filter').click();
+  await button(page, 'More filters').click();
   await choose(page, 'Field', 'Practice');
   await page.getByRole('radio', { name: 'Marine' }).click();
   await checkpoint(page, 'roll-filter');
   await button(page, 'Add filter').click();
-  await button(page, 'Add a filter').click();
+  await button(page, 'More filters').click();
   await choose(page, 'Condition', 'is empty');
   await button(page, 'Add filter').click();
   if (!isPhone(page)) {
@@ -146,7 +146,7 @@ test('a person is added by hand past two likely mistakes, and their record is ke
   await see(page, 'Added by hand');
   await see(page, 'L-204');
 
-  await page.getByRole('button', { name: /^Correct/ }).click();
+  await page.getByRole('button', { name: /^Edit \d/ }).click();
   await tick(page, 'For life');
   await button(page, 'Save').click();
   await see(page, /Last day: .* → for life/);

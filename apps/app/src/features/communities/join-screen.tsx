@@ -2,8 +2,8 @@ import { alreadyAMemberPath } from '@rollbook/contract/links';
 import { members } from '@rollbook/contract/members';
 import { useRead } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
+import { withNext } from '@/platform/session/next-path';
 import { useUserId } from '@/platform/session/session';
-import { WayIn } from '@/platform/session/way-in';
 import { Banner, Button, Column, CoverScreen, QueryView, RowsCard, Section, Skeleton, Text } from '@/ui';
 
 export function JoinScreen() {
@@ -64,6 +64,8 @@ function NextStep() {
       />
     );
   }
-  if (isSignedIn) return <Button kind="primary" label="Apply to join" href={path('application')} />;
-  return <WayIn label="Apply to join" next={path('application')} />;
+  const form = path('application');
+  return (
+    <Button kind="primary" label="Apply to join" href={isSignedIn ? form : withNext('/sign-up', form)} />
+  );
 }

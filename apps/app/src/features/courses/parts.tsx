@@ -3,13 +3,15 @@ import { Column, Progress, Row, Text } from '@/ui';
 import { Stars } from '@/ui/display/stars';
 import { describeRatings, describeSteps } from './words';
 
-export function StepsBar({ steps }: { steps: Steps }) {
+/** Steps are lessons and coursework. `isBrief` leaves the word to a table's header. */
+export function StepsBar({ steps, isBrief }: { steps: Steps; isBrief?: boolean }) {
+  const unit = steps.total === 1 ? 'step' : 'steps';
   return (
     <Row gap={12} style={{ flexGrow: 1 }}>
       <Column grow>
         <Progress label="Progress" share={steps.total > 0 ? steps.done / steps.total : 0} />
       </Column>
-      <Text variant="caption">{describeSteps(steps)}</Text>
+      <Text variant="caption">{isBrief ? describeSteps(steps) : `${describeSteps(steps)} ${unit}`}</Text>
     </Row>
   );
 }

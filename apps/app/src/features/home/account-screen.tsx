@@ -8,12 +8,13 @@ import { ProvidersPanel } from '@/features/accounts/sso/providers-panel';
 import { MyDataPanel } from '@/features/privacy/my-data-panel';
 import { refresh, useRead } from '@/platform/api';
 import { BRAND } from '@/platform/brand';
-import { Avatar, ListRow, QueryView, RowsCard, Screen, Skeleton, TextLink } from '@/ui';
+import { Avatar, ListRow, QueryView, RowsCard, Screen, Skeleton, TextLink, useWidth } from '@/ui';
 
 export function AccountScreen() {
   const me = useRead(home.me, {});
+  const isNarrow = useWidth() === 'narrow';
   return (
-    <Screen title="Account" back="/" actions={<SignOutButton />} onRefresh={refresh}>
+    <Screen title="Account" back="/" actions={!isNarrow && <SignOutButton />} onRefresh={refresh}>
       <ProveAddressBanner />
       <QueryView query={me} skeleton={<Skeleton rows={1} />}>
         {({ user }) => (
@@ -34,6 +35,7 @@ export function AccountScreen() {
       <ProvidersPanel />
       <SignInsPanel />
       <MyDataPanel />
+      {isNarrow && <SignOutButton />}
       {BRAND.privacyPolicy ? <TextLink href={BRAND.privacyPolicy}>Privacy policy</TextLink> : null}
     </Screen>
   );

@@ -55,9 +55,9 @@ function KindOfJob({ name, count, failedAt, cause, retriesByItself }: FailedJobs
         </Column>
         <StatusPill label={`${count.toLocaleString()} failed`} tone="bad" />
       </Row>
-      <Text variant="small">{cause}</Text>
-      <Row gap={12}>
-        <Column grow>
+      <Row gap={12} align="flex-start">
+        <Column grow gap={4}>
+          <Text variant="small">{cause}</Text>
           <Text variant="small" color="muted">
             {`Last failed on ${formatInstant(failedAt)}.${retriesByItself ? ' Rollbook keeps trying.' : ''}`}
           </Text>
@@ -76,6 +76,7 @@ function RetryButton({ name }: { name?: string }) {
     <Button
       kind={name ? 'secondary' : 'quiet'}
       label={name ? 'Retry' : 'Retry all'}
+      aria-label={name && `Retry: ${name}`}
       {...state}
       onPress={() => run({ name })}
     />

@@ -100,9 +100,9 @@ function Choice({
   const { run } = useWrite(preferences.choose, REFRESH);
   const label = `${KINDS[kind].label}: ${CHANNELS[channel].label}`;
   return (
-    <Column align="center" style={CELL}>
+    <Row justify="center" style={CELL}>
       {on !== null && <TickBox label={label} checked={on} onPress={() => run({ kind, channel, on: !on })} />}
-    </Column>
+    </Row>
   );
 }
 

@@ -81,7 +81,7 @@ export function History({
                 entry.by && `by ${entry.by}`,
               )}
             </Text>
-            <Row wrap gap={8}>
+            <Row wrap gap={8} style={{ marginTop: 4 }}>
               {(entry.kind === 'bill' || entry.hasPdf) && <PdfButton bill={bill} entry={entry} />}
               {actionsFor?.(entry)}
             </Row>

@@ -1,6 +1,7 @@
 import { memberTopics } from '@rollbook/contract/members';
 import type { Named } from '@rollbook/contract/schemas';
 import { team, type Position, type Teammate } from '@rollbook/contract/team';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { ROLES, STATUSES } from '@/features/members/words';
@@ -9,6 +10,7 @@ import { useBackTo, useCommunity } from '@/platform/community';
 import {
   Button,
   Card,
+  Icon,
   ListRow,
   NoAccess,
   QueryView,
@@ -90,7 +92,12 @@ function Teammates({ role, onOpen }: { role: Position['role']; onOpen: (person: 
                 key={person.id}
                 person={person}
                 subtitle={describeDuties(person)}
-                trailing={<Hindrance {...person} />}
+                trailing={
+                  <>
+                    <Hindrance {...person} />
+                    <Icon icon={Pencil} size={16} />
+                  </>
+                }
                 onPress={() => onOpen(person)}
               />
             ))}

@@ -35,11 +35,13 @@ export function ReviewScreen() {
           <WithAside
             head={<Member id={id} />}
             action={
-              <StatusCard id={id} {...review}>
-                {review.can.decide && review.document && (
-                  <Decision id={id} documentId={review.document.id} onDone={() => goBack(queue)} />
-                )}
-              </StatusCard>
+              <Section title={review.can.decide ? 'Your decision' : 'Where it stands'}>
+                <StatusCard id={id} {...review}>
+                  {review.can.decide && review.document && (
+                    <Decision id={id} documentId={review.document.id} onDone={() => goBack(queue)} />
+                  )}
+                </StatusCard>
+              </Section>
             }
           >
             {review.document && (
@@ -84,12 +86,12 @@ interface Submission {
 function Decision({ onDone, ...submission }: Submission) {
   const { run: pass, ...passing } = useWrite(verification.pass, { done: 'Marked as verified.', onDone });
   return (
-    <>
+    <Column gap={8} style={{ width: '100%' }}>
       <Button kind="primary" label="Verified" {...passing} onPress={() => pass(submission)} />
       <SheetButton kind="danger" label="Failed" title="Why did it fail?">
         {() => <FailureForm {...submission} onDone={onDone} />}
       </SheetButton>
-    </>
+    </Column>
   );
 }
 

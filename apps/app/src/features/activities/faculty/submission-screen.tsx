@@ -38,9 +38,11 @@ function Review({ activity, learner, attempt, attempts, entries, can }: Submissi
   const aside = (
     <>
       {can.evaluate && (
-        <Card>
-          <VerdictForm id={id} maxScore={activity.maxScore} />
-        </Card>
+        <Section title="Your decision">
+          <Card>
+            <VerdictForm id={id} maxScore={activity.maxScore} />
+          </Card>
+        </Section>
       )}
       {activity.instructions.length > 0 && (
         <Section title="What was asked">

@@ -36,7 +36,7 @@ export function Deliveries({ id, byChannel, recipients, status }: Communication)
   const [{ channel: opened, ...filter }, open] = useAddressState(Opened);
   return (
     <>
-      <Columns minWidth={280}>
+      <Columns minWidth={236}>
         {byChannel.map(({ channel, counts }) => {
           const { label } = CHANNELS[channel];
           const shown = DeliveryState.options.filter(
@@ -50,8 +50,8 @@ export function Deliveries({ id, byChannel, recipients, status }: Communication)
                 </Text>
                 <Button
                   kind="quiet"
-                  label="Everyone"
-                  aria-label={`${label}: everyone`}
+                  label="See all"
+                  aria-label={`${label}: see all`}
                   onPress={() => open({ channel })}
                 />
               </Row>
@@ -63,11 +63,14 @@ export function Deliveries({ id, byChannel, recipients, status }: Communication)
                     onPress={() => open({ channel, state })}
                     style={{ flexGrow: 1 }}
                   >
-                    <Column padding={8}>
-                      <Text variant="title" color={state === 'failed' && counts.failed > 0 ? 'bad' : 'text'}>
+                    <Column padding={8} gap={4}>
+                      <Text variant="caption">{RESULTS[state].label}</Text>
+                      <Text
+                        variant="heading"
+                        color={state === 'failed' && counts.failed > 0 ? 'bad' : 'text'}
+                      >
                         {counts[state].toLocaleString()}
                       </Text>
-                      <Text variant="caption">{RESULTS[state].label}</Text>
                     </Column>
                   </Touchable>
                 ))}

@@ -28,7 +28,7 @@ import {
   Toolbar,
   type TableColumn,
 } from '@/ui';
-import { describeStep, STATUSES, statusInQueue } from '../words';
+import { STATUSES, statusInQueue } from '../words';
 
 const VIEWS = {
   all: { label: 'All', title: 'No applications yet', text: 'They will appear here as they arrive.' },
@@ -49,9 +49,13 @@ const dateOf = ({ submittedAt, createdAt }: QueueEntry) => formatWhen(submittedA
 
 const COLUMNS: TableColumn<QueueEntry>[] = [
   { title: 'Applicant', width: 190, cell: ({ applicant }) => <PersonCell person={applicant} /> },
-  { title: 'Category', width: 140, cell: ({ category }) => category?.name },
+  { title: 'Category', width: 144, cell: ({ category }) => category?.name },
   { title: 'Status', width: 150, cell: (entry) => <StatusPill {...statusInQueue(entry)} /> },
-  { title: 'Step', width: 160, cell: describeStep },
+  {
+    title: 'Step',
+    width: 160,
+    cell: ({ steps, currentStep }) => (currentStep ? steps[currentStep - 1]?.name : ''),
+  },
   { title: 'Date', width: 110, cell: dateOf },
 ];
 

@@ -83,7 +83,7 @@ function Applicant({ application }: { application: Review }) {
           <StatusPill {...statusInQueue(application)} />
         </Column>
         {can(members.get) && (
-          <Button kind="quiet" label="Record" href={path('admin', 'members', applicant.id)} />
+          <Button kind="quiet" label="Their record" href={path('admin', 'members', applicant.id)} />
         )}
       </Row>
       <Details

@@ -1,6 +1,7 @@
 import { teaching, type CoursePlan } from '@rollbook/contract/teaching';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useForm, useWrite } from '@/platform/api';
 import { useCommunity } from '@/platform/community';
@@ -10,6 +11,7 @@ import {
   EmptyState,
   Field,
   Form,
+  Icon,
   labelledOptions,
   ListRow,
   RadioGroup,
@@ -40,6 +42,7 @@ export function LessonPlanner({ plan: { id: courseId, lessons, can } }: { plan: 
         title={title}
         subtitle={dotted(LESSON_TYPES[type].label, availableFrom(accessibleFrom))}
         href={path('admin', 'learning', courseId, 'lessons', id)}
+        trailing={can.edit && <Icon icon={Pencil} size={16} />}
         actions={can.edit && <ReorderButtons name={title} items={listed} at={index} onChange={reorder} />}
       >
         {empty && (

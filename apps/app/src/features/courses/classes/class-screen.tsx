@@ -12,7 +12,6 @@ import { useCommunity } from '@/platform/community';
 import { useNow } from '@/platform/use-now';
 import {
   Button,
-  Card,
   Column,
   ConfirmButton,
   goBack,
@@ -65,7 +64,7 @@ function Summary({ liveClass, course = ' ' }: { liveClass: LiveClass; course?: s
   const { title, calendarUrl, recording } = liveClass;
   const phase = phaseOf(liveClass, useNow());
   return (
-    <Card>
+    <Column gap={16}>
       <Column gap={8}>
         <Text variant="caption">{course}</Text>
         <Text variant="title" level={2}>
@@ -93,7 +92,7 @@ function Summary({ liveClass, course = ' ' }: { liveClass: LiveClass; course?: s
             : 'Learners are reminded an hour before.'}
         </Text>
       )}
-    </Card>
+    </Column>
   );
 }
 

@@ -7,17 +7,18 @@ import { useCommunity } from '@/platform/community';
 import { ExportButton } from '@/platform/export-button';
 import { useAddressState } from '@/platform/use-address-state';
 import {
-  Button,
-  Column,
   DataTable,
   dotted,
   EmptyState,
   FilterChip,
   labelledOptions,
   ListRow,
+  Row,
   StatusPill,
+  TAP_TARGET,
   Text,
   Toolbar,
+  Touchable,
   type TableColumn,
 } from '@/ui';
 import { describeRatings, STATUSES } from '../words';
@@ -39,14 +40,17 @@ export function CourseTable() {
     isFigure: true,
     cell: (course) =>
       course[group] > 0 && (
-        <Column style={{ marginVertical: -6, marginRight: -8 }}>
-          <Button
-            kind="quiet"
-            label={course[group].toLocaleString()}
-            aria-label={`${course[group].toLocaleString()} ${group} in ${course.title}`}
-            href={`${hrefOf(course)}?tab=learners&only=${group}`}
-          />
-        </Column>
+        <Touchable
+          aria-label={`${course[group].toLocaleString()} ${group} in ${course.title}`}
+          href={`${hrefOf(course)}?tab=learners&only=${group}`}
+          style={{ marginVertical: -6, marginRight: -12 }}
+        >
+          <Row padding={12} justify="flex-end" style={{ minWidth: TAP_TARGET }}>
+            <Text variant="small" weight="semibold" color="accent">
+              {course[group].toLocaleString()}
+            </Text>
+          </Row>
+        </Touchable>
       ),
   });
   const columns: TableColumn<CourseFigures>[] = [
@@ -75,14 +79,13 @@ export function CourseTable() {
 
   return (
     <>
-      <Toolbar>
+      <Toolbar actions={<ExportButton operation={teaching.exportOverview} filter={filter} name="Courses" />}>
         <FilterChip
           label="Status"
           options={labelledOptions(STATUSES)}
           value={filter.status}
           onChange={(status) => setFilter({ status })}
         />
-        <ExportButton operation={teaching.exportOverview} filter={filter} name="Courses" />
       </Toolbar>
       <DataTable
         label="Courses"

@@ -47,7 +47,7 @@ const COLUMNS: TableColumn<Learner>[] = [
   { title: 'Learner', width: 200, cell: ({ person }) => <PersonCell person={person} /> },
   COURSE,
   { title: 'Status', width: 156, cell: (learner) => <StatusPill {...statusOf(learner)} /> },
-  { title: 'Progress', width: 150, cell: ({ progress }) => <StepsBar steps={progress} /> },
+  { title: 'Progress', width: 150, cell: ({ progress }) => <StepsBar steps={progress} isBrief /> },
   { title: 'Last active', width: 112, cell: ({ lastActiveAt }) => formatWhen(lastActiveAt) },
   { title: 'Rating', width: 104, cell: ({ stars }) => stars !== null && <Stars value={stars} /> },
   {
@@ -74,6 +74,16 @@ export function Learners({ courseId, children }: { courseId?: string; children?:
     <>
       <Toolbar
         search={<SearchField label="Search learners" value={filter.q} onChange={(q) => setFilter({ q })} />}
+        actions={
+          <>
+            <ExportButton
+              operation={teaching.exportLearners}
+              filter={{ ...filter, courseId }}
+              name="Learners"
+            />
+            {children}
+          </>
+        }
       >
         <FilterChip
           label="Status"
@@ -87,8 +97,6 @@ export function Learners({ courseId, children }: { courseId?: string; children?:
             onRemove={() => setFilter({ membershipId: '' })}
           />
         ) : null}
-        <ExportButton operation={teaching.exportLearners} filter={{ ...filter, courseId }} name="Learners" />
-        {children}
       </Toolbar>
       {filter.only === 'stuck' && (
         <Text variant="small" color="muted">

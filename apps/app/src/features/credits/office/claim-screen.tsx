@@ -15,6 +15,7 @@ import {
   QueryView,
   Row,
   Screen,
+  Section,
   SheetButton,
   StatusPill,
   Text,
@@ -35,14 +36,16 @@ export function ClaimScreen() {
             head={<Particulars {...claim} />}
             aside={<ProgressCard membershipId={claim.member.id} />}
             action={
-              <Card gap={8}>
-                {claim.status !== 'approved' && <ApprovalForm {...claim} onDone={() => goBack(back)} />}
-                {claim.status !== 'rejected' && (
-                  <SheetButton kind="danger" label="Reject">
-                    {(close) => <RejectionForm id={id} onDone={close} />}
-                  </SheetButton>
-                )}
-              </Card>
+              <Section title="Your decision">
+                <Card gap={8}>
+                  {claim.status !== 'approved' && <ApprovalForm {...claim} onDone={() => goBack(back)} />}
+                  {claim.status !== 'rejected' && (
+                    <SheetButton kind="danger" label="Reject">
+                      {(close) => <RejectionForm id={id} onDone={close} />}
+                    </SheetButton>
+                  )}
+                </Card>
+              </Section>
             }
           >
             <DocumentViewer file={claim.proof} title="Proof" />

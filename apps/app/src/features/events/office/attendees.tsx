@@ -57,6 +57,17 @@ export function Attendees({ event }: { event: ManagedEvent }) {
     <>
       <Toolbar
         search={<SearchField label="Search attendees" value={filter.q} onChange={(q) => setFilter({ q })} />}
+        actions={
+          <>
+            {' '}
+            <ExportButton operation={organizing.exportAttendees} filter={args} name="Attendees" />
+            {event.status === 'published' && (
+              <SheetButton label="Add someone" icon={UserPlus}>
+                {(close) => <AddAttendee {...{ event, close }} />}
+              </SheetButton>
+            )}
+          </>
+        }
       >
         <FilterChip
           label="Status"
@@ -64,12 +75,6 @@ export function Attendees({ event }: { event: ManagedEvent }) {
           value={filter.only}
           onChange={(only) => setFilter({ only })}
         />
-        {event.status === 'published' && (
-          <SheetButton label="Add someone" icon={UserPlus}>
-            {(close) => <AddAttendee {...{ event, close }} />}
-          </SheetButton>
-        )}
-        <ExportButton operation={organizing.exportAttendees} filter={args} name="Attendees" />
       </Toolbar>
       <DataTable
         label="Attendees"

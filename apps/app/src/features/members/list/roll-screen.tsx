@@ -32,9 +32,6 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
   const columns = view.columns ?? choices?.columns ?? USUAL_COLUMNS;
   const fields = choices?.fields ?? [];
   const add = { label: 'Add a person', icon: UserPlus, href: path('admin', 'members', 'new') };
-  const exportButton = (
-    <ExportButton operation={imports.exportRoll} filter={{ ...filter, sort, direction }} name="Members" />
-  );
   const isSelecting = selected.count > 0;
 
   return (
@@ -43,15 +40,10 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
       width="full"
       fill
       back={useBackTo('admin')}
-      actions={
-        !isNarrow &&
-        choices && (
-          <>
-            {exportButton}
-            <Button kind="primary" {...add} />
-          </>
-        )
+      menu={
+        <ExportButton operation={imports.exportRoll} filter={{ ...filter, sort, direction }} name="Members" />
       }
+      actions={!isNarrow && <Button kind="primary" {...add} />}
     >
       <BulkProgress />
       <Toolbar
@@ -93,7 +85,6 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
           ) : (
             <>
               <ListsButton {...state} columns={columns} />
-              {isNarrow && exportButton}
               {isNarrow ? (
                 <IconButton color="accent" {...add} />
               ) : (

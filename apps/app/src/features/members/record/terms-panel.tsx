@@ -40,8 +40,8 @@ export function TermsPanel({ record }: { record: MemberRecord }) {
                 record.can.changeStanding && (
                   <SheetButton
                     kind="quiet"
-                    label="Correct"
-                    aria-label={`Correct ${describeTerm(term)}`}
+                    label="Edit"
+                    aria-label={`Edit ${describeTerm(term)}`}
                     title="Correct this term"
                   >
                     {(close) => <TermForm id={record.id} term={term} close={close} />}

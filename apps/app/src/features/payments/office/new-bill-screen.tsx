@@ -88,7 +88,9 @@ function PersonChooser({ onChoose }: { onChoose: (payers: Payers) => void }) {
   return (
     <>
       <SearchField label="Search by name or number" autoFocus value={q} onChange={setQ} />
-      {q !== '' && (
+      {q === '' ? (
+        <Text color="muted">First find who is to pay.</Text>
+      ) : (
         <QueryView query={found} empty={<Text color="muted">Nobody matches.</Text>}>
           {({ items: people }) => (
             <RowsCard>
