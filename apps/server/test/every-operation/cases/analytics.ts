@@ -21,7 +21,12 @@ export const cases = [
     input: () => ({ figure }),
   })),
   { operation: analytics.total, allowed: LISTS.owed, input: () => ({ figure: 'revenue' }) },
-  { operation: analytics.exportRecords, allowed: LISTS.roll, input: () => ({ figure: 'joins' }) },
+  {
+    operation: analytics.exportRecords,
+    allowed: LISTS.roll,
+    readsInBatches: true,
+    input: () => ({ figure: 'joins' }),
+  },
   { operation: analytics.mayLeave, allowed: LISTS.roll },
   { operation: analytics.exportMayLeave, allowed: LISTS.roll },
 ];
