@@ -1,8 +1,6 @@
 import { fromTests, type Guild, type Person } from '../../dev/test-support';
 import type { Runtime } from '../../src/platform/runtime';
 
-export { fromTests };
-
 export const { buildersFor } = await fromTests<{
   buildersFor: (
     runtime: Runtime,

@@ -1,6 +1,6 @@
+import { brandForMail } from '#features/communities';
 import { takeBackCredits } from '#features/credits';
 import { attendanceUndone, attended } from '#features/events';
-import { letterheadOf } from '#features/notifications';
 import { job, later, letter, prepared } from '#platform';
 import { certify } from './commands';
 import { pdfPathOf } from './links';
@@ -27,7 +27,7 @@ export const mailCertificate = job(
     await channel.send(
       letter({
         to: certificate.email,
-        from: letterheadOf(ctx),
+        from: brandForMail(ctx),
         subject: `Your certificate for ${certificate.title}`,
         paragraphs: ['Thank you for coming. This link works for a year, so keep a copy.'],
         link: { label: 'Download your certificate', url },

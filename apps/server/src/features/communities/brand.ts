@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { LRUCache } from 'lru-cache';
-import type { Brand, Community, Context } from '#platform';
+import type { Brand, Community, Context, Reader } from '#platform';
 import { presentCommunity } from './present';
 
 const recent = new LRUCache<string, Buffer>({ max: 50 });
@@ -31,3 +31,8 @@ export const brandForPages = (community: Community) => ({
   ...community,
   logoUrl: presentCommunity(community).logo?.thumbUrl,
 });
+
+export function brandForMail({ community, settings }: Reader) {
+  const { name, brandColor, logo } = presentCommunity(community);
+  return { name, brandColor, logoUrl: logo ? settings.PUBLIC_URL + logo.url : undefined };
+}

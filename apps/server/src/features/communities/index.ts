@@ -15,7 +15,7 @@ export { createCommunity } from './commands/create-community';
 export { requireTwoStep } from './commands/require-two-step';
 export { setLogo } from './commands/set-logo';
 export { currencyChanging } from './facts';
-export { brandForPages, brandForPrint } from './brand';
+export { brandForMail, brandForPages, brandForPrint } from './brand';
 export { presentCommunity } from './present';
 export { inEachCommunity, loadCommunity } from './queries';
 export { perRevision, revise } from './revision';

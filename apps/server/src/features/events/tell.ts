@@ -1,5 +1,6 @@
+import { brandForMail } from '#features/communities';
 import { getsMessages } from '#features/members';
-import { letterheadOf, notify } from '#features/notifications';
+import { notify } from '#features/notifications';
 import { job, letter, prepared, type Tx } from '#platform';
 import type { EventRow, RegistrationRow } from './tables';
 import { ticketUrlOf } from './tickets';
@@ -67,7 +68,7 @@ export const mailGuest = job(
     await channel.send(
       letter({
         to: guest.email,
-        from: letterheadOf(ctx),
+        from: brandForMail(ctx),
         subject: news.title,
         paragraphs: [news.body],
         link: { label: 'Open your ticket', url: ticketUrlOf(ctx, guest) },

@@ -1,4 +1,5 @@
 import { memberTopics } from '@rollbook/contract/members';
+import { brandForMail } from '#features/communities';
 import { job, letter } from '#platform';
 import { linkTo } from './links';
 import { findOpenInvitation } from './queries';
@@ -23,7 +24,7 @@ export const mailInvitation = job(
       invitation.role === 'member' ? 'use your membership online' : `join its ${invitation.role}`;
     const message = letter({
       to,
-      from: ctx.community,
+      from: brandForMail(ctx),
       subject: `Your invitation to ${name}`,
       paragraphs: [
         `Dear ${invitation.name},`,

@@ -1,6 +1,7 @@
 import { CHANNELS, type channels } from '@rollbook/contract/channels';
 import { communityPath } from '@rollbook/contract/links';
 import type { Input } from '@rollbook/contract/operation';
+import { brandForMail } from '#features/communities';
 import {
   conflict,
   letter,
@@ -13,7 +14,6 @@ import {
 } from '#platform';
 import { gatewayOf, messagingChannel, webhookOf } from './messaging/gateway';
 import { readNumber } from './messaging/numbers';
-import { letterheadOf } from './present';
 import { pushChannel } from './push/channel';
 import { pushServices } from './push/devices';
 import { channelsSetUp } from './reach';
@@ -39,7 +39,7 @@ export async function testChannel(ctx: Context<Member>, { channel, number }: Inp
   await refuseOnHold(ctx, 'Messages are');
   await testMessages.spend(ctx, user.id);
 
-  const from = letterheadOf(ctx);
+  const from = brandForMail(ctx);
   const [subject, text] = [`${label} works`, `This is a test from ${from.name}.`];
   const deepLink = communityPath(ctx.community.slug);
   try {

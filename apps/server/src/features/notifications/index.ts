@@ -26,7 +26,7 @@ export { messagingChannel } from './messaging/gateway';
 export { deliveryReported } from './messaging/webhook';
 export { mailIsAChoice } from './kinds';
 export { setPreference } from './preferences';
-export { excerptOf, letterheadOf } from './present';
+export { excerptOf } from './present';
 export { pushChannel } from './push/channel';
 export { addressIn, channelsSetUp, obstacleTo } from './reach';
 export { unsubscribeLink } from './unsubscribe';

@@ -1,8 +1,9 @@
+import { brandForMail } from '#features/communities';
 import { getsMessages } from '#features/members';
 import { job, letter, prepared, slot, Unreachable, type Reader } from '#platform';
 import { kindOf, mailIsAChoice } from './kinds';
 import { isOptedOut } from './preferences';
-import { letterheadOf, presentNotification } from './present';
+import { presentNotification } from './present';
 import { pushChannel } from './push/channel';
 import { unsubscribeLink } from './unsubscribe';
 
@@ -50,7 +51,7 @@ export const mailNotification = job('mail notification', { needs: 'mail' }, asyn
   await channel.send(
     letter({
       to: news.email,
-      from: letterheadOf(ctx),
+      from: brandForMail(ctx),
       subject: news.title,
       paragraphs: [news.body],
       link: { label: `Open ${ctx.community.name}`, url: ctx.settings.PUBLIC_URL + news.deepLink },

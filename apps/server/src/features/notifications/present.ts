@@ -1,5 +1,3 @@
-import { presentPublicPicture } from '#features/files';
-import type { Reader } from '#platform';
 import { kindOf } from './kinds';
 
 interface Worded {
@@ -15,13 +13,6 @@ export function presentNotification<Row extends Worded>(row: Row): Row {
   if (row.count === 1 || !row.burst) return row;
   return { ...row, [kindOf(row.type) === 'chat' ? 'body' : 'title']: `${row.count} ${row.burst}` };
 }
-
-/** The community, as the head of a letter or a page shows it. */
-export const letterheadOf = ({ community: { name, brandColor, slug, logoId }, settings }: Reader) => ({
-  name,
-  brandColor,
-  logoUrl: logoId ? settings.PUBLIC_URL + presentPublicPicture(slug, logoId).url : undefined,
-});
 
 /** On one line, and no longer than `most` characters. */
 export function excerptOf(text: string, most: number) {

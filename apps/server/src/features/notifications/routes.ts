@@ -1,6 +1,6 @@
 import { channels, preferences } from '@rollbook/contract/channels';
 import { EVERY_INBOX, notifications } from '@rollbook/contract/notifications';
-import { isOwner, onRecord, read, signedIn, topic, webPushKeys, write } from '#platform';
+import { isOwner, onRecord, ownTopic, read, signedIn, topic, webPushKeys, write } from '#platform';
 import { describeChannels, testChannel } from './channel-settings';
 import { markRead } from './commands/mark-read';
 import { connectGateway, disconnectGateway } from './messaging/gateway';
@@ -31,7 +31,4 @@ export const routes = [
   read(channels.test, isOwner, testChannel),
 ];
 
-export const topics = [
-  topic('inbox', onRecord, ({ actor }, id) => id === actor.membership.id),
-  topic(EVERY_INBOX, onRecord),
-];
+export const topics = [ownTopic('inbox', onRecord), topic(EVERY_INBOX, onRecord)];

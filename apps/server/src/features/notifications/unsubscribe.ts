@@ -1,8 +1,8 @@
 import { Kind, KINDS } from '@rollbook/contract/channels';
 import { communityPath } from '@rollbook/contract/links';
+import { brandForMail } from '#features/communities';
 import { page, type Context, type PlainRequest, type PlainRoute, type Reader } from '#platform';
 import { setPreference } from './preferences';
-import { letterheadOf } from './present';
 
 const PURPOSE = 'unsubscribe';
 
@@ -19,7 +19,7 @@ export function unsubscribeLink({ settings, community, keys }: Reader, membershi
 const answer =
   (method: PlainRoute['method']) =>
   async (ctx: Context, { params: { slug, id = '', kind: named, signature = '' }, query }: PlainRequest) => {
-    const from = letterheadOf(ctx);
+    const from = brandForMail(ctx);
     const links = [
       { label: 'All notification settings', url: communityPath(ctx.community.slug, 'me', 'notifications') },
     ];

@@ -1,6 +1,6 @@
 import { communityPath } from '@rollbook/contract/links';
+import { brandForMail } from '#features/communities';
 import { getsMessages } from '#features/members';
-import { letterheadOf } from '#features/notifications';
 import { found, job, letter, type Context } from '#platform';
 import { getBooks } from './books';
 import { payUrlOf } from './cards/links';
@@ -43,7 +43,7 @@ export const mailBill = job(
     await way.channel.send({
       ...letter({
         to: way.to,
-        from: letterheadOf(ctx),
+        from: brandForMail(ctx),
         subject: title,
         paragraphs: [body, ...(howToPay ? [howToPay, `Please quote bill ${bill.number}.`] : [])],
         ...(way.hasAccount && { link: linkToApp(ctx, bill) }),
@@ -65,7 +65,7 @@ export const mailEntry = job(
     await way.channel.send({
       ...letter({
         to: way.to,
-        from: letterheadOf(ctx),
+        from: brandForMail(ctx),
         subject: news.title,
         paragraphs: [news.body],
         ...(way.hasAccount && { link: linkToApp(ctx, bill) }),

@@ -3,6 +3,7 @@ import { withoutAddresses } from '../channels';
 import { later } from '../clock';
 import type { Db } from '../database/database';
 import { rowLimit } from '../database/paging';
+import { prepared } from '../database/prepared';
 import { restoredFrom } from '../hold';
 import type { Runtime } from '../runtime';
 import type { PlatformTables } from '../tables';
@@ -36,31 +37,34 @@ export async function scheduleRecurringJobs(runtime: Runtime) {
   );
 }
 
+type Turn = Pick<JobRow, 'lane'> & Record<'now', string>;
+
+const nextDue = (db: Db, { lane, now }: Turn) =>
+  db
+    .selectFrom('jobs')
+    .select('id')
+    .where('lane', '=', lane)
+    .where('runAt', '<=', now)
+    .orderBy('runAt')
+    .limit(rowLimit(1));
+
+const readNextDue = prepared(nextDue);
+const leaseNextDue = prepared((db, { until, ...turn }: Turn & { until: string }) =>
+  db
+    .updateTable('jobs')
+    .set((eb) => ({ runAt: until, attempts: eb('attempts', '+', 1), failedAt: null }))
+    .where('id', '=', nextDue(db, turn).forUpdate().skipLocked())
+    .returningAll(),
+);
+const deleteJob = prepared((db, { id }: { id: string }) => db.deleteFrom('jobs').where('id', '=', id));
+
 /** Takes a due job under a lease. Should this server die, the lease ends and another takes it. */
 export async function claimJob(runtime: Runtime, lane: Lane): Promise<JobRow | undefined> {
   const ctx = runtime.context();
-  const nextDue = (db: Db) =>
-    db
-      .selectFrom('jobs')
-      .select('id')
-      .where('lane', '=', lane)
-      .where('runAt', '<=', ctx.now)
-      .orderBy('runAt')
-      .limit(rowLimit(1));
-  if (!(await nextDue(ctx.db).executeTakeFirst()) || (await restoredFrom(ctx))) return undefined;
-
-  return ctx.transaction(({ db }) =>
-    db
-      .updateTable('jobs')
-      .set((eb) => ({
-        runAt: later(ctx.now, { seconds: LEASE_SECONDS }),
-        attempts: eb('attempts', '+', 1),
-        failedAt: null,
-      }))
-      .where('id', '=', nextDue(db).forUpdate().skipLocked())
-      .returningAll()
-      .executeTakeFirst(),
-  );
+  const { now } = ctx;
+  if ((await readNextDue(ctx, { lane, now })).length === 0 || (await restoredFrom(ctx))) return undefined;
+  const until = later(now, { seconds: LEASE_SECONDS });
+  return (await ctx.transaction((tx) => leaseNextDue(tx, { lane, now, until })))[0];
 }
 
 async function perform(runtime: Runtime, { id, name, forCommunity, payload }: JobRow) {
@@ -115,8 +119,7 @@ export async function runJob(runtime: Runtime, row: JobRow) {
   }
 
   if (nextRound) await postpone(runtime, row, nextRound, { attempts: 0, lastError: null });
-  else
-    await runtime.context().transaction(({ db }) => db.deleteFrom('jobs').where('id', '=', row.id).execute());
+  else await runtime.context().transaction((tx) => deleteJob(tx, { id: row.id }));
 }
 
 /** With no `seconds`, the job stays as a failed one and is not run again. */

@@ -1,13 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import type { Channel } from '@rollbook/contract/channels';
 import { communityPath } from '@rollbook/contract/links';
-import {
-  excerptOf,
-  letterheadOf,
-  messagingChannel,
-  pushChannel,
-  unsubscribeLink,
-} from '#features/notifications';
+import { brandForMail } from '#features/communities';
+import { excerptOf, messagingChannel, pushChannel, unsubscribeLink } from '#features/notifications';
 import { letter, type Context } from '#platform';
 import { mergeName } from '../merge';
 import { attachmentsOf } from '../queries';
@@ -54,7 +49,7 @@ const COURIERS: Record<
       const { title: subject, content } = mergeName(parcel, name);
       const unsubscribe = unsubscribeLink(ctx, membershipId, 'announcements');
       const words = { subject, content, unsubscribe, link: userId ? link : undefined };
-      return channel.send({ ...letter({ to, from: letterheadOf(ctx), ...words }), attachments });
+      return channel.send({ ...letter({ to, from: brandForMail(ctx), ...words }), attachments });
     };
   },
 

@@ -2,7 +2,7 @@ import { SETTINGS_TOPIC } from '@rollbook/contract/communities';
 import { IN_ALL, MAX_KINDS, type Requirement } from '@rollbook/contract/credits';
 import { revise } from '#features/communities';
 import { listCategories } from '#features/members';
-import { conflict, fold, found, invalid, newId, rowLimit, type Tx } from '#platform';
+import { conflict, fold, found, newId, refuseNamesake, rowLimit, type Tx } from '#platform';
 import { checkAwards, readKinds, requirementsOf } from '../kinds';
 import { markingEveryone } from '../standings';
 
@@ -12,8 +12,7 @@ async function changeKinds(tx: Tx, { id, name }: { id?: string; name?: string })
   tx.hint(SETTINGS_TOPIC);
   const kinds = await readKinds(tx);
   if (id) found(kinds.find((kind) => kind.id === id));
-  if (name && kinds.some((kind) => kind.id !== id && fold(kind.name) === fold(name)))
-    throw invalid({ name: `There is already a kind called ${name}.` });
+  if (name) refuseNamesake('kind', { id: id ?? '', name }, kinds);
   return kinds;
 }
 

@@ -109,7 +109,6 @@ export async function listForEach(tx: Tx, who: Expression<SqlBool>, { id, type, 
         )
         .where(who),
     )
-    .returning('count')
-    .execute();
-  return listed.length;
+    .executeTakeFirstOrThrow();
+  return Number(listed.numInsertedOrUpdatedRows);
 }
