@@ -9,8 +9,13 @@ const CURRENCIES_BY_DECIMALS = {
   4: 'CLF UYW',
 };
 
-export const decimalsOf = (currency: string) =>
-  Number(Object.entries(CURRENCIES_BY_DECIMALS).find(([, codes]) => codes.includes(currency))?.[0] ?? 2);
+const DECIMALS = new Map(
+  Object.entries(CURRENCIES_BY_DECIMALS).flatMap(([decimals, codes]) =>
+    codes.split(' ').map((code) => [code, Number(decimals)]),
+  ),
+);
+
+export const decimalsOf = (currency: string) => DECIMALS.get(currency) ?? 2;
 
 export const Amount = z.int('Enter an amount.').min(0).max(1e12, 'This amount is too large.');
 export const PositiveAmount = z

@@ -116,9 +116,8 @@ async function markWhoTookPart(ctx: Context) {
   // A day ahead, so that nobody joins the list at midnight without having been looked at.
   const criteria = await quietAndEnding(ctx, 1);
   const people = selectMarked(ctx)
-    .where((eb) =>
-      eb.between('expiresOn', ctx.today, addToDay(ctx.today, { days: MAY_LEAVE.endsWithin + 1 })),
-    )
+    .where('expiresOn', '>=', ctx.today)
+    .where('expiresOn', '<=', addToDay(ctx.today, { days: MAY_LEAVE.endsWithin + 1 }))
     .where((eb) => eb.and(criteria.map(({ condition }) => condition)));
   const pageAfter = (after?: string) =>
     readPage(people, { limit: PEOPLE_AT_ONCE, after }, { order: ['expiresOn', 'id'] });

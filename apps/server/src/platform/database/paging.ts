@@ -23,6 +23,7 @@ function beyond<DB, TB extends keyof DB, Row>(
 ) {
   const filter = query.toOperationNode().where?.where;
   // Of two bounds on one column SQLite seeks to the first, so the position must come before any that the filter has.
+  // A BETWEEN would win even so, so a filter on the order's column must use two comparisons.
   const rest = query
     .clearWhere()
     .where(sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(position)})`);

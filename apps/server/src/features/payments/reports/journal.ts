@@ -67,7 +67,8 @@ async function* rowsOf(ctx: Reader, { from, to, format }: Request, settings: Mon
     .innerJoin('bills', 'bills.id', 'entries.billId')
     .select(['entries.id', 'kind', 'amount', 'entries.tax', 'on', 'method'])
     .select(['number', 'payerName', 'purpose', 'title', 'currency', 'coversFrom', 'coversTo'])
-    .where((eb) => eb.between('on', from, to))
+    .where('on', '>=', from)
+    .where('on', '<=', to)
     .$if(settings.basis === 'cash', (all) => all.where(unindexed('method'), 'is not', null));
 
   yield [[...header, 'Service From', 'Service To']];
