@@ -1,5 +1,9 @@
 import { feed } from '@rollbook/contract/feed';
 import { moderation } from '@rollbook/contract/moderation';
+import { questions } from '@rollbook/contract/questions';
+import { publishEvent } from '../apps/server/test/attending';
+import { publishCourse } from '../apps/server/test/learning';
+import { billFor } from '../apps/server/test/paying';
 import { button, checkpoint, expect, field, heading, link, see, test } from './support';
 
 const SHARED_SCRIPT = '**/__common-*.js';
@@ -69,6 +73,35 @@ test.describe('at a desk', () => {
         ...[held, asked].map((path) => page.waitForRequest(`**/api/v1/c/guild/${path}`)),
         page.goto(`/c/guild/admin/${screen}`),
       ]);
+    }
+  });
+
+  test('the widest tables fit a tablet', async ({ guild, open }) => {
+    const ada = await guild.member({ endsInDays: 20 });
+    await Promise.all([billFor(guild, ada, 4500), publishEvent(guild)]);
+    const { courseId } = await publishCourse(guild.owner, { learners: [await guild.member()] });
+    await guild.owner.call(questions.ask, { courseId, text: 'Why?' });
+    const page = await open('about:blank', guild.owner);
+    const hiddenWidth = () =>
+      page
+        .getByRole('table')
+        .evaluate((table) => table.offsetWidth - table.parentElement.parentElement.clientWidth);
+    for (const screen of [
+      'members',
+      'payments',
+      'events',
+      'learning',
+      'learning?tab=learners',
+      'questions',
+      'analytics/may-leave',
+    ]) {
+      await page.goto(`/c/guild/admin/${screen}`);
+      for (const width of [1280, 900, 768]) {
+        await page.setViewportSize({ width, height: 800 });
+        await expect.poll(hiddenWidth, `${screen} at ${width}`).toBe(0);
+        const cells = page.getByRole('row').last().getByRole('cell');
+        await expect(cells).toHaveCount(await page.getByRole('columnheader').count());
+      }
     }
   });
 

@@ -41,10 +41,15 @@ export function MayLeaveScreen() {
           { title: 'Term ends', width: 110, cell: ({ expiresOn }) => formatDay(expiresOn) },
           {
             title: 'Last took part',
-            width: 130,
+            width: 140,
+            yields: 1,
             cell: ({ tookPartOn }) => (tookPartOn ? formatDay(tookPartOn) : 'Never'),
           },
-          { title: 'Reasons', width: 480, cell: ({ reasons }) => dotted(...reasons) },
+          {
+            title: 'Reasons',
+            width: 350,
+            cell: ({ reasons }) => <Text variant="small">{dotted(...reasons)}</Text>,
+          },
         ]}
         empty={<EmptyState icon={CircleCheck} title="Nobody looks likely to leave" />}
         renderItem={(member) => (

@@ -46,10 +46,10 @@ export function RecordsScreen() {
   const dayTitle = filter.figure === 'renewalsDue' ? 'Term ends' : takenOn ? 'Since' : 'Day';
   const columns: TableColumn<FigureRecord>[] = [
     { title: 'Name', width: 200, cell: ({ person }) => person.name },
-    { title: 'Number', width: 90, cell: ({ person }) => person.number },
+    { title: 'Number', width: 90, yields: 1, isCode: true, cell: ({ person }) => person.number },
     { title: dayTitle, width: 116, cell: ({ day }) => formatDay(day) },
   ];
-  if (by) columns.push({ title: by, width: 200, cell: ({ group }) => group });
+  if (by) columns.push({ title: by, width: 170, cell: ({ group }) => group });
   if (!isCounted) columns.push({ title: valueTitle, width: 130, isFigure: true, cell: valueOf });
 
   return (

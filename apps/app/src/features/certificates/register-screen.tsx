@@ -22,8 +22,13 @@ const revoked = ({ revokedOn }: Certificate) => revokedOn && <StatusPill label="
 const COLUMNS: TableColumn<Certificate>[] = [
   { title: 'Issued to', width: 180, cell: ({ name }) => name },
   { title: 'For', width: 240, cell: ({ title }) => title },
-  { title: 'On', width: 116, cell: ({ issuedOn }) => formatDay(issuedOn) },
-  { title: 'Code', width: 160, cell: (certificate) => revoked(certificate) ?? certificate.code },
+  { title: 'On', width: 116, yields: 1, cell: ({ issuedOn }) => formatDay(issuedOn) },
+  {
+    title: 'Code',
+    width: 160,
+    isCode: true,
+    cell: (certificate) => revoked(certificate) ?? certificate.code,
+  },
 ];
 
 export function RegisterScreen() {

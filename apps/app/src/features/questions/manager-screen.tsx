@@ -10,11 +10,17 @@ import { DataTable, dotted, EmptyState, formatWhen, ListRow, type TableColumn } 
 import { describeQuestion, STATUSES } from './words';
 
 const COLUMNS: TableColumn<ManagedQuestion>[] = [
-  { title: 'Question', width: 300, cell: ({ text, pinned }) => dotted(pinned && 'Pinned', text) },
-  { title: 'Course', width: 170, cell: ({ course }) => course },
+  { title: 'Question', width: 290, cell: ({ text, pinned }) => dotted(pinned && 'Pinned', text) },
+  { title: 'Course', width: 170, yields: 2, cell: ({ course }) => course },
   { title: 'Asked by', width: 180, cell: ({ author }) => <PersonCell person={author} /> },
   { title: 'Asked', width: 110, cell: ({ createdAt }) => formatWhen(createdAt) },
-  { title: 'Answers', width: 88, isFigure: true, cell: ({ answerCount }) => answerCount.toLocaleString() },
+  {
+    title: 'Answers',
+    width: 88,
+    yields: 1,
+    isFigure: true,
+    cell: ({ answerCount }) => answerCount.toLocaleString(),
+  },
 ];
 
 export function ManagerScreen() {

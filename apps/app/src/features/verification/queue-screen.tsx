@@ -31,9 +31,9 @@ import { STATUSES } from './words';
 
 const COLUMNS: TableColumn<VerificationEntry>[] = [
   { title: 'Member', width: 220, cell: ({ member }) => <PersonCell person={member} /> },
-  { title: 'Number', width: 100, cell: ({ member }) => member.number },
+  { title: 'Number', width: 100, isCode: true, cell: ({ member }) => member.number },
   { title: 'Category', width: 140, cell: ({ member }) => member.category },
-  { title: 'Chapter', width: 120, cell: ({ member }) => member.chapter },
+  { title: 'Chapter', width: 120, yields: 1, cell: ({ member }) => member.chapter },
   { title: 'Since', width: 110, cell: ({ at }) => formatWhen(at) },
 ];
 

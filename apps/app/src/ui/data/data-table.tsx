@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../basics/icon';
 import { Divider, Row } from '../basics/layout';
@@ -11,16 +11,17 @@ import { Touchable } from '../basics/touchable';
 import { TickBox, type TickBoxProps } from '../forms/tick-box';
 import { useColors, useWidth } from '../theme/theme';
 import { TAP_TARGET } from '../theme/tokens';
+import { fitColumns, widthOf, type Sized } from './fit-columns';
 import { ListFrame, PagedList, type PagedListProps } from './paged-list';
 import { VirtualRows } from './virtual-rows';
 
-export interface TableColumn<Item, Sort extends string = never> {
+export interface TableColumn<Item, Sort extends string = never> extends Sized {
   title: string;
-  /** The least it needs. Spare room is shared out in proportion. */
-  width: number;
   sort?: Sort;
   /** Figures line up on the right. */
   isFigure?: boolean;
+  /** A membership number or a code. */
+  isCode?: boolean;
   cell: (item: Item) => ReactNode;
 }
 
@@ -43,12 +44,13 @@ interface DataTableProps<Item, Sort extends string> extends PagedListProps<Item>
 /** A table under a header that stays in view. On a phone it is the rows that `renderItem` draws. */
 export function DataTable<Item extends { id: string }, Sort extends string = never>({
   label,
-  columns,
+  columns: wanted,
   hrefOf,
   sorting,
   selecting,
   ...rows
 }: DataTableProps<Item, Sort>) {
+  const [room, setRoom] = useState(Infinity);
   if (useWidth() === 'narrow') {
     const renderItem = (item: Item) => (
       <Row>
@@ -58,13 +60,15 @@ export function DataTable<Item extends { id: string }, Sort extends string = nev
     );
     return <PagedList {...rows} renderItem={renderItem} />;
   }
-  const minWidth = columns.reduce((sum, { width }) => sum + width, selecting ? TAP_TARGET : 0);
+  const boxWidth = selecting ? TAP_TARGET : 0;
+  const columns = fitColumns(wanted, room - boxWidth);
   return (
     <ListFrame {...rows}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, width: minWidth }}
+        contentContainerStyle={{ flexGrow: 1, width: boxWidth + widthOf(columns) }}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
       >
         <View role="table" aria-label={label} style={styles.fill}>
           <Row role="row" background="surface">
@@ -79,6 +83,8 @@ export function DataTable<Item extends { id: string }, Sort extends string = nev
           </Row>
           <Divider />
           <VirtualRows
+            // Rows are redrawn a moment after the header, and would stand under the wrong titles until then.
+            key={columns.length}
             list={rows.list}
             renderItem={(item) => (
               <TableRow item={item} columns={columns} href={hrefOf(item)} box={selecting?.one(item)} />
@@ -149,7 +155,11 @@ function TableRow<Item>({
         const value = column.cell(item);
         const content =
           typeof value === 'string' ? (
-            <Text variant="small" numberOfLines={1}>
+            <Text
+              variant="small"
+              weight={column.isCode ? 'mono' : index === 0 ? 'medium' : undefined}
+              numberOfLines={1}
+            >
               {value}
             </Text>
           ) : (

@@ -17,8 +17,8 @@ import { describeScore, LATE, RESULTS } from '../words';
 const COLUMNS: TableColumn<QueuedWork>[] = [
   { title: 'Learner', width: 190, cell: ({ learner }) => <PersonCell person={learner} /> },
   { title: 'Activity', width: 170, cell: ({ activity }) => activity },
-  { title: 'Course', width: 170, cell: ({ course }) => course },
-  { title: 'Attempt', width: 84, cell: ({ attempt }) => String(attempt) },
+  { title: 'Course', width: 170, yields: 2, cell: ({ course }) => course },
+  { title: 'Attempt', width: 84, yields: 1, cell: ({ attempt }) => String(attempt) },
   {
     title: 'Submitted',
     width: 140,

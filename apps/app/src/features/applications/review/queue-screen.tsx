@@ -49,11 +49,11 @@ const dateOf = ({ submittedAt, createdAt }: QueueEntry) => formatWhen(submittedA
 
 const COLUMNS: TableColumn<QueueEntry>[] = [
   { title: 'Applicant', width: 190, cell: ({ applicant }) => <PersonCell person={applicant} /> },
-  { title: 'Category', width: 144, cell: ({ category }) => category?.name },
+  { title: 'Category', width: 144, yields: 1, cell: ({ category }) => category?.name },
   { title: 'Status', width: 150, cell: (entry) => <StatusPill {...statusInQueue(entry)} /> },
   {
     title: 'Step',
-    width: 160,
+    width: 156,
     cell: ({ steps, currentStep }) => (currentStep ? steps[currentStep - 1]?.name : ''),
   },
   { title: 'Date', width: 110, cell: dateOf },

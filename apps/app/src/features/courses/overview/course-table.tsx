@@ -56,7 +56,7 @@ export function CourseTable() {
   const columns: TableColumn<CourseFigures>[] = [
     {
       title: 'Course',
-      width: 230,
+      width: 206,
       cell: ({ title }) => (
         <Text variant="small" weight="medium" numberOfLines={2}>
           {title}
@@ -68,13 +68,20 @@ export function CourseTable() {
     {
       title: 'Progress',
       width: 96,
+      yields: 2,
       isFigure: true,
       cell: ({ enrolled, progress }) => enrolled > 0 && percent(progress),
     },
-    count('Completed', 'completed'),
+    { ...count('Completed', 'completed'), yields: 3 },
     count('Stuck', 'stuck'),
     count('Waiting', 'waiting'),
-    { title: 'Rating', width: 104, isFigure: true, cell: ({ ratings }) => describeRatings(ratings) },
+    {
+      title: 'Rating',
+      width: 104,
+      yields: 1,
+      isFigure: true,
+      cell: ({ ratings }) => describeRatings(ratings),
+    },
   ];
 
   return (

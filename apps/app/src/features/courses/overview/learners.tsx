@@ -47,9 +47,9 @@ const COLUMNS: TableColumn<Learner>[] = [
   { title: 'Learner', width: 200, cell: ({ person }) => <PersonCell person={person} /> },
   COURSE,
   { title: 'Status', width: 156, cell: (learner) => <StatusPill {...statusOf(learner)} /> },
-  { title: 'Progress', width: 150, cell: ({ progress }) => <StepsBar steps={progress} isBrief /> },
-  { title: 'Last active', width: 112, cell: ({ lastActiveAt }) => formatWhen(lastActiveAt) },
-  { title: 'Rating', width: 104, cell: ({ stars }) => stars !== null && <Stars value={stars} /> },
+  { title: 'Progress', width: 150, yields: 3, cell: ({ progress }) => <StepsBar steps={progress} isBrief /> },
+  { title: 'Last active', width: 112, yields: 2, cell: ({ lastActiveAt }) => formatWhen(lastActiveAt) },
+  { title: 'Rating', width: 104, yields: 1, cell: ({ stars }) => stars !== null && <Stars value={stars} /> },
   {
     title: 'More',
     width: 68,

@@ -27,7 +27,7 @@ const COLUMNS: TableColumn<Claim>[] = [
   { title: 'Member', width: 190, cell: ({ member }) => <PersonCell person={member} /> },
   { title: 'Learning', width: 240, cell: ({ title }) => title },
   { title: 'Day', width: 116, cell: ({ earnedOn }) => formatDay(earnedOn) },
-  { title: 'Kind', width: 110, cell: ({ kind }) => kind },
+  { title: 'Kind', width: 110, yields: 1, cell: ({ kind }) => kind },
   { title: 'Hours', width: 76, isFigure: true, cell: ({ hours }) => hours.toLocaleString() },
 ];
 

@@ -42,7 +42,7 @@ export function Attendees({ event }: { event: ManagedEvent }) {
     { title: 'Name', width: 220, cell: ({ person }) => <PersonCell person={person} /> },
     { title: 'Status', width: 150, cell: (attendee) => <StatusPill {...statusOf(attendee)} /> },
     { title: 'Ticket', width: 150, cell: ({ ticket, discountCode }) => dotted(ticket, discountCode) },
-    { title: 'Answers', width: 160, cell: answersOf },
+    { title: 'Answers', width: 160, yields: 1, cell: answersOf },
     {
       title: 'More',
       width: 68,

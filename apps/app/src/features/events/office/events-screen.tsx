@@ -30,12 +30,24 @@ const TABS = {
 
 const COLUMNS: TableColumn<OfficeEvent>[] = [
   { title: 'Event', width: 220, cell: ({ title }) => title },
-  { title: 'Starts', width: 180, cell: ({ startsAt }) => formatInstant(startsAt) },
-  { title: 'Place', width: 150, cell: placeOf },
+  { title: 'Starts', width: 170, cell: ({ startsAt }) => formatInstant(startsAt) },
+  { title: 'Place', width: 150, yields: 1, cell: placeOf },
   { title: 'Status', width: 124, cell: ({ status }) => <StatusPill {...EVENT_STATUSES[status]} /> },
   { title: 'Seats', width: 100, isFigure: true, cell: describeSeats },
-  { title: 'Waiting', width: 88, isFigure: true, cell: ({ waitingCount }) => String(waitingCount) },
-  { title: 'Came', width: 72, isFigure: true, cell: ({ checkedInCount }) => String(checkedInCount) },
+  {
+    title: 'Waiting',
+    width: 88,
+    yields: 3,
+    isFigure: true,
+    cell: ({ waitingCount }) => String(waitingCount),
+  },
+  {
+    title: 'Checked in',
+    width: 104,
+    yields: 2,
+    isFigure: true,
+    cell: ({ checkedInCount }) => String(checkedInCount),
+  },
 ];
 
 export function OfficeEventsScreen() {

@@ -4,7 +4,7 @@ import { roll, type RollView } from '@rollbook/contract/roll';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import { useState } from 'react';
 import { useWrite } from '@/platform/api';
-import { Button, CheckboxGroup, formatDay, Sheet, StatusPill, Text, type TableColumn } from '@/ui';
+import { Button, CheckboxGroup, formatDay, Sheet, StatusPill, type TableColumn } from '@/ui';
 import { PersonCell } from '../person-cell';
 import { expiryOf, statusOf } from '../words';
 
@@ -14,21 +14,13 @@ export const USUAL_COLUMNS = 'number,status,category,chapter,joined,expiry';
 
 const NAME: RollColumn = {
   title: 'Name',
-  width: 220,
+  width: 200,
   sort: 'name',
   cell: (member) => <PersonCell person={member} />,
 };
 
 const BUILT_IN: Record<string, RollColumn> = {
-  number: {
-    title: 'Number',
-    width: 110,
-    cell: ({ number }) => (
-      <Text variant="small" weight="mono">
-        {number}
-      </Text>
-    ),
-  },
+  number: { title: 'Number', width: 110, isCode: true, cell: ({ number }) => number },
   status: { title: 'Status', width: 120, cell: (member) => <StatusPill {...statusOf(member)} /> },
   category: { title: 'Category', width: 150, cell: ({ category }) => category },
   chapter: { title: 'Chapter', width: 110, cell: ({ chapter }) => chapter },
@@ -53,9 +45,16 @@ const offered = (fields: FieldDefinition[]): [string, RollColumn][] => [
   ]),
 ];
 
-export const columnsOf = (keys: string, fields: FieldDefinition[]) => [
+/** Columns that someone chose never yield. */
+const USUAL_YIELDING: Record<string, RollColumn['yields']> = { chapter: 1, joined: 2, category: 3 };
+
+export const columnsOf = (keys: string, fields: FieldDefinition[], sort: RollView['sort']) => [
   NAME,
-  ...offered(fields).flatMap(([key, column]) => (keys.split(',').includes(key) ? [column] : [])),
+  ...offered(fields)
+    .filter(([key]) => keys.split(',').includes(key))
+    .map(([key, column]) =>
+      keys === USUAL_COLUMNS && key !== sort ? { ...column, yields: USUAL_YIELDING[key] } : column,
+    ),
 ];
 
 interface ColumnsButtonProps {

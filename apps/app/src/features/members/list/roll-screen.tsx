@@ -99,7 +99,7 @@ export function RollScreen({ bulkActions }: { bulkActions: (selected: Selected) 
         </Row>
       </Row>
 
-      <RollTable {...state} columns={columnsOf(columns, fields)} selected={selected} />
+      <RollTable {...state} columns={columnsOf(columns, fields, sort)} selected={selected} />
     </Screen>
   );
 }

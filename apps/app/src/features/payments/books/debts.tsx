@@ -66,9 +66,9 @@ export function Debts({ on, onChange }: { on: string; onChange: (day: string) =>
         hrefOf={hrefOf}
         columns={[
           { title: 'Payer', width: 160, cell: ({ payer }) => payer.name },
-          { title: 'No.', width: 70, cell: ({ number }) => String(number) },
+          { title: 'No.', width: 70, yields: 1, cell: ({ number }) => String(number) },
           { title: 'For', width: 200, cell: ({ title }) => title },
-          { title: 'Due by', width: 116, cell: ({ dueOn }) => formatDay(dueOn) },
+          { title: 'Due by', width: 116, yields: 2, cell: ({ dueOn }) => formatDay(dueOn) },
           {
             title: 'Overdue',
             width: 110,

@@ -33,9 +33,9 @@ const STATUS_FILTERS = { unpaid: { label: 'Unpaid' }, ...STATUSES, to_refund: { 
 
 const columnsIn = (money: (amount: number) => string): TableColumn<Bill>[] => [
   { title: 'Payer', width: 160, cell: ({ payer }) => payer.name },
-  { title: 'No.', width: 70, cell: ({ number }) => String(number) },
-  { title: 'For', width: 210, cell: ({ title }) => title },
-  { title: 'Due by', width: 116, cell: ({ dueOn }) => formatDay(dueOn) },
+  { title: 'No.', width: 70, yields: 1, cell: ({ number }) => String(number) },
+  { title: 'For', width: 210, yields: 3, cell: ({ title }) => title },
+  { title: 'Due by', width: 116, yields: 2, cell: ({ dueOn }) => formatDay(dueOn) },
   { title: 'Total', width: 100, isFigure: true, cell: ({ amount }) => money(amount) },
   { title: 'Balance', width: 100, isFigure: true, cell: ({ balance }) => (balance ? money(balance) : '–') },
   { title: 'Status', width: 116, cell: ({ status }) => <StatusPill {...STATUSES[status]} /> },
