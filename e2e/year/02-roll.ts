@@ -17,7 +17,7 @@ export async function importTheRoll(year) {
   await see(office, 'It adds 5 people');
   await button(office, 'Apply').click();
   await confirm(office, 'Apply');
-  await button(office, 'Invite 4 active members').click();
+  await button(office, 'Invite 3 active members').click();
   await confirm(office, 'Send invitations');
   await see(office, 'Invite: finished');
   await checkpoint(office, 'year-02-invited');
