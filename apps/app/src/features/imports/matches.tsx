@@ -51,17 +51,20 @@ const MEANINGS: Record<Meaning, { label: string }> = {
   guest: { label: 'Guest' },
 };
 
-/** How the file is read: every guess that the importer made, to be changed. */
-export function Matches({
-  run: { id, settings, survey, obstacle, choices },
-  heading,
-  onDone,
-}: {
+interface MatchesProps {
   run: Import;
   /** Gets the way to rehearse, while there are changes that have not been. */
   heading?: (rehearse: (() => void) | undefined) => ReactNode;
   onDone: () => void;
-}) {
+}
+
+/** How the file is read: every guess that the importer made, to be changed. */
+export const Matches = (props: MatchesProps) => (
+  // A rehearsal can end before the screen has seen it begin, and its guesses must still replace the form.
+  <MatchesForm key={JSON.stringify(props.run.survey)} {...props} />
+);
+
+function MatchesForm({ run: { id, settings, survey, obstacle, choices }, heading, onDone }: MatchesProps) {
   const { columns = [], statuses = [], categories = [], chapters = [] } = survey ?? {};
   const targets = survey?.columns.map(({ target }) => target as Target);
   const form = useForm(imports.rehearse, {

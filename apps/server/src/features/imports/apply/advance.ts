@@ -13,27 +13,31 @@ export async function importerOf(ctx: Reader, id: string): Promise<Member> {
   return { user, membership: { ...membership, id, duties: membership?.duties ?? [] } } as Member;
 }
 
+const selectImport = ({ db }: Reader, id: string) =>
+  db.selectFrom('imports').selectAll().where('id', '=', id);
+
 /** One batch of applying or undoing, which moves the import's mark in the same transaction. Gives the size for the next, or 0. */
-function advance(ctx: Context<Member>, id: string, size: number, { skip = false } = {}) {
+async function advance(ctx: Context<Member>, id: string, size: number, { skip = false } = {}) {
+  const row = await selectImport(ctx, id).executeTakeFirst();
+  if (row?.state !== 'applying' && row?.state !== 'undoing') return 0;
+  const { state, total } = row;
+  const done = Math.min(total, row.done + size);
+  // An undo goes backward, so that the bills it removes are always the newest.
+  const [from, to] = state === 'applying' ? [row.done, done] : [total - done, total - row.done];
+  // Read before the transaction, so that others can write meanwhile.
+  const rows = await ctx.db
+    .selectFrom('importRows')
+    .select(STEP)
+    .where('round', '=', row.round)
+    .where('position', '>=', from)
+    .where('position', '<', to)
+    .orderBy('position')
+    .execute();
+
   return ctx.transaction(async (tx) => {
     const startedAt = performance.now();
-    const row = await tx.db
-      .selectFrom('imports')
-      .selectAll()
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (row?.state !== 'applying' && row?.state !== 'undoing') return 0;
-    const { state, total } = row;
-    const done = Math.min(total, row.done + size);
-    // An undo goes backward, so that the bills it removes are always the newest.
-    const [from, to] = state === 'applying' ? [row.done, done] : [total - done, total - row.done];
-    const staged = tx.db.selectFrom('importRows').select(STEP).where('round', '=', row.round);
-    const rows = await staged
-      .where('position', '>=', from)
-      .where('position', '<', to)
-      .orderBy('position')
-      .execute();
+    const locked = await selectImport(tx, id).forNoKeyUpdate().executeTakeFirst();
+    if (locked?.state !== state || locked.done !== row.done) return size;
 
     let { kept } = row;
     if (state === 'applying') await applyRows(tx, row, rows);
@@ -53,11 +57,7 @@ function advance(ctx: Context<Member>, id: string, size: number, { skip = false 
 
 /** Carries an import that is being applied or undone to its end. Any number of processes may do this at once. */
 export async function carryOn(outside: Context, id: string) {
-  const row = await outside.db
-    .selectFrom('imports')
-    .select(['membershipId', 'state'])
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const row = await selectImport(outside, id).executeTakeFirst();
   if (!row) return;
   const ctx = outside.as(await importerOf(outside, row.membershipId));
   for (let size = BATCH_ROWS.least; size > 0; await giveWay(ctx)) {

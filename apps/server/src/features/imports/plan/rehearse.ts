@@ -19,7 +19,7 @@ import { changesOf } from './describe';
 import { matcher } from './match';
 import { NOBODY, obstacleTo, planFor, type Plan } from './plan';
 
-const PEOPLE_AT_ONCE = 500;
+const PEOPLE_AT_ONCE = { inServer: 250, apart: 1000 };
 
 type List = Awaited<ReturnType<typeof readList>>;
 type Verdict = Omit<StagedRow, 'communityId' | 'round' | 'position' | 'before' | 'keptBecause'>;
@@ -65,7 +65,7 @@ async function stage(ctx: Context, row: ImportRow, list: List, around: Surroundi
   const judge = judging(ctx, list, row.settings, around, tally);
   let staged = 0;
   while (groups.length > 0) {
-    const verdicts = await judge(groups.splice(0, PEOPLE_AT_ONCE));
+    const verdicts = await judge(groups.splice(0, PEOPLE_AT_ONCE[ctx.isServing ? 'inServer' : 'apart']));
     const rows = verdicts.map((verdict) => Object.assign(verdict, { round: row.round, position: staged++ }));
     for (const { outcome } of verdicts) tally.counts[outcome]++;
     const isCurrent = await ctx.transaction(async (tx) => {
