@@ -1,3 +1,5 @@
+import { dues } from '@rollbook/contract/dues';
+import { designCategory } from '../apps/server/test/applying';
 import { drawLogo } from '../apps/server/dev/pictures';
 import { startSmtp } from '../apps/server/dev/stand-ins/smtp';
 import {
@@ -50,8 +52,17 @@ test('the join page leads a visitor through sign-up to the application', async (
   open,
   hasTouch,
 }) => {
+  await designCategory(guild, { open: false }, 'Honorary');
+  await guild.owner.call(dues.savePlan, {
+    categoryId: guild.categoryId,
+    price: 10_000,
+    joiningFee: 2500,
+    tax: { percent: 20, included: false },
+  });
   const page = await open(`/join/${guild.slug}`);
   await see(page, 'Full Member');
+  await expect(page.getByText(/120\.00 · 1 year from the day of joining · .*30\.00 to join/)).toBeVisible();
+  await notSee(page, 'Honorary');
   await checkpoint(page, 'join');
   await expect(page.getByRole('link')).toHaveText(['Apply to join', 'Already a member?']);
   await link(page, 'Apply to join').click();

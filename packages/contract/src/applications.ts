@@ -4,6 +4,7 @@ import { FieldDefinition, FieldValues, FormattedField, Key, keyedList } from './
 import { Document } from './files';
 import { Person } from './members';
 import { operations } from './operation';
+import { Period } from './period';
 import { Role } from './roles';
 import { Id, Instant, line, Named, optionalLine, PageInput, pageOf, prose, Search } from './schemas';
 
@@ -128,7 +129,21 @@ const decision = <Note extends z.ZodType<string>>(note: Note) =>
     note,
   });
 
+export const Offer = Named.extend({
+  description: z.string(),
+  period: Period,
+  price: z.number().nullable().describe('Of a whole term, with tax. Null where dues are not collected here.'),
+  joiningFee: z.number().describe('With tax.'),
+});
+export type Offer = z.infer<typeof Offer>;
+
 export const applications = operations('applications', {
+  offers: {
+    method: 'GET',
+    path: '/c/:slug/open-categories',
+    summary: 'The categories that take applications, with what each costs',
+    output: pageOf(Offer),
+  },
   forms: {
     method: 'GET',
     path: '/c/:slug/application-forms',

@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '@/features/communities/join-screen';
+export { JoinScreen as default } from '@/features/applications/join-screen';

@@ -1,5 +1,6 @@
 import { dayIn } from '@rollbook/contract/calendar';
-import { dues, Plan, type CategoryPlan, type Period } from '@rollbook/contract/dues';
+import { dues, Plan, type CategoryPlan } from '@rollbook/contract/dues';
+import type { Period } from '@rollbook/contract/period';
 import { sumOf } from '@rollbook/contract/money';
 import { useState } from 'react';
 import { TaxFields } from '@/features/payments/tax-fields';

@@ -1,5 +1,6 @@
 import { parseDay } from '@rollbook/contract/calendar';
-import type { Period, Plan, TermDates } from '@rollbook/contract/dues';
+import type { Plan, TermDates } from '@rollbook/contract/dues';
+import type { Period } from '@rollbook/contract/period';
 import { dotted, formatCount, formatDay } from '@/ui';
 
 export const describeTerm = ({ startsOn, endsOn }: TermDates) =>

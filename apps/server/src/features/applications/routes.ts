@@ -2,7 +2,7 @@ import { applications, LOGO_SLOT, queueTopic } from '@rollbook/contract/applicat
 import { DOCUMENTS, PICTURES } from '@rollbook/contract/files';
 import { receiveFile } from '#features/files';
 import { designsCategories } from '#features/members';
-import { onRecord, read, signedIn, topic, write } from '#platform';
+import { anyone, onRecord, read, signedIn, topic, write } from '#platform';
 import { reviews } from './access';
 import { attachDocument, detachDocument } from './commands/attach-document';
 import { decide, startReview } from './commands/decide-step';
@@ -10,6 +10,7 @@ import { saveAnswers } from './commands/save-answers';
 import { saveDetails } from './commands/save-details';
 import { replyToRequest, submitApplication, turnToStep } from './commands/submit-application';
 import { listForms, saveForm } from './forms';
+import { listOffers } from './offers';
 import { getOwnApplication } from './own';
 import { exportApplications, getApplication, listApplications } from './queue';
 
@@ -17,6 +18,7 @@ export const routes = [
   read(applications.forms, reviews, listForms),
   write(applications.saveForm, designsCategories, saveForm),
 
+  read(applications.offers, anyone, listOffers),
   read(applications.mine, signedIn, getOwnApplication),
   write(applications.saveDetails, signedIn, saveDetails),
   write(applications.saveAnswers, onRecord, saveAnswers),

@@ -14,6 +14,6 @@ export const duesFeature: Feature = {
 
 export { firstBillOf, join } from './commands/join';
 export { adoptRenewalBills, isRenewalOf, withdrawCarriedBills } from './commands/carry-over';
-export { plansOf, savePlan } from './plans';
+export { planIn, plansOf, savePlan } from './plans';
 export { countAwaitingRun, switchRun } from './run/run';
 export { awaitsPayment, moneyNews } from './renewal';

@@ -1,4 +1,5 @@
-import type { Period, Plan } from '@rollbook/contract/dues';
+import type { Plan } from '@rollbook/contract/dues';
+import type { Period } from '@rollbook/contract/period';
 import type { Selectable } from 'kysely';
 import type { CommunityRow, Json, Tables } from '#platform';
 

@@ -1,5 +1,6 @@
 import { addToDay, parseDay } from '@rollbook/contract/calendar';
-import type { Period, TermDates } from '@rollbook/contract/dues';
+import type { TermDates } from '@rollbook/contract/dues';
+import type { Period } from '@rollbook/contract/period';
 import { lastDayOfGrace } from '#features/members';
 import { dayAfter } from '#platform';
 

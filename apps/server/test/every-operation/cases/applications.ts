@@ -1,7 +1,7 @@
 import { applications } from '@rollbook/contract/applications';
 import { drawPdf, times } from '#test';
 import { designCategory, draftApplication, ownApplication, sendApplication, TWO_STEPS } from '../../applying';
-import { DUTY_HOLDERS, SIGNED_IN } from '../personas';
+import { DUTY_HOLDERS, EVERYONE, SIGNED_IN } from '../personas';
 
 const OFFICE = ['owner', 'membership'];
 const REVIEWERS = [...OFFICE, 'officer', 'faculty'];
@@ -40,6 +40,7 @@ const onSubmitted = (operation) => ({
 });
 
 export const cases = [
+  { operation: applications.offers, allowed: EVERYONE },
   { operation: applications.forms, allowed: REVIEWERS },
   {
     operation: applications.saveForm,

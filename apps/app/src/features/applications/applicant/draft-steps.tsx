@@ -11,6 +11,7 @@ import { Card, Checkbox, Column, EmptyState, Form, RadioGroup, Stepper, Text } f
 import { Answers } from '../application-parts';
 import { DocumentPickers, useAfterUploads } from './document-pickers';
 import { DetailsForm, Questions } from './forms';
+import { useOffers } from '../use-offers';
 import { useAutosave } from './use-autosave';
 
 const STEP_NAMES = ['Personal details', 'Category', 'Documents', 'Declaration'];
@@ -67,6 +68,7 @@ function CategoryStep({
     keepDraft: !useIsOnline(),
   });
   const isSaved = useAutosave(form.values);
+  const { costs } = useOffers();
   const chosen = categories.find(({ id }) => id === form.values.categoryId);
   return (
     <Form form={form} submitLabel="Continue" secondary={useBackButton(draft)}>
@@ -75,7 +77,7 @@ function CategoryStep({
         options={categories.map(({ id, name, description }) => ({
           value: id,
           label: name,
-          hint: description,
+          hint: [description, costs.get(id)].filter(Boolean).join('\n'),
         }))}
         {...form.field('categoryId')}
       />

@@ -1,10 +1,9 @@
 import { alreadyAMemberPath } from '@rollbook/contract/links';
-import { members } from '@rollbook/contract/members';
-import { useRead } from '@/platform/api';
 import { InCommunity, useCommunity } from '@/platform/community';
 import { withNext } from '@/platform/session/next-path';
 import { useUserId } from '@/platform/session/session';
 import { Banner, Button, Column, CoverScreen, QueryView, RowsCard, Section, Skeleton, Text } from '@/ui';
+import { useOffers } from './use-offers';
 
 export function JoinScreen() {
   return (
@@ -15,33 +14,41 @@ export function JoinScreen() {
 }
 
 function Welcome() {
-  const categories = useRead(members.categories, {});
   const { community, membership } = useCommunity();
   return (
     <CoverScreen title="Become a member" cover={community}>
-      <Section title="Categories of membership">
-        <QueryView query={categories} skeleton={<Skeleton rows={2} />}>
-          {({ items }) => (
-            <RowsCard>
-              {items.map(({ id, name, description }) => (
-                <Column key={id} paddingX={16} paddingY={12}>
-                  <Text weight="medium">{name}</Text>
-                  {description ? (
-                    <Text variant="small" color="muted">
-                      {description}
-                    </Text>
-                  ) : null}
-                </Column>
-              ))}
-            </RowsCard>
-          )}
-        </QueryView>
-      </Section>
+      {!community.sectionsOff.includes('applications') && <Categories />}
       <NextStep />
       {!membership?.number && (
         <Button kind="quiet" label="Already a member?" href={alreadyAMemberPath(community.slug)} />
       )}
     </CoverScreen>
+  );
+}
+
+function Categories() {
+  const { offers, costs } = useOffers();
+  if (offers.data?.items.length === 0) return null;
+  return (
+    <Section title="Categories of membership">
+      <QueryView query={offers} skeleton={<Skeleton rows={2} />}>
+        {({ items }) => (
+          <RowsCard>
+            {items.map(({ id, name, description }) => (
+              <Column key={id} paddingX={16} paddingY={12}>
+                <Text weight="medium">{name}</Text>
+                {description ? (
+                  <Text variant="small" color="muted">
+                    {description}
+                  </Text>
+                ) : null}
+                {costs.get(id) ? <Text variant="small">{costs.get(id)}</Text> : null}
+              </Column>
+            ))}
+          </RowsCard>
+        )}
+      </QueryView>
+    </Section>
   );
 }
 
