@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { ScrollView } from 'react-native';
 import type { LongListProps } from './long-list';
-import { ruler, stepTowards } from './stretch';
+import { Ruler, stepTowards } from './stretch';
 
 const AT_REST_AFTER_MS = 200;
 const SCREENS_AROUND = 1;
@@ -34,7 +34,7 @@ export function LongList<Item>({
   const comingToRest = useRef<ReturnType<typeof setTimeout>>(undefined);
   const followingSoon = useRef<ReturnType<typeof setTimeout>>(undefined);
   const asked = useRef('');
-  const heights = useRef<(number | undefined)[]>([]);
+  const [ruler] = useState(() => new Ruler());
   const [drawn, setDrawn] = useState({ first: 0, end: rowsInView, above: 0, below: 0 });
   const [isMoving, setMoving] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -47,27 +47,22 @@ export function LongList<Item>({
     followingSoon.current = undefined;
     const view = scroller.current?.getScrollableNode() as HTMLElement | undefined;
     if (!view?.clientHeight || !rows.current || data.length === 0) return;
-    // With gaps, the array would become a dictionary, and adding it up would take many times as long.
-    while (heights.current.length < data.length) heights.current.push(undefined);
     for (const row of rows.current.children as HTMLCollectionOf<HTMLElement>)
-      if (row.dataset.row) heights.current[Number(row.dataset.row)] = row.offsetHeight;
+      if (row.dataset.row) ruler.measure(Number(row.dataset.row), row.offsetHeight);
+    ruler.layOut(data.length, Math.ceil(view.clientHeight / rowsInView));
     const top = view.scrollTop - rows.current.offsetTop;
     const screensDown = (screens: number) => top + screens * view.clientHeight;
-    const { between, heightOf } = ruler(
-      heights.current,
-      data.length,
-      Math.ceil(view.clientHeight / rowsInView),
-    );
     const { first, end } = stepTowards(
       drawn,
-      between(screensDown(-SCREENS_AROUND), screensDown(1 + SCREENS_AROUND)),
-      between(top, screensDown(1)),
+      ruler.between(screensDown(-SCREENS_AROUND), screensDown(1 + SCREENS_AROUND)),
+      ruler.between(top, screensDown(1)),
       Math.ceil(rowsInView / STEPS_A_SCREEN),
     );
-    const next = { first, end, above: heightOf(0, first), below: heightOf(end, data.length) };
+    const whole = ruler.topOf(data.length);
+    const next = { first, end, above: ruler.topOf(first), below: whole - ruler.topOf(end) };
     if (asked.current !== JSON.stringify(next)) startTransition(() => setDrawn(next));
     asked.current = JSON.stringify(next);
-    if (heightOf(0, data.length) < screensDown(1 + props.onEndReachedThreshold)) props.onEndReached();
+    if (whole < screensDown(1 + props.onEndReachedThreshold)) props.onEndReached();
   }
   useEffect(follow);
 

@@ -4,25 +4,46 @@ export interface Stretch {
   end: number;
 }
 
-/** The heights of a list's rows. One that was never measured counts as `guess`. */
-export function ruler(measured: (number | undefined)[], count: number, guess: number) {
-  /** The row that lies at this height, or else the nearest. */
-  function rowAt(height: number) {
-    let row = 0;
-    while (row < count - 1 && (height -= measured[row] ?? guess) >= 0) row++;
-    return row;
+/** Where a list's rows lie. Only those below a change are added up again, so a long list costs no more than a short one. */
+export class Ruler {
+  readonly #measured = new Map<number, number>();
+  /** The top of each row, as far as that is known. */
+  readonly #tops = [0];
+  #count = 0;
+  #guess = 0;
+
+  measure(row: number, height: number) {
+    if (this.#measured.get(row) === height) return;
+    this.#measured.set(row, height);
+    this.#tops.splice(row + 1);
   }
-  return {
-    between: (top: number, bottom: number): Stretch => ({
-      first: rowAt(top),
-      end: Math.min(count, rowAt(bottom) + 1),
-    }),
-    heightOf: (first: number, end: number) => {
-      let height = 0;
-      for (let row = first; row < end; row++) height += measured[row] ?? guess;
-      return height;
-    },
-  };
+
+  /** Call after measuring. A row that was never measured counts as `guess`. */
+  layOut(count: number, guess: number) {
+    if (guess !== this.#guess) this.#tops.splice(1);
+    [this.#count, this.#guess] = [count, guess];
+    for (let row = this.#tops.length - 1; row < count; row++)
+      this.#tops.push(this.topOf(row) + (this.#measured.get(row) ?? guess));
+  }
+
+  topOf(row: number) {
+    return this.#tops[row] ?? 0;
+  }
+
+  between(top: number, bottom: number): Stretch {
+    return { first: this.#rowAt(top), end: Math.min(this.#count, this.#rowAt(bottom) + 1) };
+  }
+
+  /** The row that lies at this height, or else the nearest. */
+  #rowAt(height: number) {
+    let [low, high] = [0, this.#count - 1];
+    while (low < high) {
+      const middle = Math.ceil((low + high) / 2);
+      if (this.topOf(middle) <= height) low = middle;
+      else high = middle - 1;
+    }
+    return low;
+  }
 }
 
 /** One step from what is drawn to what is wanted, with at most `step` new rows. Those in view come first. */
