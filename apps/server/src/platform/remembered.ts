@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 /** For a pure function that is slow and is often asked the same, as calendar arithmetic is. */
-export function remembered<Args extends (string | number)[], Result extends object | string>(
+export function remembered<Args extends (string | number)[], Result extends object | string | number>(
   work: (...args: Args) => Result,
 ) {
   // With `max`, the cache would take all its room at once.

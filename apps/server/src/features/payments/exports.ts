@@ -46,7 +46,10 @@ export const exportBills = exportTable('Bills', withMemberNumbers(listBills), ()
   Status: ({ status }) => status,
 }));
 
-export const exportDebts = exportTable('Debts', withMemberNumbers(listDebts), () => ({
+/** Each page sorts every debt, so an export takes long ones. */
+const listManyDebts: typeof listDebts = (ctx, page) => listDebts(ctx, { ...page, limit: page.limit * 12 });
+
+export const exportDebts = exportTable('Debts', withMemberNumbers(listManyDebts), () => ({
   ...BILL,
   Owed: (debt) => money(debt.owed, debt),
   'Days overdue': ({ daysOverdue }) => numberCell(daysOverdue),

@@ -3,7 +3,7 @@ import { parseDay } from '@rollbook/contract/calendar';
 import { sumOf } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
 import { expressionBuilder } from 'kysely';
-import { readPage, rowLimit, unindexed, type Reader, type Tables } from '#platform';
+import { readPage, remembered, rowLimit, unindexed, type Reader, type Tables } from '#platform';
 import { LISTED, presentBill } from '../list';
 
 /** A bill's balance at the end of a day. Only a bill that has moved since needs its entries added up. */
@@ -20,7 +20,9 @@ function owedOn(day: string) {
 const mayHaveBeenOwed = ({ db }: Reader, day: string) =>
   db.selectFrom('bills').where('clearSince', '>', day).where(unindexed('issuedOn'), '<=', day);
 
-const daysBetween = (from: string, to: string) => Math.max(0, parseDay(to).diff(parseDay(from), 'days').days);
+const daysBetween = remembered((from: string, to: string) =>
+  Math.max(0, parseDay(to).diff(parseDay(from), 'days').days),
+);
 
 export async function getAgeing(ctx: Reader, { on }: { on: string }) {
   // The limit keeps the planner from working out each balance twice.
