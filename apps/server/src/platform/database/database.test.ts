@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { onPostgres, testServer, times } from '#test';
 import { features } from '../../app';
@@ -75,6 +76,30 @@ test('transactions that run together fail alone, and a read sees only what is co
   );
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(await namesIn(community)).toEqual(['a', 'c']);
+});
+
+test('whichever of many transactions fail, before or after writing, the others are kept, once each', async () => {
+  const fates = fc.array(fc.constantFrom('kept', 'fails first', 'fails last'), {
+    minLength: 4,
+    maxLength: 12,
+  });
+  const check = fc.asyncProperty(fates, async (all) => {
+    const community = await server.community();
+    await community.transaction((tx) => addChapter(tx, ''));
+    const append =
+      (fate) =>
+      async ({ db }) => {
+        if (fate === 'fails first') throw new Error('No');
+        await db
+          .updateTable('chapters')
+          .set((eb) => ({ name: eb('name', '||', 'x') }))
+          .execute();
+        if (fate === 'fails last') throw new Error('No');
+      };
+    await Promise.allSettled(all.map((fate) => community.transaction(append(fate))));
+    expect(await namesIn(community)).toEqual(['x'.repeat(all.filter((fate) => fate === 'kept').length)]);
+  });
+  await fc.assert(check, { numRuns: 20 });
 });
 
 test.skipIf(onPostgres)('nothing is written outside a transaction', async () => {

@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import type { SqliteWriter } from './sqlite-writer';
 
 /** A page that changes many times between two checkpoints is copied once. */
-const PAGES_BETWEEN = 12_000;
+const PAGES_BETWEEN = 25_000;
 const THREAD_KEPT_MS = 5000;
 
 /** Runs on the thread from its own text, so it may use nothing but its arguments. */

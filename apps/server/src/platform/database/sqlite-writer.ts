@@ -17,14 +17,15 @@ export const isBusy = (error: unknown) =>
 
 /**
  * Runs transactions one at a time on the writing connection. Those that wait together share one commit, and so one
- * sync to disk; a savepoint around each keeps its failure its own. None resolves before that commit is durable.
+ * sync to disk. None resolves before that commit is durable. They also share a savepoint, since each one copies every
+ * page that is touched: a failure goes back to it, and the statements of the others are run again.
  */
 export class SqliteWriter {
   readonly #connection: Sqlite.Database;
-  readonly #savepoint: Record<'open' | 'release', Sqlite.Statement>;
   readonly #queue: Waiting[] = [];
   #draining: Promise<void> | undefined;
   #latestTurn: Promise<unknown> = Promise.resolve();
+  #sinceSavepoint: (() => unknown)[] | undefined;
   isWriting = false;
 
   constructor(
@@ -32,11 +33,10 @@ export class SqliteWriter {
     private readonly hooks: Record<'beforeBegin' | 'afterCommit', () => void>,
   ) {
     this.#connection = connection;
-    this.#savepoint = {
-      open: connection.prepare('savepoint work'),
-      release: connection.prepare('release work'),
-    };
   }
+
+  /** Call after each statement that has written, with the way to run it again. */
+  readonly noteWrite = (again: () => unknown) => void this.#sinceSavepoint?.push(again);
 
   transaction<T>(work: () => Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
@@ -100,7 +100,7 @@ export class SqliteWriter {
     try {
       for (let next; performance.now() < deadline && (next = this.#queue.shift());) {
         // The first needs no savepoint, which spares long work a copy of each page that it changes.
-        announcements.push(await (batch.push(next) === 1 ? next.work() : this.#inSavepoint(next)));
+        announcements.push(await (batch.push(next) === 1 ? next.work() : this.#failingAlone(next)));
       }
       this.#connection.exec('commit');
       for (const announce of announcements) announce();
@@ -110,19 +110,24 @@ export class SqliteWriter {
       if (this.#connection.inTransaction) this.#connection.exec('rollback');
     } finally {
       this.isWriting = false;
+      this.#sinceSavepoint = undefined;
     }
   }
 
-  async #inSavepoint({ work, reject }: Waiting) {
-    this.#savepoint.open.run();
+  async #failingAlone({ work, reject }: Waiting) {
+    if (!this.#sinceSavepoint) this.#connection.exec('savepoint work');
+    const writes = (this.#sinceSavepoint ??= []);
+    const byOthers = writes.length;
     try {
-      const announce = await work();
-      this.#savepoint.release.run();
-      return announce;
+      return await work();
     } catch (error) {
       // A full disk ends the whole transaction, and with it the work of the others.
       if (!this.#connection.inTransaction) throw error;
-      this.#connection.exec('rollback to work; release work');
+      if (writes.length > byOthers) {
+        this.#connection.exec('rollback to work; release work');
+        this.#sinceSavepoint = undefined;
+        for (const again of writes.slice(0, byOthers)) again();
+      }
       return reject.bind(null, error);
     }
   }

@@ -1,26 +1,17 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteQueryCompiler, type QueryResult, type SelectModifierNode } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { SqliteAdapter, SqliteQueryCompiler, type SelectModifierNode } from 'kysely';
 import type { Logger } from 'pino';
 import { Refusal } from '../refusal';
 import { sqliteTriggers } from './change-log';
-import { encodeJson, type Engine, type Run } from './engine';
-import { rowMaker } from './rows';
+import type { Engine, Run } from './engine';
 import { Checkpoints } from './sqlite-checkpoints';
+import { columnTypes, runnerFor } from './sqlite-statements';
 import { fixStatistics } from './sqlite-statistics';
 import { isBusy, SqliteWriter } from './sqlite-writer';
 
 const CACHE_KB = { writing: 48_000, spare: 2000 };
-
-// Strict tables allow few type names, but enough to tell the four kinds apart when rows are read.
-const columnTypes = { text: 'TEXT', integer: 'INTEGER', boolean: 'INT', json: 'ANY' };
-
-const decoders: Record<string, (value: unknown) => unknown> = {
-  [columnTypes.boolean]: Boolean,
-  [columnTypes.json]: (value) => JSON.parse(value as string) as unknown,
-};
 
 class Compiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(node: SelectModifierNode) {
@@ -54,7 +45,7 @@ export function openSqlite(folder: string, log: Logger): Engine {
     },
   });
   const checkpoints = new Checkpoints(writing, writer, log);
-  const write = runnerFor(writing);
+  const write = runnerFor(writing, writer.noteWrite);
 
   return {
     name: 'sqlite',
@@ -95,7 +86,7 @@ export function claimFolder(folder: string): { release: () => void } {
 
 /** Reads in one turn of the event loop share a snapshot, since taking one costs more than most reads. A commit ends it. */
 function sharedSnapshot(connection: Sqlite.Database) {
-  const run = runnerFor(connection, { mayWrite: false });
+  const run = runnerFor(connection);
   let isTaken = false;
   function end() {
     if (isTaken && connection.inTransaction) connection.exec('commit');
@@ -110,36 +101,4 @@ function sharedSnapshot(connection: Sqlite.Database) {
     return run(sql, parameters);
   };
   return { read, end };
-}
-
-const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
-
-function runnerFor(connection: Sqlite.Database, { mayWrite = true } = {}): Run {
-  const statements = new LRUCache<string, ReturnType<typeof prepare>>({ max: 1000 });
-  return (sql, parameters) =>
-    new Promise((resolve) => {
-      let statement = statements.get(sql);
-      if (!statement) statements.set(sql, (statement = prepare(connection, sql, mayWrite)));
-      resolve(statement(parameters.map(encode)));
-    });
-}
-
-function prepare(
-  connection: Sqlite.Database,
-  sql: string,
-  mayWrite: boolean,
-): (parameters: unknown[]) => QueryResult<unknown> {
-  const statement = connection.prepare<unknown[], unknown[]>(sql);
-  if (!mayWrite && !statement.readonly) throw new Error(`A read-only handle cannot run: ${sql}`);
-  if (!statement.reader) {
-    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) });
-  }
-
-  const toRow = rowMaker(
-    statement
-      .raw()
-      .columns()
-      .map(({ name, type }) => ({ name, decode: decoders[type ?? ''] })),
-  );
-  return (parameters) => ({ rows: statement.all(...parameters).map(toRow) });
 }
