@@ -84,9 +84,9 @@ async function beforeAnUpgrade() {
   );
   const next = { ...today, migrations: [...today.migrations, motto] };
   const migrate = async () => (await openDatabase(next.settings, next.migrations, next.log)).engine.close();
+  const { engine } = server.runtime.database;
   const hasMotto = async () =>
-    'motto' in
-    (await server.runtime.database.engine.read(`select * from communities -- ${Math.random()}`, [])).rows[0];
+    (await engine.read(engine.columnsSql, [])).rows.some(({ columnName }) => columnName === 'motto');
   return { today, next, migrate, hasMotto, shelf: await today.adapters.backupStore('folder') };
 }
 
