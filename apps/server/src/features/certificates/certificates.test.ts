@@ -52,6 +52,7 @@ test.each([
   'محمد عبد الرحمن',
   'प्रिया द्विवेदी',
   '王秀英',
+  'Gala 🎉 ❤️ 👩🏽‍💻 🇮🇳 1️⃣ ©',
   'W'.repeat(80),
   'Wolfeschlegel '.repeat(14).trim(),
 ])('%s has all its glyphs, and stays inside the frame', async (name) => {
