@@ -3,12 +3,12 @@ import { Request } from '@rollbook/contract/events';
 import { EventPlan } from '@rollbook/contract/organizing';
 import type { z } from 'zod';
 import { readKinds } from '#features/credits';
+import { later } from '#platform';
 import { registerGuest } from '../../src/features/events/commands/guests';
 import { register } from '../../src/features/events/commands/register';
 import { admit } from '../../src/features/events/door/commands';
 import { addAttendee } from '../../src/features/events/office/by-hand';
 import { createEvent, publishEvent } from '../../src/features/events/office/save-event';
-import { hoursAfter } from '../../src/features/events/times';
 import type { Runtime } from '../../src/platform/runtime';
 import type { Demo } from './roll';
 import { visitsTo } from './visit';
@@ -40,7 +40,7 @@ export async function seedEvents({ ctx, categories, chapters, people, crowd }: D
       title: 'Lessons from three failures',
       location: 'Institute House, London',
       startsAt: thatHour,
-      endsAt: hoursAfter(thatHour, 2),
+      endsAt: later(thatHour, { hours: 2 }),
       credits: giving(1, 1),
     },
     crowd.slice(0, 10),
@@ -51,13 +51,13 @@ export async function seedEvents({ ctx, categories, chapters, people, crowd }: D
       await admit(tx, { id: past, membershipId, ...NO_GUEST });
   });
 
-  const soon = hoursAfter(`${ctx.now.slice(0, 13)}:00:00.000Z`, 4);
+  const soon = later(`${ctx.now.slice(0, 13)}:00:00.000Z`, { hours: 4 });
   const lecture = {
     title: 'Timber at height',
     description: 'What eighteen storeys of glulam taught its engineers about fire, sway and damp.',
     location: 'Institute House, London',
     startsAt: soon,
-    endsAt: hoursAfter(soon, 2),
+    endsAt: later(soon, { hours: 2 }),
     capacity: 80,
     credits: giving(1.5),
   };

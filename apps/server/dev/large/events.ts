@@ -1,5 +1,5 @@
 import { EventPlan } from '@rollbook/contract/organizing';
-import { hoursAfter } from '../../src/features/events/times';
+import { later } from '#platform';
 import { insertRows } from './insert-rows';
 import type { Association } from './roll';
 
@@ -36,7 +36,7 @@ export async function generateEvents({ ctx, random, scaled, instantIn, people, c
       description: 'Talks, questions and a drink afterwards. '.repeat(10),
       location: 'Institute House',
       startsAt,
-      endsAt: hoursAfter(startsAt, isConference ? 32 : 2),
+      endsAt: later(startsAt, { hours: isConference ? 32 : 2 }),
       chapterId: !isConference && random.chance(0.6) ? random.popular(chapterIds) : null,
     };
     const event = {

@@ -1,10 +1,9 @@
-import { job, rowLimit, type Tx } from '#platform';
+import { job, later, rowLimit, type Tx } from '#platform';
 import { release } from './commands/seats';
 import { lockEvent } from './open';
 import { isLive, SEATED } from './rules';
 import type { EventRow, RegistrationRow } from './tables';
 import { tell, whenAndWhere } from './tell';
-import { hoursAfter } from './times';
 
 const PEOPLE_A_JOB = 100;
 const REMINDER_HOURS = [24, 1];
@@ -84,7 +83,9 @@ const closing = round('close an event', async (tx, event, people) => {
 export const rounds = [reminding, tellingOfMove, callingOff, closing];
 
 export async function setTimers(tx: Tx, event: EventRow) {
-  const at = REMINDER_HOURS.map((hours) => hoursAfter(event.startsAt, -hours)).find((time) => time > tx.now);
+  const at = REMINDER_HOURS.map((hours) => later(event.startsAt, { hours: -hours })).find(
+    (time) => time > tx.now,
+  );
   if (at) await reminding.start(tx, event, { at });
   await closing.start(tx, event, { at: event.endsAt });
 }

@@ -1,7 +1,8 @@
 import type { RegistrationStatus } from '@rollbook/contract/event-summary';
 import { HOURS_GRANTED_AT_THE_DOOR, type TicketKind } from '@rollbook/contract/organizing';
+import { later } from '#platform';
 import type { EventRow, RegistrationRow } from './tables';
-import { hoursAfter, spellTime } from './times';
+import { spellTime } from './times';
 
 export const OWING: RegistrationStatus[] = ['unpaid', 'offered'];
 export const SEATED: RegistrationStatus[] = ['registered', ...OWING];
@@ -33,14 +34,15 @@ export const seatsShown = (event: Seats) => ({
 
 export const refundDeadline = ({ refundUntil, startsAt }: EventRow) => refundUntil ?? startsAt;
 
-export const hasDoorClosed = ({ endsAt }: EventRow, now: string) => endsAt < hoursAfter(now, -DOOR_HOURS);
+export const hasDoorClosed = ({ endsAt }: EventRow, now: string) =>
+  endsAt < later(now, { hours: -DOOR_HOURS });
 export const hasDoorOpened = ({ status, startsAt }: EventRow, now: string) =>
-  status === 'published' && startsAt <= hoursAfter(now, DOOR_HOURS);
+  status === 'published' && startsAt <= later(now, { hours: DOOR_HOURS });
 
 export const declaresHours = ({ credits, creditRule, startsAt, endsAt }: EventRow) =>
   credits.length > 0 &&
   (creditRule === 'by_length'
-    ? endsAt > hoursAfter(startsAt, HOURS_GRANTED_AT_THE_DOOR)
+    ? endsAt > later(startsAt, { hours: HOURS_GRANTED_AT_THE_DOOR })
     : creditRule === 'declared');
 
 export const awaitsHours = (

@@ -1,6 +1,6 @@
 import { EVENT_LIMITS, type EventPlan } from '@rollbook/contract/organizing';
 import { DateTime } from 'luxon';
-import { invalid, spellTimeIn } from '#platform';
+import { invalid, later, spellTimeIn } from '#platform';
 import type { EventRow } from './tables';
 
 const TIMES = ['startsAt', 'endsAt', 'opensAt', 'closesAt', 'earlyUntil', 'refundUntil'] as const;
@@ -9,11 +9,8 @@ const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
 type Times = Pick<EventPlan, (typeof TIMES)[number]>;
 
-export const hoursAfter = (instant: string, hours: number) =>
-  new Date(Date.parse(instant) + hours * 3600_000).toISOString();
-
 /** No event that began before this is still on, which lets the index of starts find those that are. */
-export const earliestStartOfCurrent = (now: string) => hoursAfter(now, -24 * EVENT_LIMITS.days);
+export const earliestStartOfCurrent = (now: string) => later(now, { days: -EVENT_LIMITS.days });
 
 export const spellTime = ({ timeZone }: Pick<EventRow, 'timeZone'>, instant: string) =>
   spellTimeIn(timeZone, instant);

@@ -2,12 +2,11 @@ import { spellHours, type Awards } from '@rollbook/contract/credits';
 import type { events } from '@rollbook/contract/events';
 import { sumOf } from '@rollbook/contract/money';
 import type { Input } from '@rollbook/contract/operation';
-import { conflict, invalid, todayIn, type Member, type Tx } from '#platform';
+import { conflict, invalid, later, todayIn, type Member, type Tx } from '#platform';
 import { attended } from '../facts';
 import { lockEventAlone, ownRegistration } from '../open';
 import { declaresHours } from '../rules';
 import type { EventRow, RegistrationRow } from '../tables';
-import { hoursAfter } from '../times';
 import { saveRegistration } from './save-registration';
 
 function credit(tx: Tx, event: EventRow, { membershipId }: RegistrationRow, awards: Awards) {
@@ -49,7 +48,7 @@ export async function declareHours(
     if (hours > most)
       throw invalid({ credits: `This event gives at most ${spellHours(most)} of that kind.` });
   }
-  if (tx.now < event.endsAt && tx.now < hoursAfter(event.startsAt, sumOf(awards, 'hours')))
+  if (tx.now < event.endsAt && tx.now < later(event.startsAt, { hours: sumOf(awards, 'hours') }))
     throw invalid({ credits: 'The event has not lasted that long yet. Declare your hours when you leave.' });
   await saveRegistration(tx, event, registration, { isCredited: true });
   await credit(tx, event, registration, awards);

@@ -4,7 +4,7 @@ import { lockEvent } from '../open';
 import { hasSeat, OWING } from '../rules';
 import type { EventRow, RegistrationRow } from '../tables';
 import { tell, whenAndWhere } from '../tell';
-import { hoursAfter, spellTime } from '../times';
+import { spellTime } from '../times';
 import { saveRegistration } from './save-registration';
 
 export const OFFER_HOURS = 48;
@@ -52,7 +52,7 @@ export async function reviewBy(tx: Tx, event: EventRow, reviewAt: string) {
 
 /** Gives the instant at which a hold ends, and looks at the seats again then. */
 export async function holdFor(tx: Tx, event: EventRow, hours: number) {
-  const wanted = hoursAfter(tx.now, hours);
+  const wanted = later(tx.now, { hours });
   const heldUntil = wanted < event.startsAt ? wanted : event.startsAt;
   await reviewBy(tx, event, heldUntil);
   return heldUntil;

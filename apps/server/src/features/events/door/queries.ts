@@ -9,11 +9,11 @@ import {
   selectPeople,
   withinReach,
 } from '#features/members';
-import { prepared, wholeList, type Db, type Member, type Reader } from '#platform';
+import { later, prepared, wholeList, type Db, type Member, type Reader } from '#platform';
 import { allowed, DOOR_DUTIES, mayKeepDoor } from '../access';
 import { findEvent } from '../open';
 import { DOOR_HOURS, ticketAtDoor } from '../rules';
-import { earliestStartOfCurrent, hoursAfter } from '../times';
+import { earliestStartOfCurrent } from '../times';
 import { ticketForWalkIn, type Outcome } from './commands';
 
 const selectArrivals = (db: Db, eventId: string) =>
@@ -55,11 +55,13 @@ export const openDoor = async (ctx: Reader, id: string) =>
   allowed(ctx.actor, mayKeepDoor, await findEvent(ctx, id));
 
 export async function listDoors({ db, actor, now }: Reader<Member>) {
-  const yesterday = hoursAfter(now, -DOOR_HOURS);
+  const yesterday = later(now, { hours: -DOOR_HOURS });
   const near = await db
     .selectFrom('events')
     .selectAll()
-    .where((eb) => eb.between('startsAt', earliestStartOfCurrent(yesterday), hoursAfter(now, DOOR_HOURS)))
+    .where((eb) =>
+      eb.between('startsAt', earliestStartOfCurrent(yesterday), later(now, { hours: DOOR_HOURS })),
+    )
     .where('endsAt', '>=', yesterday)
     .where('status', '=', 'published')
     .orderBy('startsAt')
