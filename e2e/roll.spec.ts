@@ -55,8 +55,10 @@ test('the office filters, sorts and saves the list, and acts on everyone who mat
     .poll(async () => (await top(5)) < (await top(4)) && (await top(4)) < (await top(0)))
     .toBe(true);
 
-  await tick(page, `Select ${nameOf(1)}`);
-  await tick(page, `Select ${nameOf(2)}`);
+  // The second tick comes before the rows have been drawn again.
+  await page
+    .getByRole('checkbox', { name: new RegExp(`^Select (${nameOf(1)}|${nameOf(2)})$`) })
+    .evaluateAll((boxes) => boxes.forEach((box) => box.click()));
   await checkpoint(page, 'roll-selected');
   await button(page, 'Fill a field').click();
   await choose(page, 'Field', 'Practice');

@@ -11,6 +11,14 @@ export function useSelection<Filter>(filter: Filter, matching = 0) {
   const selection = all ? { filter, except: flipped } : { ids: flipped };
   const count = all ? matching - flipped.length : flipped.length;
   const isWhole = all && flipped.length === 0;
+  // From the latest state, since a long list draws its rows a moment after the screen.
+  const flip = (id: string) =>
+    setState((latest) => ({
+      ...latest,
+      flipped: latest.flipped.includes(id)
+        ? latest.flipped.filter((other) => other !== id)
+        : [...latest.flipped, id],
+    }));
   return {
     selection,
     count,
@@ -23,11 +31,7 @@ export function useSelection<Filter>(filter: Filter, matching = 0) {
     one: ({ id, name }: Named) => ({
       label: `Select ${name}`,
       checked: all !== flipped.includes(id),
-      onPress: () =>
-        setState({
-          ...state,
-          flipped: flipped.includes(id) ? flipped.filter((other) => other !== id) : [...flipped, id],
-        }),
+      onPress: () => flip(id),
     }),
   };
 }
