@@ -12,7 +12,7 @@ function SkipLink(button: ButtonProps) {
     <Column
       onFocus={() => setShown(true)}
       onBlur={() => setShown(false)}
-      style={{ position: 'absolute', zIndex: 1, left: 8, top: isShown ? 8 : -96 }}
+      style={{ position: 'absolute', zIndex: 1, left: 0, top: isShown ? 0 : -96 }}
     >
       <Button {...button} />
     </Column>
