@@ -1,14 +1,13 @@
 import { addToDay, dayIn } from '@rollbook/contract/calendar';
-import { DateTime, Duration, type DurationLikeObject } from 'luxon';
+import { DateTime } from 'luxon';
 import { remembered } from './remembered';
 
 /** Milliseconds since 1970. Everywhere else an instant is an ISO string in UTC, which sorts as text. */
 export type Clock = () => number;
 
-type ExactDuration = Pick<DurationLikeObject, 'days' | 'hours' | 'minutes' | 'seconds'>;
-
-export const later = (instant: string, duration: ExactDuration) =>
-  new Date(Date.parse(instant) + Duration.fromObject(duration).toMillis()).toISOString();
+/** In UTC, where every day has 24 hours. */
+export const later = (instant: string, { days = 0, hours = 0, minutes = 0, seconds = 0 }) =>
+  new Date(Date.parse(instant) + (((days * 24 + hours) * 60 + minutes) * 60 + seconds) * 1000).toISOString();
 
 // Requests that are served together begin in the same millisecond.
 let last = { milliseconds: NaN, instant: '' };

@@ -127,12 +127,11 @@ async function markWhoTookPart(ctx: Context) {
       ctx,
       page.map(({ id }) => id),
     );
-    const marks = new Map<string, string>();
-    for (const { id, tookPartOn } of page) {
+    const marks = page.flatMap(({ id, tookPartOn }) => {
       const day = lastDays.get(id);
-      if (day && day !== tookPartOn) marks.set(id, day);
-    }
-    if (marks.size > 0) await ctx.transaction((tx) => setMarks(tx, MARK, marks));
+      return day && day !== tookPartOn ? { id, mark: MARK, value: day } : [];
+    });
+    if (marks.length > 0) await ctx.transaction((tx) => setMarks(tx, marks));
   }
 }
 

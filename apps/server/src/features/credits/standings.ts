@@ -29,13 +29,13 @@ export async function markStandings(tx: Tx, ids: string[]) {
   // Of two grants at once, the second waits here, and then counts both.
   await lockPeople(tx, { ids });
   const earned = groupBy(await readCredits(tx, { ids }), ({ membershipId }) => membershipId);
-  for (const { categoryId, needs, cycle } of requirements) {
-    const standingOf = (id: string) => {
+  const marks = [...new Set(ids)].flatMap((id) =>
+    requirements.map(({ categoryId, needs, cycle }) => {
       const { share } = measure(needs, cycle, earned.get(id) ?? []);
-      return share > 0 ? valueOf(cycle, share) : '';
-    };
-    await setMarks(tx, markOf(categoryId), new Map(ids.map((id) => [id, standingOf(id)])));
-  }
+      return { id, mark: markOf(categoryId), value: share > 0 ? valueOf(cycle, share) : '' };
+    }),
+  );
+  await setMarks(tx, marks);
 }
 
 export const markingEveryone = job(

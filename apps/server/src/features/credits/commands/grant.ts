@@ -1,6 +1,6 @@
 import type { Awards, CreditSource } from '@rollbook/contract/credits';
 import { memberTopics } from '@rollbook/contract/members';
-import { insertAll, prepared, type Tx } from '#platform';
+import { insertAll, prepared, type Db, type Tx } from '#platform';
 import { readKinds } from '../kinds';
 import { markStandings } from '../standings';
 
@@ -10,13 +10,9 @@ interface Origin {
   title: string;
 }
 
-const deleteGiven = prepared((db, { ids, sourceId }: { ids: string[]; sourceId: string }) =>
-  db
-    .deleteFrom('credits')
-    .where('membershipId', 'in', ids)
-    .where('sourceId', '=', sourceId)
-    .returning('membershipId'),
-);
+const deletingGiven = (db: Db, { ids, sourceId }: { ids: string[]; sourceId: string }) =>
+  db.deleteFrom('credits').where('membershipId', 'in', ids).where('sourceId', '=', sourceId);
+const deleteGiven = prepared(deletingGiven);
 
 /** Sets what one course, event or claim has given these people, so doing it twice grants nothing twice. */
 export async function grantCredits(
@@ -46,7 +42,9 @@ export async function grantCredits(
 
 export async function takeBackCredits(tx: Tx, sourceId: string, membershipIds: string[]) {
   if (membershipIds.length === 0) return;
-  const given = await deleteGiven(tx, { ids: membershipIds, sourceId });
+  const given = await deletingGiven(tx.db, { ids: membershipIds, sourceId })
+    .returning('membershipId')
+    .execute();
   const holders = new Set(given.map(({ membershipId }) => membershipId));
   if (holders.size > 0) await afterChange(tx, [...holders]);
 }

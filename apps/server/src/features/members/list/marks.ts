@@ -1,6 +1,6 @@
 import type { MemberFilter } from '@rollbook/contract/members';
 import { expressionBuilder } from 'kysely';
-import { match, prepared, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
+import { groupBy, match, prepared, slot, unindexed, type Reader, type Tables, type Tx } from '#platform';
 import { matchingsOf, type FilterCriterion } from './criteria';
 
 // How a feature on a higher floor adds to the member filter: it marks people, and says which marks a filter asks for.
@@ -10,30 +10,38 @@ export const filterCriteria =
     'filterCriteria',
   );
 
+const MARKS_AT_ONCE = 200;
+
 const eb = expressionBuilder<Tables, 'memberships'>();
 
 const deleteMarks = prepared((db, { ids, mark }: { ids: string[]; mark: string }) =>
   db.deleteFrom('memberMarks').where('membershipId', 'in', ids).where('mark', '=', mark),
 );
-const writeMarks = prepared((db, { ids, mark, values }: { ids: string[]; mark: string; values: string[] }) =>
+const writeMarks = prepared((db, { ids, marks, values }: Record<'ids' | 'marks' | 'values', string[]>) =>
   db
     .insertInto('memberMarks')
-    .values(ids.map((membershipId, at) => ({ membershipId, mark, value: values[at] ?? '' })))
+    .values(ids.map((membershipId, at) => ({ membershipId, mark: marks[at] ?? '', value: values[at] ?? '' })))
     .onConflict((earlier) =>
       earlier
         .columns(['communityId', 'membershipId', 'mark'])
-        .doUpdateSet((marks) => ({ value: marks.ref('excluded.value') }))
+        .doUpdateSet((row) => ({ value: row.ref('excluded.value') }))
         .whereRef('memberMarks.value', '!=', 'excluded.value'),
     ),
 );
 
-/** Sets the value that each of these people has under a mark. An empty one takes the mark away. */
-export async function setMarks(tx: Tx, mark: string, people: Map<string, string>) {
-  const marked = [...people.keys()].filter((id) => people.get(id));
-  const unmarked = [...people.keys()].filter((id) => !people.get(id));
-  if (unmarked.length > 0) await deleteMarks(tx, { ids: unmarked, mark });
-  if (marked.length > 0)
-    await writeMarks(tx, { ids: marked, mark, values: [...people.values()].filter(Boolean) });
+/** Sets the value that each person has under a mark. An empty one takes the mark away. */
+export async function setMarks(tx: Tx, marks: Record<'id' | 'mark' | 'value', string>[]) {
+  const [given, taken] = [marks.filter(({ value }) => value), marks.filter(({ value }) => !value)];
+  for (const [mark, people] of groupBy(taken, ({ mark }) => mark))
+    await deleteMarks(tx, { ids: people.map(({ id }) => id), mark });
+  for (let start = 0; start < given.length; start += MARKS_AT_ONCE) {
+    const some = given.slice(start, start + MARKS_AT_ONCE);
+    await writeMarks(tx, {
+      ids: some.map(({ id }) => id),
+      marks: some.map(({ mark }) => mark),
+      values: some.map(({ value }) => value),
+    });
+  }
 }
 
 export const criterion = {
