@@ -1,6 +1,7 @@
 import { applications } from '@rollbook/contract/applications';
 import { home } from '@rollbook/contract/home';
 import { waitingWork } from '@rollbook/contract/todays-work';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ProveAddressBanner } from '@/features/accounts/prove-address-banner';
 import { ApplicationBanner } from '@/features/applications/application-banner';
 import { InvitationToApply } from '@/features/applications/invitation-to-apply';
@@ -42,26 +43,31 @@ export function HomeScreen() {
             <StandingCard standing={membership}>
               <ShowCardButton />
             </StandingCard>
-            {visit.can(applications.list) && <WaitingPanel />}
-            {visit.can(waitingWork) && <WorkPanel />}
-            <SetupPanel />
-            <LearningPanels {...learning} />
-            <EventsPanel events={events} />
-            <MoreDestinations />
-            {posts.length > 0 && (
-              <Section
-                title="Latest posts"
-                action={<Button kind="quiet" label="See all" href={path('feed')} />}
-              >
-                <PostRows posts={posts} />
-              </Section>
-            )}
+            <Afterwards>
+              {visit.can(applications.list) && <WaitingPanel />}
+              {visit.can(waitingWork) && <WorkPanel />}
+              <SetupPanel />
+              <LearningPanels {...learning} />
+              <EventsPanel events={events} />
+              <MoreDestinations />
+              {posts.length > 0 && (
+                <Section
+                  title="Latest posts"
+                  action={<Button kind="quiet" label="See all" href={path('feed')} />}
+                >
+                  <PostRows posts={posts} />
+                </Section>
+              )}
+            </Afterwards>
           </>
         )}
       </QueryView>
     </Screen>
   );
 }
+
+/** Drawn in a transition, so that the card shows, and can be tapped, before the panels beneath it are ready. */
+const Afterwards = ({ children }: { children: ReactNode }) => useDeferredValue(true, false) && children;
 
 /** What a phone's tabs have no room for. */
 function MoreDestinations() {
