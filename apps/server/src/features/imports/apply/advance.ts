@@ -4,8 +4,8 @@ import { applyRows, STEP } from './apply';
 import { keep, KEPT, undoRows } from './undo';
 
 /** A batch is sized to take about this long before its commit. In the server, reads wait for it too. */
-const BATCH_MS = { inServer: 70, apart: 400 };
-const BATCH_ROWS = { least: 100, most: 2000 };
+const BATCH_MS = { inServer: 70, apart: 800 };
+const BATCH_ROWS = { least: 100, most: 5000 };
 
 /** Whoever started an import, as if they still could: once begun, it finishes even if they lose their duty. */
 export async function importerOf(ctx: Reader, id: string): Promise<Member> {
