@@ -19,7 +19,8 @@ export const numbering = operations('numbering', {
     method: 'GET',
     path: '/c/:slug/numbering',
     summary: 'The pattern of membership numbers',
-    output: NumberPattern,
+    // Counting can go past the highest number that may be chosen.
+    output: NumberPattern.extend({ next: z.int() }),
   },
   save: {
     method: 'PUT',

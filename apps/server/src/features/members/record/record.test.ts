@@ -11,6 +11,7 @@ import { newId } from '#platform';
 import { drawPdf, testServer, times } from '#test';
 import { designCategory, draftApplication, ownApplication, sendApplication } from '../../../../test/applying';
 import { activityOf, addField, edit } from '../../../../test/roll';
+import { nextNumber } from '../set-up/numbering';
 
 const server = await testServer({ now: '2027-06-10T12:00:00Z' });
 const inDays = (days) => addToDay('2027-06-10', { days });
@@ -272,4 +273,11 @@ test('until a pattern is saved, numbers go on from the highest, however long ago
     ),
   );
   expect(await guild.owner.call(numbering.get)).toEqual({ prefix: 'B_{year}-', digits: 4, next: 90001 });
+});
+
+test('numbers go on past the highest that can be chosen', async () => {
+  const guild = await server.community();
+  await guild.owner.call(numbering.save, { prefix: '', digits: 5, next: 999_999_999 });
+  await guild.transaction(nextNumber);
+  expect((await guild.owner.call(numbering.get)).next).toBe(1_000_000_000);
 });
