@@ -66,6 +66,10 @@ test('a long list loads as it scrolls, and keeps its place after Back', async ({
   for (let index = 100; index < 190; index++) await guild.record({ name: `Surveyor ${index}` });
   const page = await open('/c/guild/admin/members', guild.owner);
   await link(page, 'Surveyor 102').hover();
+  // The font for a name further down is there before the name is.
+  await expect
+    .poll(() => page.evaluate(`document.fonts.check('14px "IBM Plex Sans Variable"', 'Ελένη')`))
+    .toBe(true);
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     await expect(link(page, 'Surveyor 189')).toBeInViewport({ timeout: 300 });

@@ -60,7 +60,7 @@ async function writeServiceWorker(build: string) {
       'manifest.json',
       '_expo/**',
       'generated/fonts.css',
-      'generated/files/*-latin-{wght,500}-*',
+      'generated/files/*-{wght,latin-500}-*',
     ],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',

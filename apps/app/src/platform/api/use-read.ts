@@ -115,10 +115,11 @@ export function useList<Op extends Operation>(
           },
       ),
     hasMore: query.hasNextPage,
-    isLoadingMore: query.isFetchingNextPage,
+    isLoadingMore: () => query.isFetchingNextPage,
     loadMore() {
-      const hasJustFailed = Date.now() - query.errorUpdatedAt < PAUSE_AFTER_FAILURE_MS;
-      if (query.hasNextPage && !query.isFetchingNextPage && !query.isPaused && !hasJustFailed)
+      const { fetchStatus, fetchMeta, errorUpdatedAt = 0 } = queryClient.getQueryState(queryKey) ?? {};
+      const isWaiting = fetchStatus === 'paused' || (fetchStatus === 'fetching' && fetchMeta?.fetchMore);
+      if (query.hasNextPage && !isWaiting && Date.now() - errorUpdatedAt >= PAUSE_AFTER_FAILURE_MS)
         void query.fetchNextPage();
     },
   };

@@ -4,6 +4,7 @@ import {
   useDeferredValue,
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -14,7 +15,12 @@ import { Ruler, stepTowards } from './stretch';
 
 const AT_REST_AFTER_MS = 200;
 const SCREENS_AROUND = 1;
-const STEPS_A_SCREEN = 7;
+
+/** The font comes in a file for each alphabet. One that arrived during a scroll would lay the whole page out again. */
+function loadEveryAlphabet() {
+  for (const face of document.fonts)
+    if (face.family.includes('Sans') && face.status === 'unloaded') face.load().catch(() => undefined);
+}
 
 /**
  * Draws the rows near the view, in transitions, which React breaks off every few milliseconds to let the page scroll.
@@ -41,7 +47,7 @@ export function LongList<Item>({
     scrollToOffset: ({ offset, animated }) => scroller.current?.scrollTo({ y: offset, animated }),
   }));
 
-  /** Measuring lays the rows out, so it gets a task of its own, apart from a commit and from a frame. */
+  /** It runs in a task of its own, so as not to lengthen a commit or a frame. */
   function follow() {
     clearTimeout(followingSoon.current);
     followingSoon.current = undefined;
@@ -56,7 +62,6 @@ export function LongList<Item>({
       drawn,
       ruler.between(screensDown(-SCREENS_AROUND), screensDown(1 + SCREENS_AROUND)),
       ruler.between(top, screensDown(1)),
-      Math.ceil(rowsInView / STEPS_A_SCREEN),
     );
     const whole = ruler.topOf(data.length);
     const next = { first, end, above: ruler.topOf(first), below: whole - ruler.topOf(end) };
@@ -64,7 +69,13 @@ export function LongList<Item>({
     asked.current = JSON.stringify(next);
     if (whole < screensDown(1 + props.onEndReachedThreshold)) props.onEndReached();
   }
-  useEffect(follow);
+  // Left to the next frame, new rows would be laid out and painted in one long task.
+  useLayoutEffect(() => void rows.current?.getBoundingClientRect(), [drawn]);
+  useEffect(() => {
+    clearTimeout(followingSoon.current);
+    followingSoon.current = setTimeout(follow);
+  });
+  useEffect(loadEveryAlphabet, []);
 
   function onScroll() {
     if (!isMoving) startTransition(() => setMoving(true));

@@ -17,7 +17,8 @@ export interface Loaded<Data> {
 
 export interface LoadedList<Item> extends Loaded<Item[]> {
   hasMore: boolean;
-  isLoadingMore: boolean;
+  /** Asked and not given, so that only a list which shows it is drawn again when it changes. */
+  isLoadingMore: () => boolean;
   loadMore: () => void;
 }
 
@@ -79,6 +80,6 @@ export function NoAccess({
 /** For a list that stands among other things on a screen, and so cannot load as it scrolls. */
 export function ShowMore({ list }: { list: LoadedList<unknown> }) {
   return list.hasMore ? (
-    <Button kind="quiet" label="Show more" busy={list.isLoadingMore} onPress={list.loadMore} />
+    <Button kind="quiet" label="Show more" busy={list.isLoadingMore()} onPress={list.loadMore} />
   ) : null;
 }

@@ -46,12 +46,12 @@ export class Ruler {
   }
 }
 
-/** One step from what is drawn to what is wanted, with at most `step` new rows. Those in view come first. */
-export function stepTowards(drawn: Stretch, wanted: Stretch, inView: Stretch, step: number): Stretch {
+/** One step from what is drawn to what is wanted, with at most one new row. Those in view come first. */
+export function stepTowards(drawn: Stretch, wanted: Stretch, inView: Stretch): Stretch {
   if (drawn.end <= wanted.first || drawn.first >= wanted.end)
-    return { first: inView.first, end: Math.min(wanted.end, inView.first + step) };
+    return { first: inView.first, end: Math.min(wanted.end, inView.first + 1) };
   const [first, end] = [Math.max(drawn.first, wanted.first), Math.min(drawn.end, wanted.end)];
   return first > inView.first || end === wanted.end
-    ? { first: Math.max(wanted.first, first - step), end }
-    : { first, end: Math.min(wanted.end, end + step) };
+    ? { first: Math.max(wanted.first, first - 1), end }
+    : { first, end: Math.min(wanted.end, end + 1) };
 }
