@@ -140,3 +140,13 @@ test.each([
   await expect(say(ben, ada)).rejects.toThrow('409');
   expect(await history(ben, ada)).toEqual(['Hello']);
 });
+
+test('the list of conversations starts with the latest, and its pages miss none', async () => {
+  const others = await times(5, () => guild.faculty());
+  const order = [3, 0, 4, 1, 2].map((at) => others[at]);
+  for (const other of order) await say(ada, other);
+  const first = await ada.call(chat.list, { limit: 3 });
+  const second = await ada.call(chat.list, { limit: 3, after: first.next });
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(order.map(({ id }) => id).reverse());
+  expect(second.next).toBeNull();
+});

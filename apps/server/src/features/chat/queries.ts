@@ -2,28 +2,36 @@ import type { chat, Conversation } from '@rollbook/contract/chat';
 import type { Input } from '@rollbook/contract/operation';
 import { presentPerson, selectPeople } from '#features/members';
 import { hasNotBlocked } from '#features/moderation';
-import { prepared, readNewestFirst, rowLimit, type Member, type Reader } from '#platform';
+import { prepared, readNewestFirst, rowLimit, type Db, type Member, type Reader } from '#platform';
 import { obstacleToWriting, relationTo } from './relation';
 import { NO_REQUEST } from './requests';
 
 type Range = { me: string; limit: number };
 
-const readBox = prepared(
-  (db, { me, box, before, limit }: Range & { box: 'messages' | 'requests'; before: string }) =>
-    selectPeople(db)
-      .innerJoin('conversationSides', 'otherId', 'memberships.id')
-      .innerJoin('messages', (join) =>
-        join
-          .onRef('messages.conversationId', '=', 'conversationSides.conversationId')
-          .onRef('position', '=', 'lastPosition'),
-      )
-      .select(['lastMessageId', 'unread', 'senderId', 'text', 'messages.createdAt'])
-      .where('ownerId', '=', me)
-      .where('box', '=', box)
-      .where('lastMessageId', '<', before)
-      .where((eb) => hasNotBlocked(me, eb.ref('otherId')))
-      .orderBy('lastMessageId', 'desc')
-      .limit(rowLimit(limit)),
+type Box = Range & { box: 'messages' | 'requests'; before: string };
+
+/** A person's sides lie together, and sorting them costs less than an index that every message would move twice. */
+const latestSides = (db: Db, { me, box, before, limit }: Box) =>
+  db
+    .selectFrom('conversationSides')
+    .select(['otherId', 'conversationId', 'lastMessageId', 'lastPosition', 'unread'])
+    .where('ownerId', '=', me)
+    .where('box', '=', box)
+    .where('lastMessageId', '<', before)
+    .where((eb) => hasNotBlocked(me, eb.ref('otherId')))
+    .orderBy('lastMessageId', 'desc')
+    .limit(rowLimit(limit));
+
+const readBox = prepared((db, box: Box) =>
+  selectPeople(db)
+    .innerJoin(latestSides(db, box).as('sides'), 'otherId', 'memberships.id')
+    .innerJoin('messages', (join) =>
+      join
+        .onRef('messages.conversationId', '=', 'sides.conversationId')
+        .onRef('position', '=', 'lastPosition'),
+    )
+    .select(['lastMessageId', 'unread', 'senderId', 'text', 'messages.createdAt'])
+    .orderBy('lastMessageId', 'desc'),
 );
 
 export async function listConversations(ctx: Reader<Member>, input: Input<typeof chat.list>) {

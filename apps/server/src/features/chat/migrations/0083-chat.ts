@@ -50,5 +50,4 @@ export default migration('0083-chat', async (schema) => {
       readByKey: true,
     },
   );
-  await schema.index('conversationSides', 'latest', ['ownerId', 'box', 'lastMessageId']);
 });

@@ -39,11 +39,18 @@ type Rows = Record<'ids' | 'membershipIds', string[]> &
   Record<'type' | 'title' | 'body' | 'deepLink' | 'at', string> &
   Record<'aboutId' | 'burst', string | null>;
 
-const insert = prepared((db, { ids, membershipIds, ...shared }: Rows) =>
+const insert = prepared((db, { ids, membershipIds, deepLink, burst, ...news }: Rows) =>
   db
     .insertInto('notifications')
     .values(
-      ids.map((id, index) => ({ ...shared, id, membershipId: membershipIds[index] ?? '', read: false })),
+      ids.map((id, index) => ({
+        ...news,
+        deepLink,
+        burst,
+        id,
+        membershipId: membershipIds[index] ?? '',
+        read: false,
+      })),
     )
     .onConflict((open) =>
       open
@@ -51,7 +58,7 @@ const insert = prepared((db, { ids, membershipIds, ...shared }: Rows) =>
         .where(IS_OPEN_BURST)
         // Its new id moves it to the top, and leaves the pushes that wait under the old one nothing to send.
         .doUpdateSet((eb) => ({
-          ...shared,
+          ...news,
           id: eb.ref('excluded.id'),
           count: eb('notifications.count', '+', 1),
         })),
