@@ -1,5 +1,5 @@
 import { createCommunity, loadCommunity } from '#features/communities';
-import { createCategory, createChapter, grantDuty, wordRowsOf } from '#features/members';
+import { createCategory, createChapter, grantDuty, wordRowsOf, wordsOf } from '#features/members';
 import { fold, type Context } from '#platform';
 import { passwordHash } from '../builders';
 import { FAMILY, GIVEN, HARD_NAMES } from '../names';
@@ -118,8 +118,9 @@ export async function generateRoll({ ctx, random, scaled, instantIn, dayIn }: To
     'files',
     people.flatMap(({ photoId, userId }) => (photoId ? [{ ...photo, id: photoId, ownerId: userId }] : [])),
   );
-  await insertRows(ctx, 'memberships', people);
-  await insertRows(ctx, 'memberWords', people.flatMap(wordRowsOf));
+  const records = people.map((person) => ({ ...person, words: wordsOf(person) }));
+  await insertRows(ctx, 'memberships', records);
+  await insertRows(ctx, 'memberWords', wordRowsOf(records));
   await insertRows(
     ctx,
     'terms',

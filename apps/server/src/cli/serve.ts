@@ -2,7 +2,6 @@ import type { Command } from 'commander';
 import { riskInSettings } from '#features/backups';
 import { setupLink } from '#features/setup';
 import { conflict, readServerValue, restoredFrom } from '#platform';
-import { serve } from '../platform/serve';
 import { ON_HOLD } from './confirm-restore';
 import { keepHeapSmall, untilStopped, withApp } from './with-app';
 
@@ -22,6 +21,8 @@ export function addServe(program: Command, webRoot: string) {
         }
         keepHeapSmall();
         const stopped = untilStopped();
+        // No other command should wait for the web server to load.
+        const { serve } = await import('../platform/serve');
         const server = await serve(runtime, webRoot);
         await server.worker.start();
         console.log(`Rollbook is running at ${runtime.settings.PUBLIC_URL}`);

@@ -31,6 +31,8 @@ declare module '#platform' {
       number: string | null;
       name: string;
       sortName: string;
+      /** What a search finds them by, as `list/words.ts` spells it. */
+      words: string;
       /** Where the office writes to. It need not be the account's address, nor unique. */
       email: string | null;
       phone: string | null;
@@ -59,9 +61,8 @@ declare module '#platform' {
       chapterId: string | null;
       endsOn: string | null;
     };
-    /** What a search finds a person by. `wordBefore` is the one of their words that sorts just before this one. */
+    /** The words of people's names. `wordBefore` is the one of their words that sorts just before this one. */
     memberWords: CommunityRow & {
-      kind: 'name' | 'record';
       word: string;
       personName: string;
       personId: string;

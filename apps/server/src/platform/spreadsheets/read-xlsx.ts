@@ -4,6 +4,7 @@ import { format, isDateFormat } from 'numfmt';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 import { invalid, Refusal } from '../refusal';
+import { remembered } from '../remembered';
 import { toPlainNumber, type Reading, type SheetRow } from './cells';
 
 // The readers that stream either drop a number's format, and with it the zeros of 00042, or take half a minute for
@@ -19,8 +20,10 @@ interface Listener {
 }
 
 const localName = (name: string) => name.slice(name.indexOf(':') + 1);
-const unescape = (text: string) =>
-  text.replace(/_x([\da-f]{4})_/gi, (_, code: string) => String.fromCharCode(Number.parseInt(code, 16)));
+const ESCAPED = /_x([\da-f]{4})_/gi;
+const toCharacter = (_: string, code: string) => String.fromCharCode(Number.parseInt(code, 16));
+const unescape = (text: string) => (text.includes('_') ? text.replace(ESCAPED, toCharacter) : text);
+const toDay = remembered((serial: number) => format('yyyy-mm-dd', serial));
 
 function refuseAsDamaged(error: unknown): never {
   if (error instanceof Refusal) throw error;
@@ -122,7 +125,7 @@ function textOfCell(
   if (type === 'b') return value === '1' ? 'true' : 'false';
   if (type !== 'n' || value === '') return unescape(value);
   const [number, code = ''] = [Number(value), formats[Number(style)]];
-  if (code === 'date') return format('yyyy-mm-dd', number + dayShift);
+  if (code === 'date') return toDay(number + dayShift);
   // Only a format that pads a code with zeros is part of what a cell says.
   const isPadded = code.includes('00') && !/[.,%]/.test(code) && Number.isInteger(number);
   return isPadded ? format(code, number, { throws: false }) : toPlainNumber(Number(number.toPrecision(15)));

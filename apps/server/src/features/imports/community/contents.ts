@@ -18,7 +18,7 @@ export const CONTENTS: { [Name in CommunityTable]: Rule<Selectable<Tables[Name]>
   chapters: 'whole',
   fields: 'whole',
   numbering: 'whole',
-  memberships: (row) => ({ ...row, userId: undefined }),
+  memberships: (row) => ({ ...row, userId: undefined, words: undefined }),
   terms: 'whole',
   duties: 'whole',
   recordValues: 'whole',

@@ -19,7 +19,7 @@ import { changesOf } from './describe';
 import { matcher } from './match';
 import { NOBODY, obstacleTo, planFor, type Plan } from './plan';
 
-const PEOPLE_AT_ONCE = { inServer: 250, apart: 1000 };
+const PEOPLE_AT_ONCE = { inServer: 250, apart: 4000 };
 
 type List = Awaited<ReturnType<typeof readList>>;
 type Verdict = Omit<StagedRow, 'communityId' | 'round' | 'position' | 'before' | 'keptBecause'>;

@@ -1,50 +1,20 @@
 import type { PageInput } from '@rollbook/contract/schemas';
-import { expressionBuilder, sql, type SelectQueryBuilder } from 'kysely';
+import { expressionBuilder, sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { afterPrefix, prefixesIn, readPage, searchWords, type Reader, type Tables } from '#platform';
 import { narrowest, type Criterion } from './criteria';
-import type { MembershipRow } from '../tables';
+import { END_OF_NAME, spaced } from './words';
 
 const FEW_MATCHES = 1500;
 
-/** A `name` has a row for each word. A `record` has one row, with the words of its name, number and address. */
-type Kind = Tables['memberWords']['kind'];
-
-export function wordRowsOf({
-  id,
-  name,
-  sortName,
-  number,
-  email,
-  erased,
-}: Pick<MembershipRow, 'id' | 'name' | 'sortName' | 'number' | 'email' | 'erased'>) {
-  const row = (kind: Kind, words: string[], personName = '', word = '', wordBefore = '') => ({
-    kind,
-    word,
-    wordBefore,
-    allWords: ` ${words.join(' ')}`,
-    personName,
-    personId: id,
-  });
-  const ofName = erased ? [] : searchWords(name).sort();
-  return [
-    ...ofName.map((word, index) => row('name', ofName, sortName, word, ofName[index - 1])),
-    row('record', searchWords([name, number, email].join(' '))),
-  ];
-}
-
-const startsAWord = (prefix: string) => sql<string>`('% ' || ${prefix} || '%')`;
+const hasWordsStarting = (prefixes: string[], within = '') =>
+  expressionBuilder<Tables, 'memberships'>().and(
+    prefixes.map((prefix) => sql<SqlBool>`memberships.words like ${`% ${prefix}%${within}`}`),
+  );
 
 /** The member list's search, for acting on all that it finds. The list itself is read from the catalogue. */
-export function recordsFoundBy({ db }: Reader, q = ''): Criterion | undefined {
+export function recordsFoundBy(q = ''): Criterion | undefined {
   const prefixes = prefixesIn(q);
-  if (prefixes.length === 0) return undefined;
-  const candidates = db
-    .selectFrom('memberWords')
-    .select('personId as id')
-    .where((words) => words.and({ kind: 'record', word: '', personName: '' }))
-    .where((words) => words.and(prefixes.map((prefix) => words('allWords', 'like', startsAWord(prefix)))));
-  const eb = expressionBuilder<Tables, 'memberships'>();
-  return { condition: eb.exists(candidates.where('personId', '=', eb.ref('memberships.id'))) };
+  return prefixes.length > 0 ? { condition: hasWordsStarting(prefixes) } : undefined;
 }
 
 /** The ids of those whose name has just these words, in any order and whatever their case or accents. */
@@ -53,7 +23,7 @@ export function selectNamesakes({ db }: Reader, name: string) {
   return db
     .selectFrom('memberWords')
     .select('personId as id')
-    .where((eb) => eb.and({ kind: 'name', word: words[0] ?? '', allWords: ` ${words.join(' ')}` }));
+    .where((eb) => eb.and({ word: words[0] ?? '', allWords: spaced(words) }));
 }
 
 export interface Search extends Criterion {
@@ -66,7 +36,6 @@ export async function searchFor(ctx: Reader, q = ''): Promise<Search | undefined
   const typed = prefixesIn(q).map((prefix) => {
     const range = ctx.db
       .selectFrom('memberWords')
-      .where('kind', '=', 'name')
       .where('word', '>=', prefix)
       .where('word', '<', afterPrefix(prefix));
     return { prefix, range, candidates: range.select('personId as id'), fewIs: FEW_MATCHES };
@@ -77,16 +46,13 @@ export async function searchFor(ctx: Reader, q = ''): Promise<Search | undefined
   // Someone with two words in the range is found under the first.
   let hits = lead.range.where('wordBefore', '<', lead.prefix);
   for (const { prefix } of typed)
-    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', startsAWord(prefix));
-  const candidates = hits.select('personId as id');
-  const eb = expressionBuilder<Tables, 'memberships'>();
+    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', `% ${prefix}%`);
   return {
     hits,
-    candidates,
+    candidates: hits.select('personId as id'),
     isExact: true,
-    looksUp: true,
     fewIs: FEW_MATCHES,
-    condition: eb.exists(candidates.where('personId', '=', eb.ref('memberships.id'))),
+    condition: hasWordsStarting(prefixesIn(q), `${END_OF_NAME}%`),
   };
 }
 

@@ -22,7 +22,7 @@ function reachCriteria({ db, actor }: Reader<Member>, duty: Duty): Criterion[] {
 }
 
 async function criteriaOfFilter(ctx: Reader<Member>, filter: MemberFilter): Promise<Criterion[]> {
-  const search = recordsFoundBy(ctx, filter.q);
+  const search = recordsFoundBy(filter.q);
   return [
     // Who matches a condition on a record field gives its value away, and that is for the membership duty alone.
     ...(filter.fields ? reachCriteria(ctx, 'membership') : []),

@@ -38,6 +38,7 @@ export default migration('0005-members', async (schema) => {
       number: 'text?',
       name: 'text',
       sortName: 'text',
+      words: 'text',
       email: 'text?',
       phone: 'text?',
       address: 'text?',
@@ -87,19 +88,12 @@ export default migration('0005-members', async (schema) => {
     { key: ['membershipId', 'id'], belongsTo: ofMember, references: { chapterId: 'chapters' } },
   );
 
+  // A record names its own rows here. A key to it would need an index by person, which slows an import.
   await schema.communityTable(
     'memberWords',
-    {
-      kind: 'text',
-      word: 'text',
-      personName: 'text',
-      personId: 'text',
-      wordBefore: 'text',
-      allWords: 'text',
-    },
-    { key: ['kind', 'word', 'personName', 'personId'], belongsTo: { personId: 'memberships' } },
+    { word: 'text', personName: 'text', personId: 'text', wordBefore: 'text', allWords: 'text' },
+    { key: ['word', 'personName', 'personId'] },
   );
-  await schema.index('memberWords', 'byPerson', ['personId', 'kind', 'word']);
 
   await schema.communityTable(
     'notes',
