@@ -9,8 +9,8 @@ const PURPOSE = 'file address';
 
 const pathOf = (slug: string, id: string) => `${API_PREFIX}/c/${slug}/files/${id}`;
 
-/** Everyone reads the same newest posts, so their pictures are signed once. */
-const recentQueries = new LRUCache<string, string>({ max: 2000 });
+/** The newest posts and the photos of those who are about are shown again and again, so each is signed once. */
+const recentQueries = new LRUCache<string, string>({ max: 20_000 });
 
 function signedQuery({ keys, now }: Reader, id: string) {
   const expires = (Math.floor(Date.parse(now) / 1000 / WINDOW_SECONDS) + 2) * WINDOW_SECONDS;
