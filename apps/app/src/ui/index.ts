@@ -51,6 +51,7 @@ export {
 } from './format';
 
 export { Checkbox, CheckboxGroup, RadioGroup, Switch } from './forms/choices';
+export { toggled } from './forms/toggled';
 export { ColorField } from './forms/color-field';
 export { DateField } from './forms/date-field';
 export { DayChip } from './forms/day-chip';

@@ -9,6 +9,7 @@ import { seedCredits } from './credits';
 import { seedEvents } from './events';
 import { seedLibrary } from './library';
 import { seedMoney } from './money';
+import { backdateNotifications } from './notifications';
 import { seedPastActivity } from './past-activity';
 import { seedPastRoll } from './past-roll';
 import { seedProfiles } from './profiles';
@@ -37,6 +38,7 @@ const PARTS: ((demo: Demo, runtime: Runtime) => Promise<void>)[] = [
   seedEvents,
   seedVideos,
   seedPastActivity,
+  backdateNotifications,
 ];
 
 /** Fills an empty database once, and refuses one that holds anything else. */

@@ -24,6 +24,7 @@ import {
   Skeleton,
   Switch,
   Text,
+  toggled,
 } from '@/ui';
 import { ColorWithPreview, LogoField, PlaceFields } from './community-fields';
 
@@ -109,9 +110,7 @@ function SettingsForm({ settings, logo }: { settings: CommunitySettings; logo: P
                 label={SECTIONS[section].name}
                 hint={SECTIONS[section].description}
                 value={!off.includes(section)}
-                onChange={(isOn) =>
-                  setOff(isOn ? off.filter((other) => other !== section) : [...off, section])
-                }
+                onChange={() => setOff(toggled(off, section))}
               />
             ))}
           </Card>

@@ -11,6 +11,7 @@ import { ARROW_KEYS, tabStopAmong } from '../keyboard/arrow-keys';
 import { useColors } from '../theme/theme';
 import { RADIUS, TAP_TARGET } from '../theme/tokens';
 import { Labelled, type ControlProps, type Option } from './labelled';
+import { toggled } from './toggled';
 
 type Role = 'checkbox' | 'radio' | 'switch';
 
@@ -145,8 +146,6 @@ export function CheckboxGroup<Value extends string>({
   ...labelling
 }: ControlProps<Value[]> & { options: readonly Option<Value>[] }) {
   const chosen = value ?? [];
-  const toggle = (one: Value) =>
-    onChange(chosen.includes(one) ? chosen.filter((other) => other !== one) : [...chosen, one]);
   return (
     <Labelled {...labelling}>
       <Group role="group" label={labelling.label}>
@@ -156,7 +155,7 @@ export function CheckboxGroup<Value extends string>({
             role="checkbox"
             {...option}
             checked={chosen.includes(option.value)}
-            onPress={() => toggle(option.value)}
+            onPress={() => onChange(toggled(chosen, option.value))}
           />
         ))}
       </Group>

@@ -25,7 +25,10 @@ const withMemberNumbers =
     const numbers = new Map(
       (items.length > 0 ? await payers.execute() : []).map(({ id, number }) => [id, number]),
     );
-    return { next, items: items.map((row) => ({ ...row, memberNumber: numbers.get(payerOf(row)) ?? null })) };
+    const numbered = items.map((row) =>
+      Object.assign(row, { memberNumber: numbers.get(payerOf(row)) ?? null }),
+    );
+    return { next, items: numbered };
   };
 
 const BILL: Columns<Bill & { memberNumber: string | null }> = {

@@ -41,9 +41,9 @@ export const LISTED = [
 type Column<Name> = Name extends `bills.${infer Short}` ? Short : never;
 
 export const presentBill = (today: string, row: Pick<BillRow, Column<(typeof LISTED)[number]>>): Bill => ({
-  ...row,
   payer: { id: row.membershipId, name: row.payerName },
   status: statusOn(today, row),
+  ...row,
   amount: row.total,
 });
 

@@ -1,5 +1,6 @@
 import type { Named } from '@rollbook/contract/schemas';
 import { useState } from 'react';
+import { toggled } from '@/ui';
 
 /** Who is ticked. "All" means all who match, loaded or not. Another filter starts afresh. */
 export function useSelection<Filter>(filter: Filter, matching = 0) {
@@ -12,13 +13,7 @@ export function useSelection<Filter>(filter: Filter, matching = 0) {
   const count = all ? matching - flipped.length : flipped.length;
   const isWhole = all && flipped.length === 0;
   // From the latest state, since a long list draws its rows a moment after the screen.
-  const flip = (id: string) =>
-    setState((latest) => ({
-      ...latest,
-      flipped: latest.flipped.includes(id)
-        ? latest.flipped.filter((other) => other !== id)
-        : [...latest.flipped, id],
-    }));
+  const flip = (id: string) => setState((latest) => ({ ...latest, flipped: toggled(latest.flipped, id) }));
   return {
     selection,
     count,

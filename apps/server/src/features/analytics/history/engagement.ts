@@ -33,7 +33,9 @@ export async function readEngagement({ db, community }: Reader, history: History
       history.add('attended', { day: dayOf(startsAt), personId: membershipId, group: title }),
   );
   // Who wrote a message is never read.
-  await eachRow(db.selectFrom('messages').select(['id', 'createdAt']), ['id'], ({ createdAt }) =>
-    history.add('messaged', { day: dayOf(createdAt) }),
+  await eachRow(
+    db.selectFrom('messages').select(['conversationId', 'position', 'createdAt']),
+    ['conversationId', 'position'],
+    ({ createdAt }) => history.add('messaged', { day: dayOf(createdAt) }),
   );
 }

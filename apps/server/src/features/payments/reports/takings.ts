@@ -42,6 +42,6 @@ export function listMovements(ctx: Reader, input: Input<typeof books.movements>)
   if (input.method) movements = movements.where('method', '=', input.method);
   return readPage(movements, input, {
     order: ['on', 'entries.id'],
-    present: (row) => ({ ...row, id: row.entryId, received: -row.amount, bill: presentBill(ctx.today, row) }),
+    present: (row) => ({ received: -row.amount, bill: presentBill(ctx.today, row), ...row, id: row.entryId }),
   });
 }
