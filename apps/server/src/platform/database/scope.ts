@@ -30,7 +30,6 @@ const COMMUNITY_ID: ColumnNode = {
   kind: 'ColumnNode',
   column: { kind: 'IdentifierNode', name: 'communityId' },
 };
-const MANY_ROWS = 100;
 const EQUALS: OperatorNode = { kind: 'OperatorNode', operator: '=' };
 
 /**
@@ -125,14 +124,12 @@ function withValue(source: ValuesNode | SelectQueryNode, extra: ValueNode): Valu
     const selection: AliasNode = { kind: 'AliasNode', node: extra, alias: COMMUNITY_ID.column };
     return { ...source, selections: [...(source.selections ?? []), { kind: 'SelectionNode', selection }] };
   }
-  // Binding the same id for each of hundreds of rows takes longer than spelling it out.
-  const last: ValueNode = { ...extra, immediate: source.values.length >= MANY_ROWS };
-  const nodesOf = (row: ValuesNode['values'][number]) =>
-    row.kind === 'ValueListNode'
-      ? row.values
-      : row.values.map((value) => ({ kind: 'ValueNode', value }) as const);
   return {
     ...source,
-    values: source.values.map((row) => ({ kind: 'ValueListNode', values: [...nodesOf(row), last] })),
+    values: source.values.map((row) =>
+      row.kind === 'ValueListNode'
+        ? { ...row, values: [...row.values, extra] }
+        : { ...row, values: [...row.values, extra.value] },
+    ),
   };
 }

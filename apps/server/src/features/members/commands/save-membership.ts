@@ -51,7 +51,7 @@ function newRow(tx: Tx, id: string, details: Changes & { name: string }) {
   } satisfies Omit<MembershipRow, 'communityId'>;
 }
 
-/** For any number of people. One who has an account goes through `createMembership`. */
+/** For many people at once, none of whom has an account. */
 export async function createMemberships(tx: Tx, people: (Changes & { id: string; name: string })[]) {
   const rows = people.map((person) => newRow(tx, person.id, person));
   await insertAll(tx.db, 'memberships', rows);

@@ -1,15 +1,18 @@
 import type { PageInput } from '@rollbook/contract/schemas';
-import { expressionBuilder, sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type SelectQueryBuilder } from 'kysely';
 import { afterPrefix, prefixesIn, readPage, searchWords, type Reader, type Tables } from '#platform';
 import { narrowest, type Criterion } from './criteria';
 import { END_OF_NAME, spaced } from './words';
 
 const FEW_MATCHES = 1500;
 
-const hasWordsStarting = (prefixes: string[], within = '') =>
-  expressionBuilder<Tables, 'memberships'>().and(
-    prefixes.map((prefix) => sql<SqlBool>`memberships.words like ${`% ${prefix}%${within}`}`),
-  );
+/** Joined in SQL, since SQLite plans a statement again each time that a whole pattern is passed as a parameter. */
+const startsAWord = (prefix: string, rest = '%') => sql<string>`('% ' || ${prefix} || ${rest})`;
+
+function hasWordsStarting(prefixes: string[], rest?: string) {
+  const eb = expressionBuilder<Tables, 'memberships'>();
+  return eb.and(prefixes.map((prefix) => eb('memberships.words', 'like', startsAWord(prefix, rest))));
+}
 
 /** The member list's search, for acting on all that it finds. The list itself is read from the catalogue. */
 export function recordsFoundBy(q = ''): Criterion | undefined {
@@ -46,13 +49,13 @@ export async function searchFor(ctx: Reader, q = ''): Promise<Search | undefined
   // Someone with two words in the range is found under the first.
   let hits = lead.range.where('wordBefore', '<', lead.prefix);
   for (const { prefix } of typed)
-    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', `% ${prefix}%`);
+    if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', startsAWord(prefix));
   return {
     hits,
     candidates: hits.select('personId as id'),
     isExact: true,
     fewIs: FEW_MATCHES,
-    condition: hasWordsStarting(prefixesIn(q), `${END_OF_NAME}%`),
+    condition: hasWordsStarting(prefixesIn(q), `%${END_OF_NAME}%`),
   };
 }
 
