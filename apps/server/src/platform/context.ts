@@ -42,6 +42,8 @@ export interface Context<A extends Actor = Actor> extends Reader<A> {
   within(community: Community): Context;
   /** For a job that works on someone's behalf. */
   as<Other extends Actor>(actor: Other): Context<Other>;
+  /** For long reads. Its queries run beside the event loop and each other, and each takes a moment longer to start. */
+  aside(): Context<A>;
 }
 
 export interface Tx<A extends Actor = Actor> extends Reader<A> {

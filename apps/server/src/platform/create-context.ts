@@ -14,6 +14,7 @@ interface Moment {
   actor: Actor;
   community: Community | null;
   now: string;
+  readsAside?: true;
 }
 
 export const createContext = (runtime: Runtime, actor: Actor, community: Community | null): Context =>
@@ -93,7 +94,7 @@ class OpenContext extends BaseContext implements Context {
 
   protected handle(scope: Scope) {
     const { database } = this.moment.runtime;
-    return database.handle(database.engine.read, scope);
+    return database.handle(database.engine[this.moment.readsAside ? 'readAside' : 'read'], scope);
   }
 
   async transaction<T>(work: (tx: Tx) => Promise<T>) {
@@ -107,6 +108,10 @@ class OpenContext extends BaseContext implements Context {
 
   within(community: Community) {
     return new OpenContext(this.momentIn(community));
+  }
+
+  aside() {
+    return new OpenContext({ ...this.moment, readsAside: true });
   }
 
   as<Other extends Actor>(actor: Other) {

@@ -224,3 +224,13 @@ test('"Already a member?" attaches a confirmed address, mails any other, and tel
     ['Early'],
   ]);
 });
+
+test('a roll of several pages leaves whole and in order', async () => {
+  const people = Array.from({ length: 620 }, (_, at) => ({
+    Name: `Surveyor ${1000 + at}`,
+    Notes: `Note ${at}`,
+  }));
+  const lines = people.toReversed().map(({ Name, Notes }) => `${Name},${Notes}`);
+  await bringIn(server, owner, ['Name,Notes', ...lines].join('\n'));
+  expect(await rollOf(guild)).toMatchObject(people);
+});

@@ -17,8 +17,8 @@ import {
   readPage,
   toPlainNumber,
   type Cell,
+  type Context,
   type Member,
-  type Reader,
   type RequestContext,
 } from '#platform';
 import { statusWordOf } from './plan/describe';
@@ -55,17 +55,20 @@ const columnsOf = ({ fields, today }: Surroundings, readerId?: string): Columns<
   ),
 });
 
+/** A roll that fits one page is not worth a thread. */
+const readerOf = (ctx: Context, { after }: PageInput) => (after ? ctx.aside() : ctx);
+
 export async function exportRoll(ctx: RequestContext<Member>, input: Input<typeof imports.exportRoll>) {
   const around = await surroundingsOf(ctx, ctx.actor);
   const list = (page: PageInput) =>
-    pageOfRoll(ctx, { ...input, ...page }, (ids) => readListed(ctx, around, ids));
+    pageOfRoll(ctx, { ...input, ...page }, (ids) => readListed(readerOf(ctx, page), around, ids));
   // A refusal must come before the first byte.
   await list({ limit: 1 });
   return sendTable(ctx, 'Members', input.format, tableOf(columnsOf(around, ctx.actor.membership.id), list));
 }
 
 /** Everyone on record, the oldest record first, as a table and as objects. */
-export async function wholeRoll(ctx: Reader<Member>) {
+export async function wholeRoll(ctx: Context<Member>) {
   const around = await surroundingsOf(ctx, ctx.actor);
   async function list(page: PageInput) {
     const { items, next } = await readPage(ctx.db.selectFrom('memberships').select('id'), page, {
@@ -74,7 +77,7 @@ export async function wholeRoll(ctx: Reader<Member>) {
     const people =
       items.length > 0
         ? await readListed(
-            ctx,
+            readerOf(ctx, page),
             around,
             items.map(({ id }) => id),
           )

@@ -40,10 +40,12 @@ const readOptOuts = prepared((db, { ids }: People) =>
 
 /** All that an export says of these people, of whom there is at least one. */
 export async function readListed(ctx: Reader, { fields, categories, chapters }: Around, ids: string[]) {
-  const people = await readPeople(ctx, { ids });
-  const notesOf = await byPerson(readNotes(ctx, { ids }));
-  const optOutsOf = await byPerson(readOptOuts(ctx, { ids }));
-  const valuesOf = await readValues(ctx, fields, ids);
+  const [people, valuesOf, optOutsOf, notesOf] = await Promise.all([
+    readPeople(ctx, { ids }),
+    readValues(ctx, fields, ids),
+    byPerson(readOptOuts(ctx, { ids })),
+    byPerson(readNotes(ctx, { ids })),
+  ]);
   const names = new Map<string | null, string>(
     [...categories, ...chapters].map(({ id, name }) => [id, name]),
   );

@@ -1,8 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ExportFormat } from '@rollbook/contract/exports';
 import type { Page, PageInput } from '@rollbook/contract/schemas';
 import { describeDownload } from '#features/files';
 import {
-  everyPage,
   toCsv,
   todayIn,
   toXlsx,
@@ -37,8 +37,15 @@ export async function* tableOf<Item>(
 ): Batches {
   const cells = Object.values(columns);
   yield [Object.keys(columns)];
-  for await (const items of everyPage((after) => list({ limit: ROWS_AT_ONCE, after })))
+  let coming: Promise<Page<Item>> | undefined = list({ limit: ROWS_AT_ONCE });
+  while (coming) {
+    const { items, next }: Page<Item> = await coming;
+    // The next page is read while this one is written out. If the download is broken off, nobody waits for it.
+    coming = next ? list({ limit: ROWS_AT_ONCE, after: next }) : undefined;
+    coming?.catch(() => undefined);
+    await setImmediate();
     yield items.map((item) => cells.map((cell) => cell(item)));
+  }
 }
 
 /** The one way in which a table leaves as a file. It is logged on the record of whoever asked. */

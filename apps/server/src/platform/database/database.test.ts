@@ -122,3 +122,36 @@ describe('migrations', () => {
     await expect(openWith(features.slice(0, 3))).rejects.toThrow('written by a newer release');
   });
 });
+
+describe('reading aside', () => {
+  test('gives the same rows, of the same community, with whatever has been committed', async () => {
+    const club = await server.community();
+    const read = ({ db }) =>
+      Promise.all([
+        db.selectFrom('memberships').selectAll().where('erased', '=', false).orderBy('id').execute(),
+        db.selectFrom('communities').selectAll().where('slug', '=', club.slug).execute(),
+        db.selectFrom('memberships').select(db.fn.countAll().as('count')).execute(),
+      ]);
+    for (const name of ['Zoë "王" \\ 😀', 'Ann']) {
+      await club.record({ name });
+      expect(await read(club.context().aside())).toEqual(await read(club.context()));
+    }
+  });
+
+  test('a query that fails says why, and spoils none of the others', async () => {
+    const { db } = guild.context().aside();
+    const answers = await Promise.allSettled(
+      ['nothing', 'id', 'id', 'nothing', 'id'].map((column) =>
+        db.selectFrom('categories').select(column).execute(),
+      ),
+    );
+    const [failed, found] = [expect.stringContaining('nothing'), [{ id: guild.categoryId }]];
+    expect(answers.map(({ value, reason }) => value ?? reason.message)).toEqual([
+      failed,
+      found,
+      found,
+      failed,
+      found,
+    ]);
+  });
+});

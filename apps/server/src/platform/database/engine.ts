@@ -24,6 +24,8 @@ export interface Engine {
   /** Called inside the migrations' transaction, once they have changed anything. */
   afterMigrating?: () => void;
   read: Run;
+  /** The same, without holding up the event loop. */
+  readAside: Run;
   transaction<T>(work: (run: Run) => Promise<T>): Promise<T>;
   /** Passes small messages to the other processes on this database, where the database can. */
   channel?: {

@@ -74,6 +74,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     logChangesSql: postgresTriggers,
     migrationLockSql: `select pg_advisory_xact_lock(hashtext('rollbook migrations'))`,
     read: runnerFor(pool),
+    readAside: runnerFor(pool),
     transaction,
     channel: {
       broadcast: (messages) => channel.broadcast(messages),

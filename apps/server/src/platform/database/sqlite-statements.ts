@@ -15,7 +15,12 @@ const decoders: Record<string, (value: unknown) => unknown> = {
   [columnTypes.json]: (value) => JSON.parse(value as string) as unknown,
 };
 
-const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
+export type ResultColumn = Pick<Sqlite.ColumnDefinition, 'name' | 'type'>;
+
+export const rowMakerOf = (columns: ResultColumn[]) =>
+  rowMaker(columns.map(({ name, type }) => ({ name, decode: decoders[type ?? ''] })));
+
+export const encode = (value: unknown) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
 
 /** Without `onWrite`, it refuses to write. */
 export function runnerFor(connection: Sqlite.Database, onWrite?: OnWrite): Run {
@@ -44,7 +49,6 @@ function toRunnable(statement: Sqlite.Statement<unknown[], unknown[]>): Statemen
   if (!statement.reader)
     return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) });
 
-  const columns = statement.raw().columns();
-  const toRow = rowMaker(columns.map(({ name, type }) => ({ name, decode: decoders[type ?? ''] })));
+  const toRow = rowMakerOf(statement.raw().columns());
   return (parameters) => ({ rows: statement.all(...parameters).map(toRow) });
 }

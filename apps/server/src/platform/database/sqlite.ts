@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import { Refusal } from '../refusal';
 import { sqliteTriggers } from './change-log';
 import type { Engine, Run } from './engine';
+import { readingAside } from './sqlite-aside';
 import { Checkpoints } from './sqlite-checkpoints';
 import { columnTypes, runnerFor } from './sqlite-statements';
 import { fixStatistics } from './sqlite-statistics';
@@ -46,6 +47,7 @@ export function openSqlite(folder: string, log: Logger): Engine {
   });
   const checkpoints = new Checkpoints(writing, writer, log);
   const write = runnerFor(writing, writer.noteWrite);
+  const aside = readingAside(path);
 
   return {
     name: 'sqlite',
@@ -60,10 +62,11 @@ export function openSqlite(folder: string, log: Logger): Engine {
     migrationLockSql: 'select 1',
     afterMigrating: () => fixStatistics(writing),
     read: (sql, parameters) => snapshots[writer.isWriting ? 'during' : 'between'].read(sql, parameters),
+    readAside: aside.read,
     transaction: (work) => writer.transaction(() => work(write)),
     async close() {
       await writer.idle();
-      await checkpoints.close();
+      await Promise.all([checkpoints.close(), aside.close()]);
       spare.close();
       writing.close();
     },

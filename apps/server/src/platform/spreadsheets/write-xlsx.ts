@@ -1,5 +1,4 @@
 import escapeHtml from 'escape-html';
-import { remembered } from '../remembered';
 import { toZip } from '../zip';
 import type { Batches, Cell } from './cells';
 
@@ -62,11 +61,10 @@ const textCell = (style: number) => {
 };
 const [headerXml, textXml] = [textCell(AS_HEADER), textCell(AS_TEXT)];
 
-const dayXml = remembered((day: string) =>
+const dayXml = (day: string) =>
   day < FIRST_DAY
     ? textXml(day)
-    : `<c s="${AS_DATE}"><v>${DAY_OF_1970 + Date.parse(day) / 86_400_000}</v></c>`,
-);
+    : `<c s="${AS_DATE}"><v>${DAY_OF_1970 + Date.parse(day) / 86_400_000}</v></c>`;
 
 /** A cell with no address follows the one before it. */
 function cellXml(cell: Cell, line: number) {
