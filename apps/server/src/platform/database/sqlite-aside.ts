@@ -1,14 +1,15 @@
 import type Sqlite from 'better-sqlite3';
 import { remembered } from '../remembered';
+import { Thread, type Answerer } from '../thread';
 import type { Run } from './engine';
 import { encode, rowMakerOf, type ResultColumn } from './sqlite-statements';
-import { SqliteThread, type Answerer } from './sqlite-thread';
 
 /** The answer is JSON, which the event loop parses faster than it takes over the same values one by one. */
-const reader: Answerer<{ sql: string; parameters: unknown[] }, Record<'columns' | 'rows', string>> = (
-  Database,
-  path,
-) => {
+const reader: Answerer<
+  typeof Sqlite,
+  { sql: string; parameters: unknown[] },
+  Record<'columns' | 'rows', string>
+> = (Database, path) => {
   const connection = new Database(path, { readonly: true });
   connection.pragma('cache_size = -8000');
   const statements = new Map<string, Sqlite.Statement>();
@@ -27,7 +28,8 @@ const rowMakerFor = remembered((columns: string) => rowMakerOf(JSON.parse(column
 
 /** Reads on two threads, so that the event loop can work on one page while the next is fetched. */
 export function readingAside(path: string) {
-  const [one, other] = [new SqliteThread(path, reader), new SqliteThread(path, reader)];
+  const newThread = () => new Thread('better-sqlite3', reader, path);
+  const [one, other] = [newThread(), newThread()];
   const read: Run = async (sql, parameters) => {
     const thread = one.backlog <= other.backlog ? one : other;
     const { columns, rows } = await thread.ask({ sql, parameters: parameters.map(encode) });

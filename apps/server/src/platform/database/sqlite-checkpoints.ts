@@ -1,12 +1,12 @@
 import type Sqlite from 'better-sqlite3';
 import type { Logger } from 'pino';
-import { SqliteThread, type Answerer } from './sqlite-thread';
+import { Thread, type Answerer } from '../thread';
 import type { SqliteWriter } from './sqlite-writer';
 
 /** A page that changes many times between two checkpoints is copied once. */
 const PAGES_BETWEEN = 25_000;
 
-const checkpointer: Answerer<'copy', void> = (Database, path) => () => {
+const checkpointer: Answerer<typeof Sqlite, 'copy', void> = (Database, path) => () => {
   const connection = new Database(path, { fileMustExist: true });
   try {
     connection.exec('pragma synchronous = full; pragma wal_checkpoint(passive)');
@@ -21,7 +21,7 @@ const checkpointer: Answerer<'copy', void> = (Database, path) => () => {
  */
 export class Checkpoints {
   readonly #pagesLogged: () => number;
-  readonly #thread: SqliteThread<'copy', void>;
+  readonly #thread: Thread<'copy', void>;
   #running: Promise<void> | undefined;
   #pagesAtLast = 0;
 
@@ -30,7 +30,7 @@ export class Checkpoints {
     private readonly writer: SqliteWriter,
     private readonly log: Logger,
   ) {
-    this.#thread = new SqliteThread(connection.name, checkpointer);
+    this.#thread = new Thread('better-sqlite3', checkpointer, connection.name);
     connection.pragma('wal_autocheckpoint = 0');
     // A long read, such as a backup's, lets the log grow. This gives the room back afterwards.
     connection.pragma(`journal_size_limit = ${2 * PAGES_BETWEEN * 4096}`);

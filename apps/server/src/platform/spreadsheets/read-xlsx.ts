@@ -1,25 +1,20 @@
 import { posix } from 'node:path';
 import { promisify } from 'node:util';
 import { format, isDateFormat } from 'numfmt';
-import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 import { invalid, Refusal } from '../refusal';
 import { remembered } from '../remembered';
 import { toPlainNumber, type Reading, type SheetRow } from './cells';
+import { readXml, type Listener } from './read-xml';
 
 // The readers that stream either drop a number's format, and with it the zeros of 00042, or take half a minute for
 // 100,000 rows. So the parts are read here, and unzipping, XML and formats are each left to a library.
 
 const BUILT_IN_DATES = /^(1[4-7]|22|2[7-9]|3[0-6]|5[0-8])$/;
+/** From here a part is worth a thread. It must also be a third of its workbook, so that there are never many. */
+const LONG_PART_BYTES = 2_000_000;
 const DAYS_FROM_1900_TO_1904 = 1462;
 
-interface Listener {
-  open?: (name: string, attributes: Record<string, string | undefined>) => void;
-  /** `text` is that of the `t` and `v` elements since the last cell or string began. */
-  close?: (name: string, text: string) => void;
-}
-
-const localName = (name: string) => name.slice(name.indexOf(':') + 1);
 const ESCAPED = /_x([\da-f]{4})_/gi;
 const toCharacter = (_: string, code: string) => String.fromCharCode(Number.parseInt(code, 16));
 const unescape = (text: string) => (text.includes('_') ? text.replace(ESCAPED, toCharacter) : text);
@@ -47,27 +42,12 @@ async function openParts(bytes: Buffer, maxUnpackedBytes: number) {
     throw invalid({ file: `Workbook too large (max ${maxUnpackedBytes / 1024 ** 3} GB unpacked)` });
 
   /** Pauses after each piece of a part. One that is missing is empty. */
-  return async function* walk(path: string | undefined, { open, close }: Listener) {
+  return async function* walk(path: string | undefined, listener: Listener) {
     const entry = entries.get(path ?? '');
     if (!entry) return;
-    const parser = new SaxesParser({ position: false, xmlns: false });
-    let [text, isValue, isPhonetic] = ['', false, false];
-    parser.on('opentag', (tag) => {
-      const name = localName(tag.name);
-      if (name === 'c' || name === 'si') text = '';
-      isPhonetic ||= name === 'rPh';
-      isValue = !isPhonetic && (name === 't' || name === 'v');
-      open?.(name, tag.attributes);
-    });
-    for (const event of ['text', 'cdata'] as const)
-      parser.on(event, (piece) => (text += isValue ? piece : ''));
-    parser.on('closetag', (tag) => {
-      const name = localName(tag.name);
-      [isValue, isPhonetic] = [false, isPhonetic && name !== 'rPh'];
-      close?.(name, text);
-    });
     const stream = await promisify<yauzl.Entry, NodeJS.ReadableStream>(zip.openReadStream.bind(zip))(entry);
-    for await (const piece of stream.setEncoding('utf8')) yield parser.write(piece);
+    const isLong = entry.uncompressedSize > Math.max(LONG_PART_BYTES, unpacked / 3);
+    yield* readXml(stream.setEncoding('utf8') as AsyncIterable<string>, listener, { isLong });
   };
 }
 
@@ -154,7 +134,11 @@ async function* rowsOf(walk: Walk, book: Workbook, path: string | undefined, max
       row.cells[Math.min(column, maxColumns)] = text;
     },
   });
-  while (!(await pieces.next().catch(refuseAsDamaged)).done) yield* ready.splice(0);
+  try {
+    while (!(await pieces.next().catch(refuseAsDamaged)).done) yield* ready.splice(0);
+  } finally {
+    await pieces.return();
+  }
 }
 
 export async function readingsOfXlsx(

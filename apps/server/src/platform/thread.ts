@@ -1,17 +1,16 @@
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
-import type Sqlite from 'better-sqlite3';
 
 const KEPT_MS = 5000;
 
 /** Makes the function that answers. It runs on the thread from its own text, so it may use nothing but its arguments. */
-export type Answerer<Question, Answer> = (
-  Database: typeof Sqlite,
-  path: string,
+export type Answerer<Library, Question, Answer> = (
+  library: Library,
+  given: string,
 ) => (question: Question) => Answer;
 
 const scriptOf = (answerer: string) => `const { parentPort, workerData } = require('node:worker_threads');
-  const answerTo = (${answerer})(require(workerData.library), workerData.path);
+  const answerTo = (${answerer})(require(workerData.library), workerData.given);
   parentPort.on('message', (question) => {
     try { parentPort.postMessage({ answer: answerTo(question) }); }
     catch (error) { parentPort.postMessage({ failure: error.message }); }
@@ -22,14 +21,15 @@ interface Waiting<Answer> {
   reject: (error: unknown) => void;
 }
 
-/** Works on the database beside the event loop. It starts when it is first asked, and ends when it has long been idle. */
-export class SqliteThread<Question, Answer> {
+/** Answers questions in turn, beside the event loop. It starts when it is first asked, and ends when it has long been idle. */
+export class Thread<Question, Answer> {
   #running: { worker: Worker; waiting: Waiting<Answer>[] } | undefined;
   #idle: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly path: string,
-    private readonly answerer: Answerer<Question, Answer>,
+    private readonly library: string,
+    private readonly answerer: Answerer<never, Question, Answer>,
+    private readonly given = '',
   ) {}
 
   get backlog() {
@@ -53,7 +53,7 @@ export class SqliteThread<Question, Answer> {
   }
 
   #start() {
-    const workerData = { library: createRequire(import.meta.url).resolve('better-sqlite3'), path: this.path };
+    const workerData = { library: createRequire(import.meta.url).resolve(this.library), given: this.given };
     const worker = new Worker(scriptOf(this.answerer.toString()), { eval: true, execArgv: [], workerData });
     const waiting: Waiting<Answer>[] = [];
     let cause: unknown;
@@ -66,7 +66,8 @@ export class SqliteThread<Question, Answer> {
     worker.on('error', (error) => (cause = error));
     worker.on('exit', () => {
       if (this.#running?.worker === worker) this.#running = undefined;
-      for (const { reject } of waiting.splice(0)) reject(new Error('A database thread ended', { cause }));
+      for (const { reject } of waiting.splice(0))
+        reject(new Error('A thread ended before it had answered', { cause }));
     });
     return { worker, waiting };
   }
