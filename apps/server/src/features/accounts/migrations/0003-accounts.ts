@@ -1,15 +1,19 @@
 import { migration } from '#platform';
 
 export default migration('0003-accounts', async (schema) => {
-  await schema.globalTable('users', {
-    id: 'text',
-    email: 'text',
-    emailProven: 'boolean',
-    name: 'text',
-    passwordHash: 'text?',
-    isOperator: 'boolean',
-    createdAt: 'text',
-  });
+  await schema.globalTable(
+    'users',
+    {
+      id: 'text',
+      email: 'text',
+      emailProven: 'boolean',
+      name: 'text',
+      passwordHash: 'text?',
+      isOperator: 'boolean',
+      createdAt: 'text',
+    },
+    { readByKey: true },
+  );
   await schema.index('users', 'byEmail', ['email'], { unique: true });
 
   await schema.globalTable(
