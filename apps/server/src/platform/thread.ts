@@ -21,7 +21,10 @@ interface Waiting<Answer> {
   reject: (error: unknown) => void;
 }
 
-/** Answers questions in turn, beside the event loop. It starts when it is first asked, and ends when it has long been idle. */
+/**
+ * Answers questions in turn, beside the event loop. It starts when it is first asked. One that `remembers` what it was
+ * asked before runs until it is ended, and any other also ends when it has long been idle.
+ */
 export class Thread<Question, Answer> {
   #running: { worker: Worker; waiting: Waiting<Answer>[] } | undefined;
   #idle: NodeJS.Timeout | undefined;
@@ -29,7 +32,7 @@ export class Thread<Question, Answer> {
   constructor(
     private readonly library: string,
     private readonly answerer: Answerer<never, Question, Answer>,
-    private readonly given = '',
+    private readonly options: { given?: string; remembers?: true },
   ) {}
 
   get backlog() {
@@ -53,7 +56,10 @@ export class Thread<Question, Answer> {
   }
 
   #start() {
-    const workerData = { library: createRequire(import.meta.url).resolve(this.library), given: this.given };
+    const workerData = {
+      library: createRequire(import.meta.url).resolve(this.library),
+      given: this.options.given,
+    };
     const worker = new Worker(scriptOf(this.answerer.toString()), { eval: true, execArgv: [], workerData });
     const waiting: Waiting<Answer>[] = [];
     let cause: unknown;
@@ -61,7 +67,8 @@ export class Thread<Question, Answer> {
       const asker = waiting.shift();
       if (failure === undefined) asker?.resolve(answer);
       else asker?.reject(new Error(failure));
-      if (waiting.length === 0) this.#idle = setTimeout(() => void this.end(), KEPT_MS).unref();
+      if (waiting.length === 0 && !this.options.remembers)
+        this.#idle = setTimeout(() => void this.end(), KEPT_MS).unref();
     });
     worker.on('error', (error) => (cause = error));
     worker.on('exit', () => {

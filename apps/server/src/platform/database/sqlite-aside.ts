@@ -28,7 +28,7 @@ const rowMakerFor = remembered((columns: string) => rowMakerOf(JSON.parse(column
 
 /** Reads on two threads, so that the event loop can work on one page while the next is fetched. */
 export function readingAside(path: string) {
-  const newThread = () => new Thread('better-sqlite3', reader, path);
+  const newThread = () => new Thread('better-sqlite3', reader, { given: path });
   const [one, other] = [newThread(), newThread()];
   const read: Run = async (sql, parameters) => {
     const thread = one.backlog <= other.backlog ? one : other;

@@ -30,7 +30,7 @@ export class Checkpoints {
     private readonly writer: SqliteWriter,
     private readonly log: Logger,
   ) {
-    this.#thread = new Thread('better-sqlite3', checkpointer, connection.name);
+    this.#thread = new Thread('better-sqlite3', checkpointer, { given: connection.name });
     connection.pragma('wal_autocheckpoint = 0');
     // A long read, such as a backup's, lets the log grow. This gives the room back afterwards.
     connection.pragma(`journal_size_limit = ${2 * PAGES_BETWEEN * 4096}`);

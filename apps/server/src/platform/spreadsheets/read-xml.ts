@@ -52,7 +52,7 @@ export async function* readXml(pieces: AsyncIterable<string>, listener: Listener
     for await (const piece of pieces) yield tell(listener, tokenize(piece));
     return;
   }
-  const thread = new Thread('saxes', tokenizer);
+  const thread = new Thread('saxes', tokenizer, { remembers: true });
   const coming: Promise<string>[] = [];
   try {
     for await (const piece of pieces) {

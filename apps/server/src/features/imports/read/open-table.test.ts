@@ -1,7 +1,8 @@
+import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '@rollbook/contract/imports';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { toXlsx } from '#platform';
 import { openTable } from './open-table';
 
@@ -26,6 +27,21 @@ async function cellsIn(workbook) {
 
 test('a long sheet gives every row, in order', async () => {
   expect(await cellsIn(toXlsx(Readable.from([[['Name', 'E-mail']], LONG_LIST])))).toEqual(LONG_LIST);
+});
+
+test('a long sheet goes on where it was after its reader has paused, as it does to count ahead', async () => {
+  const workbook = toXlsx(Readable.from([[['Name', 'E-mail']], LONG_LIST]));
+  const { rows } = await openTable(await buffer(workbook), 'utf-8');
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const all = [];
+  for await (const { cells } of rows()) {
+    if (all.push(cells) !== 1000) continue;
+    // The thread first has to finish the pieces that it has in hand.
+    await once(AbortSignal.timeout(300), 'abort');
+    vi.advanceTimersByTime(60_000);
+  }
+  expect(all).toEqual(LONG_LIST);
 });
 
 test('a long sheet that is damaged near its end is refused, and not cut short', async () => {
