@@ -51,18 +51,21 @@ function newRow(tx: Tx, id: string, details: Changes & { name: string }) {
   } satisfies Omit<MembershipRow, 'communityId'>;
 }
 
+async function insertWithWords(tx: Tx, rows: ReturnType<typeof newRow>[]) {
+  await insertAll(tx.db, 'memberships', rows);
+  await fileWords(tx, rows);
+}
+
 /** For many people at once, none of whom has an account. */
 export async function createMemberships(tx: Tx, people: (Changes & { id: string; name: string })[]) {
   const rows = people.map((person) => newRow(tx, person.id, person));
-  await insertAll(tx.db, 'memberships', rows);
-  await fileWords(tx, rows);
+  await insertWithWords(tx, rows);
   tx.hint(memberTopics.roll);
 }
 
 export async function createMembership(tx: Tx, details: Changes & { name: string }): Promise<string> {
   const row = newRow(tx, newId(), details);
-  await insertAll(tx.db, 'memberships', [row]);
-  await fileWords(tx, [row]);
+  await insertWithWords(tx, [row]);
   afterChange(tx, row, details);
   return row.id;
 }

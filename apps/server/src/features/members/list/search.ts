@@ -36,7 +36,8 @@ export interface Search extends Criterion {
 
 /** Finds the people who have, for each word typed, a word that starts with it. With no word typed there is no search. */
 export async function searchFor(ctx: Reader, q = ''): Promise<Search | undefined> {
-  const typed = prefixesIn(q).map((prefix) => {
+  const prefixes = prefixesIn(q);
+  const typed = prefixes.map((prefix) => {
     const range = ctx.db
       .selectFrom('memberWords')
       .where('word', '>=', prefix)
@@ -48,14 +49,14 @@ export async function searchFor(ctx: Reader, q = ''): Promise<Search | undefined
 
   // Someone with two words in the range is found under the first.
   let hits = lead.range.where('wordBefore', '<', lead.prefix);
-  for (const { prefix } of typed)
+  for (const prefix of prefixes)
     if (prefix !== lead.prefix) hits = hits.where('allWords', 'like', startsAWord(prefix));
   return {
     hits,
     candidates: hits.select('personId as id'),
     isExact: true,
     fewIs: FEW_MATCHES,
-    condition: hasWordsStarting(prefixesIn(q), `%${END_OF_NAME}%`),
+    condition: hasWordsStarting(prefixes, `%${END_OF_NAME}%`),
   };
 }
 
